@@ -1,0 +1,23 @@
+export const LIMITS = {
+  /** In hundredths: 999,999,999,999.99. */
+  amount: 99_999_999_999_999n,
+  /** A fund's lifetime income, and its expense, in hundredths. Keeps every sum within 64 bits. */
+  fundTurnover: 9_000_000_000_000_000_000n,
+  firstDay: '1900-01-01',
+  lastDay: '2100-12-31',
+  longText: 2000,
+  shortText: 120,
+  label: 60,
+  lineItems: 200,
+  categories: 500,
+  receipts: 5,
+  pageSize: 50,
+  largestPage: 200,
+  jsonBytes: 256 * 1024,
+  imageBytes: 5 * 1024 * 1024,
+  imagePixels: 50_000_000,
+  imageSide: 1600,
+  inviteDays: 7,
+} as const;
+
+export const FREE_PLAN = { funds: 3, members: 10, publishedListings: 1 } as const;

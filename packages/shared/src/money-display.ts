@@ -1,0 +1,43 @@
+import { magnitude } from './decimal';
+import type { Hundredths } from './money';
+
+export interface MoneyStyle {
+  locale: string;
+  currency: string;
+  /** Puts "+" before a positive value. A negative one always has its minus. */
+  signed?: boolean;
+}
+
+const DIRECTION_MARKS = /[\u200e\u200f\u061c]/g;
+const formats = new Map<string, Intl.NumberFormat>();
+
+function currencyFormat(locale: string, currency: string, hasFraction: boolean): Intl.NumberFormat {
+  const key = `${locale} ${currency} ${hasFraction}`;
+  let format = formats.get(key);
+  if (!format) {
+    const latin = `${locale.split('-u-')[0]}-u-nu-latn`;
+    const base = { style: 'currency', currency } as const;
+    const usual = new Intl.NumberFormat(latin, base).resolvedOptions().maximumFractionDigits;
+    const places = usual === 0 && !hasFraction ? 0 : 2;
+    format = new Intl.NumberFormat(latin, {
+      ...base,
+      minimumFractionDigits: places,
+      maximumFractionDigits: places,
+    });
+    formats.set(key, format);
+  }
+  return format;
+}
+
+/**
+ * Intl only lays out a round number of the same length, and the real digits are then put in its place:
+ * Hermes formats floats alone, and a float cannot hold every balance.
+ */
+export function displayMoney(value: Hundredths, { locale, currency, signed }: MoneyStyle): string {
+  const digits = magnitude(value).toString().padStart(3, '0');
+  const layout = currencyFormat(locale, currency, value % 100n !== 0n).format(Number(`1e${digits.length - 3}`));
+  let next = 0;
+  const text = layout.replace(DIRECTION_MARKS, '').replace(/\d/g, () => digits.charAt(next++));
+  if (value < 0n) return `−${text}`;
+  return signed && value > 0n ? `+${text}` : text;
+}

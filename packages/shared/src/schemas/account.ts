@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import { currencyField, exactTextField, instantSchema, textField } from './fields';
+
+export const userSchema = z.object({
+  id: z.string(),
+  /** Only ever the caller's own. */
+  identifier: z.string(),
+  displayName: z.string().nullable(),
+  defaultCurrency: z.string(),
+  plan: z.enum(['free', 'premium']),
+  premiumUntil: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+const anyIdentifier = textField(1, 254);
+const newPassword = exactTextField(8, 128);
+const knownPassword = exactTextField(1, 128);
+
+export const signUpInput = z.object({ identifier: anyIdentifier, password: newPassword });
+export const signInInput = z.object({ identifier: anyIdentifier, password: knownPassword });
+export const recoverInput = z.object({
+  identifier: anyIdentifier,
+  recoveryCode: textField(1, 64),
+  password: newPassword,
+});
+export const passwordChangeInput = z.object({ currentPassword: knownPassword, password: newPassword });
+export const passwordCheckInput = z.object({ currentPassword: knownPassword });
+/** A browser sends no token here: its cookie holds it. */
+export const refreshInput = z.object({ refreshToken: textField(1, 200).optional() }).nullish();
+export const profileInput = z.object({ displayName: textField(2, 40), defaultCurrency: currencyField });
+export const profilePatch = profileInput.partial();
+
+export type Credentials = z.output<typeof signInInput>;
+export type RecoverInput = z.output<typeof recoverInput>;
+export type PasswordChangeInput = z.output<typeof passwordChangeInput>;
+export type ProfilePatch = z.output<typeof profilePatch>;
+
+/** A browser sends this header with the value `cookie`, and its refresh token is then a cookie only. */
+export const SESSION_MODE_HEADER = 'fundbook-session';
+
+export const signedInSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().nullable(),
+  user: userSchema,
+});
+export const recoveryCodeSchema = z.object({ recoveryCode: z.string() });
+export const signedUpSchema = signedInSchema.extend(recoveryCodeSchema.shape);
+export type SignedIn = z.infer<typeof signedInSchema>;
+export type SignedUp = z.infer<typeof signedUpSchema>;

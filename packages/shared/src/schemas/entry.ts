@@ -1,0 +1,150 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { lineShares, sumOf } from '../money';
+import {
+  TOO_LARGE,
+  amountField,
+  choiceField,
+  dayField,
+  dayRangeFields,
+  flagField,
+  flowSchema,
+  idField,
+  instantSchema,
+  moneySchema,
+  optionalTextField,
+  pageOf,
+  pageQuery,
+  qtyField,
+  rangeInOrder,
+  textField,
+  unitPriceField,
+  wholeNumberField,
+} from './fields';
+import { receiptSchema } from './receipt';
+
+const entryKindSchema = choiceField(['income', 'expense']);
+const lineSchema = z.object({ product: z.string(), qty: z.string(), unitPrice: z.string() });
+
+/** What a person records, and so what an edit can change. */
+export const entryContentSchema = z.object({
+  kind: entryKindSchema,
+  amount: moneySchema,
+  date: z.string(),
+  categoryId: z.string().nullable(),
+  memberId: z.string(),
+  beneficiary: z.string().nullable(),
+  invoiceNo: z.string().nullable(),
+  note: z.string().nullable(),
+  lineItems: z.array(lineSchema),
+});
+
+/** One version of an entry. It keeps the category's name of the time, which may since have gone. */
+export const entrySnapshotSchema = entryContentSchema.extend({
+  categoryName: z.string().nullable(),
+  deleted: z.boolean(),
+  version: z.int(),
+});
+
+export const entrySchema = entrySnapshotSchema.extend({
+  id: z.string(),
+  fundId: z.string(),
+  authorId: z.string(),
+  authorName: z.string(),
+  memberName: z.string(),
+  lineItems: z.array(lineSchema.extend({ id: z.string(), entryId: z.string() })),
+  receipts: z.array(receiptSchema),
+  /** Orders the entries of one day by creation. */
+  position: z.int(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+
+export const lineInput = z.object({
+  product: textField(1, LIMITS.shortText),
+  qty: qtyField,
+  unitPrice: unitPriceField,
+});
+
+const linesInput = z
+  .array(z.unknown(), 'Send a list of line items')
+  .max(LIMITS.lineItems, `An entry can have at most ${LIMITS.lineItems} line items`)
+  .pipe(z.array(lineInput))
+  .transform((lines, context) => {
+    const shares = lineShares(lines);
+    if (lines.length > 0 && sumOf(shares) <= 0n) context.addIssue('The line items must add up to more than 0');
+    if (sumOf(shares.filter((share) => share > 0n)) > LIMITS.amount) context.addIssue(TOO_LARGE);
+    return lines;
+  })
+  .meta({ description: 'Each has product, qty and unitPrice. They decide the amount.' });
+
+const entryFields = z.object({
+  kind: entryKindSchema,
+  amount: amountField.optional(),
+  date: dayField,
+  categoryId: idField.nullable().optional(),
+  memberId: idField.nullable().optional().meta({ description: 'Whose payment it was; by default the author' }),
+  beneficiary: optionalTextField(LIMITS.shortText),
+  invoiceNo: optionalTextField(LIMITS.label),
+  note: optionalTextField(LIMITS.longText),
+  lineItems: linesInput
+    .nullable()
+    .transform((lines) => lines ?? [])
+    .optional(),
+});
+
+const versionField = z.int('Send the version that you are changing').min(0);
+
+export const entryInput = entryFields
+  .extend({ id: z.guid('Must be a UUID').toLowerCase().optional() })
+  .refine((entry) => entry.amount !== undefined || entry.lineItems?.length, {
+    path: ['amount'],
+    error: 'Enter an amount',
+  });
+export const entryPatch = entryFields.partial().extend({ version: versionField });
+export const entryVersionInput = z.object({ version: versionField });
+export const entryVersionQuery = z.object({ version: wholeNumberField(0) });
+
+/** As a `categoryId` filter, matches the entries that have no category. */
+export const NO_CATEGORY = 'none';
+
+const filterFields = z.object({
+  kind: entryKindSchema.optional(),
+  categoryId: idField.optional().meta({ description: `"${NO_CATEGORY}" matches uncategorised entries` }),
+  memberId: idField.optional(),
+  ...dayRangeFields,
+  q: textField(0, LIMITS.shortText).optional(),
+  deleted: flagField.optional(),
+});
+export const entryFilterQuery = filterFields.check(rangeInOrder);
+export const entryListQuery = filterFields.extend(pageQuery.shape).check(rangeInOrder);
+export const entryChangesQuery = z.object({ since: wholeNumberField(0) });
+export const beneficiaryQuery = pageQuery.extend({ q: filterFields.shape.q });
+
+/** The fund's state at the moment of an answer. */
+const asOfFields = { balance: moneySchema, revision: z.int() };
+
+export const entryWriteSchema = z.object({ entry: entrySchema, ...asOfFields });
+export const entryPageSchema = pageOf(entrySchema).extend(asOfFields);
+export const entryChangesSchema = z.object({
+  /** Null when too much has changed: read the list again. */
+  items: z.array(entrySchema).nullable(),
+  ...asOfFields,
+});
+export const entryTotalsSchema = flowSchema.extend({ count: z.int(), revision: z.int() });
+export const beneficiarySchema = z.object({ name: z.string() });
+
+export type EntryKind = z.infer<typeof entryKindSchema>;
+export type Line = z.infer<typeof lineSchema>;
+export type EntryContent = z.infer<typeof entryContentSchema>;
+export type EntrySnapshot = z.infer<typeof entrySnapshotSchema>;
+export type Entry = z.infer<typeof entrySchema>;
+export type EntryInput = z.output<typeof entryInput>;
+export type EntryPatch = z.output<typeof entryPatch>;
+export type EntryEdits = Omit<EntryPatch, 'version'>;
+export type EntryFilter = z.output<typeof entryFilterQuery>;
+export type EntryListQuery = z.output<typeof entryListQuery>;
+export type EntryWrite = z.infer<typeof entryWriteSchema>;
+export type EntryPage = z.infer<typeof entryPageSchema>;
+export type EntryChanges = z.infer<typeof entryChangesSchema>;
+export type EntryTotals = z.infer<typeof entryTotalsSchema>;

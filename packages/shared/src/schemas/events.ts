@@ -1,0 +1,73 @@
+import * as z from 'zod';
+import { categorySchema } from './category';
+import { entrySnapshotSchema } from './entry';
+import { idField, instantSchema } from './fields';
+import { fundSchema, roleSchema } from './fund';
+
+const categorySnapshot = categorySchema.pick({ name: true, kind: true });
+const fundSnapshot = fundSchema.pick({ name: true, type: true, currency: true, description: true, status: true });
+
+const entryEventSchema = z.object({
+  type: z.enum(['entry_added', 'entry_changed', 'entry_deleted', 'entry_restored']),
+  entryId: z.string(),
+  snapshot: entrySnapshotSchema,
+  /** The version before, for `entry_changed`. */
+  previous: entrySnapshotSchema.nullable(),
+});
+
+/** What a fund's log stores. People appear by id alone, so a deleted account leaves no name in it. */
+export const fundEventSchema = z.discriminatedUnion('type', [
+  entryEventSchema,
+  z.object({
+    type: z.enum(['receipt_added', 'receipt_removed']),
+    entryId: z.string(),
+    receiptId: z.string(),
+    snapshot: entrySnapshotSchema,
+  }),
+  z.object({
+    type: z.enum([
+      'member_joined',
+      'member_added',
+      'member_left',
+      'member_removed',
+      'role_changed',
+      'ownership_transferred',
+    ]),
+    userId: z.string(),
+    role: roleSchema,
+    previousRole: roleSchema.nullable(),
+  }),
+  z.object({
+    type: z.enum(['category_added', 'category_changed', 'category_deleted']),
+    category: categorySnapshot,
+    previous: categorySnapshot.nullable(),
+  }),
+  z.object({
+    type: z.enum(['fund_created', 'fund_changed']),
+    fund: fundSnapshot,
+    previous: fundSnapshot.nullable(),
+  }),
+]);
+export type FundEvent = z.infer<typeof fundEventSchema>;
+export type EntryEvent = z.infer<typeof entryEventSchema>;
+
+export const entryHistorySchema = entryEventSchema.extend({
+  id: z.string(),
+  version: z.int(),
+  editorId: z.string(),
+  editorName: z.string(),
+  changedAt: instantSchema,
+});
+export type EntryHistory = z.infer<typeof entryHistorySchema>;
+
+export const idempotencyHeaders = z.looseObject({ 'idempotency-key': idField.optional() });
+
+export const appliedKeysQuery = z.object({
+  keys: z
+    .string('Required')
+    .transform((keys) => keys.split(','))
+    .pipe(z.array(idField).max(50, 'Ask about at most 50 keys'))
+    .meta({ description: 'Idempotency keys, separated by commas' }),
+});
+export const appliedKeySchema = z.object({ key: z.string(), revision: z.int() });
+export type AppliedKey = z.infer<typeof appliedKeySchema>;

@@ -1,0 +1,123 @@
+import * as z from 'zod';
+import { isCurrencyCode } from '../currencies';
+import { PLAIN_DECIMAL, decimalPlaces, fromScaled, magnitude, toScaled } from '../decimal';
+import { LIMITS } from '../limits';
+import { PLACES } from '../money';
+
+/** Control characters other than tabs and line breaks, and halves of a surrogate pair. */
+// eslint-disable-next-line no-control-regex -- finding them is the point
+const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f]|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
+
+const characters = (text: string): number => [...text].length;
+
+/** Text taken exactly as given, with its length counted in characters. */
+export function exactTextField(least: number, most: number, base = z.string('Required')) {
+  return base
+    .refine((text) => !UNSTORABLE.test(text), { error: 'Holds a character that cannot be stored', abort: true })
+    .refine((text) => characters(text) >= least, least === 1 ? 'Required' : `Use at least ${least} characters`)
+    .refine((text) => characters(text) <= most, `Use at most ${most.toLocaleString('en')} characters`)
+    .meta({ minLength: least, maxLength: most });
+}
+
+export const textField = (least: number, most: number) => exactTextField(least, most, z.string('Required').trim());
+
+/** Text that may be left out. Blank counts as null, which clears it. */
+export function optionalTextField(most: number) {
+  return textField(0, most)
+    .nullable()
+    .transform((text) => text || null)
+    .optional();
+}
+
+/** An id that names something. One that names nothing is a 404, whatever it looks like. */
+export const idField = textField(1, 64);
+export const idParams = z.object({ id: idField });
+
+export const dayField = z.iso
+  .date({ error: 'Enter a date as YYYY-MM-DD', abort: true })
+  .refine(
+    (day) => day >= LIMITS.firstDay && day <= LIMITS.lastDay,
+    `Choose a date from ${LIMITS.firstDay} to ${LIMITS.lastDay}`,
+  );
+
+export const currencyField = z
+  .string('Choose a currency')
+  .trim()
+  .toUpperCase()
+  .refine(isCurrencyCode, 'Choose an ISO 4217 currency, such as USD');
+
+export function choiceField<const T extends readonly string[]>(choices: T) {
+  return z.enum(choices, `Choose one of: ${choices.join(', ')}`);
+}
+
+export const flagField = z.stringbool('Use true or false');
+
+interface DecimalRule {
+  places: number;
+  leastPlaces: number;
+  mayBeNegative?: true;
+}
+
+const WHOLE_DIGITS = 12;
+/** A double holds any decimal of this many digits, so a JSON number that short is what was written. */
+const EXACT_DIGITS = 15;
+export const TOO_LARGE = 'Must be at most 999,999,999,999.99';
+
+function decimalProblem(input: string | number, rule: DecimalRule): string | undefined {
+  const text = String(input);
+  if (!PLAIN_DECIMAL.test(text)) return 'Enter a number, such as 12.50';
+  if (decimalPlaces(text) > rule.places) return `Use at most ${rule.places} decimals`;
+  if (text.length > 64) return TOO_LARGE;
+  const units = toScaled(text, rule.places);
+  if (units <= 0n && !rule.mayBeNegative) return 'Must be more than 0';
+  if (magnitude(units) >= 10n ** BigInt(WHOLE_DIGITS + rule.places)) return TOO_LARGE;
+  const isRounded = typeof input === 'number' && text.replace(/\D/g, '').length > EXACT_DIGITS;
+  return isRounded ? 'Send a number this long as a string' : undefined;
+}
+
+function decimalField(rule: DecimalRule) {
+  return z.union([z.string(), z.number()], 'Enter a number, such as 12.50').transform((input, context) => {
+    const problem = decimalProblem(input, rule);
+    if (!problem) return fromScaled(toScaled(String(input), rule.places), rule.places, rule.leastPlaces);
+    context.addIssue(problem);
+    return z.NEVER;
+  });
+}
+
+export const amountField = decimalField({ places: PLACES.amount, leastPlaces: 2 });
+export const qtyField = decimalField({ places: PLACES.qty, leastPlaces: 0 });
+export const unitPriceField = decimalField({ places: PLACES.unitPrice, leastPlaces: 2, mayBeNegative: true });
+
+export const moneySchema = z.string().meta({ description: 'A decimal with two places', example: '379.50' });
+export const instantSchema = z.string().meta({ format: 'date-time' });
+export const flowSchema = z.object({ income: moneySchema, expense: moneySchema, net: moneySchema });
+export type FlowAmounts = z.infer<typeof flowSchema>;
+
+/** A whole number in a query string. */
+export function wholeNumberField(least: number, most = Number.MAX_SAFE_INTEGER) {
+  const message = `Enter a whole number from ${least}${most < Number.MAX_SAFE_INTEGER ? ` to ${most}` : ''}`;
+  return z.coerce.number<number>(message).int(message).min(least, message).max(most, message);
+}
+
+export const pageQuery = z.object({
+  cursor: textField(1, 2000).optional(),
+  limit: wholeNumberField(1, LIMITS.largestPage).default(LIMITS.pageSize),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+export function pageOf<T extends z.ZodType>(item: T) {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export interface Page<T> {
+  items: T[];
+  nextCursor: string | null;
+}
+
+export const dayRangeFields = { from: dayField.optional(), to: dayField.optional() };
+
+/** For `.check()` on a schema that has `dayRangeFields`. */
+export const rangeInOrder = z.refine<{ from?: string; to?: string }>(({ from, to }) => !from || !to || from <= to, {
+  path: ['to'],
+  error: 'The end date is before the start date',
+});

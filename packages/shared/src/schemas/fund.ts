@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { choiceField, currencyField, instantSchema, moneySchema, optionalTextField, textField } from './fields';
+
+export const FUND_TYPES = ['personal', 'household', 'business', 'project', 'shared'] as const;
+export const roleSchema = choiceField(['owner', 'editor', 'viewer']);
+export const fundStatusSchema = choiceField(['active', 'archived']);
+
+export const fundSchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  name: z.string(),
+  type: z.enum(FUND_TYPES),
+  currency: z.string(),
+  /** True once the fund has had an entry. */
+  currencyFixed: z.boolean(),
+  description: z.string().nullable(),
+  status: fundStatusSchema,
+  balance: moneySchema,
+  /** Grows with every change to the fund or to anything in it. */
+  revision: z.int(),
+  role: roleSchema,
+  memberCount: z.int(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+
+export const fundInput = z.object({
+  name: textField(1, 60),
+  type: choiceField(FUND_TYPES),
+  currency: currencyField,
+  description: optionalTextField(LIMITS.longText),
+});
+export const fundPatch = fundInput.extend({ status: fundStatusSchema }).partial();
+
+export type Fund = z.infer<typeof fundSchema>;
+export type FundType = Fund['type'];
+export type FundStatus = Fund['status'];
+export type Role = Fund['role'];
+export type FundInput = z.output<typeof fundInput>;
+export type FundPatch = z.output<typeof fundPatch>;

@@ -1,0 +1,13 @@
+import * as z from 'zod';
+
+export const receiptSchema = z.object({
+  id: z.string(),
+  entryId: z.string(),
+  storageKey: z.string(),
+  width: z.int(),
+  height: z.int(),
+  sizeBytes: z.int(),
+  /** The server holds only uploaded receipts; the other two are states of the device's queue. */
+  status: z.enum(['pending', 'uploaded', 'failed']),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
