@@ -10,7 +10,9 @@ export interface Currency {
 const NOT_MONEY = ['XXX', 'XTS'];
 
 /** Issued after the `currency-codes` package last copied ISO 4217. */
-const NEWER: Currency[] = [{ code: 'XCG', name: 'Caribbean Guilder', countries: ['Curaçao', 'Sint Maarten'] }];
+const NEWER: Currency[] = [
+  { code: 'XCG', name: 'Caribbean Guilder', countries: ['Curaçao', 'Sint Maarten'] },
+];
 
 export const CURRENCIES: Currency[] = data
   .filter(({ code }) => !NOT_MONEY.includes(code))

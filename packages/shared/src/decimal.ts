@@ -15,7 +15,9 @@ export function toScaled(text: string, scale: number): bigint {
 
 /** Writes 10^-scale units as a plain decimal, dropping trailing zeros down to `leastPlaces`. */
 export function fromScaled(units: bigint, scale: number, leastPlaces = scale): string {
-  const digits = magnitude(units).toString().padStart(scale + 1, '0');
+  const digits = magnitude(units)
+    .toString()
+    .padStart(scale + 1, '0');
   const fraction = digits.slice(-scale).replace(/0+$/, '').padEnd(leastPlaces, '0');
   return `${units < 0n ? '-' : ''}${digits.slice(0, -scale)}${fraction && `.${fraction}`}`;
 }

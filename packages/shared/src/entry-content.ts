@@ -36,14 +36,20 @@ export function editedContent(current: EntryContent, edits: EntryEdits, authorId
 
 export function newContent(input: EntryInput, authorId: string): EntryContent {
   const blank = { amount: '0.00', categoryId: null, beneficiary: null, invoiceNo: null, note: null };
-  return editedContent({ ...blank, kind: input.kind, date: input.date, memberId: authorId, lineItems: [] }, input, authorId);
+  return editedContent(
+    { ...blank, kind: input.kind, date: input.date, memberId: authorId, lineItems: [] },
+    input,
+    authorId,
+  );
 }
 
 /** The fields of `after` that differ from `before`. */
 export function editsBetween(before: EntryContent, after: EntryContent): Partial<EntryContent> {
   const old: Record<string, unknown> = contentOf(before);
   return Object.fromEntries(
-    Object.entries(contentOf(after)).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(old[field])),
+    Object.entries(contentOf(after)).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(old[field]),
+    ),
   );
 }
 
@@ -73,7 +79,10 @@ export function matchesFilter(entry: EntrySnapshot, filter: EntryFilter): boolea
 }
 
 /** The order of every list of entries: by date, then by creation, newest first. */
-export function newestFirst(a: Pick<Entry, 'date' | 'position'>, b: Pick<Entry, 'date' | 'position'>): number {
+export function newestFirst(
+  a: Pick<Entry, 'date' | 'position'>,
+  b: Pick<Entry, 'date' | 'position'>,
+): number {
   if (a.date === b.date) return b.position - a.position;
   return a.date < b.date ? 1 : -1;
 }

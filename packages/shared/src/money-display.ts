@@ -1,9 +1,11 @@
 import { magnitude } from './decimal';
 import type { Hundredths } from './money';
+import { leftToRight } from './text';
 
 export interface MoneyStyle {
   locale: string;
-  currency: string;
+  /** Left out for a bare figure. */
+  currency?: string;
   /** Puts "+" before a positive value. A negative one always has its minus. */
   signed?: boolean;
 }
@@ -11,12 +13,16 @@ export interface MoneyStyle {
 const DIRECTION_MARKS = /[\u200e\u200f\u061c]/g;
 const formats = new Map<string, Intl.NumberFormat>();
 
-function currencyFormat(locale: string, currency: string, hasFraction: boolean): Intl.NumberFormat {
+function currencyFormat(
+  locale: string,
+  currency: string | undefined,
+  hasFraction: boolean,
+): Intl.NumberFormat {
   const key = `${locale} ${currency} ${hasFraction}`;
   let format = formats.get(key);
   if (!format) {
     const latin = `${locale.split('-u-')[0]}-u-nu-latn`;
-    const base = { style: 'currency', currency } as const;
+    const base: Intl.NumberFormatOptions = currency ? { style: 'currency', currency } : {};
     const usual = new Intl.NumberFormat(latin, base).resolvedOptions().maximumFractionDigits;
     const places = usual === 0 && !hasFraction ? 0 : 2;
     format = new Intl.NumberFormat(latin, {
@@ -35,9 +41,11 @@ function currencyFormat(locale: string, currency: string, hasFraction: boolean):
  */
 export function displayMoney(value: Hundredths, { locale, currency, signed }: MoneyStyle): string {
   const digits = magnitude(value).toString().padStart(3, '0');
-  const layout = currencyFormat(locale, currency, value % 100n !== 0n).format(Number(`1e${digits.length - 3}`));
+  const layout = currencyFormat(locale, currency, value % 100n !== 0n).format(
+    Number(`1e${digits.length - 3}`),
+  );
   let next = 0;
   const text = layout.replace(DIRECTION_MARKS, '').replace(/\d/g, () => digits.charAt(next++));
-  if (value < 0n) return `−${text}`;
-  return signed && value > 0n ? `+${text}` : text;
+  const plus = signed && value > 0n ? '+' : '';
+  return leftToRight((value < 0n ? '−' : plus) + text);
 }

@@ -1,13 +1,39 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { amountField, displayMoney, fromScaled, lineShares, linesTotal, toAmount, toHundredths } from './index';
+import {
+  amountField,
+  displayMoney,
+  fromScaled,
+  lineShares,
+  linesTotal,
+  toAmount,
+  toHundredths,
+} from './index';
 
 test.each([
   [[['8.33', '49.50']], '412.34'],
   [[['0.5', '2.01']], '1.01'],
-  [[['2', '15.25'], ['1', '10']], '40.50'],
-  [[['1', '0.004'], ['1', '0.004']], '0.01'],
-  [[['1', '10'], ['0.5', '-2.01']], '9.00'],
+  [
+    [
+      ['2', '15.25'],
+      ['1', '10'],
+    ],
+    '40.50',
+  ],
+  [
+    [
+      ['1', '0.004'],
+      ['1', '0.004'],
+    ],
+    '0.01',
+  ],
+  [
+    [
+      ['1', '10'],
+      ['0.5', '-2.01'],
+    ],
+    '9.00',
+  ],
 ])('lines %j add up to %s', (lines, expected) => {
   expect(toAmount(linesTotal(lines.map(([qty, unitPrice]) => ({ qty, unitPrice }))))).toBe(expected);
 });
@@ -17,7 +43,9 @@ test('shares add up to the exact sum, rounded once', () => {
   fc.assert(
     fc.property(fc.array(line, { maxLength: 20 }), (lines) => {
       const exact = lines.reduce((sum, [qty, price]) => sum + qty * price, 0n);
-      const shares = lineShares(lines.map(([qty, price]) => ({ qty: fromScaled(qty, 3), unitPrice: fromScaled(price, 4) })));
+      const shares = lineShares(
+        lines.map(([qty, price]) => ({ qty: fromScaled(qty, 3), unitPrice: fromScaled(price, 4) })),
+      );
       expect(shares.reduce((sum, share) => sum + share, 0n)).toBe((exact + 50_000n) / 100_000n);
     }),
     { seed: 2 },

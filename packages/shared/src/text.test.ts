@@ -19,7 +19,9 @@ test('grouping ignores case and outer spaces, but not accents', () => {
 });
 
 test('length counts characters, and unstorable ones are refused', () => {
-  const accepted = ['😀😀', '😀😀😀', 'a\0', '\ud83d', 'a\udc00'].filter((text) => textField(1, 2).safeParse(text).success);
+  const accepted = ['😀😀', '😀😀😀', 'a\0', '\ud83d', 'a\udc00'].filter(
+    (text) => textField(1, 2).safeParse(text).success,
+  );
   expect(accepted).toEqual(['😀😀']);
 });
 

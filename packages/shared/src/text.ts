@@ -23,9 +23,23 @@ export function searchableFields(fields: (string | null)[]): string {
   return fields.flatMap((field) => (field ? searchable(field) : [])).join('\u001f');
 }
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufefc]/;
+
 /** Keeps a user's right-to-left text from reordering the words and figures around it. */
-export const isolated = (text: string): string => (/[\u0590-\u08ff\ufb1d-\ufefc]/.test(text) ? `\u2068${text}\u2069` : text);
+export const isolated = (text: string): string => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
+
+/** Keeps a sign in front of its digits beside a right-to-left currency symbol. */
+export const leftToRight = (text: string): string =>
+  RIGHT_TO_LEFT.test(text) ? `\u2066${text}\u2069` : text;
 
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+}
+
+/** An invite or recovery code as stored, from one typed in any case, with spaces or dashes. */
+export function bareCode(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/[\s\u200b-\u200f\u2010-\u2015−-]/g, '')
+    .toUpperCase();
 }

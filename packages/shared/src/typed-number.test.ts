@@ -26,7 +26,10 @@ describe.each(Object.keys(DEVICES))('on a device set to %s', (locale) => {
     [['1.250.000', '1,250,000', '1 250 000'], '1250000.00'],
     [['.5', ',5'], '0.50'],
     [['0', '-5', '−5', '-$5', '0,00'], 'Must be more than 0'],
-    [['1e3', '12..5', '', '$', '5k', '5 mil', '1,2,3', '12 50', '4$0', '1_000', '1.2.3,4'], 'Enter a number, such as 12.50'],
+    [
+      ['1e3', '12..5', '', '$', '5k', '5 mil', '1,2,3', '12 50', '4$0', '1_000', '1.2.3,4'],
+      'Enter a number, such as 12.50',
+    ],
     [['1'.repeat(46), '1000000000000'], 'Must be at most 999,999,999,999.99'],
   ])('%j reads as %s', (spellings, expected) => {
     expect(spellings.map((typed) => read(typed, locale))).toEqual(spellings.map(() => expected));

@@ -72,7 +72,8 @@ const linesInput = z
   .pipe(z.array(lineInput))
   .transform((lines, context) => {
     const shares = lineShares(lines);
-    if (lines.length > 0 && sumOf(shares) <= 0n) context.addIssue('The line items must add up to more than 0');
+    if (lines.length > 0 && sumOf(shares) <= 0n)
+      context.addIssue('The line items must add up to more than 0');
     if (sumOf(shares.filter((share) => share > 0n)) > LIMITS.amount) context.addIssue(TOO_LARGE);
     return lines;
   })
@@ -83,7 +84,10 @@ const entryFields = z.object({
   amount: amountField.optional(),
   date: dayField,
   categoryId: idField.nullable().optional(),
-  memberId: idField.nullable().optional().meta({ description: 'Whose payment it was; by default the author' }),
+  memberId: idField
+    .nullable()
+    .optional()
+    .meta({ description: 'Whose payment it was; by default the author' }),
   beneficiary: optionalTextField(LIMITS.shortText),
   invoiceNo: optionalTextField(LIMITS.label),
   note: optionalTextField(LIMITS.longText),
@@ -124,6 +128,7 @@ export const beneficiaryQuery = pageQuery.extend({ q: filterFields.shape.q });
 /** The fund's state at the moment of an answer. */
 const asOfFields = { balance: moneySchema, revision: z.int() };
 
+export const entryAsOfSchema = entrySchema.extend({ revision: asOfFields.revision });
 export const entryWriteSchema = z.object({ entry: entrySchema, ...asOfFields });
 export const entryPageSchema = pageOf(entrySchema).extend(asOfFields);
 export const entryChangesSchema = z.object({
@@ -139,6 +144,7 @@ export type Line = z.infer<typeof lineSchema>;
 export type EntryContent = z.infer<typeof entryContentSchema>;
 export type EntrySnapshot = z.infer<typeof entrySnapshotSchema>;
 export type Entry = z.infer<typeof entrySchema>;
+export type EntryAsOf = z.infer<typeof entryAsOfSchema>;
 export type EntryInput = z.output<typeof entryInput>;
 export type EntryPatch = z.output<typeof entryPatch>;
 export type EntryEdits = Omit<EntryPatch, 'version'>;

@@ -3,12 +3,21 @@ import { categorySchema } from './category';
 import { entrySnapshotSchema } from './entry';
 import { idField, instantSchema } from './fields';
 import { fundSchema, roleSchema } from './fund';
+import { receiptSchema } from './receipt';
 
 const categorySnapshot = categorySchema.pick({ name: true, kind: true });
-const fundSnapshot = fundSchema.pick({ name: true, type: true, currency: true, description: true, status: true });
+const fundSnapshot = fundSchema.pick({
+  name: true,
+  type: true,
+  currency: true,
+  description: true,
+  status: true,
+});
+
+export const ENTRY_EVENT_TYPES = ['entry_added', 'entry_changed', 'entry_deleted', 'entry_restored'] as const;
 
 const entryEventSchema = z.object({
-  type: z.enum(['entry_added', 'entry_changed', 'entry_deleted', 'entry_restored']),
+  type: z.enum(ENTRY_EVENT_TYPES),
   entryId: z.string(),
   snapshot: entrySnapshotSchema,
   /** The version before, for `entry_changed`. */
@@ -21,7 +30,7 @@ export const fundEventSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.enum(['receipt_added', 'receipt_removed']),
     entryId: z.string(),
-    receiptId: z.string(),
+    receipt: receiptSchema,
     snapshot: entrySnapshotSchema,
   }),
   z.object({

@@ -5,21 +5,29 @@ import { LIMITS } from '../limits';
 import { PLACES } from '../money';
 
 /** Control characters other than tabs and line breaks, and halves of a surrogate pair. */
-// eslint-disable-next-line no-control-regex -- finding them is the point
-const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f]|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
+const UNSTORABLE =
+  // eslint-disable-next-line no-control-regex -- finding them is the point
+  /[\u0000-\u0008\u000b\u000c\u000e-\u001f]|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
 
 const characters = (text: string): number => [...text].length;
 
 /** Text taken exactly as given, with its length counted in characters. */
 export function exactTextField(least: number, most: number, base = z.string('Required')) {
   return base
-    .refine((text) => !UNSTORABLE.test(text), { error: 'Holds a character that cannot be stored', abort: true })
-    .refine((text) => characters(text) >= least, least === 1 ? 'Required' : `Use at least ${least} characters`)
+    .refine((text) => !UNSTORABLE.test(text), {
+      error: 'Holds a character that cannot be stored',
+      abort: true,
+    })
+    .refine(
+      (text) => characters(text) >= least,
+      least === 1 ? 'Required' : `Use at least ${least} characters`,
+    )
     .refine((text) => characters(text) <= most, `Use at most ${most.toLocaleString('en')} characters`)
     .meta({ minLength: least, maxLength: most });
 }
 
-export const textField = (least: number, most: number) => exactTextField(least, most, z.string('Required').trim());
+export const textField = (least: number, most: number) =>
+  exactTextField(least, most, z.string('Required').trim());
 
 /** Text that may be left out. Blank counts as null, which clears it. */
 export function optionalTextField(most: number) {
@@ -117,7 +125,10 @@ export interface Page<T> {
 export const dayRangeFields = { from: dayField.optional(), to: dayField.optional() };
 
 /** For `.check()` on a schema that has `dayRangeFields`. */
-export const rangeInOrder = z.refine<{ from?: string; to?: string }>(({ from, to }) => !from || !to || from <= to, {
-  path: ['to'],
-  error: 'The end date is before the start date',
-});
+export const rangeInOrder = z.refine<{ from?: string; to?: string }>(
+  ({ from, to }) => !from || !to || from <= to,
+  {
+    path: ['to'],
+    error: 'The end date is before the start date',
+  },
+);

@@ -1,6 +1,13 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { choiceField, currencyField, instantSchema, moneySchema, optionalTextField, textField } from './fields';
+import {
+  choiceField,
+  currencyField,
+  instantSchema,
+  moneySchema,
+  optionalTextField,
+  textField,
+} from './fields';
 
 export const FUND_TYPES = ['personal', 'household', 'business', 'project', 'shared'] as const;
 export const roleSchema = choiceField(['owner', 'editor', 'viewer']);

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { flagField, instantSchema, moneySchema, pageQuery } from './fields';
+import { bareCode } from '../text';
+import { choiceField, flagField, idField, instantSchema, moneySchema, pageQuery } from './fields';
 import { roleSchema } from './fund';
 
 export const memberSchema = z.object({
@@ -16,3 +17,36 @@ export type Member = z.infer<typeof memberSchema>;
 
 export const memberListQuery = pageQuery.extend({ former: flagField.default(false) });
 export type MemberListQuery = z.output<typeof memberListQuery>;
+
+/** Ownership is transferred, never granted. */
+const grantedRoleSchema = choiceField(['editor', 'viewer']);
+export type GrantedRole = z.infer<typeof grantedRoleSchema>;
+
+export const roleInput = z.object({ role: grantedRoleSchema });
+export const transferInput = z.object({ userId: idField });
+export const memberInput = roleInput.extend(transferInput.shape);
+export const memberParams = z.object({ id: idField, userId: idField });
+export type MemberInput = z.output<typeof memberInput>;
+
+/** Someone whom the owner can add, because they share another fund. */
+export const candidateSchema = memberSchema
+  .pick({ userId: true, displayName: true })
+  .extend({ fundName: z.string() });
+export type Candidate = z.infer<typeof candidateSchema>;
+
+export const INVITE_CODE_LENGTH = 8;
+export const inviteParams = z.object({ code: idField.transform(bareCode) });
+
+export const inviteSchema = z.object({
+  code: z.string(),
+  fundId: z.string(),
+  role: grantedRoleSchema,
+  expiresAt: instantSchema,
+  usedCount: z.int(),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const invitePreviewSchema = inviteSchema
+  .pick({ fundId: true, role: true, expiresAt: true })
+  .extend({ fundName: z.string(), isMember: z.boolean() });
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;

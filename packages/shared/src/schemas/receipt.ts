@@ -11,3 +11,7 @@ export const receiptSchema = z.object({
   status: z.enum(['pending', 'uploaded', 'failed']),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
+
+/** `revision` is the fund's at which the receipt was added. */
+export const addedReceiptSchema = receiptSchema.extend({ revision: z.int() });
+export type AddedReceipt = z.infer<typeof addedReceiptSchema>;

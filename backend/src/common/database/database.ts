@@ -1,0 +1,48 @@
+import type { LiveMessage } from '@fundbook/shared';
+import type { Kysely } from 'kysely';
+import type { EventEmitter } from 'node:events';
+import type { Tables } from './tables';
+
+/** What a committed write tells every server process. */
+export type Signal =
+  | { type: 'fund'; fundId: string }
+  | { type: 'user'; userId: string; message: LiveMessage }
+  | { type: 'sessions'; userId: string }
+  /** Signals may have been lost, as when the database restarts. */
+  | { type: 'missed' };
+
+export type Signals = EventEmitter<{ signal: [Signal] }>;
+export type Engine = 'sqlite' | 'postgres';
+export type Reader = Kysely<Tables>;
+
+export type Writer = Reader & {
+  /** Sends the signal if, and after, this transaction commits. */
+  announce(signal: Signal): void;
+};
+
+/**
+ * Inside a transaction use only its own handle, await nothing but its queries, and catch none of their
+ * errors: SQLite has one connection to share, and PostgreSQL aborts at the first error.
+ */
+export interface Database {
+  engine: Engine;
+  signals: Signals;
+  /** For a single query, outside any transaction. */
+  direct: Reader;
+  /** Several quick queries on one snapshot. */
+  read<T>(work: (tx: Reader) => Promise<T>): Promise<T>;
+  /** The same for queries that may visit many rows, where they hold up no other request. */
+  scan<T>(work: (tx: Reader) => Promise<T>): Promise<T>;
+  /** Durable once it resolves. */
+  write<T>(work: (tx: Writer) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
+export function asWriter(tx: Reader, announced: Signal[]): Writer {
+  return Object.assign(tx, { announce: (signal: Signal) => void announced.push(signal) });
+}
+
+export function readSnapshot(kysely: Reader): Database['read'] {
+  return (work) =>
+    kysely.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work);
+}

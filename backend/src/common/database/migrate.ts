@@ -1,0 +1,23 @@
+import { Migrator, type Kysely } from 'kysely';
+import { SetupError } from '../errors';
+import type { Database, Engine } from './database';
+import { createLedger } from './migrations/0001-ledger';
+
+/** Add to the end. A released migration is never changed: users' databases have already run it. */
+const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
+  '0001-ledger': createLedger,
+};
+
+export async function migrate({ direct, engine }: Database): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, run]) => [name, { up: (db: Kysely<unknown>) => run(db, engine) }]),
+  );
+  const migrator = new Migrator({ db: direct, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new SetupError(
+      'This database was written by a newer release of Fundbook. Install that release, or restore a backup made with this one.',
+    );
+  }
+  if (error) throw error;
+}

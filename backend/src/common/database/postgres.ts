@@ -1,0 +1,48 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import { EventEmitter } from 'node:events';
+import pg from 'pg';
+import { asWriter, readSnapshot, type Database, type Reader, type Signal, type Signals } from './database';
+import { integersPlugin } from './integers';
+import { SIGNAL_CHANNEL, listenForSignals } from './postgres-listener';
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, BigInt);
+// The sum of a bigint column is a numeric.
+types.setTypeParser(pg.types.builtins.NUMERIC, BigInt);
+
+export async function openPostgres(url: string, log: FastifyBaseLogger): Promise<Database> {
+  const settings = { connectionString: url, types, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const signals: Signals = new EventEmitter();
+  const stopListening = await listenForSignals(settings, signals, log);
+
+  function kyselyOnPool(max: number): Reader {
+    const pool = new pg.Pool({ ...settings, max });
+    // An unheard error event would end the process. The pool drops the connection, and its query fails.
+    pool.on('error', () => {});
+    pool.on('connect', (client) =>
+      client.on('error', (err) => log.warn({ err }, 'lost a database connection')),
+    );
+    return new Kysely({ plugins: [integersPlugin], dialect: new PostgresDialect({ pool }) });
+  }
+  const main = kyselyOnPool(10);
+  const scanners = kyselyOnPool(4);
+
+  return {
+    engine: 'postgres',
+    signals,
+    direct: main,
+    read: readSnapshot(main),
+    scan: readSnapshot(scanners),
+    write: (work) =>
+      main.transaction().execute(async (tx) => {
+        const announced: Signal[] = [];
+        const result = await work(asWriter(tx, announced));
+        for (const signal of announced) {
+          await sql`select pg_notify(${SIGNAL_CHANNEL}, ${JSON.stringify(signal)})`.execute(tx);
+        }
+        return result;
+      }),
+    close: async () => void (await Promise.all([stopListening(), main.destroy(), scanners.destroy()])),
+  };
+}

@@ -1,0 +1,36 @@
+// JavaScript, type-checked through JSDoc, because worker threads load it with no compiler.
+import Sqlite from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
+
+/**
+ * @param {string} file
+ * @param {{ readonly: boolean }} options
+ */
+export function connectSqlite(file, { readonly }) {
+  const connection = new Sqlite(file, { readonly, timeout: 10_000 }).defaultSafeIntegers();
+  if (!readonly) {
+    connection.pragma('journal_mode = WAL');
+    connection.pragma('synchronous = FULL');
+    connection.pragma('foreign_keys = ON');
+    // A deleted account's name must not linger in free pages.
+    connection.pragma('secure_delete = ON');
+  }
+  /** @type {LRUCache<string, Sqlite.Statement>} */
+  const statements = new LRUCache({ max: 400, memoMethod: (sql) => connection.prepare(sql) });
+
+  return {
+    /**
+     * @param {string} sql
+     * @param {readonly unknown[]} parameters
+     * @returns {import('kysely').QueryResult<unknown>}
+     */
+    run(sql, parameters) {
+      // After some failures, such as a full disk, SQLite has rolled back by itself.
+      if (sql === 'rollback' && !connection.inTransaction) return { rows: [] };
+      const statement = statements.memo(sql);
+      if (statement.reader) return { rows: statement.all(parameters) };
+      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    },
+    close: () => void connection.close(),
+  };
+}

@@ -1,0 +1,68 @@
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+  type QueryResult,
+  type TransactionSettings,
+} from 'kysely';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+export interface SqliteRunner {
+  run(sql: string, parameters: readonly unknown[]): QueryResult<unknown> | Promise<QueryResult<unknown>>;
+  close(): void | Promise<void>;
+}
+
+/** Starts at its first query, so that commands which never scan start no thread. */
+export function threadRunner(file: string): SqliteRunner {
+  let thread: Worker | undefined;
+  return {
+    async run(sql, parameters) {
+      thread ??= new Worker(new URL('./sqlite-thread.mjs', import.meta.url), {
+        workerData: file,
+        execArgv: [],
+      }).once('exit', () => (thread = undefined));
+      thread.postMessage({ sql, parameters });
+      const [{ result, failure }] = await once(thread, 'message');
+      if (failure) throw new Error(failure);
+      return result;
+    },
+    async close() {
+      if (!thread) return;
+      thread.postMessage('close');
+      await once(thread, 'exit');
+    },
+  };
+}
+
+/**
+ * Lends each runner to one transaction at a time. Kysely's own SQLite driver prepares every statement anew
+ * and begins writes as DEFERRED, which fails when another process holds the file.
+ */
+export function sqliteDriver(runners: SqliteRunner[]): Driver {
+  const idle = runners.map((runner): DatabaseConnection => ({
+    executeQuery: async <R>({ sql, parameters }: CompiledQuery) =>
+      runner.run(sql, parameters) as QueryResult<R>,
+    streamQuery() {
+      throw new Error('Read in pages instead of streaming');
+    },
+  }));
+  const waiting: ((connection: DatabaseConnection) => void)[] = [];
+  const command = async (connection: DatabaseConnection, sql: string) =>
+    void (await connection.executeQuery(CompiledQuery.raw(sql)));
+
+  return {
+    init: async () => {},
+    acquireConnection: async () => idle.pop() ?? new Promise((resolve) => waiting.push(resolve)),
+    async releaseConnection(connection) {
+      const next = waiting.shift();
+      if (next) next(connection);
+      else idle.push(connection);
+    },
+    beginTransaction: (connection, { accessMode }: TransactionSettings) =>
+      command(connection, accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    commitTransaction: (connection) => command(connection, 'commit'),
+    rollbackTransaction: (connection) => command(connection, 'rollback'),
+    destroy: async () => void (await Promise.all(runners.map((runner) => runner.close()))),
+  };
+}

@@ -1,0 +1,29 @@
+import { LIMITS } from '@fundbook/shared';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal, invalidField } from '../errors';
+
+/** Spread into an upload route's schema. */
+export const IMAGE_UPLOAD = {
+  consumes: ['multipart/form-data'],
+  description: 'Send a JPEG, PNG or WebP of at most 5 MB as the multipart field `file`.',
+};
+
+const tooLarge = () => new Refusal('too_large', 'An image can be at most 5 MB.');
+
+export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  if (!request.isMultipart()) throw new Refusal('unsupported_type', 'Send the image as multipart/form-data.');
+  try {
+    const part = await request.file({ limits: { fileSize: LIMITS.imageBytes, fields: 10, fieldSize: 1024 } });
+    if (part?.fieldname !== 'file') throw invalidField('file', 'Attach the image as the field "file"');
+    const bytes = await part.toBuffer();
+    // toBuffer can return a cut file without an error.
+    if (part.file.truncated) throw tooLarge();
+    return bytes;
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
+    throw invalidField('file', 'The upload was incomplete or malformed');
+  }
+}
+
+export const sendJpeg = (reply: FastifyReply, bytes: Buffer) => reply.type('image/jpeg').send(bytes);

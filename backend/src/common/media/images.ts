@@ -1,0 +1,74 @@
+import { LIMITS } from '@fundbook/shared';
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { Refusal, notFound } from '../errors';
+import type { Services } from '../services';
+import { discardImages } from './store';
+
+// Every other decoder stays off, so that no upload reaches an SVG or TIFF parser.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+sharp.cache(false);
+
+export interface StoredImage {
+  storageKey: string;
+  width: number;
+  height: number;
+  sizeBytes: number;
+}
+
+function unreadable(cause: unknown): never {
+  throw new Refusal('unsupported_type', 'This file is not a readable JPEG, PNG or WebP image.', { cause });
+}
+
+async function toUprightJpeg(upload: Buffer) {
+  if (upload.length === 0) unreadable('empty');
+  const image = sharp(upload, { limitInputPixels: false, failOn: 'error' });
+  const { width, height } = await image.metadata().catch(unreadable);
+  if (width * height > LIMITS.imagePixels) {
+    throw new Refusal('too_large', `An image can have at most ${LIMITS.imagePixels / 1e6} megapixels.`);
+  }
+  return image
+    .autoOrient()
+    .resize(LIMITS.imageSide, LIMITS.imageSide, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 80 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(unreadable);
+}
+
+/**
+ * Stores an upload as an upright JPEG with no metadata, then lets `record` refer to it. The file goes again
+ * if `record` refuses, or answers with another image.
+ */
+export async function storeImage<T extends { storageKey: string }>(
+  services: Services,
+  upload: Buffer,
+  record: (image: StoredImage) => Promise<T>,
+): Promise<T> {
+  const { data, info } = await toUprightJpeg(upload);
+  const storageKey = `${randomUUID()}.jpg`;
+  await services.media.put(storageKey, data);
+  try {
+    const recorded = await record({
+      storageKey,
+      width: info.width,
+      height: info.height,
+      sizeBytes: info.size,
+    });
+    if (recorded.storageKey !== storageKey) await discardImages(services, [storageKey]);
+    return recorded;
+  } catch (error) {
+    // After any other failure the commit may have happened, and a spare file is better than a lost one.
+    if (error instanceof Refusal) await discardImages(services, [storageKey]);
+    throw error;
+  }
+}
+
+export async function loadImage({ media }: Services, storageKey: string): Promise<Buffer> {
+  const bytes = await media.get(storageKey);
+  if (!bytes) throw notFound('image');
+  return bytes;
+}

@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { entrySchema } from './entry';
+import { dayField, flowSchema, moneySchema } from './fields';
+import { fundSchema } from './fund';
+
+export const dashboardQuery = z.object({
+  today: dayField.optional().meta({ description: "The device's day; by default the server's, in UTC" }),
+});
+
+const monthFlowSchema = z.object({ month: z.string(), income: moneySchema, expense: moneySchema });
+
+const dashboardFundSchema = fundSchema.extend({
+  /** The months that have entries, from the chart's first month on, future ones too. */
+  months: z.array(monthFlowSchema),
+});
+
+const currencySummarySchema = z.object({
+  currency: z.string(),
+  balance: moneySchema,
+  month: flowSchema,
+  months: z.array(monthFlowSchema.extend({ balance: moneySchema })),
+});
+
+export const dashboardSchema = z.object({
+  today: z.string(),
+  currencies: z.array(currencySummarySchema),
+  funds: z.array(dashboardFundSchema),
+  /** Last month from its first day to the same day as today, for each currency. */
+  lastMonthToDate: z.array(z.object({ currency: z.string(), income: moneySchema, expense: moneySchema })),
+  /** Expense by category name, from this month on. `name` is null for uncategorised entries. */
+  spending: z.array(
+    z.object({ currency: z.string(), month: z.string(), name: z.string().nullable(), expense: moneySchema }),
+  ),
+  latest: z.array(entrySchema),
+});
+
+export type Dashboard = z.infer<typeof dashboardSchema>;
+export type DashboardFund = z.infer<typeof dashboardFundSchema>;
+export type CurrencySummary = z.infer<typeof currencySummarySchema>;
