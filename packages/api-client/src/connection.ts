@@ -1,0 +1,101 @@
+import type { SignedIn } from '@fundbook/shared';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import { RequestFailure, hasCode } from './failure';
+import { createTransport, type TransportOptions } from './transport';
+
+export interface Tokens {
+  accessToken: string | null;
+  refreshToken: string | null;
+}
+
+export interface ConnectionOptions extends TransportOptions {
+  userId: string;
+  tokens: Tokens;
+  /** Awaited before the new tokens are used. */
+  onRenewed(signedIn: SignedIn): Promise<void>;
+  /** The server refused to renew. An unreachable server never causes this. */
+  onEnded(): void;
+}
+
+const ended = () => new RequestFailure('unauthenticated', 'Sign in to continue.');
+
+/** One account's way to the server. It never sends as anyone else, and sends nothing once closed. */
+export class Connection {
+  private readonly http: AxiosInstance;
+  private tokens: Tokens;
+  private renewal: Promise<string> | undefined;
+  private isClosed = false;
+
+  constructor(private readonly options: ConnectionOptions) {
+    this.http = createTransport(options);
+    this.tokens = options.tokens;
+  }
+
+  get refreshToken(): string | null {
+    return this.tokens.refreshToken;
+  }
+
+  close(): void {
+    this.isClosed = true;
+  }
+
+  /** The access token, renewed first if there is none or it is the one just refused. Callers share one renewal. */
+  async accessToken(refused?: string): Promise<string> {
+    if (this.isClosed) throw ended();
+    const current = this.tokens.accessToken;
+    if (current && current !== refused && !this.renewal) return current;
+    return (this.renewal ??= this.renew().finally(() => (this.renewal = undefined)));
+  }
+
+  async request<T>(config: AxiosRequestConfig): Promise<T> {
+    const send = async (token: string) =>
+      (
+        await this.http.request<T>({
+          ...config,
+          headers: { ...config.headers, Authorization: `Bearer ${token}` },
+        })
+      ).data;
+    const token = await this.accessToken();
+    try {
+      return await send(token);
+    } catch (error) {
+      if (!hasCode(error, 'unauthenticated')) throw error;
+      return send(await this.accessToken(token));
+    }
+  }
+
+  get<T>(url: string, params?: object): Promise<T> {
+    return this.request({ url, params });
+  }
+
+  post<T = void>(url: string, data: object = {}): Promise<T> {
+    return this.request({ method: 'POST', url, data });
+  }
+
+  patch<T>(url: string, data: object): Promise<T> {
+    return this.request({ method: 'PATCH', url, data });
+  }
+
+  delete(url: string): Promise<void> {
+    return this.request({ method: 'DELETE', url });
+  }
+
+  private async renew(): Promise<string> {
+    try {
+      const { data } = await this.http.post<SignedIn>('/auth/refresh', {
+        refreshToken: this.refreshToken ?? undefined,
+      });
+      // Tabs share one cookie, and another tab may have signed in as someone else.
+      if (this.isClosed || data.user.id !== this.options.userId) throw ended();
+      await this.options.onRenewed(data);
+      this.tokens = data;
+      return data.accessToken;
+    } catch (error) {
+      if (hasCode(error, 'unauthenticated') && !this.isClosed) {
+        this.close();
+        this.options.onEnded();
+      }
+      throw error;
+    }
+  }
+}
