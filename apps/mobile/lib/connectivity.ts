@@ -1,0 +1,30 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+// Being online means that our server answers. Requests report that, and the device reports losing its network.
+onlineManager.setEventListener(() => undefined);
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  return () => subscription.remove();
+});
+
+export const noteReachable = (isReachable: boolean) => onlineManager.setOnline(isReachable);
+
+/** Calls `resume` when the network, the server or the user comes back. Answers the function that stops it. */
+export function watchConnectivity(origin: string, resume: () => void): () => void {
+  // Left unconfigured, NetInfo would call a Google address.
+  NetInfo.configure({ reachabilityUrl: `${origin}/api/health`, reachabilityShouldRun: () => false });
+  let hadNetwork = true;
+  const stops = [
+    NetInfo.addEventListener(({ isConnected }) => {
+      const hasNetwork = isConnected !== false;
+      if (!hasNetwork) noteReachable(false);
+      else if (!hadNetwork) resume();
+      hadNetwork = hasNetwork;
+    }),
+    onlineManager.subscribe((isOnline) => isOnline && resume()),
+    focusManager.subscribe((isFocused) => isFocused && resume()),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

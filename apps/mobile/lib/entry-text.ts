@@ -1,0 +1,69 @@
+import {
+  UNCATEGORISED,
+  editsBetween,
+  isolated,
+  type EntryContent,
+  type EntrySnapshot,
+  type Line,
+} from '@fundbook/shared';
+import { KIND_LABELS } from '@/constants/labels';
+import { dayText, moneyText } from './format';
+import { SEPARATORS } from './locale';
+
+/** A plain decimal as it is typed on this device. */
+export const typedDecimal = (decimal: string) => decimal.replace('.', SEPARATORS.decimal);
+
+/** The best short name that an entry has. */
+export function entryTitle(entry: EntrySnapshot): string {
+  const note = entry.note?.split('\n')[0];
+  return (
+    entry.beneficiary ?? note ?? entry.lineItems[0]?.product ?? entry.categoryName ?? KIND_LABELS[entry.kind]
+  );
+}
+
+export const signedAmount = ({ kind, amount }: EntryContent) => (kind === 'income' ? amount : `-${amount}`);
+
+export const lineText = ({ qty, unitPrice }: Line) => `${typedDecimal(qty)} × ${typedDecimal(unitPrice)}`;
+
+export type NameOf = (userId: string, otherwise?: string) => string;
+
+interface FieldText {
+  label: string;
+  /** Null for an empty field. */
+  of(entry: EntrySnapshot & { memberName?: string }, nameOf: NameOf): string | null;
+}
+
+export const ENTRY_FIELDS: Record<keyof EntryContent, FieldText> = {
+  kind: { label: 'Kind', of: ({ kind }) => KIND_LABELS[kind] },
+  amount: { label: 'Amount', of: ({ amount }) => moneyText(amount) },
+  date: { label: 'Date', of: ({ date }) => dayText(date) },
+  categoryId: { label: 'Category', of: ({ categoryName }) => categoryName ?? UNCATEGORISED },
+  memberId: { label: 'Member', of: ({ memberId, memberName }, nameOf) => nameOf(memberId, memberName) },
+  beneficiary: { label: 'Beneficiary', of: ({ beneficiary }) => beneficiary },
+  invoiceNo: { label: 'Invoice number', of: ({ invoiceNo }) => invoiceNo },
+  note: { label: 'Note', of: ({ note }) => note },
+  lineItems: {
+    label: 'Line items',
+    of: ({ lineItems }) =>
+      lineItems.map((line) => `${isolated(line.product)} ${lineText(line)}`).join(', ') || null,
+  },
+};
+
+export const fieldsChanged = (before: EntryContent, after: EntryContent) =>
+  Object.keys(editsBetween(before, after)) as (keyof EntryContent)[];
+
+/** One line for each field that differs: "Amount 120.50 → 125.00". */
+export function changeLines(before: EntrySnapshot, after: EntrySnapshot, nameOf: NameOf): string[] {
+  return fieldsChanged(before, after).map((field) => {
+    const { label, of } = ENTRY_FIELDS[field];
+    const [from, to] = [before, after].map((entry) => isolated(of(entry, nameOf) ?? '(none)'));
+    return `${label} ${from} → ${to}`;
+  });
+}
+
+export const ENTRY_VERBS = {
+  entry_added: 'added',
+  entry_changed: 'changed',
+  entry_deleted: 'deleted',
+  entry_restored: 'restored',
+} as const;

@@ -1,0 +1,19 @@
+import { createStore, del, get, set } from 'idb-keyval';
+import { jpegUri } from '../jpeg-uri';
+import type { ImageVault } from '../sync/device';
+
+const store = createStore('fundbook', 'queued-receipts');
+
+async function load(id: string): Promise<ArrayBuffer> {
+  const bytes = await get<ArrayBuffer>(id, store);
+  if (!bytes) throw new Error('The image is no longer on this device.');
+  return bytes;
+}
+
+export const imageVault: ImageVault = {
+  // Bytes and not a Blob, which Safari cannot store in a private window.
+  keep: async (id, uri) => set(id, await (await fetch(uri)).arrayBuffer(), store),
+  upload: async (id, send) => send(new Blob([await load(id)], { type: 'image/jpeg' })),
+  preview: async (id) => jpegUri(await load(id)),
+  discard: (id) => del(id, store),
+};

@@ -1,0 +1,52 @@
+import { LIMITS } from '@fundbook/shared';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+export type PhotoSource = 'camera' | 'gallery';
+
+const JPEG = { format: SaveFormat.JPEG, compress: 0.7 };
+
+/** Asks for the permission on first need. Answers no photos if the user backs out. */
+export async function pickPhotos(
+  source: PhotoSource,
+  most: number,
+): Promise<ImagePicker.ImagePickerAsset[] | 'denied'> {
+  const isCamera = source === 'camera';
+  const { granted } = await (isCamera
+    ? ImagePicker.requestCameraPermissionsAsync()
+    : ImagePicker.requestMediaLibraryPermissionsAsync());
+  if (!granted) return 'denied';
+  const { assets } = await (isCamera
+    ? ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
+    : ImagePicker.launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: most > 1,
+        selectionLimit: most,
+      }));
+  return assets ?? [];
+}
+
+/** Answers the URI of a JPEG whose longest side is at most 1600 px. */
+export async function shrinkPhoto({
+  uri,
+  mimeType,
+}: Pick<ImagePicker.ImagePickerAsset, 'uri' | 'mimeType'>): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  // Measured once decoded, because the picker's own figures can ignore the photo's rotation.
+  const original = await context.renderAsync();
+  const scale = Math.min(1, LIMITS.imageSide / Math.max(original.width, original.height));
+  const size = {
+    width: Math.max(1, Math.round(original.width * scale)),
+    height: Math.max(1, Math.round(original.height * scale)),
+  };
+  if (scale < 1) context.resize(size);
+
+  // A JPEG turns transparency black. A browser can paint white behind it; Android leaves that to the server.
+  if (Platform.OS === 'web') context.extent({ ...size, backgroundColor: '#ffffff' });
+  const mayBeTransparent = Platform.OS === 'android' && /png|webp/.test(mimeType ?? '');
+  const saved = await (
+    await context.renderAsync()
+  ).saveAsync(mayBeTransparent ? { ...JPEG, format: SaveFormat.WEBP } : JPEG);
+  return saved.uri;
+}

@@ -1,0 +1,10 @@
+import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+
+/** Must finish before Skia is imported. */
+export async function prepareSkia(): Promise<void> {
+  // Without WebGL, Skia would draw nothing and report nothing.
+  const webgl = document.createElement('canvas').getContext('webgl');
+  if (!webgl) throw new Error('This browser has no WebGL');
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
+  await LoadSkiaWeb({ locateFile: () => wasmUrl });
+}

@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** A small JSON value that outlasts the app. */
+export function storedValue<T>(name: string) {
+  const key = `fundbook.${name}`;
+  return {
+    load: async (): Promise<T | null> => JSON.parse((await AsyncStorage.getItem(key)) ?? 'null'),
+    save: (value: T) => AsyncStorage.setItem(key, JSON.stringify(value)),
+    clear: () => AsyncStorage.removeItem(key),
+  };
+}

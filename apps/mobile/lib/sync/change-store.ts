@@ -1,0 +1,107 @@
+import { createStore } from 'zustand/vanilla';
+import type { Device, TabChannel } from './device';
+import { QUEUE_FORMAT, isUnsent, type PendingChange } from './pending-change';
+
+interface Update {
+  put?: PendingChange[];
+  removed?: string[];
+}
+
+/** One account's queue: each change under its own key in storage, and all of them in order in memory. */
+export class ChangeStore {
+  readonly state = createStore<PendingChange[]>(() => []);
+  private readonly prefix: string;
+  private readonly tabs: TabChannel<Update>;
+
+  constructor(
+    private readonly device: Device,
+    userId: string,
+  ) {
+    this.prefix = `fundbook.change.${userId}.`;
+    this.tabs = device.openTabChannel<Update>(this.prefix, (update) => this.apply(update));
+  }
+
+  get all(): PendingChange[] {
+    return this.state.getState();
+  }
+
+  async load(): Promise<void> {
+    const { storage } = this.device;
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
+    const stored: PendingChange[] = (await storage.multiGet(keys)).flatMap(([, json]) =>
+      json ? JSON.parse(json) : [],
+    );
+    // A record from a newer release is left in storage for that release to send.
+    this.apply({ put: stored.filter((change) => change.format === QUEUE_FORMAT) });
+  }
+
+  /** Stores all the changes or none, and shows them only once they are stored. */
+  async add(changes: PendingChange[]): Promise<void> {
+    try {
+      await this.write(changes);
+    } catch (error) {
+      await this.erase(changes);
+      throw error;
+    }
+    this.share({ put: changes });
+  }
+
+  /** If this cannot be stored, the change is at worst sent again after a restart, which is harmless. */
+  async update(
+    id: string,
+    progress: Partial<Pick<PendingChange, 'status' | 'attempts' | 'inDoubt'>>,
+  ): Promise<void> {
+    const current = this.all.find((change) => change.id === id);
+    if (!current || !isUnsent(current)) return;
+    const next = { ...current, ...progress };
+    this.share({ put: [next] });
+    await this.write([next]).catch(() => {});
+  }
+
+  async remove(changes: PendingChange[]): Promise<void> {
+    await this.erase(changes);
+    this.share({ removed: changes.map(({ id }) => id) });
+  }
+
+  /** Forgets applied changes. Other tabs are not told: each needs them until its own figures are new enough. */
+  async retire(changes: PendingChange[]): Promise<void> {
+    await this.erase(changes);
+    this.apply({ removed: changes.map(({ id }) => id) });
+  }
+
+  close(): void {
+    this.tabs.close();
+  }
+
+  private write(changes: PendingChange[]): Promise<void> {
+    return this.device.storage.multiSet(
+      changes.map((change) => [this.prefix + change.id, JSON.stringify(change)]),
+    );
+  }
+
+  private async erase(changes: PendingChange[]): Promise<void> {
+    if (changes.length === 0) return;
+    await this.device.storage.multiRemove(changes.map(({ id }) => this.prefix + id));
+    const images = changes.filter(({ table, op }) => table === 'receipts' && op === 'insert');
+    await Promise.allSettled(images.map(({ id }) => this.device.images.discard(id)));
+  }
+
+  private share(update: Update): void {
+    this.apply(update);
+    this.tabs.tell(update);
+  }
+
+  private apply({ put = [], removed = [] }: Update): void {
+    if (put.length + removed.length === 0) return;
+    const byId = new Map(this.all.map((change) => [change.id, change]));
+    for (const change of put) {
+      // Two tabs can send one change, and the one that got through has the last word.
+      if (byId.get(change.id)?.status.state !== 'applied') byId.set(change.id, change);
+    }
+    for (const id of removed) byId.delete(id);
+    this.state.setState(
+      [...byId.values()].sort((a, b) => a.order - b.order),
+      true,
+    );
+  }
+}

@@ -1,0 +1,127 @@
+import { RequestFailure, hasCode, type FundbookApi } from '@fundbook/api-client';
+import type { Entry } from '@fundbook/shared';
+import type { ChangeStore } from './change-store';
+import { deliver } from './delivery';
+import type { Device } from './device';
+import { MOST_ATTEMPTS, isUnsent, standing, unsentChangesTo, type PendingChange } from './pending-change';
+
+const LONGEST_WAIT_MS = 30_000;
+const KEYS_PER_QUESTION = 50;
+
+export const backoffMs = (failures: number) => Math.min(1000 * 2 ** failures, LONGEST_WAIT_MS);
+
+/** Sends the queue in order, one change at a time. */
+export class Sender {
+  private isSending = false;
+  private isStopped = false;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  /** Set while the server has asked for, or needs, a rest that new changes must not cut short. */
+  private isResting = false;
+  private timesUnreachable = 0;
+
+  constructor(
+    private readonly store: ChangeStore,
+    private readonly api: FundbookApi,
+    private readonly device: Device,
+  ) {}
+
+  /** Call it after adding a change, on reconnecting, and on returning to the app. */
+  wake(): void {
+    if (this.isSending || this.isResting) return;
+    clearTimeout(this.timer);
+    this.isSending = true;
+    void this.sendAll();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.timer);
+  }
+
+  /**
+   * Reads figures so that each change counts exactly once. Figures can include a change whose answer is late
+   * or lost, so before they are shown the server is asked about every change that is still in doubt.
+   */
+  async readExactly<T>(read: () => Promise<T>): Promise<T> {
+    const figures = await read();
+    const keys = this.store.all.filter((change) => change.inDoubt && isUnsent(change)).map(({ id }) => id);
+    for (let start = 0; start < keys.length; start += KEYS_PER_QUESTION) {
+      const { items } = await this.api.entries.appliedKeys(keys.slice(start, start + KEYS_PER_QUESTION));
+      for (const { key, revision } of items) await this.markApplied(key, revision);
+      if (items.length > 0) this.wake();
+    }
+    return figures;
+  }
+
+  private markApplied(id: string, revision: number): Promise<void> {
+    return this.store.update(id, { status: { state: 'applied', revision }, inDoubt: false });
+  }
+
+  private async sendAll(): Promise<void> {
+    try {
+      for (let next; !this.isStopped && (next = standing(this.store.all).find(isUnsent));) {
+        if (!(await this.send(next))) break;
+      }
+    } finally {
+      this.isSending = false;
+    }
+  }
+
+  /** Answers whether to go straight on to the next change. */
+  private async send(change: PendingChange): Promise<boolean> {
+    if (!change.inDoubt) await this.store.update(change.id, { inDoubt: true });
+    try {
+      await this.markApplied(change.id, await deliver(this.api, this.device.images, change));
+      this.timesUnreachable = 0;
+      return true;
+    } catch (error) {
+      return this.afterFailure(change, error);
+    }
+  }
+
+  private async afterFailure(change: PendingChange, error: unknown): Promise<boolean> {
+    // None of these is the change's fault, so they use up no attempt.
+    if (hasCode(error, 'unreachable', 'unauthenticated'))
+      return this.waitFor(backoffMs(this.timesUnreachable++), false);
+    if (hasCode(error, 'rate_limited')) return this.waitFor((error.retryAfterSeconds ?? 30) * 1000, true);
+
+    if (hasCode(error, 'version_conflict')) {
+      await this.noteConflict(change, error.body?.entry as Entry);
+      return true;
+    }
+    const attempts = change.attempts + 1;
+    const isFinal = error instanceof RequestFailure && !hasCode(error, 'internal', 'unavailable');
+    if (!isFinal && attempts < MOST_ATTEMPTS) {
+      await this.store.update(change.id, { attempts });
+      return this.waitFor(backoffMs(attempts), true);
+    }
+    await this.store.update(change.id, {
+      attempts,
+      status: { state: 'failed', reason: reasonFor(change, error) },
+      inDoubt: !isFinal,
+    });
+    return true;
+  }
+
+  private noteConflict(change: PendingChange, serverEntry: Entry): Promise<void> {
+    const isAlone = unsentChangesTo(serverEntry.id, this.store.all).length === 1;
+    // Two people deleted the same entry, so there is nothing to decide.
+    if (isAlone && change.op === 'delete' && serverEntry.deleted) return this.markApplied(change.id, 0);
+    return this.store.update(change.id, { status: { state: 'conflict', serverEntry }, inDoubt: false });
+  }
+
+  private waitFor(ms: number, isResting: boolean): false {
+    if (this.isStopped) return false;
+    this.isResting = isResting;
+    this.timer = setTimeout(() => {
+      this.isResting = false;
+      this.wake();
+    }, ms * this.device.pace);
+    return false;
+  }
+}
+
+function reasonFor(change: PendingChange, error: unknown): string {
+  if (hasCode(error, 'not_found')) return `You are no longer a member of ${change.fund.name}.`;
+  return error instanceof RequestFailure ? error.message : 'The image could not be read from this device.';
+}

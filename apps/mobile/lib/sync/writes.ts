@@ -1,0 +1,78 @@
+import {
+  contentOf,
+  editedContent,
+  editsBetween,
+  numberedLines,
+  type Entry,
+  type EntryContent,
+} from '@fundbook/shared';
+import type { Write } from './pending-change';
+
+/** An entry's content, with the names to show for it until the server's copy arrives. */
+export type NamedContent = EntryContent & Pick<Entry, 'categoryName' | 'memberName'>;
+
+export interface Author {
+  id: string;
+  name: string;
+}
+
+function entryWith(base: Omit<Entry, keyof NamedContent>, content: NamedContent): Entry {
+  const { categoryName, memberName } = content;
+  return {
+    ...base,
+    ...contentOf(content),
+    categoryName,
+    memberName,
+    lineItems: numberedLines(base.id, content.lineItems),
+  };
+}
+
+export function insertion(ids: { id: string; fundId: string }, author: Author, content: NamedContent): Write {
+  const now = new Date();
+  const base = {
+    ...ids,
+    authorId: author.id,
+    authorName: author.name,
+    receipts: [],
+    version: 1,
+    deleted: false,
+    // Above any position that the server gives, so that it leads its day.
+    position: now.getTime(),
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+  };
+  return { table: 'entries', op: 'insert', payload: { entry: entryWith(base, content), before: null } };
+}
+
+/**
+ * The writes that take an entry to this content, or delete it. The server raises the version by exactly one
+ * for each, so each can name the version of the one before it without waiting for an answer.
+ */
+export function amendments(start: Entry, goal: NamedContent | 'deleted'): Write[] {
+  const writes: Write[] = [];
+  let before = start;
+  function step(op: 'update' | 'delete', next: Entry) {
+    const entry = { ...next, version: before.version + 1 };
+    writes.push({ table: 'entries', op, payload: { entry, before } });
+    before = entry;
+  }
+  if (goal === 'deleted') {
+    if (!before.deleted) step('delete', { ...before, deleted: true });
+    return writes;
+  }
+  if (before.deleted) step('update', { ...before, deleted: false });
+  if (Object.keys(editsBetween(before, goal)).length > 0) step('update', entryWith(before, goal));
+  return writes;
+}
+
+/** The server's copy, with only the fields that this user changed laid over it. */
+export function reapplied(server: Entry, seen: Entry, mine: Entry): NamedContent {
+  const edits = editsBetween(seen, mine);
+  // Line items that someone added meanwhile would silently overrule a typed amount.
+  if (edits.amount && mine.lineItems.length === 0) edits.lineItems = [];
+  return {
+    ...editedContent(server, edits, server.authorId),
+    categoryName: ('categoryId' in edits ? mine : server).categoryName,
+    memberName: ('memberId' in edits ? mine : server).memberName,
+  };
+}
