@@ -1,0 +1,1 @@
+export { FundForm as default } from '@/components/funds/FundForm';

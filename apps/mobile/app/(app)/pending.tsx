@@ -1,0 +1,1 @@
+export { PendingChanges as default } from '@/components/sync/PendingChanges';

@@ -1,0 +1,34 @@
+import { useState, type ReactNode } from 'react';
+import { Button, Screen, type ScreenProps } from '@/components/ui';
+import { useSession } from '@/context/session';
+import { CAN_CHOOSE_SERVER } from '@/lib/platform/server-address';
+import { ServerSheet } from './ServerSheet';
+
+/** Props for the field that names an account. */
+export const IDENTIFIER_INPUT = {
+  label: 'Username or email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'username',
+  inputMode: 'email',
+} as const;
+
+/** A screen before sign-in. On a phone it ends with the server's address, which it asks for if there is none. */
+export function AuthScreen({ children, ...screen }: ScreenProps & { children: ReactNode }) {
+  const origin = useSession((session) => session.origin);
+  const [isChoosing, setIsChoosing] = useState(!origin);
+  return (
+    <Screen {...screen}>
+      {children}
+      {CAN_CHOOSE_SERVER && (
+        <Button
+          kind="link"
+          icon="server"
+          label={origin ? `Server: ${origin}` : 'Set your server'}
+          onPress={() => setIsChoosing(true)}
+        />
+      )}
+      {isChoosing && <ServerSheet origin={origin} onClose={() => setIsChoosing(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { recoverInput } from '@fundbook/shared';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { Button, Failure, FormInput, Text } from '@/components/ui';
+import { authApi, startSession } from '@/context/session';
+import { useSubmit } from '@/hooks/actions';
+import { AuthScreen, IDENTIFIER_INPUT } from './AuthScreen';
+import { PasswordInput } from './PasswordInput';
+
+export function Recover() {
+  const form = useForm({
+    resolver: zodResolver(recoverInput),
+    defaultValues: { identifier: '', recoveryCode: '', password: '' },
+  });
+  const { submit, isBusy, failure } = useSubmit(form, async (input) =>
+    startSession(await authApi().recover(input)),
+  );
+  return (
+    <AuthScreen title="Reset password" parent="/sign-in">
+      <Text tone="secondary">
+        Use the recovery code that you saved when you signed up. Your other devices will be signed out.
+      </Text>
+      <FormInput control={form.control} name="identifier" {...IDENTIFIER_INPUT} />
+      <FormInput
+        control={form.control}
+        name="recoveryCode"
+        label="Recovery code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      <PasswordInput control={form.control} name="password" label="New password" isNew onSubmit={submit} />
+      <Failure message={failure} />
+      <Button label="Reset password" busy={isBusy} onPress={submit} />
+    </AuthScreen>
+  );
+}

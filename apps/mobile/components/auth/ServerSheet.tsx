@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { Button, Failure, FormInput, Sheet } from '@/components/ui';
+import { authApi, chooseServer } from '@/context/session';
+import { useSubmit } from '@/hooks/actions';
+
+const ADDRESS = /^(https?:\/\/)?([^\s/@?#]+)([/?#]\S*)?$/i;
+
+/** People paste any page of their server, with or without its scheme. */
+const serverForm = z.object({
+  address: z
+    .string()
+    .trim()
+    .regex(ADDRESS, 'Enter an address such as funds.example.org')
+    .transform((typed) =>
+      typed.replace(ADDRESS, (_all, scheme = 'https://', host) => scheme + host).toLowerCase(),
+    ),
+});
+
+export function ServerSheet({ origin, onClose }: { origin: string; onClose(): void }) {
+  const form = useForm({ resolver: zodResolver(serverForm), defaultValues: { address: origin } });
+  const { submit, isBusy, failure } = useSubmit(form, async ({ address }) => {
+    await authApi(address).health();
+    await chooseServer(address);
+    onClose();
+  });
+  return (
+    <Sheet title="Your server" onClose={onClose}>
+      <FormInput
+        control={form.control}
+        name="address"
+        label="Server address"
+        hint="Whoever runs your Fundbook server can tell you."
+        placeholder="funds.example.org"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={() => submit()}
+      />
+      <Failure message={failure} />
+      <Button label="Use this server" busy={isBusy} onPress={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { signInInput } from '@fundbook/shared';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { Button, Column, FormInput, IconTile, Inline, Text } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { authApi, startSession } from '@/context/session';
+import { toast } from '@/context/toasts';
+import { useAction } from '@/hooks/actions';
+import { messageOf } from '@/lib/format';
+import { AuthScreen, IDENTIFIER_INPUT } from './AuthScreen';
+import { DemoButton } from './DemoButton';
+import { PasswordInput } from './PasswordInput';
+
+export function SignIn() {
+  const form = useForm({
+    resolver: zodResolver(signInInput),
+    defaultValues: { identifier: '', password: '' },
+  });
+  const signIn = useAction(
+    () => form.handleSubmit(async (credentials) => startSession(await authApi().signIn(credentials)))(),
+    (error, retry) => toast(messageOf(error), { label: 'Retry', run: retry }),
+  );
+
+  return (
+    <AuthScreen title="Fundbook" kind="alone">
+      <Inline gap="cards" style={{ paddingVertical: SPACE.cards }}>
+        <IconTile icon="book" />
+        <Column gap="hair" grow>
+          <Text variant="name">Books that everyone can check</Text>
+          <Text tone="muted">Record income and expenses, and share one exact balance.</Text>
+        </Column>
+      </Inline>
+      <DemoButton />
+      <FormInput
+        control={form.control}
+        name="identifier"
+        {...IDENTIFIER_INPUT}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordInput control={form.control} name="password" label="Password" onSubmit={signIn.run} />
+      <Button label="Sign in" busy={signIn.isBusy} onPress={signIn.run} />
+      <Button kind="secondary" label="Create account" onPress={() => router.push('/sign-up')} />
+      <Button kind="link" label="Forgot your password?" onPress={() => router.push('/recover')} />
+    </AuthScreen>
+  );
+}

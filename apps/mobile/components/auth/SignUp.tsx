@@ -1,0 +1,32 @@
+import { signUpInput } from '@fundbook/shared';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { Button, Failure, FormInput } from '@/components/ui';
+import { authApi, startSession } from '@/context/session';
+import { useSubmit } from '@/hooks/actions';
+import { AuthScreen, IDENTIFIER_INPUT } from './AuthScreen';
+import { PasswordInput } from './PasswordInput';
+
+export function SignUp() {
+  const form = useForm({
+    resolver: zodResolver(signUpInput),
+    defaultValues: { identifier: '', password: '' },
+  });
+  const { submit, isBusy, failure } = useSubmit(form, async (credentials) =>
+    startSession(await authApi().signUp(credentials)),
+  );
+  return (
+    <AuthScreen title="Create account" parent="/sign-in">
+      <FormInput
+        control={form.control}
+        name="identifier"
+        {...IDENTIFIER_INPUT}
+        hint="Only for signing in. Nobody else sees it."
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordInput control={form.control} name="password" label="Password" isNew onSubmit={submit} />
+      <Failure message={failure} />
+      <Button label="Sign up" busy={isBusy} onPress={submit} />
+    </AuthScreen>
+  );
+}

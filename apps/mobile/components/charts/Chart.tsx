@@ -1,0 +1,55 @@
+import { Component, Suspense, lazy, useState, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { Text } from '@/components/ui';
+import type { Shape, Size } from '@/lib/chart-geometry';
+import { prepareSkia } from '@/lib/platform/skia';
+
+const SkiaCanvas = lazy(() => prepareSkia().then(() => import('./SkiaCanvas')));
+
+class Fallible extends Component<{ fallback: ReactNode; children: ReactNode }> {
+  override state = { hasFailed: false };
+  static getDerivedStateFromError = () => ({ hasFailed: true });
+  override render() {
+    return this.state.hasFailed ? this.props.fallback : this.props.children;
+  }
+}
+
+interface ChartProps {
+  height: number;
+  /** The figures in words, for screen readers, and for everyone if Skia cannot load or draw. */
+  summary: string;
+  shapesFor(size: Size): Shape[];
+  /** Told where a finger is, from 0 at the start to 1 at the end. */
+  onTouch?(across: number): void;
+}
+
+export function Chart({ height, summary, shapesFor, onTouch }: ChartProps) {
+  const [width, setWidth] = useState(0);
+  const size = { width, height };
+  const report = ({ nativeEvent }: GestureResponderEvent) =>
+    void onTouch?.(Math.min(Math.max(nativeEvent.locationX / width, 0), 0.999));
+
+  return (
+    <Fallible fallback={<Text tone="secondary">{summary}</Text>}>
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        style={{ height }}
+        onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
+        onStartShouldSetResponder={() => Boolean(onTouch)}
+        onResponderGrant={report}
+        onResponderMove={report}
+      >
+        <View pointerEvents="none" style={{ position: 'absolute' }}>
+          <Suspense>{width > 0 && <SkiaCanvas size={size} shapes={shapesFor(size)} />}</Suspense>
+        </View>
+      </View>
+    </Fallible>
+  );
+}
+
+/** A series' colour, before its name. */
+export function Swatch({ color }: { color: string }) {
+  return <View style={{ width: 8, height: 8, borderRadius: 4, backgroundColor: color }} />;
+}

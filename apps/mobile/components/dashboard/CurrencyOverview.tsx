@@ -1,0 +1,35 @@
+import { flowFromAmounts, magnitude, type Flow } from '@fundbook/shared';
+import { MonthTiles } from '@/components/funds/MonthTiles';
+import { Inline, Money, Text, Tile } from '@/components/ui';
+import { moneyText, shortDayText } from '@/lib/format';
+import type { ShownCurrency } from '@/lib/sync/dashboard-view';
+
+export function CurrencyOverview({
+  summary: { currency, balance, month, lastMonth },
+}: {
+  summary: ShownCurrency;
+}) {
+  const flow = flowFromAmounts(month);
+
+  function comparison(kind: keyof Flow): string | undefined {
+    if (!lastMonth || lastMonth.income + lastMonth.expense === 0n) return undefined;
+    // Joined so that the range is never split over two lines.
+    const days = `${lastMonth.from === lastMonth.to ? '' : '1\u2060–\u2060'}${shortDayText(lastMonth.to).replace(' ', '\u00a0')}`;
+    const step = flow[kind] - lastMonth[kind];
+    if (step === 0n) return `Same as ${days}`;
+    return `${moneyText(magnitude(step), currency)} ${step > 0n ? 'more' : 'less'} than ${days}`;
+  }
+
+  return (
+    <>
+      <Tile hero label={`Total balance · ${currency}`}>
+        <Money variant="hero" value={balance} currency={currency} />
+        <Inline gap="tight" wrap>
+          <Money signed variant="badge" value={month.net} currency={currency} />
+          <Text variant="meta">net this month</Text>
+        </Inline>
+      </Tile>
+      <MonthTiles flow={flow} currency={currency} captionFor={comparison} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { isolated, may, type Entry } from '@fundbook/shared';
+import { FundGate } from '@/components/funds/FundGate';
+import { ReceiptGallery } from '@/components/receipts/ReceiptGallery';
+import { ChangeCard } from '@/components/sync/ChangeCard';
+import { SyncStrip } from '@/components/sync/SyncStrip';
+import { Badge, Banner, Card, Fact, Inline, Money, Screen, Text, Tile } from '@/components/ui';
+import { KIND_LABELS } from '@/constants/labels';
+import type { EntryRead } from '@/hooks/entries';
+import { useNameOf } from '@/hooks/people';
+import { signedAmount } from '@/lib/entry-text';
+import type { ShownFund } from '@/lib/sync/dashboard-view';
+import type { ShownEntry } from '@/lib/sync/overlay';
+import { EntryActions } from './EntryActions';
+import { EntryFacts } from './EntryFacts';
+import { HistoryCard } from './HistoryCard';
+import { LineItemsCard } from './LineItemsCard';
+
+function Details({ fund, entry, read }: { fund: ShownFund; entry: ShownEntry; read: EntryRead }) {
+  const nameOf = useNameOf(fund.id);
+  const [stuck] = read.stuck;
+  return (
+    <Screen title="Entry" parent={`/fund/${fund.id}`} strip={<SyncStrip />}>
+      {stuck && <ChangeCard change={stuck} />}
+      {entry.deleted && (
+        <Banner tone="warning" icon="trash" message="This entry is deleted, and counts in no total." />
+      )}
+      <Tile hero label={KIND_LABELS[entry.kind]}>
+        <Money signed variant="hero" value={signedAmount(entry)} currency={fund.currency} />
+        <Inline wrap>
+          <Text variant="meta">{`In ${isolated(fund.name)}`}</Text>
+          {entry.isWaiting && <Badge tone="warning" label="Waiting to sync" />}
+        </Inline>
+      </Tile>
+      {/* A new change would wait behind the stuck one, unseen. */}
+      {!stuck && may('addEntry', fund) && <EntryActions fund={fund} entry={entry} />}
+      <Card role="group" aria-label="Details">
+        <EntryFacts entry={entry} nameOf={nameOf} />
+        <Fact label="Recorded by" value={nameOf(entry.authorId, entry.authorName)} />
+      </Card>
+      <LineItemsCard lines={entry.lineItems} currency={fund.currency} />
+      <ReceiptGallery entry={entry} queued={read.queuedReceipts} />
+      {read.isOnServer && <HistoryCard entry={entry} nameOf={nameOf} />}
+    </Screen>
+  );
+}
+
+export function EntryDetail({ entry, read }: { entry: Entry; read: EntryRead }) {
+  return (
+    <FundGate fundId={entry.fundId} title="Entry">
+      {(fund) => <Details fund={fund} entry={entry} read={read} />}
+    </FundGate>
+  );
+}

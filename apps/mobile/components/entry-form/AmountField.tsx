@@ -1,0 +1,43 @@
+import { useController, useWatch } from 'react-hook-form';
+import { Input, Text } from '@/components/ui';
+import { TYPE } from '@/constants/theme';
+import { amountFromLines } from '@/lib/entry-form';
+import { typedDecimal } from '@/lib/entry-text';
+import type { EntryControl } from './control';
+
+interface AmountFieldProps {
+  control: EntryControl;
+  currency: string;
+  autoFocus: boolean;
+  onSubmit(): void;
+}
+
+export function AmountField({ control, currency, autoFocus, onSubmit }: AmountFieldProps) {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'amount' });
+  const computed = amountFromLines(useWatch({ control, name: 'lineItems' }));
+  return (
+    <Input
+      ref={ref}
+      label="Amount"
+      autoFocus={autoFocus}
+      inputMode="decimal"
+      autoComplete="off"
+      placeholder={typedDecimal('0.00')}
+      readOnly={computed !== null}
+      value={computed === null ? value : typedDecimal(computed)}
+      hint={computed === null ? undefined : 'Worked out from the line items'}
+      error={error?.message}
+      onChangeText={onChange}
+      onSubmitEditing={onSubmit}
+      style={[TYPE.hero, { fontVariant: ['tabular-nums'] }]}
+      end={
+        <Text variant="label" tone="secondary" maxFontSizeMultiplier={1.2}>
+          {currency}
+        </Text>
+      }
+    />
+  );
+}

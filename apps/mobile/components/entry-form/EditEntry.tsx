@@ -1,0 +1,38 @@
+import { entryChangeBy, type Entry } from '@fundbook/shared';
+import { useState } from 'react';
+import { FundGate } from '@/components/funds/FundGate';
+import { useAccount } from '@/context/account';
+import type { EntryRead } from '@/hooks/entries';
+import type { ReceiptSource } from '@/hooks/receipts';
+import { formValuesOf } from '@/lib/entry-form';
+import { EntryForm } from './EntryForm';
+
+/** Edits an entry, or corrects a change to it that failed. */
+export function EditEntry({ entry, read }: { entry: Entry; read: EntryRead }) {
+  const { user, sync } = useAccount();
+  // Held from the opening: if someone else saves meanwhile, this edit must conflict and not overwrite.
+  const [{ seen, isCorrection }] = useState({
+    seen: read.stuck.at(-1)?.payload.entry ?? entry,
+    isCorrection: read.stuck.length > 0,
+  });
+  const existingReceipts: ReceiptSource[] = [
+    ...entry.receipts.map(({ id }) => ({ place: 'server' as const, id })),
+    ...read.queuedReceipts.map(({ id }) => ({ place: 'queue' as const, id })),
+  ];
+
+  return (
+    <FundGate keepsOpen fundId={seen.fundId} title="Edit entry" action={entryChangeBy(user.id, seen)}>
+      {(fund, lostBecause) => (
+        <EntryForm
+          {...{ fund, lostBecause, existingReceipts }}
+          start={formValuesOf(seen)}
+          save={(content, receipts) =>
+            isCorrection
+              ? sync.outbox.revise(seen.id, content, receipts)
+              : sync.outbox.editEntry(fund, seen, content, receipts)
+          }
+        />
+      )}
+    </FundGate>
+  );
+}

@@ -1,0 +1,59 @@
+import { LIMITS } from '@fundbook/shared';
+import { useFieldArray } from 'react-hook-form';
+import { Platform } from 'react-native';
+import { Button, Card, Column, FormInput, IconButton, Inline, SectionLabel } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { BLANK_LINE } from '@/lib/entry-form';
+import type { EntryControl } from './control';
+
+/** A discount needs the minus key, which iOS leaves off its decimal pad. */
+const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function LineItemsField({ control }: { control: EntryControl }) {
+  const { fields, append, remove } = useFieldArray({ control, name: 'lineItems' });
+  const add = fields.length < LIMITS.lineItems && (
+    <Button kind="link" icon="plus" label="Add item" onPress={() => append(BLANK_LINE)} />
+  );
+  return (
+    <Column gap="tiles">
+      <SectionLabel end={fields.length === 0 && add}>Line items</SectionLabel>
+      {fields.map(({ id }, row) => (
+        <Card key={id} role="group" aria-label={`Item ${row + 1}`} style={{ padding: SPACE.cards }}>
+          <FormInput
+            control={control}
+            name={`lineItems.${row}.product`}
+            label="Product"
+            end={
+              <IconButton
+                label={`Remove item ${row + 1}`}
+                icon="trash-o"
+                tone="muted"
+                onPress={() => remove(row)}
+              />
+            }
+          />
+          <Inline align="flex-start">
+            <Column grow>
+              <FormInput
+                control={control}
+                name={`lineItems.${row}.qty`}
+                label="Quantity"
+                inputMode="decimal"
+                selectTextOnFocus
+              />
+            </Column>
+            <Column grow>
+              <FormInput
+                control={control}
+                name={`lineItems.${row}.unitPrice`}
+                label="Unit price"
+                keyboardType={SIGNED_KEYPAD}
+              />
+            </Column>
+          </Inline>
+        </Card>
+      ))}
+      {fields.length > 0 && add}
+    </Column>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { Image, Modal, ScrollView, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Inline, Text } from '@/components/ui';
+import { PALETTES, SPACE } from '@/constants/theme';
+
+const ZOOM = 2.5;
+const BAR_HEIGHT = 56;
+
+/** Fills the screen. Zooming is by a button, since only iOS pinches a scroll view. */
+export function ImageViewer({ uri, label, onClose }: { uri: string; label: string; onClose(): void }) {
+  const [isZoomed, setIsZoomed] = useState(false);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const scale = isZoomed ? ZOOM : 1;
+  const size = { width: width * scale, height: (height - insets.top - insets.bottom - BAR_HEIGHT) * scale };
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View
+        style={{
+          flex: 1,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          backgroundColor: PALETTES.dark.page,
+        }}
+      >
+        <Inline style={{ height: BAR_HEIGHT, paddingStart: SPACE.gutter, paddingEnd: SPACE.tight }}>
+          <Text variant="sheetTitle" tone="onFill" numberOfLines={1} style={{ flex: 1 }}>
+            {label}
+          </Text>
+          <IconButton
+            label={isZoomed ? 'Zoom out' : 'Zoom in'}
+            icon={isZoomed ? 'search-minus' : 'search-plus'}
+            tone="onFill"
+            onPress={() => setIsZoomed(!isZoomed)}
+          />
+          <IconButton label="Close" icon="close" tone="onFill" onPress={onClose} />
+        </Inline>
+        <ScrollView tabIndex={0} maximumZoomScale={ZOOM}>
+          <ScrollView tabIndex={0} horizontal>
+            <Image source={{ uri }} accessibilityLabel={label} resizeMode="contain" style={size} />
+          </ScrollView>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,41 @@
+import { caseless, isolated } from '@fundbook/shared';
+import { useState } from 'react';
+import { Button, Input, Sheet, Text } from '@/components/ui';
+import { useQuestion, type Question } from '@/context/questions';
+
+function QuestionSheet({
+  title,
+  message,
+  action,
+  cancel = 'Cancel',
+  isDestructive,
+  typedName,
+  answer,
+}: Question & { answer(isYes: boolean): void }) {
+  const [typed, setTyped] = useState('');
+  return (
+    <Sheet title={title} onClose={() => answer(false)}>
+      <Text tone="secondary">{message}</Text>
+      {typedName && (
+        <Input
+          label={`Type “${isolated(typedName)}” to confirm`}
+          autoCorrect={false}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      )}
+      <Button
+        kind={isDestructive ? 'destructive' : 'primary'}
+        label={action}
+        disabled={caseless(typed) !== caseless(typedName ?? '')}
+        onPress={() => answer(true)}
+      />
+      <Button kind="secondary" label={cancel} onPress={() => answer(false)} />
+    </Sheet>
+  );
+}
+
+export function QuestionHost() {
+  const question = useQuestion();
+  return question && <QuestionSheet key={question.title} {...question} />;
+}

@@ -1,0 +1,80 @@
+import { isolated } from '@fundbook/shared';
+import { router } from 'expo-router';
+import { EntryFacts } from '@/components/entries/EntryFacts';
+import { ReceiptThumbnail } from '@/components/receipts/ReceiptThumbnail';
+import { Badge, Button, Card, Column, Failure, Inline, Money, Text, figuresAtEnd } from '@/components/ui';
+import { useAccount } from '@/context/account';
+import { ask } from '@/context/questions';
+import { useAction } from '@/hooks/actions';
+import { usePendingChanges } from '@/hooks/pending';
+import { entryTitle, signedAmount } from '@/lib/entry-text';
+import { dotted } from '@/lib/format';
+import { unsentChangesTo, type PendingChange } from '@/lib/sync/pending-change';
+import { ConflictBanner } from './ConflictBanner';
+
+const CHANGE_NAMES = {
+  entries: { insert: 'New entry', update: 'Edit', delete: 'Deletion' },
+  receipts: { insert: 'New receipt', update: '', delete: 'Receipt removal' },
+};
+
+/** One unsent change. A failed one shows all that was typed, with the ways to settle it. */
+export function ChangeCard({ change }: { change: PendingChange }) {
+  const { outbox } = useAccount().sync;
+  const { status, fund, table, op } = change;
+  const chain = unsentChangesTo(change.payload.entry.id, usePendingChanges());
+  const { entry } = ((status.state !== 'waiting' && table === 'entries' && chain.at(-1)) || change).payload;
+  const retry = useAction(() => outbox.retry(change));
+  const discard = useAction(async () => {
+    const question = {
+      title: 'Discard this change?',
+      message: 'It exists only on this device, and will be gone for good.',
+    };
+    if (await ask({ ...question, action: 'Discard for good', isDestructive: true }))
+      await outbox.discard(change);
+  });
+
+  if (status.state === 'conflict' && change.table === 'entries') {
+    return <ConflictBanner change={change} serverEntry={status.serverEntry} mine={entry} />;
+  }
+  return (
+    <Card testID="pending-change">
+      <Inline gap="cards">
+        <Column gap="hair" grow>
+          <Text variant="name" numberOfLines={2}>
+            {entryTitle(entry)}
+          </Text>
+          <Text variant="meta">{dotted(CHANGE_NAMES[table][op], isolated(fund.name))}</Text>
+        </Column>
+        <Column gap="tight" style={figuresAtEnd}>
+          <Money atEnd signed value={signedAmount(entry)} currency={fund.currency} />
+          <Badge
+            {...(status.state === 'failed'
+              ? { tone: 'error', label: 'Failed' }
+              : { tone: 'warning', label: 'Waiting' })}
+          />
+        </Column>
+      </Inline>
+      {status.state === 'failed' && (
+        <>
+          <Failure message={status.reason} />
+          {table === 'entries' && <EntryFacts withLines entry={entry} nameOf={(_id, name = '') => name} />}
+          {table === 'receipts' && op === 'insert' && (
+            <ReceiptThumbnail fundId={fund.id} source={{ place: 'queue', id: change.id }} label="Receipt" />
+          )}
+          <Inline gap="gutter" wrap>
+            <Button kind="link" icon="refresh" label="Retry" onPress={retry.run} />
+            {table === 'entries' && !entry.deleted && (
+              <Button
+                kind="link"
+                icon="pencil"
+                label="Edit"
+                onPress={() => router.push(`/fund/${fund.id}/entry/${entry.id}/edit`)}
+              />
+            )}
+            <Button kind="dangerLink" icon="trash" label="Discard" onPress={discard.run} />
+          </Inline>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import { searchable } from '@fundbook/shared';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { SPACE } from '@/constants/theme';
+import type { Option } from './Choices';
+import { Input, SelectField, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const SEARCH_FROM = 12;
+
+interface PickerProps<T> {
+  /** `keywords` are searched but not shown. */
+  options: (Option<T> & { keywords?: string })[];
+  value: T;
+  onChange(value: T): void;
+}
+
+/** A sheet of options that closes on a choice. A long list gets a search box. */
+export function PickerSheet<T>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+}: PickerProps<T> & { title: string; onClose(): void }) {
+  const [typed, setTyped] = useState('');
+  const query = searchable(typed);
+  const matches = options.filter(({ label, detail = '', keywords = '' }) =>
+    searchable(`${label} ${detail} ${keywords}`).includes(query),
+  );
+  const search = options.length >= SEARCH_FROM && (
+    <Input
+      label="Search"
+      hideLabel
+      placeholder="Search"
+      autoCorrect={false}
+      value={typed}
+      onChangeText={setTyped}
+    />
+  );
+  return (
+    <Sheet flush title={title} top={search} onClose={onClose}>
+      <View role="radiogroup" aria-label={title}>
+        {matches.map((option) => (
+          <Row
+            key={String(option.value)}
+            role="radio"
+            aria-checked={option.value === value}
+            title={option.label}
+            detail={option.detail}
+            start={option.icon && <Icon name={option.icon} />}
+            end={option.value === value && <Icon name="check" />}
+            onPress={() => {
+              onClose();
+              onChange(option.value);
+            }}
+          />
+        ))}
+      </View>
+      {matches.length === 0 && (
+        <Text tone="muted" centred style={{ padding: SPACE.wide }}>
+          Nothing matches. Try other words.
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+export function PickerField<T>({
+  options,
+  value,
+  onChange,
+  ...field
+}: PickerProps<T> & FieldProps & { disabled?: boolean }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <>
+      <SelectField {...field} value={chosen?.label ?? 'Choose'} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <PickerSheet title={field.label} {...{ options, value, onChange }} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

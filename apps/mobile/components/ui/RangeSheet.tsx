@@ -1,0 +1,90 @@
+import {
+  dayRangeFields,
+  firstDayOf,
+  lastDayOf,
+  monthOf,
+  rangeInOrder,
+  shiftMonth,
+  type Day,
+  type DayRange,
+} from '@fundbook/shared';
+import { useState } from 'react';
+import * as z from 'zod';
+import { useToday } from '@/hooks/today';
+import { rangeText } from '@/lib/format';
+import { Button } from './Button';
+import { Chips } from './Choices';
+import { DateField } from './DateField';
+import { Sheet } from './Sheet';
+
+const rangeSchema = z.object(dayRangeFields).check(rangeInOrder);
+
+export function rangePresets(today: Day) {
+  const months = (first: string, last = first): DayRange => ({
+    from: firstDayOf(first),
+    to: lastDayOf(last),
+  });
+  const year = (number: number) => months(`${number}-01`, `${number}-12`);
+  const thisYear = Number(today.slice(0, 4));
+  return {
+    'This month': months(monthOf(today)),
+    'Last month': months(shiftMonth(monthOf(today), -1)),
+    'This year': year(thisYear),
+    'Last year': year(thisYear - 1),
+    'All time': {} as DayRange,
+  };
+}
+
+/** A preset's name, or the dates. */
+export function rangeName(range: DayRange, today: Day): string {
+  const preset = Object.entries(rangePresets(today)).find(
+    ([, { from, to }]) => from === range.from && to === range.to,
+  );
+  return preset?.[0] ?? rangeText(range);
+}
+
+export function RangeSheet({
+  value,
+  onChange,
+  onClose,
+}: {
+  value: DayRange;
+  onChange(range: DayRange): void;
+  onClose(): void;
+}) {
+  const today = useToday();
+  const presets: Record<string, DayRange> = rangePresets(today);
+  const [range, setRange] = useState(value);
+  const [errors, setErrors] = useState<{ from?: string[]; to?: string[] }>({});
+
+  function choose({ from, to }: DayRange = {}) {
+    const { error } = rangeSchema.safeParse({ from, to });
+    if (error) return setErrors(z.flattenError(error).fieldErrors);
+    onClose();
+    onChange({ from, to });
+  }
+
+  return (
+    <Sheet title="Dates" onClose={onClose}>
+      <Chips
+        label="Presets"
+        options={Object.keys(presets).map((name) => ({ value: name, label: name }))}
+        value={rangeName(value, today)}
+        onChange={(name) => choose(presets[name])}
+      />
+      <DateField
+        label="From"
+        value={range.from ?? ''}
+        error={errors.from?.[0]}
+        onChange={(day) => setRange({ ...range, from: day || undefined })}
+      />
+      <DateField
+        label="To"
+        value={range.to ?? ''}
+        error={errors.to?.[0]}
+        onChange={(day) => setRange({ ...range, to: day || undefined })}
+      />
+      <Button label="Apply" onPress={() => choose(range)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
+import { TYPE, type Colors, type Notice } from '@/constants/theme';
+import { useColors } from '@/hooks/theme';
+
+export type Tone = 'text' | 'secondary' | 'muted' | 'link' | 'income' | 'expense' | 'onFill' | Notice;
+
+export interface TextProps extends NativeProps {
+  variant?: keyof typeof TYPE;
+  tone?: Tone;
+  centred?: boolean;
+}
+
+export function colorOf(colors: Colors, tone: Tone): string {
+  const color = colors[tone];
+  return typeof color === 'string' ? color : color.text;
+}
+
+export function Text({ variant = 'body', tone, centred, style, ...props }: TextProps) {
+  const color = colorOf(
+    useColors(),
+    tone ?? (variant === 'meta' || variant === 'section' ? 'muted' : 'text'),
+  );
+  return (
+    <NativeText
+      {...props}
+      style={[styles[variant], centred ? styles.centred : styles.start, { color }, style]}
+    />
+  );
+}
+
+// React Native's "left" is the layout's start. Without it, Arabic text would align itself to the far end.
+const styles = StyleSheet.create({ ...TYPE, start: { textAlign: 'left' }, centred: { textAlign: 'center' } });

@@ -1,0 +1,139 @@
+import { Connection, createAuthApi, hasCode, type Tokens } from '@fundbook/api-client';
+import { isolated, type SignedIn, type User } from '@fundbook/shared';
+import { create } from 'zustand';
+import { noteReachable, watchConnectivity } from '@/lib/connectivity';
+import { device } from '@/lib/device';
+import { CAN_CHOOSE_SERVER, defaultServerOrigin } from '@/lib/platform/server-address';
+import { tokenVault } from '@/lib/platform/token-vault';
+import { storedValue } from '@/lib/stored-value';
+import { startAccountSync, type AccountSync } from '@/lib/sync/account-sync';
+import { dismissToast, toast } from './toasts';
+
+export interface Account {
+  user: User;
+  sync: AccountSync;
+}
+
+interface Session {
+  isReady: boolean;
+  /** The server's address; empty on a phone until one is set. */
+  origin: string;
+  account: (Account & { connection: Connection; unwatch(): void }) | null;
+  /** Shown once, after sign-up or recovery. */
+  recoveryCode: string | null;
+}
+
+const storedUser = storedValue<User>('user');
+const storedOrigin = storedValue<string>('server');
+/** Set while a browser's cookie outlives a sign-out that could not reach the server. */
+const owedSignOut = storedValue<true>('owed-sign-out');
+
+export const useSession = create<Session>(() => ({
+  isReady: false,
+  origin: '',
+  account: null,
+  recoveryCode: null,
+}));
+
+export function stageOf({ isReady, account, recoveryCode }: Session) {
+  if (!isReady) return 'starting';
+  if (!account) return 'signedOut';
+  return recoveryCode || !account.user.displayName ? 'settingUp' : 'signedIn';
+}
+
+const transport = (origin: string) => ({ origin, usesCookie: tokenVault.usesCookie });
+export const authApi = (origin = useSession.getState().origin) => createAuthApi(transport(origin));
+
+async function openAccount(origin: string, user: User, tokens: Tokens) {
+  const connection = new Connection({
+    ...transport(origin),
+    userId: user.id,
+    tokens,
+    onReachable: noteReachable,
+    onRenewed: tokenVault.save,
+    onEnded: () =>
+      void closeAccount().then(
+        (wasOpen) => wasOpen && toast('Your sign-in has ended. Sign in again to continue.'),
+      ),
+  });
+  const sync = await startAccountSync({
+    userId: user.id,
+    origin,
+    connection,
+    device,
+    // An owner can only have deleted it themselves.
+    onFundLost: (fund) =>
+      fund.role !== 'owner' && toast(`You are no longer a member of ${isolated(fund.name)}.`),
+  });
+  return { user, sync, connection, unwatch: watchConnectivity(origin, sync.resume) };
+}
+
+/** Answers whether an account was open. */
+async function closeAccount(): Promise<boolean> {
+  const { account } = useSession.getState();
+  if (!account) return false;
+  useSession.setState({ account: null, recoveryCode: null });
+  dismissToast();
+  account.unwatch();
+  account.sync.stop();
+  // Another tab may already have signed in as someone else.
+  if ((await storedUser.load())?.id === account.user.id) await storedUser.clear();
+  await Promise.all([tokenVault.clear(), account.sync.erase({ queueToo: false })]);
+  return true;
+}
+
+async function endOnServer(origin: string, refreshToken: string | null): Promise<void> {
+  await authApi(origin)
+    .signOut(refreshToken)
+    .then(owedSignOut.clear, (error: unknown) => {
+      if (hasCode(error, 'unreachable', 'unavailable') && tokenVault.usesCookie)
+        return owedSignOut.save(true);
+    });
+}
+
+/** Starts signed in, with no request, if the device was signed in before. */
+export async function restoreSession(): Promise<void> {
+  if (useSession.getState().isReady) return;
+  const origin = (CAN_CHOOSE_SERVER && (await storedOrigin.load())) || defaultServerOrigin();
+  const user = await storedUser.load();
+  const account = user && (await openAccount(origin, user, await tokenVault.load()));
+  if (!user && (await owedSignOut.load())) void endOnServer(origin, null);
+  useSession.setState({ isReady: true, origin, account });
+}
+
+export async function chooseServer(origin: string): Promise<void> {
+  await storedOrigin.save(origin);
+  useSession.setState({ origin });
+}
+
+export async function startSession(signedIn: SignedIn & { recoveryCode?: string }): Promise<void> {
+  await Promise.all([tokenVault.save(signedIn), storedUser.save(signedIn.user), owedSignOut.clear()]);
+  noteReachable(true);
+  dismissToast();
+  const account = await openAccount(useSession.getState().origin, signedIn.user, signedIn);
+  useSession.setState({ account, recoveryCode: signedIn.recoveryCode ?? null });
+}
+
+export async function noteUser(user: User): Promise<void> {
+  const { account } = useSession.getState();
+  if (account?.user.id !== user.id) return;
+  useSession.setState({ account: { ...account, user } });
+  await storedUser.save(user);
+}
+
+export const forgetRecoveryCode = () => useSession.setState({ recoveryCode: null });
+
+/** Unsent changes stay on the device, for this account's next sign-in. */
+export async function signOut(): Promise<void> {
+  const { account, origin } = useSession.getState();
+  await closeAccount();
+  await endOnServer(origin, account?.connection.refreshToken ?? null);
+}
+
+export async function deleteAccount(): Promise<void> {
+  const { account } = useSession.getState();
+  await account?.sync.api.account.remove();
+  await closeAccount();
+  // The ended live connection may have closed the account first.
+  await account?.sync.erase({ queueToo: true });
+}

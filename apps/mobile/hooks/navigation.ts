@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams, useNavigation, type Href } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { ask } from '@/context/questions';
+import { useSession } from '@/context/session';
+
+/** A screen opened by a link has nothing behind it. */
+export function goBack(otherwise: Href = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(otherwise);
+}
+
+/** The `[id]` in this screen's address. */
+export const useRouteId = () => useLocalSearchParams<{ id: string }>().id;
+
+/**
+ * Asks before typed input is thrown away, by any way back. Answers a function that runs a navigation
+ * without the question, for after a save.
+ */
+export function useDiscardGuard(hasUnsavedInput: boolean): (leave: () => void) => void {
+  const navigation = useNavigation();
+  const isAllowed = useRef(false);
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    const mayLeave =
+      isAllowed.current ||
+      !useSession.getState().account ||
+      (await ask({
+        title: 'Discard what you typed?',
+        message: 'It has not been saved.',
+        action: 'Discard',
+        cancel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+  return (leave) => {
+    isAllowed.current = true;
+    leave();
+  };
+}

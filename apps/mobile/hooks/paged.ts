@@ -1,0 +1,21 @@
+import type { PageRequest } from '@fundbook/api-client';
+import type { Page } from '@fundbook/shared';
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+
+/** A list that is read a page at a time. `data` is all the items so far. Show it with PagedList. */
+export function usePaged<T>(
+  queryKey: QueryKey,
+  read: (page: PageRequest) => Promise<Page<T>>,
+  { enabled = true } = {},
+) {
+  return useInfiniteQuery({
+    queryKey,
+    enabled,
+    queryFn: ({ pageParam }) => read({ cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+export type Paged<T> = ReturnType<typeof usePaged<T>>;

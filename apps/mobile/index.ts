@@ -1,0 +1,2 @@
+import './lib/schema-settings';
+import 'expo-router/entry';
