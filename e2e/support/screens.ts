@@ -1,0 +1,34 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+// Covered screens stay in the page. Roles leave them out; text and test ids need `shown`.
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+export const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
+export const group = (scope, name) => scope.getByRole('group', { name, exact: true });
+export const heading = (scope, name) => scope.getByRole('heading', { name, exact: true });
+export const shown = (page) => page.getByRole('main');
+export const rows = (page) => shown(page).getByTestId('entry-row');
+export const balance = (page) => group(page, 'Balance');
+
+/** From Fund detail or the Dashboard, through the Entry form, to Fund detail. */
+export async function record(page, { kind = 'Expense', ...fields }) {
+  await button(page, 'Add entry').click();
+  await radio(page, kind).click();
+  for (const [label, value] of Object.entries(fields)) await field(page, label).fill(value);
+  await button(page, 'Save').click();
+  await expect(balance(page)).toBeVisible();
+}
+
+/** Runs axe on the page as it is, in both themes. */
+export async function expectAccessible(page) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await expect(async () => {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      expect(
+        violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join('\n')}`),
+      ).toEqual([]);
+    }).toPass({ timeout: 15_000 });
+  }
+}
