@@ -17,6 +17,7 @@ import { fundRoutes } from './funds/routes';
 import { liveRoutes } from './live/routes';
 import { inviteRoutes, memberRoutes } from './members/routes';
 import { receiptRoutes } from './receipts/routes';
+import { reportRoutes } from './reports/routes';
 
 const DOMAINS: ((api: Api, services: Services) => void)[] = [
   accountRoutes,
@@ -28,6 +29,7 @@ const DOMAINS: ((api: Api, services: Services) => void)[] = [
   activityRoutes,
   receiptRoutes,
   dashboardRoutes,
+  reportRoutes,
   liveRoutes,
 ];
 

@@ -5,6 +5,7 @@ import { entriesApi } from './resources/entries';
 import { fundsApi } from './resources/funds';
 import { invitesApi, membersApi } from './resources/members';
 import { receiptsApi } from './resources/receipts';
+import { reportsApi } from './resources/reports';
 
 export { Connection, type ConnectionOptions, type Tokens } from './connection';
 export { RequestFailure, hasCode } from './failure';
@@ -20,6 +21,7 @@ export function createApi(connection: Connection) {
     invites: invitesApi(connection),
     members: membersApi(connection),
     receipts: receiptsApi(connection),
+    reports: reportsApi(connection),
   };
 }
 

@@ -21,5 +21,6 @@ export * from './schemas/health';
 export * from './schemas/live';
 export * from './schemas/member';
 export * from './schemas/receipt';
+export * from './schemas/report';
 export * from './text';
 export * from './typed-number';
