@@ -1,20 +1,24 @@
 import {
   NO_FLOW,
+  REPORT_GROUP_NAMES,
   UNCATEGORISED,
   addFlows,
-  distinctNames,
+  csvFileName,
   flowToAmounts,
+  netOf,
   type Flow,
   type Report,
   type ReportGroup,
   type ReportQuery,
 } from '@fundbook/shared';
 import { sql } from 'kysely';
-import { nameOfUser } from '../accounts/users';
+import { Readable } from 'node:stream';
 import type { Reader } from '../common/database/database';
 import type { Caller } from '../common/services';
 import { viewFund } from '../funds/access';
 import { SUMS, totalsWithin } from '../totals/service';
+import { csvHeading, csvLines, type CsvFile } from './csv';
+import { categoryNames, memberNames } from './names';
 
 type Group = Flow & { key: string; label: string };
 
@@ -24,25 +28,10 @@ const WITHOUT: Partial<Record<ReportGroup, string>> = {
   product: 'No product',
 };
 
-async function namesById(
-  tx: Reader,
-  fundId: string,
-  group: ReportGroup,
-): Promise<Map<string, string> | undefined> {
-  if (group === 'category') {
-    const categories = await tx
-      .selectFrom('categories')
-      .select(['id', 'name'])
-      .where('fundId', '=', fundId)
-      .execute();
-    return new Map(categories.map(({ id, name }) => [id, name]));
-  }
-  if (group !== 'member') return undefined;
-  const people = tx
-    .selectFrom('memberships')
-    .select(['userId', nameOfUser('memberships.userId').as('displayName')]);
-  return distinctNames(await people.where('fundId', '=', fundId).execute());
-}
+const NAMES: Partial<Record<ReportGroup, typeof memberNames>> = {
+  category: categoryNames,
+  member: memberNames,
+};
 
 async function groupsOf(tx: Reader, fundId: string, { group, ...range }: ReportQuery): Promise<Group[]> {
   if (group === 'month') {
@@ -59,7 +48,7 @@ async function groupsOf(tx: Reader, fundId: string, { group, ...range }: ReportQ
     .orderBy(sql`sum(income) / 2 + sum(expense) / 2`, 'desc')
     .orderBy('key')
     .execute();
-  const names = await namesById(tx, fundId, group);
+  const names = await NAMES[group]?.(tx, fundId);
   return groups.map((row) => ({
     ...row,
     label: names?.get(row.key) ?? (row.label || (WITHOUT[group] ?? '')),
@@ -67,14 +56,29 @@ async function groupsOf(tx: Reader, fundId: string, { group, ...range }: ReportQ
 }
 
 /** Read from kept totals, so its cost follows the number of groups and not of entries. */
-export function getReport({ db, userId }: Caller, fundId: string, query: ReportQuery): Promise<Report> {
+function addUp({ db, userId }: Caller, fundId: string, query: ReportQuery) {
   const mayHaveManyGroups = query.group === 'beneficiary' || query.group === 'product';
   return (mayHaveManyGroups ? db.scan : db.read)(async (tx) => {
-    await viewFund(tx, userId, fundId);
+    const fund = await viewFund(tx, userId, fundId);
     const groups = await groupsOf(tx, fundId, query);
-    return {
-      rows: groups.map(({ key, label, ...flow }) => ({ key: key || null, label, ...flowToAmounts(flow) })),
-      totals: flowToAmounts(groups.reduce<Flow>(addFlows, NO_FLOW)),
-    };
+    return { fund, groups, totals: groups.reduce<Flow>(addFlows, NO_FLOW) };
   });
+}
+
+export async function getReport(caller: Caller, fundId: string, query: ReportQuery): Promise<Report> {
+  const { groups, totals } = await addUp(caller, fundId, query);
+  return {
+    rows: groups.map(({ key, label, ...flow }) => ({ key: key || null, label, ...flowToAmounts(flow) })),
+    totals: flowToAmounts(totals),
+  };
+}
+
+export async function getReportCsv(caller: Caller, fundId: string, query: ReportQuery): Promise<CsvFile> {
+  const { fund, groups, totals } = await addUp(caller, fundId, query);
+  const rows = [...groups, { label: 'Total', ...totals }];
+  const bytes = Buffer.from(
+    csvHeading([REPORT_GROUP_NAMES[query.group], 'Income', 'Expense', 'Net']) +
+      csvLines(rows.map((row) => [row.label, row.income, row.expense, netOf(row)])),
+  );
+  return { name: csvFileName(fund.name, query), body: Readable.from(bytes), size: bytes.length };
 }

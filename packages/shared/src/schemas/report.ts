@@ -1,10 +1,15 @@
 import * as z from 'zod';
+import type { DayRange } from '../dates';
 import { choiceField, dayRangeFields, flowSchema, rangeInOrder } from './fields';
 
 export const REPORT_GROUPS = ['category', 'beneficiary', 'member', 'product', 'month'] as const;
 
 export const reportQuery = z
-  .object({ group: choiceField(REPORT_GROUPS).default('category'), ...dayRangeFields })
+  .object({
+    group: choiceField(REPORT_GROUPS).default('category'),
+    format: choiceField(['json', 'csv']).optional(),
+    ...dayRangeFields,
+  })
   .check(rangeInOrder);
 
 export const reportSchema = z.object({
@@ -13,6 +18,29 @@ export const reportSchema = z.object({
   totals: flowSchema,
 });
 
-export type ReportQuery = z.output<typeof reportQuery>;
+export type ReportQuery = Omit<z.output<typeof reportQuery>, 'format'>;
 export type ReportGroup = ReportQuery['group'];
 export type Report = z.infer<typeof reportSchema>;
+export type ReportRow = Report['rows'][number];
+
+export const REPORT_GROUP_NAMES: Record<ReportGroup, string> = {
+  category: 'Category',
+  beneficiary: 'Beneficiary',
+  member: 'Member',
+  product: 'Product',
+  month: 'Month',
+};
+
+/** Keeps a file's name under 255 bytes in any script. */
+const NAME_LETTERS = 40;
+
+/**
+ * Such as "Home-by-category-from-2027-01-01.csv", or "Home-entries.csv" without a group. Only letters and
+ * digits of the fund's name are kept, so it is safe in a path and in a header.
+ */
+export function csvFileName(fundName: string, { group, from, to }: DayRange & Partial<ReportQuery>): string {
+  const letters = [...fundName].slice(0, NAME_LETTERS).join('');
+  const words = letters.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Fund'];
+  const parts = [...words, group ? `by-${group}` : 'entries', from && `from-${from}`, to && `to-${to}`];
+  return `${parts.filter(Boolean).join('-')}.csv`;
+}
