@@ -1,0 +1,213 @@
+import sharp from 'sharp';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { serverForTests } from '../../../../backend/src/testing/server';
+import { cannedError, eventually, simulatedDevice } from './testing/simulated-device';
+
+const server = serverForTests();
+const photo = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'red' } })
+  .jpeg()
+  .toBuffer();
+const withPhoto = (bytes = photo) => ({ added: [bytes], removedIds: [] });
+
+let owner, editor, fund, device;
+beforeEach(async () => {
+  [owner, editor] = [await server.signUp(), await server.signUp('Bilal')];
+  fund = await owner.createFund();
+  await owner.admit(fund, editor);
+  device = await simulatedDevice(server.origin, editor, fund);
+});
+
+const onServer = () => owner.listAll(`/funds/${fund.id}/entries`);
+const drained = () => eventually(() => expect(device.changes()).toEqual([]));
+const states = () => device.unsent().map(({ status }) => status.state);
+const isWrite = (config) => config.method !== 'get' && !config.url.startsWith('/auth');
+
+async function syncedEntry(fields) {
+  const { id } = await device.add(fields);
+  await drained();
+  return id;
+}
+
+describe('sending', () => {
+  test('offline, a create and two edits count at once, survive a restart, and all arrive', async () => {
+    await eventually(() => expect([...device.stored.values()].join()).toContain('"ledger"'));
+    device.goOffline();
+    const { id } = await device.add({ amount: '5.00' }, withPhoto());
+    await device.edit(id, { amount: '7.00' });
+    await device.edit(id, { note: 'Roof' });
+    await device.restart();
+    expect([device.balance(), device.entry(id).isWaiting]).toEqual(['-7.00', true]);
+    device.goOnline();
+    await drained();
+    expect(await onServer()).toMatchObject([
+      { amount: '7.00', note: 'Roof', version: 3, receipts: [{ status: 'uploaded' }] },
+    ]);
+    expect(device.images.size).toBe(0);
+  });
+
+  test('a lost reply to each kind of write takes effect once, with no conflict', async () => {
+    const tried = new Set();
+    device.network = async (config, send) => {
+      const key = config.headers['Idempotency-Key'];
+      if (config.url === '/applied-keys' && !tried.has('asking allowed')) throw new Error('Dropped');
+      const reply = await send();
+      if (!key || tried.has(key)) return reply;
+      tried.add(key);
+      throw new Error('Lost');
+    };
+    const { id } = await device.add({}, withPhoto());
+    await device.edit(id, { amount: '3.00' });
+    await device.sync.outbox.restoreEntry(fund, await device.remove(id));
+    await eventually(() => expect(device.unsent()).toEqual([]));
+    tried.add('asking allowed');
+    device.sync.resume();
+    await drained();
+    expect(await onServer()).toMatchObject([{ amount: '3.00', version: 4, receipts: [{}] }]);
+
+    await device.edit(id, {}, { added: [], removedIds: [device.entry(id).receipts[0].id] });
+    await drained();
+    expect(await onServer()).toMatchObject([{ version: 4, receipts: [] }]);
+  });
+
+  test('being offline, a 401 and a 429 use up no attempt', async () => {
+    const obstacles = [
+      ...Array(6).fill(() => Promise.reject(new Error('Offline'))),
+      ...Array(6).fill((config) => cannedError(config, 429, 'rate_limited', { 'retry-after': '1' })),
+      ...Array(12).fill((config) => cannedError(config, 401, 'unauthenticated')),
+    ];
+    const attempts = [];
+    device.network = async (config, send) => {
+      if (!isWrite(config)) return send();
+      attempts.push(device.changes()[0].attempts);
+      return (obstacles.shift() ?? send)(config);
+    };
+    await syncedEntry();
+    expect(attempts).toEqual(Array(25).fill(0));
+  });
+
+  test('five real failures mark a change failed; it stops counting and holds back only its own entry', async () => {
+    let failures = 0;
+    device.network = async (config, send) =>
+      config.data?.includes('"13.00"') && ++failures ? cannedError(config, 500, 'internal') : send();
+    const { id } = await device.add({ amount: '13.00' });
+    await device.edit(id, { note: 'Later' });
+    await device.add({ amount: '2.00' });
+    await eventually(() => expect(states()).toEqual(['failed', 'waiting']));
+    expect([failures, device.balance(), device.unsent()[0].status.reason]).toEqual([
+      5,
+      '-2.00',
+      'Refused: internal',
+    ]);
+
+    device.goOnline();
+    await device.sync.outbox.retry(device.unsent()[0]);
+    await drained();
+    expect(await onServer()).toMatchObject([{ amount: '13.00', note: 'Later' }, { amount: '2.00' }]);
+  });
+
+  test('a change that cannot be stored is refused, and is neither shown nor sent', async () => {
+    device.isStorageFull = true;
+    await expect(device.add({}, withPhoto())).rejects.toThrow('could not be stored');
+    expect([device.changes(), device.balance(), device.images.size]).toEqual([[], '0.00', 0]);
+  });
+
+  test('a record in a newer format is left alone', async () => {
+    const key = `fundbook.change.${editor.id}.future`;
+    device.stored.set(key, JSON.stringify({ format: 2 }));
+    await device.restart();
+    await syncedEntry();
+    expect(device.stored.has(key)).toBe(true);
+  });
+});
+
+describe('refusals', () => {
+  test('after a demotion the change fails at once, and can be corrected once the role is back', async () => {
+    device.goOffline();
+    const { id } = await device.add({ note: 'Typed with care' }, withPhoto());
+    await owner.ok('PATCH', `/funds/${fund.id}/members/${editor.id}`, { role: 'viewer' });
+    device.goOnline();
+    await eventually(() => expect(states()).toEqual(['failed', 'waiting']));
+    const [failed] = device.unsent();
+    expect(failed).toMatchObject({
+      attempts: 1,
+      status: { reason: expect.stringContaining('You are a viewer') },
+    });
+
+    await owner.ok('PATCH', `/funds/${fund.id}/members/${editor.id}`, { role: 'editor' });
+    await device.sync.outbox.revise(id, { ...failed.payload.entry, amount: '4.00' });
+    await drained();
+    expect(await onServer()).toMatchObject([{ id, amount: '4.00', note: 'Typed with care', receipts: [{}] }]);
+  });
+
+  test('after a removal the fund leaves the cache, and what was typed stays until it is discarded', async () => {
+    device.goOffline();
+    await device.add({ note: 'Mine' }, withPhoto());
+    await owner.ok('DELETE', `/funds/${fund.id}/members/${editor.id}`);
+    device.goOnline();
+    await eventually(() =>
+      expect(device.unsent()[0].status.reason).toBe('You are no longer a member of Home.'),
+    );
+    await eventually(() =>
+      expect(device.stored.get(`fundbook.cache.${editor.id}`) ?? fund.id).not.toContain(fund.id),
+    );
+    expect(device.unsent()[0].payload.entry.note).toBe('Mine');
+    await device.sync.outbox.discard(device.unsent()[0]);
+    expect([device.stored.size, device.images.size]).toEqual([1, 0]);
+  });
+
+  test('an image that the server cannot read fails by itself, and holds nothing back', async () => {
+    const { id } = await device.add({}, withPhoto(Buffer.from('not an image')));
+    await device.edit(id, { amount: '1.00' });
+    await eventually(() => expect(states()).toEqual(['failed']));
+    expect(await onServer()).toMatchObject([{ amount: '1.00', receipts: [] }]);
+  });
+});
+
+describe('conflicts', () => {
+  async function collide(theirs, mine) {
+    const id = await syncedEntry({ amount: '10.00', note: 'Old' });
+    device.goOffline();
+    await mine(id);
+    await theirs(id);
+    device.goOnline();
+    return id;
+  }
+  const theyEdit = (fields) => (id) => owner.ok('PATCH', `/entries/${id}`, { version: 1, ...fields });
+  const theyDelete = (id) => owner.ok('DELETE', `/entries/${id}?version=1`);
+  const inConflict = () => eventually(() => expect(states()[0]).toBe('conflict'));
+
+  test("the server's copy stands, and re-applying sends only the user's own fields", async () => {
+    const id = await collide(theyEdit({ amount: '20' }), async (id) => {
+      await device.edit(id, { note: 'Mine' });
+      await device.edit(id, { invoiceNo: 'A-1' });
+    });
+    await inConflict();
+    await eventually(() => expect([device.balance(), device.entry(id).note]).toEqual(['-20.00', 'Old']));
+    await device.sync.outbox.reapply(id);
+    await drained();
+    expect(await onServer()).toMatchObject([{ amount: '20.00', note: 'Mine', invoiceNo: 'A-1', version: 3 }]);
+  });
+
+  test('a re-applied amount replaces line items that someone added', async () => {
+    const lineItems = [{ product: 'Bulb', qty: '1', unitPrice: '99' }];
+    const id = await collide(theyEdit({ lineItems }), (id) => device.edit(id, { amount: '11.00' }));
+    await inConflict();
+    await device.sync.outbox.reapply(id);
+    await drained();
+    expect(await onServer()).toMatchObject([{ amount: '11.00', lineItems: [] }]);
+  });
+
+  test('re-applying an edit to an entry that someone deleted restores it first', async () => {
+    const id = await collide(theyDelete, (id) => device.edit(id, { amount: '11.00' }));
+    await inConflict();
+    await device.sync.outbox.reapply(id);
+    await drained();
+    expect(await onServer()).toMatchObject([{ amount: '11.00', version: 4 }]);
+  });
+
+  test('two people deleting one entry move the balance once, with nothing to decide', async () => {
+    await collide(theyDelete, (id) => device.remove(id));
+    await drained();
+    await eventually(() => expect(device.balance()).toBe('0.00'));
+  });
+});

@@ -1,0 +1,148 @@
+import { Connection } from '@fundbook/api-client';
+import { QueryObserver } from '@tanstack/react-query';
+import axios from 'axios';
+import { randomUUID } from 'node:crypto';
+import { onTestFinished, vi } from 'vitest';
+import WebSocket from 'ws';
+import { startAccountSync } from '../account-sync';
+import { viewDashboard } from '../dashboard-view';
+import { viewLedger } from '../ledger';
+import { isUnsent } from '../pending-change';
+
+vi.stubGlobal('WebSocket', WebSocket);
+const realAdapter = axios.getAdapter('http');
+
+export const eventually = (check) => vi.waitFor(check, { timeout: 60_000, interval: 10 });
+
+/** A reply that the server might give, made without troubling it. */
+export function cannedError(config, status, code, headers = {}) {
+  return {
+    config,
+    status,
+    data: { error: { code, message: `Refused: ${code}` } },
+    headers: { 'content-type': 'application/json', ...headers },
+  };
+}
+
+/**
+ * The app's real syncing on storage in memory, talking to a real server. Set `network` to meddle with each
+ * request; it is given the request and the function that sends it.
+ */
+export async function simulatedDevice(
+  origin,
+  person,
+  fund,
+  { stored = new Map(), images = new Map(), onChange = () => {} } = {},
+) {
+  let tokens = person;
+  let kill;
+  const device = {
+    stored,
+    images,
+    isStorageFull: false,
+    network: (_config, send) => send(),
+    goOffline: () => (device.network = () => Promise.reject(new Error('Network Error'))),
+    goOnline() {
+      device.network = (_config, send) => send();
+      device.sync.resume();
+    },
+    changes: () => device.sync.changes.getState(),
+    unsent: () => device.changes().filter(isUnsent),
+    dashboard: () => device.sync.client.getQueryData(['dashboard']),
+    ledger: () => device.sync.client.getQueryData(device.sync.queries.ledger(fund.id).queryKey),
+    view: (today = '2027-01-06') => viewDashboard(device.dashboard(), device.changes(), today, 'USD'),
+    balance: () => device.view().funds.find(({ id }) => id === fund.id)?.balance,
+    lines: () => viewLedger(device.ledger(), device.changes(), fund.id, {}),
+    entry: (id) => device.lines().find(({ entry }) => entry.id === id).entry,
+    add(fields, receipts) {
+      const blank = {
+        kind: 'expense',
+        amount: '10.00',
+        date: '2027-01-05',
+        categoryId: null,
+        categoryName: null,
+        lineItems: [],
+      };
+      const content = {
+        ...blank,
+        memberId: person.id,
+        memberName: '',
+        beneficiary: null,
+        invoiceNo: null,
+        note: null,
+        ...fields,
+      };
+      return device.sync.outbox.addEntry(
+        fund,
+        { id: person.id, name: person.displayName },
+        content,
+        receipts,
+      );
+    },
+    edit: (id, fields, receipts) =>
+      device.sync.outbox.editEntry(fund, device.entry(id), { ...device.entry(id), ...fields }, receipts),
+    remove: (id) => device.sync.outbox.deleteEntry(fund, device.entry(id)),
+    /** Kills the app: whatever it was doing reaches storage no more. */
+    async restart() {
+      kill();
+      await start();
+    },
+  };
+
+  async function start() {
+    let isAlive = true;
+    const whileAlive = (work) => async (argument) => void (isAlive && work(argument));
+    const storage = {
+      getAllKeys: async () => [...stored.keys()],
+      multiGet: async (keys) => keys.map((key) => [key, stored.get(key) ?? null]),
+      multiRemove: whileAlive((keys) => keys.forEach((key) => stored.delete(key))),
+      multiSet: whileAlive((pairs) => {
+        if (device.isStorageFull) throw new Error('Full');
+        for (const [key, value] of pairs) stored.set(key, value);
+      }),
+    };
+    const vault = {
+      keep: async (id, bytes) => void images.set(id, bytes),
+      upload: async (id, send) => send(new Blob([images.get(id)])),
+      discard: whileAlive((id) => images.delete(id)),
+    };
+    const connection = new Connection({
+      origin,
+      userId: person.id,
+      tokens,
+      adapter: (config) => device.network(config, () => realAdapter(config)),
+      onRenewed: async (renewed) => void (tokens = renewed),
+      onEnded: () => {},
+    });
+    const openTabChannel = () => ({ tell() {}, close() {} });
+    const parts = { storage, images: vault, newId: randomUUID, openTabChannel, pace: 0.005 };
+    const sync = await startAccountSync({
+      userId: person.id,
+      origin,
+      connection,
+      device: parts,
+      onFundLost: () => {},
+    });
+    device.sync = sync;
+
+    // As on Fund detail, with the Dashboard behind it.
+    const stops = [
+      sync.changes.subscribe(() => onChange(device)),
+      sync.client.getQueryCache().subscribe(() => onChange(device)),
+      ...[sync.queries.dashboard, sync.queries.ledger(fund.id)].map((query) =>
+        new QueryObserver(sync.client, query).subscribe(() => {}),
+      ),
+    ];
+    kill = () => {
+      isAlive = false;
+      stops.forEach((stop) => stop());
+      sync.stop();
+    };
+    onChange(device);
+  }
+
+  await start();
+  onTestFinished(() => kill());
+  await eventually(() => [device.lines(), device.balance()]);
+  return device;
+}
