@@ -5,6 +5,7 @@ import { healthSchema, type SignedIn } from '@fundbook/shared';
 import { createAuthenticator } from './accounts/access-tokens';
 import { accountRoutes } from './accounts/routes';
 import { activityRoutes } from './activity/routes';
+import { billingRoutes } from './billing/routes';
 import { categoryRoutes } from './categories/routes';
 import { Refusal, notFound } from './common/errors';
 import { OPEN, type Api } from './common/http/api';
@@ -14,8 +15,10 @@ import { dashboardRoutes } from './dashboard/routes';
 import { demoRoutes } from './demo/routes';
 import { entryRoutes } from './entries/routes';
 import { fundRoutes } from './funds/routes';
+import { listingRoutes } from './listings/routes';
 import { liveRoutes } from './live/routes';
 import { inviteRoutes, memberRoutes } from './members/routes';
+import { messageRoutes } from './messages/routes';
 import { receiptRoutes } from './receipts/routes';
 import { reportRoutes } from './reports/routes';
 
@@ -30,6 +33,9 @@ const DOMAINS: ((api: Api, services: Services) => void)[] = [
   receiptRoutes,
   dashboardRoutes,
   reportRoutes,
+  listingRoutes,
+  messageRoutes,
+  billingRoutes,
   liveRoutes,
 ];
 

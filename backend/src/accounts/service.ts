@@ -6,6 +6,7 @@ import { discardImages } from '../common/media/store';
 import type { Caller } from '../common/services';
 import { takeFundRow, type TakenFund } from '../funds/access';
 import { eraseFund } from '../funds/service';
+import { eraseListingsOf } from '../listings/writes';
 import { endMembership } from '../members/roster';
 import { endSessions } from './sessions';
 import { loadUser, takeUser, toUser } from './users';
@@ -59,6 +60,7 @@ export async function deleteAccount(caller: Caller): Promise<void> {
       if (fund.ownerId === userId) keys.push(await eraseFund(tx, fund));
       else await endMembership(tx, fund, userId);
     }
+    keys.push(await eraseListingsOf(tx, userId));
     await endSessions(tx, userId);
     await tx
       .updateTable('users')

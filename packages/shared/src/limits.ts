@@ -18,6 +18,12 @@ export const LIMITS = {
   imagePixels: 50_000_000,
   imageSide: 1600,
   inviteDays: 7,
+  message: 1000,
+  promotionDays: 7,
+  /** Reports from this many people hold a listing for review. */
+  reportsToHold: 3,
+  /** How far ahead Premium can be paid for. */
+  premiumYears: 10,
 } as const;
 
 export const FREE_PLAN = { funds: 3, members: 10, publishedListings: 1 } as const;

@@ -2,10 +2,12 @@ import { Migrator, type Kysely } from 'kysely';
 import { SetupError } from '../errors';
 import type { Database, Engine } from './database';
 import { createLedger } from './migrations/0001-ledger';
+import { createMarket } from './migrations/0002-market';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
   '0001-ledger': createLedger,
+  '0002-market': createMarket,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

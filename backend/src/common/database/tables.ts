@@ -1,4 +1,4 @@
-import type { Category, EntryKind, FundEvent, FundStatus, FundType, Role } from '@fundbook/shared';
+import type { Category, EntryKind, FundEvent, FundStatus, FundType, Listing, Role } from '@fundbook/shared';
 
 /** SQLite binds no booleans. */
 export type Flag = 0 | 1;
@@ -150,6 +150,55 @@ export interface ReceiptRow {
   sizeBytes: number;
 }
 
+/** A deleted account's listings keep their rows, emptied, so that their threads stay. */
+export interface ListingRow {
+  id: string;
+  providerId: string;
+  title: string;
+  category: Listing['category'];
+  description: string;
+  contactMethod: string | null;
+  area: string | null;
+  imageKey: string | null;
+  searchText: string;
+  status: Listing['status'];
+  review: Listing['review'];
+  createdAt: string;
+}
+
+/** Past ones are kept, so that the market's order can be told for any moment. */
+interface PromotionRow {
+  listingId: string;
+  startsAt: string;
+  endsAt: string;
+}
+
+interface ListingReportRow {
+  listingId: string;
+  reporterId: string;
+  /** Set when the operator restores the listing. */
+  dismissed: Flag;
+}
+
+export interface ConversationRow {
+  id: string;
+  listingId: string;
+  seekerId: string;
+  providerId: string;
+  messageCount: number;
+  lastMessageAt: string;
+}
+
+export interface MessageRow {
+  conversationId: string;
+  /** Counts from 1 in each conversation. */
+  position: number;
+  id: string;
+  senderId: string;
+  body: string;
+  sentAt: string;
+}
+
 export interface Tables {
   users: UserRow;
   sessions: SessionRow;
@@ -163,4 +212,9 @@ export interface Tables {
   totals: TotalRow;
   events: EventRow;
   receipts: ReceiptRow;
+  listings: ListingRow;
+  promotions: PromotionRow;
+  listingReports: ListingReportRow;
+  conversations: ConversationRow;
+  messages: MessageRow;
 }

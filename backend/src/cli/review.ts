@@ -1,0 +1,72 @@
+import type { Command } from 'commander';
+import { existsSync } from 'node:fs';
+import { SetupError } from '../common/errors';
+import { mediaPath } from '../common/media/directory-store';
+import type { Services } from '../common/services';
+import { dataPaths } from '../config/data-dir';
+import { openServices } from '../config/open-services';
+import { readSettings } from '../config/settings';
+import { listHeldListings, removeListing, restoreListing } from '../listings/review';
+
+/** Users' text on one line, with nothing that a terminal would obey or that would reorder its neighbours. */
+const printable = (text: string) => text.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' ');
+
+async function describeHeld(services: Services, mediaDir: string): Promise<string> {
+  const held = await listHeldListings(services);
+  if (held.length === 0) return 'No listings are held for review.';
+  const blocks = held.map((listing) => {
+    const facts = Object.entries({
+      Title: listing.title,
+      Provider: listing.providerName,
+      Category: listing.category,
+      Area: listing.area,
+      Contact: listing.contactMethod,
+      Description: listing.description,
+      Image: listing.imageKey && mediaPath(mediaDir, listing.imageKey),
+    });
+    const lines = facts.flatMap(([label, text]) => (text ? `  ${label.padEnd(12)} ${printable(text)}` : []));
+    return [listing.id, ...lines].join('\n');
+  });
+  return [...blocks, 'Decide with: fundbook review restore <id>, or fundbook review remove <id>'].join(
+    '\n\n',
+  );
+}
+
+async function printResultOf(work: (services: Services, mediaDir: string) => Promise<string>) {
+  const settings = readSettings(process.env);
+  const paths = dataPaths(settings.dataDir);
+  // Opening would make an empty database, and report that nothing is held.
+  if (!settings.databaseUrl && !existsSync(paths.database)) {
+    throw new SetupError(`There is no Fundbook data in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL.`);
+  }
+  const services = await openServices(settings);
+  console.log(await work(services, paths.media).finally(() => services.db.close()));
+}
+
+export function addReviewCommand(program: Command): void {
+  const review = program
+    .command('review')
+    .description('list the listings that reports have held, and restore or remove one')
+    .action(() => printResultOf(describeHeld));
+
+  review
+    .command('restore <id>')
+    .description('dismiss the reports and publish the listing again')
+    .action((id: string) =>
+      printResultOf(async (services) =>
+        (await restoreListing(services, id))
+          ? 'Restored and published.'
+          : "Restored. It stays unpublished for now, because its provider's plan has no room for it.",
+      ),
+    );
+
+  review
+    .command('remove <id>')
+    .description('keep the listing off the market for good')
+    .action((id: string) =>
+      printResultOf(async (services) => {
+        await removeListing(services, id);
+        return 'Removed. It cannot be published again.';
+      }),
+    );
+}

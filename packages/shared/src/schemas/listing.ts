@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { choiceField, flagField, instantSchema, optionalTextField, pageQuery, textField } from './fields';
+
+export const LISTING_CATEGORIES = [
+  'Repairs',
+  'Cleaning',
+  'Accounting',
+  'Teaching',
+  'Transport',
+  'Catering',
+  'Design',
+  'Other',
+] as const;
+
+const categoryField = choiceField(LISTING_CATEGORIES);
+const statusField = choiceField(['draft', 'published', 'unpublished']);
+
+export const listingSchema = z.object({
+  id: z.string(),
+  providerId: z.string(),
+  providerName: z.string(),
+  title: z.string(),
+  category: categoryField,
+  description: z.string(),
+  contactMethod: z.string().nullable(),
+  area: z.string().nullable(),
+  imageKey: z.string().nullable(),
+  status: statusField,
+  /** `held` by reports until the operator restores it, or `removed` by the operator for good. */
+  review: z.enum(['held', 'removed']).nullable(),
+  /** By the server's clock. */
+  promoted: z.boolean(),
+  promotedUntil: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export const listingWithNewImageSchema = listingSchema.extend({ storageKey: z.string() });
+
+export const listingInput = z.object({
+  title: textField(5, 80),
+  category: categoryField,
+  description: textField(20, LIMITS.longText),
+  contactMethod: optionalTextField(LIMITS.shortText),
+  area: optionalTextField(LIMITS.shortText),
+  status: statusField.optional(),
+});
+export const listingPatch = listingInput.partial();
+
+export const listingQuery = pageQuery.extend({
+  q: textField(0, LIMITS.shortText).optional(),
+  category: categoryField.optional(),
+  mine: flagField.optional(),
+});
+
+export type Listing = z.infer<typeof listingSchema>;
+export type ListingCategory = Listing['category'];
+export type ListingInput = z.output<typeof listingInput>;
+export type ListingPatch = z.output<typeof listingPatch>;
+export type ListingQuery = z.output<typeof listingQuery>;
+export type ListingFilter = Omit<ListingQuery, 'cursor' | 'limit'>;
+
+/** Why a listing cannot be published, for its provider. */
+export const REVIEW_NOTICES = {
+  held: 'This listing was reported, and stays unpublished until it has been reviewed.',
+  removed: 'This listing was removed after a review, and cannot be published again.',
+} as const;
