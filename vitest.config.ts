@@ -1,9 +1,11 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vitest/config';
+import { configDefaults, defineConfig } from 'vitest/config';
 
-const onDatabase = (engine: string) => ({
+/** Every server test runs on both databases, unless its name ends in `.sqlite.test.ts` or `.postgres.test.ts`. */
+const onDatabase = (engine: 'sqlite' | 'postgres') => ({
   name: engine,
   include: ['backend/**/*.test.ts'],
+  exclude: [...configDefaults.exclude, `**/*.${engine === 'sqlite' ? 'postgres' : 'sqlite'}.test.ts`],
   provide: { engine },
 });
 

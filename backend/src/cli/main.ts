@@ -1,19 +1,28 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { resolve } from 'node:path';
 import { SetupError } from '../common/errors';
-import { readSettings } from '../config/settings';
+import { RELEASE } from '../config/release';
+import { describeSettings, readSettings } from '../config/settings';
+import { backup } from './backup/backup';
+import { restore } from './backup/restore';
+import { check } from './check/check';
 import { demo } from './demo';
+import { createProgress } from './progress';
 import { serve } from './serve';
 
 const settings = () => readSettings(process.env);
+const progress = createProgress();
+const summarise = async (run: Promise<string>) => console.log(await run.finally(progress.clear));
 
-const program = new Command('fundbook').description(
-  'The Fundbook server. Settings come from the environment.',
-);
+const program = new Command('fundbook')
+  .description('The Fundbook server and the commands that look after its data.')
+  .version(RELEASE)
+  .addHelpText('after', ['\nSettings, from the environment:', ...describeSettings()].join('\n  '));
 
 program
-  .command('serve', { isDefault: true })
-  .description('serve the API and the web app')
+  .command('serve')
+  .description('serve the API and the web app (the default)')
   .action(() => serve(settings()));
 
 program
@@ -21,10 +30,40 @@ program
   .description('serve sample funds from memory, for a look around')
   .action(() => demo(settings()));
 
+program
+  .command('check')
+  .description('recompute every balance and total, and look for missing images')
+  .action(() => summarise(check(settings(), progress)));
+
+program
+  .command('backup')
+  .description('copy the SQLite database, images and signing key, even while the server runs')
+  .argument('<folder>', 'a new or empty folder')
+  .action((folder: string) => summarise(backup(settings(), resolve(folder), progress)));
+
+program
+  .command('restore')
+  .description('check a backup and put it into DATA_DIR, with the server stopped')
+  .argument('<folder>', 'a folder made by the backup command')
+  .option('--replace', 'set aside the data that DATA_DIR holds now')
+  .action((folder: string, options: { replace?: true }) =>
+    summarise(restore(settings(), resolve(folder), options, progress)),
+  );
+
+/** A full disk or a damaged file is no fault in the program, so a stack would only hide the message. */
+function messageForOperator(error: unknown): string | undefined {
+  if (error instanceof SetupError) return error.message;
+  const { code, syscall, message } = error as NodeJS.ErrnoException;
+  if (code?.startsWith('SQLITE_')) return `Cannot use the database: ${message} (${code})`;
+  return syscall && message;
+}
+
 try {
-  await program.parseAsync();
+  // Commander's own default command would take a mistyped command for an argument.
+  await program.parseAsync(process.argv.length > 2 ? process.argv : [...process.argv, 'serve']);
 } catch (error) {
-  if (!(error instanceof SetupError)) throw error;
-  console.error(error.message);
+  const message = messageForOperator(error);
+  if (!message) throw error;
+  console.error(message);
   process.exitCode = 1;
 }

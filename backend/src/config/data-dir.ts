@@ -1,5 +1,14 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { chmodSync, existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  chmodSync,
+  existsSync,
+  linkSync,
+  mkdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { SetupError } from '../common/errors';
 
@@ -10,6 +19,9 @@ export function dataPaths(dataDir: string) {
     database: join(dataDir, 'fundbook.sqlite'),
     media: join(dataDir, 'media'),
     signingKey: join(dataDir, 'signing.key'),
+    lock: join(dataDir, 'in-use.lock'),
+    /** Exists while a restore is swapping files. */
+    restoreMark: join(dataDir, 'restore-unfinished'),
   };
 }
 
@@ -17,6 +29,12 @@ export function dataPaths(dataDir: string) {
 export function prepareDataDir(dataDir: string): void {
   mkdirSync(dataPaths(dataDir).media, { recursive: true, mode: 0o700 });
   chmodSync(dataDir, 0o700);
+}
+
+export function demandSqliteFile(dataDir: string): void {
+  if (!statSync(dataPaths(dataDir).database, { throwIfNoEntry: false })?.size) {
+    throw new SetupError(`There is no Fundbook database in ${dataDir}. Set DATA_DIR to the server's folder.`);
+  }
 }
 
 export function loadSigningKey(dataDir: string): Buffer {

@@ -8,7 +8,9 @@ import { SetupError } from '../common/errors';
 import { directoryMediaStore } from '../common/media/directory-store';
 import { memoryMediaStore } from '../common/media/store';
 import type { Services } from '../common/services';
-import { SIGNING_KEY_BYTES, dataPaths, loadSigningKey, prepareDataDir } from './data-dir';
+import { SIGNING_KEY_BYTES, dataPaths, demandSqliteFile, loadSigningKey, prepareDataDir } from './data-dir';
+import { shareDataDir } from './data-lock';
+import { isFromOlderRelease } from './release';
 import type { Settings } from './settings';
 
 const systemClock = () => new Date();
@@ -24,39 +26,57 @@ const describeError = ({ name, message, stack, code, cause }: NodeJS.ErrnoExcept
 
 const createLog = (level: Settings['logLevel']) => pino({ level, serializers: { err: describeError } });
 
-async function migrated(db: Database): Promise<Database> {
+async function closingOnFailure<T>(db: Database, work: () => Promise<T>): Promise<T> {
   try {
-    await migrate(db);
-    return db;
+    return await work();
   } catch (error) {
     await db.close();
     throw error;
   }
 }
 
-export async function openServices({ dataDir, databaseUrl, logLevel }: Settings): Promise<Services> {
+async function connect({ dataDir, databaseUrl }: Settings, log: Services['log']): Promise<Database> {
+  if (databaseUrl) {
+    return openPostgres(databaseUrl, log).catch((error: NodeJS.ErrnoException) => {
+      throw new SetupError(`Cannot reach the PostgreSQL in DATABASE_URL: ${error.message || error.code}`);
+    });
+  }
+  const release = shareDataDir(dataDir);
+  const db = openSqlite(dataPaths(dataDir).database);
+  return { ...db, close: () => db.close().finally(release) };
+}
+
+/** Makes the data folder and the database if there are none, and brings the database up to date. */
+export async function openServices(settings: Settings): Promise<Services> {
+  const { dataDir, logLevel } = settings;
   const log = createLog(logLevel);
-  const paths = dataPaths(dataDir);
   prepareDataDir(dataDir);
-  const signingKey = loadSigningKey(dataDir);
-  const db = databaseUrl
-    ? await openPostgres(databaseUrl, log).catch((error: NodeJS.ErrnoException) => {
-        throw new SetupError(`Cannot reach the PostgreSQL in DATABASE_URL: ${error.message || error.code}`);
-      })
-    : openSqlite(paths.database);
-  return {
-    db: await migrated(db),
-    media: directoryMediaStore(paths.media),
-    clock: systemClock,
-    signingKey,
-    log,
-  };
+  const db = await connect(settings, log);
+  return closingOnFailure(db, async () => {
+    await migrate(db);
+    const media = directoryMediaStore(dataPaths(dataDir).media);
+    return { db, media, clock: systemClock, signingKey: loadSigningKey(dataDir), log };
+  });
+}
+
+/** For commands that work on an installation: a mistyped setting creates nothing, and nothing is migrated. */
+export async function openExistingDatabase(settings: Settings): Promise<Database> {
+  if (!settings.databaseUrl) demandSqliteFile(settings.dataDir);
+  const db = await connect(settings, createLog(settings.logLevel));
+  return closingOnFailure(db, async () => {
+    if (await isFromOlderRelease(db.direct)) {
+      throw new SetupError('This database is from an older release. Start the server once to upgrade it.');
+    }
+    return db;
+  });
 }
 
 /** It is given no folder and no database address, so it cannot touch real data. */
 export async function openMemoryServices(logLevel: Settings['logLevel']): Promise<Services> {
+  const db = openSqlite(IN_MEMORY);
+  await migrate(db);
   return {
-    db: await migrated(openSqlite(IN_MEMORY)),
+    db,
     media: memoryMediaStore(),
     clock: systemClock,
     signingKey: randomBytes(SIGNING_KEY_BYTES),

@@ -2,20 +2,47 @@ import { resolve } from 'node:path';
 import * as z from 'zod';
 import { SetupError } from '../common/errors';
 
-const wholeNumber = (most: number) => z.coerce.number('must be a whole number').int().min(0).max(most);
+function wholeNumber(most: number) {
+  const message = `must be a whole number from 0 to ${most}`;
+  return z.coerce.number(message).int(message).min(0, message).max(most, message);
+}
+
+const proxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])
+  .refine((range) => !range.endsWith('/0'));
 
 const environment = z.object({
-  PORT: wholeNumber(65_535).default(8000),
-  HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z.string().default('./data'),
+  PORT: wholeNumber(65_535).default(8000).describe('the port to listen on'),
+  HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
+  DATA_DIR: z.string().default('./data').describe('holds the SQLite file, images and signing key'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
-    .optional(),
-  RATE_LIMIT_PER_MINUTE: wholeNumber(1e9).default(1200),
-  TRUST_PROXY: z.string().optional(),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    .optional()
+    .describe('a PostgreSQL to use in place of SQLite'),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1e9).default(1200).describe('requests per user; 0 for no limit'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((part) => proxyAddress.safeParse(part.trim()).success),
+      "must list your proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
+    )
+    .optional()
+    .describe('addresses or ranges of proxies, separated by commas'),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info')
+    .describe('debug, info, warn, error or silent'),
 });
+
+/** A line for each setting, for the command's help. */
+export function describeSettings(): string[] {
+  const defaults: Record<string, unknown> = environment.parse({});
+  return Object.entries(environment.shape).map(
+    ([name, { description }]) =>
+      `${name.padEnd(22)} ${description}${defaults[name] === undefined ? '' : ` (${defaults[name]})`}`,
+  );
+}
 
 export function readSettings(env: NodeJS.ProcessEnv) {
   const parsed = environment.safeParse(

@@ -3,7 +3,9 @@ import { dirname, join } from 'node:path';
 import { Refusal } from '../errors';
 import type { MediaStore } from './store';
 
-async function flush(path: string): Promise<void> {
+/** Makes the names in a folder durable. Windows has no such call. */
+export async function flushFolder(path: string): Promise<void> {
+  if (process.platform === 'win32') return;
   const handle = await open(path, 'r');
   await handle.sync().finally(() => handle.close());
 }
@@ -19,9 +21,8 @@ export function directoryMediaStore(root: string): MediaStore {
       try {
         const isNewFolder = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
         await writeFile(path, bytes, { mode: 0o600, flush: true });
-        if (process.platform === 'win32') return;
-        await flush(dirname(path));
-        if (isNewFolder) await flush(root);
+        await flushFolder(dirname(path));
+        if (isNewFolder) await flushFolder(root);
       } catch (cause) {
         await rm(path, { force: true }).catch(() => {});
         throw new Refusal('unavailable', 'The server cannot store images just now. Try again later.', {
