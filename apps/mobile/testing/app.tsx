@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
+import { join } from 'node:path';
+import { signOut, useSession } from '@/context/session';
+import { dismissToast } from '@/context/toasts';
+import { PASSWORD, signUpPerson } from '../../../backend/src/testing/client';
+import { setNetwork } from './stand-ins/net-info';
+
+export const SERVER = process.env.EXPO_PUBLIC_SERVER_URL;
+
+/** An account on the real server, with shortcuts to its API. */
+export const newPerson = () => signUpPerson(SERVER);
+
+/** The app's own routes. expo-router's `renderRouter` would stop the clock, which real requests need. */
+export function openApp() {
+  render(<ExpoRoot context={requireContext(join(__dirname, '../app'))} location="/" />);
+}
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export async function signIn({ identifier }) {
+  await type('Username or email', identifier);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+  await screen.findByRole('heading', { name: 'Dashboard' });
+}
+
+/** Leaves what is stored, as when the system ends the app. */
+export function killApp() {
+  cleanup();
+  const { account } = useSession.getState();
+  account?.unwatch();
+  account?.sync.stop();
+  useSession.setState(useSession.getInitialState());
+}
+
+afterEach(async () => {
+  await act(async () => {
+    await signOut();
+    dismissToast();
+  });
+  killApp();
+  setNetwork(true);
+  await AsyncStorage.clear();
+});

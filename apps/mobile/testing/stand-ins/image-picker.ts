@@ -1,0 +1,10 @@
+// Grants each permission and backs out of each picker, unless a test says otherwise.
+const grant = async () => ({ status: 'granted', granted: true, canAskAgain: true, expires: 'never' });
+const backOut = async () => ({ canceled: true, assets: null });
+
+export const DENIED = { status: 'denied', granted: false, canAskAgain: false, expires: 'never' };
+
+export const requestCameraPermissionsAsync = jest.fn(grant);
+export const requestMediaLibraryPermissionsAsync = jest.fn(grant);
+export const launchCameraAsync = jest.fn(backOut);
+export const launchImageLibraryAsync = jest.fn(backOut);
