@@ -43,20 +43,21 @@ export function listActivity(
   return db.read(async (tx) => {
     await viewFund(tx, userId, fundId);
     const rows = await selectEvents(tx, query).where('fundId', '=', fundId).execute();
-    const people = await tx
-      .selectFrom('memberships')
-      .select(['userId', nameOfUser('memberships.userId').as('name')])
-      .where('fundId', '=', fundId)
-      .execute();
-    const names = new Map(people.map((person) => [person.userId, person.name]));
-    return mapPage(
+    const page = mapPage(
       toPage(rows, query.limit, (last) => last.revision),
-      ({ revision, detail, at, actorId, actorName }) => {
-        const event = readEvent(detail);
-        const mentioned = Object.fromEntries(usersIn(event).map((id) => [id, names.get(id) ?? '']));
-        return { id: `${fundId}:${revision}`, at, actorId, actorName, event, names: mentioned };
-      },
+      (row) => ({ ...row, event: readEvent(row.detail) }),
     );
+    const people = await tx
+      .selectFrom('users')
+      .select(['id', nameOfUser('users.id').as('name')])
+      // The caller keeps the list from being empty, which PostgreSQL refuses.
+      .where('id', 'in', [userId, ...page.items.flatMap(({ event }) => usersIn(event))])
+      .execute();
+    const names = new Map(people.map(({ id, name }) => [id, name]));
+    return mapPage(page, ({ revision, event, at, actorId, actorName }) => {
+      const mentioned = Object.fromEntries(usersIn(event).map((id) => [id, names.get(id) ?? '']));
+      return { id: `${fundId}:${revision}`, at, actorId, actorName, event, names: mentioned };
+    });
   });
 }
 

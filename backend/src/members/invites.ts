@@ -10,6 +10,7 @@ import {
   type PageQuery,
 } from '@fundbook/shared';
 import { takeUser } from '../accounts/users';
+import { readEvent } from '../activity/log';
 import { INVITE_GUESSES, limitGuessing } from '../common/attempts';
 import { DAY_MS, instantFrom } from '../common/clock';
 import type { Reader } from '../common/database/database';
@@ -23,6 +24,20 @@ import { demandRoomForMember, startMembership } from './roster';
 
 const invalidInvite = () => new Refusal('invite_invalid', 'Invite invalid or expired');
 
+/** Their role was changed after this revision. */
+async function hadRoleChanged(tx: Reader, fundId: string, userId: string, since: number): Promise<boolean> {
+  const changes = await tx
+    .selectFrom('events')
+    .select('detail')
+    .where('fundId', '=', fundId)
+    .where('revision', '>', since)
+    .where('type', '=', 'role_changed')
+    .execute();
+  return changes
+    .map(({ detail }) => readEvent(detail))
+    .some((event) => 'userId' in event && event.userId === userId);
+}
+
 /** The invite, if it is open to this caller, with their present role in its fund. */
 async function findUsable(tx: Reader, caller: Caller, code: string) {
   const invite = await tx
@@ -35,9 +50,12 @@ async function findUsable(tx: Reader, caller: Caller, code: string) {
     .executeTakeFirst();
   if (!invite) return undefined;
   const membership = await findMembership(tx, invite.fundId, caller.userId);
-  const ownRole = membership?.leftAt === null ? membership.role : undefined;
-  const isOlderThanRemoval = invite.revision < (membership?.removedAtRevision ?? 0);
-  return !ownRole && isOlderThanRemoval ? undefined : { ...invite, ownRole };
+  if (!membership?.leftAt) return { ...invite, ownRole: membership?.role };
+  if (invite.revision < (membership.removedAtRevision ?? 0)) return undefined;
+  // Leaving and coming back by the old code must not undo a demotion.
+  const staysViewer =
+    membership.role === 'viewer' && (await hadRoleChanged(tx, invite.fundId, caller.userId, invite.revision));
+  return { ...invite, role: staysViewer ? 'viewer' : invite.role, ownRole: undefined };
 }
 
 /** Every route that takes a code looks it up here, so that none is a way to guess without limit. */
