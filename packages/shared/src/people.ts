@@ -2,20 +2,41 @@ import { caseless } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
 export const UNNAMED_USER_NAME = 'New member';
+/** What the app calls its own user. */
+export const OWN_NAME = 'You';
 
-/** Each person's name by user id. Namesakes get a lasting tag from their id: "Sam #3F2A". */
+const TAG_LENGTH = 4;
+const SPACES_AND_INVISIBLES = /[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+/** Equal for names that read the same. A tag typed into a name counts for nothing, so nobody can borrow one. */
+function looksOf(name: string): string {
+  return caseless(name.normalize('NFKC'))
+    .replace(SPACES_AND_INVISIBLES, '')
+    .replace(/(#[\da-f-]+)+$/, '');
+}
+
+/** The fewest leading characters, from four, that tell these ids apart. */
+function tagLength(ids: string[]): number {
+  let length = TAG_LENGTH;
+  while (new Set(ids.map((id) => id.slice(0, length))).size < new Set(ids).size) length++;
+  return length;
+}
+
+/** Each person's name by user id. Namesakes, and anyone named "You", get a lasting tag from their id: "Sam #3F2A". */
 export function distinctNames(people: { userId: string; displayName: string }[]): Map<string, string> {
-  const bearers = new Map<string, number>();
-  for (const { displayName } of people) {
-    const name = caseless(displayName);
-    bearers.set(name, (bearers.get(name) ?? 0) + 1);
+  const bearers = new Map<string, typeof people>();
+  for (const person of people) {
+    const looks = looksOf(person.displayName);
+    const namesakes = bearers.get(looks) ?? [];
+    namesakes.push(person);
+    bearers.set(looks, namesakes);
   }
-  return new Map(
-    people.map(({ userId, displayName }) => [
-      userId,
-      bearers.get(caseless(displayName)) === 1
-        ? displayName
-        : `${displayName} #${userId.slice(0, 4).toUpperCase()}`,
-    ]),
-  );
+  const names = new Map<string, string>();
+  for (const [looks, namesakes] of bearers) {
+    const isClear = namesakes.length === 1 && looks !== looksOf(OWN_NAME);
+    const length = tagLength(namesakes.map(({ userId }) => userId));
+    for (const { userId, displayName } of namesakes)
+      names.set(userId, isClear ? displayName : `${displayName} #${userId.slice(0, length).toUpperCase()}`);
+  }
+  return names;
 }

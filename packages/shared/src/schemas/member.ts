@@ -37,6 +37,21 @@ export type Candidate = z.infer<typeof candidateSchema>;
 export const INVITE_CODE_LENGTH = 8;
 export const inviteParams = z.object({ code: idField.transform(bareCode) });
 
+const WHOLE_CODE = new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`);
+
+export const inviteLink = (origin: string, code: string) => `${origin}/join/${code}`;
+
+/** The code in an invite link, which may stand among other words. */
+export const codeInLink = (text: string): string | undefined => /\/join\/([\w-]+)/i.exec(text)?.[1];
+
+/** What Join fund takes: a code as it was typed, or a pasted link. */
+export const joinInput = z.object({
+  code: z
+    .string()
+    .transform((typed) => bareCode(codeInLink(typed) ?? typed))
+    .pipe(z.string().regex(WHOLE_CODE, `An invite code has ${INVITE_CODE_LENGTH} letters and digits`)),
+});
+
 export const inviteSchema = z.object({
   code: z.string(),
   fundId: z.string(),
