@@ -1,11 +1,13 @@
+import { codeInLink } from '@fundbook/shared';
 import * as Linking from 'expo-linking';
 import { storedValue } from '@/lib/stored-value';
 import { stageOf, useSession } from './session';
+import { toast } from './toasts';
 
 const heldInvite = storedValue<string>('held-invite');
 
 function holdUnlessSignedIn(url: string | null): void {
-  const code = /\bjoin\/([\w-]+)/.exec(url ?? '')?.[1];
+  const code = codeInLink(url ?? '');
   if (!code) return;
   const stage = stageOf(useSession.getState());
   if (stage === 'starting') {
@@ -15,6 +17,7 @@ function holdUnlessSignedIn(url: string | null): void {
     });
   } else if (stage !== 'signedIn') {
     void heldInvite.save(code);
+    if (stage === 'signedOut') toast('Sign in or create an account to open your invite.');
   }
 }
 

@@ -1,4 +1,4 @@
-import { distinctNames } from '@fundbook/shared';
+import { OWN_NAME, distinctNames } from '@fundbook/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useAccount } from '@/context/account';
@@ -15,7 +15,7 @@ export function useNameOf(fundId: string): NameOf {
   const { data } = usePeople(fundId);
   const names = useMemo(() => distinctNames(data ?? []), [data]);
   return useCallback(
-    (userId, otherwise = '') => (userId === user.id ? 'You' : (names.get(userId) ?? otherwise)),
+    (userId, otherwise = '') => (userId === user.id ? OWN_NAME : (names.get(userId) ?? otherwise)),
     [names, user.id],
   );
 }

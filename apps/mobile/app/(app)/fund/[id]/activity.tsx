@@ -1,0 +1,4 @@
+import { ActivityFeed } from '@/components/activity/ActivityFeed';
+import { fundRoute } from '@/components/funds/FundGate';
+
+export default fundRoute('Activity', ActivityFeed);

@@ -1,0 +1,4 @@
+import { fundRoute } from '@/components/funds/FundGate';
+import { Members } from '@/components/members/Members';
+
+export default fundRoute('Members', Members);

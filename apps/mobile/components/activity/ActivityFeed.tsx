@@ -1,0 +1,46 @@
+import { localDayOf, type Activity, type Day } from '@fundbook/shared';
+import { useMemo } from 'react';
+import { ListHeading } from '@/components/members/ListHeading';
+import { SyncStrip } from '@/components/sync/SyncStrip';
+import { Empty, PagedList, Screen } from '@/components/ui';
+import { useActivity } from '@/hooks/activity';
+import { useNameOf } from '@/hooks/people';
+import { useToday } from '@/hooks/today';
+import { relativeDayText } from '@/lib/format';
+import type { ShownFund } from '@/lib/sync/dashboard-view';
+import { ActivityRow } from './ActivityRow';
+
+function withDayHeaders(events: Activity[]): (Day | Activity)[] {
+  const days = new Set<Day>();
+  return events.flatMap((activity) => {
+    const day = localDayOf(new Date(activity.at));
+    if (days.has(day)) return activity;
+    days.add(day);
+    return [day, activity];
+  });
+}
+
+export function ActivityFeed({ fund }: { fund: ShownFund }) {
+  const activity = useActivity(fund.id);
+  const nameOf = useNameOf(fund.id);
+  const today = useToday();
+  const data = useMemo(() => activity.data && withDayHeaders(activity.data), [activity.data]);
+  return (
+    <Screen list title="Activity" parent={`/fund/${fund.id}`} strip={<SyncStrip />}>
+      <PagedList
+        testID="activity"
+        read={{ ...activity, data }}
+        empty={<Empty icon="history" message="Nothing has happened in this fund yet." />}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+        getItemType={(item) => typeof item}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <ListHeading>{relativeDayText(item, today)}</ListHeading>
+          ) : (
+            <ActivityRow activity={item} fundId={fund.id} currency={fund.currency} nameOf={nameOf} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

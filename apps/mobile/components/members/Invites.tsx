@@ -1,0 +1,69 @@
+import { LIMITS, isolated, may, type GrantedRole } from '@fundbook/shared';
+import { useState } from 'react';
+import { Button, Empty, Loaded, Sheet, Text, type Option } from '@/components/ui';
+import { toast } from '@/context/toasts';
+import { useAction } from '@/hooks/actions';
+import { useFundChange } from '@/hooks/funds';
+import { useInvites } from '@/hooks/invites';
+import { useIsOnline } from '@/hooks/online';
+import { A_ROLE } from '@/lib/member-text';
+import type { ShownFund } from '@/lib/sync/dashboard-view';
+import { AddMemberSheet } from './AddMemberSheet';
+import { InviteCard } from './InviteCard';
+import { RoleChoice } from './RoleChoice';
+
+/** The owner's open invites, and the two ways to bring someone in. */
+export function Invites({ fund }: { fund: ShownFund }) {
+  const invites = useInvites(fund.id);
+  const changeFund = useFundChange();
+  const isOnline = useIsOnline();
+  const [sheet, setSheet] = useState<'invite' | 'add' | null>(null);
+  const [role, setRole] = useState<GrantedRole>('viewer');
+  const mayInvite = may('invite', fund);
+  const close = () => setSheet(null);
+
+  // A sheet closes first, or it would cover Subscription when the fund is full.
+  const create = useAction(() => {
+    close();
+    return changeFund(fund.id, (api) => api.invites.create(fund.id, role));
+  });
+  const add = useAction(async (person: Option<string>, role: GrantedRole) => {
+    close();
+    await changeFund(fund.id, ({ members }) => members.add(fund.id, { userId: person.value, role }));
+    toast(`${isolated(person.label)} is now ${A_ROLE[role]}`);
+  });
+
+  return (
+    <>
+      {(isOnline || invites.data) && (
+        <Loaded read={invites} heights={[88]}>
+          {(open) => open.map((invite) => <InviteCard key={invite.code} fund={fund} invite={invite} />)}
+        </Loaded>
+      )}
+      {mayInvite && invites.data?.length === 0 && fund.memberCount === 1 && (
+        <Empty icon="users" message="Only you can see this fund. Invite others to share its books." />
+      )}
+      {mayInvite && (
+        <>
+          <Button label="New invite" needsServer busy={create.isBusy} onPress={() => setSheet('invite')} />
+          <Button
+            kind="link"
+            icon="user-plus"
+            label="Add from another fund"
+            needsServer
+            busy={add.isBusy}
+            onPress={() => setSheet('add')}
+          />
+        </>
+      )}
+      {sheet === 'invite' && (
+        <Sheet title="New invite" onClose={close}>
+          <Text tone="secondary">{`Anyone who has the code can join for ${LIMITS.inviteDays} days, unless you revoke it.`}</Text>
+          <RoleChoice value={role} onChange={setRole} />
+          <Button label="Create invite" needsServer onPress={create.run} />
+        </Sheet>
+      )}
+      {sheet === 'add' && <AddMemberSheet fundId={fund.id} onAdd={add.run} onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { isolated, may, type Member } from '@fundbook/shared';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button, Column, PickerSheet, Sheet, Text } from '@/components/ui';
+import { ROLE_LABELS } from '@/constants/labels';
+import { SPACE } from '@/constants/theme';
+import type { Membership } from '@/hooks/membership';
+import { useNameOf } from '@/hooks/people';
+import type { ShownFund } from '@/lib/sync/dashboard-view';
+
+interface LeaveFundProps {
+  fund: ShownFund;
+  members: Member[];
+  membership: Membership;
+}
+
+/** A fund always has an owner, who is therefore shown the ways out that keep it so. */
+export function LeaveFund({ fund, members, membership: { leave, transfer } }: LeaveFundProps) {
+  const [step, setStep] = useState<'ways' | 'heir' | null>(null);
+  const nameOf = useNameOf(fund.id);
+  const heirs = members.filter(({ role }) => role !== 'owner');
+  const name = isolated(fund.name);
+  const close = () => setStep(null);
+  function openFundForm() {
+    close();
+    router.push(`/fund/${fund.id}/edit`);
+  }
+
+  return (
+    <Column style={{ padding: SPACE.gutter }}>
+      <Button
+        kind="dangerLink"
+        icon="sign-out"
+        label="Leave fund"
+        needsServer
+        busy={leave.isBusy}
+        onPress={fund.role === 'owner' ? () => setStep('ways') : leave.run}
+      />
+      {step === 'ways' && heirs.length === 0 && (
+        <Sheet title="You are the only member" onClose={close}>
+          <Text tone="secondary">{`Nobody can take over ${name}. Delete it instead, or archive it to keep its books.`}</Text>
+          <Button label="Delete or archive" onPress={openFundForm} />
+        </Sheet>
+      )}
+      {step === 'ways' && heirs.length > 0 && (
+        <Sheet title="A fund needs an owner" onClose={close}>
+          <Text tone="secondary">{`To leave ${name}, first transfer it to another member.`}</Text>
+          <Button icon="key" label="Choose a new owner" onPress={() => setStep('heir')} />
+          {may('editFund', fund) && (
+            <Button kind="secondary" icon="archive" label="Archive it instead" onPress={openFundForm} />
+          )}
+        </Sheet>
+      )}
+      {step === 'heir' && (
+        <PickerSheet
+          title="New owner"
+          options={heirs.map(({ userId, role }) => ({
+            value: userId,
+            label: nameOf(userId),
+            detail: ROLE_LABELS[role],
+          }))}
+          value=""
+          onChange={(userId) => void transfer.run(userId, { thenLeave: true })}
+          onClose={close}
+        />
+      )}
+    </Column>
+  );
+}

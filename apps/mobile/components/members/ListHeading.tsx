@@ -1,0 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+import { SectionLabel } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+
+/** A section's label between the rows of a list. */
+export function ListHeading({ children }: { children: string }) {
+  return (
+    <View style={styles.heading}>
+      <SectionLabel>{children}</SectionLabel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { padding: SPACE.gutter, paddingBottom: SPACE.tiles } });

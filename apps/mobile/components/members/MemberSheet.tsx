@@ -1,0 +1,69 @@
+import { localDayOf, may, type Member } from '@fundbook/shared';
+import { Button, Inline, Money, OfflineNote, Sheet, Text, Tile } from '@/components/ui';
+import { useAccount } from '@/context/account';
+import type { Membership } from '@/hooks/membership';
+import { dayText, dotted } from '@/lib/format';
+import { A_ROLE, ROLE_POWERS } from '@/lib/member-text';
+import type { ShownFund } from '@/lib/sync/dashboard-view';
+
+interface MemberSheetProps {
+  fund: ShownFund;
+  member: Member;
+  name: string;
+  membership: Membership;
+  onClose(): void;
+}
+
+const dayOf = (instant: string) => dayText(localDayOf(new Date(instant)));
+
+/** One member's figures and, for the owner, what can be done with them. */
+export function MemberSheet({ fund, member, name, membership, onClose }: MemberSheetProps) {
+  const { userId, role, joinedAt, leftAt } = member;
+  const isOtherMember = userId !== useAccount().user.id && !leftAt;
+  const otherRole = role === 'viewer' ? 'editor' : 'viewer';
+  const actions = [
+    {
+      action: 'changeRole',
+      button: { kind: 'secondary', icon: 'id-badge', label: `Make ${A_ROLE[otherRole]}` },
+      run: () => membership.changeRole.run(userId, otherRole),
+    },
+    {
+      action: 'transfer',
+      button: { kind: 'secondary', icon: 'key', label: 'Transfer ownership' },
+      run: () => membership.transfer.run(userId, { thenLeave: false }),
+    },
+    {
+      action: 'removeMember',
+      button: { kind: 'dangerLink', icon: 'user-times', label: 'Remove from fund' },
+      run: () => membership.remove.run(userId),
+    },
+  ] as const;
+  const allowed = actions.filter(({ action }) => isOtherMember && may(action, fund));
+
+  return (
+    <Sheet title={name} onClose={onClose}>
+      <Text variant="meta">{dotted(`Joined ${dayOf(joinedAt)}`, leftAt && `left ${dayOf(leftAt)}`)}</Text>
+      <Inline align="stretch">
+        <Tile label="Paid in">
+          <Money variant="figure" value={member.paidIn} currency={fund.currency} />
+        </Tile>
+        <Tile label="Paid out">
+          <Money variant="figure" value={member.paidOut} currency={fund.currency} />
+        </Tile>
+      </Inline>
+      <Text tone="secondary">{leftAt ? 'Their entries stay in the books.' : ROLE_POWERS[role]}</Text>
+      {allowed.length > 0 && <OfflineNote />}
+      {allowed.map(({ action, button, run }) => (
+        <Button
+          key={action}
+          {...button}
+          needsServer
+          onPress={() => {
+            onClose();
+            return run();
+          }}
+        />
+      ))}
+    </Sheet>
+  );
+}

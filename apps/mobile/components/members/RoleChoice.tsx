@@ -1,0 +1,14 @@
+import type { GrantedRole } from '@fundbook/shared';
+import { Field, Segments, optionsOf } from '@/components/ui';
+import { ROLE_LABELS } from '@/constants/labels';
+import { ROLE_POWERS } from '@/lib/member-text';
+
+const OPTIONS = optionsOf<GrantedRole>({ viewer: ROLE_LABELS.viewer, editor: ROLE_LABELS.editor });
+
+export function RoleChoice({ value, onChange }: { value: GrantedRole; onChange(role: GrantedRole): void }) {
+  return (
+    <Field label="Role" hint={ROLE_POWERS[value]}>
+      <Segments label="Role" options={OPTIONS} {...{ value, onChange }} />
+    </Field>
+  );
+}
