@@ -1,10 +1,18 @@
-import { Component, Suspense, lazy, useState, type ReactNode } from 'react';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { Component, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Text } from '@/components/ui';
 import type { Shape, Size } from '@/lib/chart-geometry';
 import { prepareSkia } from '@/lib/platform/skia';
 
-const SkiaCanvas = lazy(() => prepareSkia().then(() => import('./SkiaCanvas')));
+/** A query, so that a load which failed offline is tried again with everything else. */
+const SKIA = queryOptions({
+  queryKey: ['skia'],
+  queryFn: () => prepareSkia().then(() => import('./SkiaCanvas')),
+  staleTime: Infinity,
+  gcTime: Infinity,
+  structuralSharing: false,
+});
 
 class Fallible extends Component<{ fallback: ReactNode; children: ReactNode }> {
   override state = { hasFailed: false };
@@ -24,13 +32,17 @@ interface ChartProps {
 }
 
 export function Chart({ height, summary, shapesFor, onTouch }: ChartProps) {
+  const { data: skia, errorUpdateCount } = useQuery(SKIA);
   const [width, setWidth] = useState(0);
   const size = { width, height };
   const report = ({ nativeEvent }: GestureResponderEvent) =>
     void onTouch?.(Math.min(Math.max(nativeEvent.locationX / width, 0), 0.999));
 
+  const inWords = <Text tone="secondary">{summary}</Text>;
+  if (!skia && errorUpdateCount > 0) return inWords;
+
   return (
-    <Fallible fallback={<Text tone="secondary">{summary}</Text>}>
+    <Fallible fallback={inWords}>
       <View
         accessible
         role="img"
@@ -42,7 +54,7 @@ export function Chart({ height, summary, shapesFor, onTouch }: ChartProps) {
         onResponderMove={report}
       >
         <View pointerEvents="none" style={{ position: 'absolute' }}>
-          <Suspense>{width > 0 && <SkiaCanvas size={size} shapes={shapesFor(size)} />}</Suspense>
+          {skia && width > 0 && <skia.default size={size} shapes={shapesFor(size)} />}
         </View>
       </View>
     </Fallible>

@@ -1,14 +1,18 @@
-import { entryChangeBy, type Entry } from '@fundbook/shared';
+import { entryChangeBy } from '@fundbook/shared';
 import { useState } from 'react';
 import { FundGate } from '@/components/funds/FundGate';
 import { useAccount } from '@/context/account';
 import type { EntryRead } from '@/hooks/entries';
 import type { ReceiptSource } from '@/hooks/receipts';
 import { formValuesOf } from '@/lib/entry-form';
+import type { ReceiptEdits } from '@/lib/sync/outbox';
+import type { ShownEntry } from '@/lib/sync/overlay';
+import type { FundLabel } from '@/lib/sync/pending-change';
+import type { NamedContent } from '@/lib/sync/writes';
 import { EntryForm } from './EntryForm';
 
 /** Edits an entry, or corrects a change to it that failed. */
-export function EditEntry({ entry, read }: { entry: Entry; read: EntryRead }) {
+export function EditEntry({ entry, read }: { entry: ShownEntry; read: EntryRead }) {
   const { user, sync } = useAccount();
   // Held from the opening: if someone else saves meanwhile, this edit must conflict and not overwrite.
   const [{ seen, isCorrection }] = useState({
@@ -20,17 +24,19 @@ export function EditEntry({ entry, read }: { entry: Entry; read: EntryRead }) {
     ...read.queuedReceipts.map(({ id }) => ({ place: 'queue' as const, id })),
   ];
 
+  async function save(fund: FundLabel, content: NamedContent, receipts: ReceiptEdits) {
+    if (isCorrection) return sync.outbox.revise(seen.id, content, receipts);
+    await sync.outbox.editEntry(fund, seen, content, receipts);
+    if (entry.version > seen.version && !entry.isWaiting) await sync.noteOvertaken(entry);
+  }
+
   return (
     <FundGate keepsOpen fundId={seen.fundId} title="Edit entry" action={entryChangeBy(user.id, seen)}>
       {(fund, lostBecause) => (
         <EntryForm
           {...{ fund, lostBecause, existingReceipts }}
           start={formValuesOf(seen)}
-          save={(content, receipts) =>
-            isCorrection
-              ? sync.outbox.revise(seen.id, content, receipts)
-              : sync.outbox.editEntry(fund, seen, content, receipts)
-          }
+          save={(content, receipts) => save(fund, content, receipts)}
         />
       )}
     </FundGate>

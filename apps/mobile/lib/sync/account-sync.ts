@@ -1,5 +1,5 @@
 import { createApi, hasCode, type Connection } from '@fundbook/api-client';
-import type { Fund, LiveMessage } from '@fundbook/shared';
+import type { Entry, Fund, LiveMessage } from '@fundbook/shared';
 import { QueryClient } from '@tanstack/react-query';
 import { ChangeStore } from './change-store';
 import type { Device } from './device';
@@ -19,14 +19,19 @@ interface SyncOptions {
   onFundLost(fund: Fund): void;
 }
 
+const RESUME_GAP_MS = 2000;
+
 function createQueryClient(): QueryClient {
   // Requests are tried even when the device claims to be offline: failing at once beats waiting unseen, and
   // the live connection's return is what reads everything again.
   const networkMode = 'always';
-  const retry = (failures: number, error: Error) => failures < 1 && hasCode(error, 'internal', 'unavailable');
+  const retry = (failures: number, error: Error) =>
+    failures < 1 && hasCode(error, 'internal', 'unavailable', 'rate_limited');
+  const retryDelay = (_failures: number, error: Error) =>
+    1000 * ((hasCode(error, 'rate_limited') && error.retryAfterSeconds) || 1);
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode, retry, refetchOnWindowFocus: false },
+      queries: { networkMode, retry, retryDelay, refetchOnWindowFocus: false },
       mutations: { networkMode },
     },
   });
@@ -55,6 +60,21 @@ export async function startAccountSync({ userId, origin, connection, device, onF
   function catchUp(): void {
     sender.wake();
     void refresher.catchUp();
+  }
+
+  let resuming: ReturnType<typeof setTimeout> | undefined;
+  let resumedAt = 0;
+  /** Spaced out, because a network that passes some requests and drops others comes back after every one. */
+  function resume(): void {
+    clearTimeout(resuming);
+    resuming = setTimeout(
+      () => {
+        resumedAt = Date.now();
+        live.restart();
+        catchUp();
+      },
+      Math.max(0, resumedAt + RESUME_GAP_MS * device.pace - Date.now()),
+    );
   }
 
   // With no live connection, each try at one also reads the dashboard. That tells whether the server is away,
@@ -97,13 +117,12 @@ export async function startAccountSync({ userId, origin, connection, device, onF
     outbox,
     changes: store.state,
     readExactly: <T>(read: () => Promise<T>) => sender.readExactly(read),
+    noteOvertaken: (entry: Entry) => sender.noteOvertaken([entry]),
     unsentCount: () => store.all.filter(isUnsent).length,
     /** On reconnecting, and on returning to the app. */
-    resume(): void {
-      live.restart();
-      catchUp();
-    },
+    resume,
     stop(): void {
+      clearTimeout(resuming);
       for (const unsubscribe of unsubscribes) unsubscribe();
       for (const part of [live, sender, refresher, cache]) part.stop();
       connection.close();

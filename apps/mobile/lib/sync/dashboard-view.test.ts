@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { anyDay, anyEntry } from '../../../../backend/src/testing/arbitraries';
 import { serverForTests } from '../../../../backend/src/testing/server';
 import { viewDashboard } from './dashboard-view';
-import { eventually, simulatedDevice } from './testing/simulated-device';
+import { eventually, simulatedDevice } from '@/testing/simulated-device';
 
 const server = serverForTests();
 

@@ -45,17 +45,20 @@ interface LedgerRequest {
   filter: EntryFilter;
   loaded: Ledger | undefined;
   wantsMore: boolean;
+  /** Collects every entry that the server sends, in the list or not. */
+  seen: Entry[];
 }
 
 /** Brings a ledger up to date by reading only what has changed, however many pages are loaded. */
 export async function readLedger(
   { entries }: FundbookApi,
-  { fundId, filter, loaded, wantsMore }: LedgerRequest,
+  { fundId, filter, loaded, wantsMore, seen }: LedgerRequest,
 ): Promise<Ledger> {
   async function fromTheTop(): Promise<Ledger> {
     const wanted = (loaded?.entries.length ?? 0) + (wantsMore ? LIMITS.pageSize : 0);
     const limit = Math.min(Math.max(wanted, LIMITS.pageSize), LIMITS.largestPage);
     const page = await entries.list(fundId, { ...filter, limit });
+    seen.push(...page.items);
     return { revision: page.revision, balance: page.balance, entries: page.items, end: endOf(page) };
   }
   if (!loaded || loaded.end?.cursor === null) return fromTheTop();
@@ -71,6 +74,7 @@ export async function readLedger(
     if (page.revision === loaded.revision) return ledger;
   }
   const { items, revision, balance } = await entries.changesSince(fundId, loaded.revision);
+  seen.push(...(items ?? []));
   return items ? { ...ledger, revision, balance, entries: withChanged(ledger, items, filter) } : fromTheTop();
 }
 

@@ -29,7 +29,7 @@ export function createQueries(api: FundbookApi, sender: Sender) {
           loaded: client.getQueryData<Ledger>(queryKey),
           wantsMore: wantingMore.delete(hashKey(queryKey)),
         };
-        return sender.readExactly(() => readLedger(api, request));
+        return sender.readExactly((seen) => readLedger(api, { ...request, seen }));
       },
       // Unchanged entries already keep their identity, and comparing thousands of them is slow.
       structuralSharing: false,

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { serverForTests } from '../../../../backend/src/testing/server';
-import { cannedError, eventually, simulatedDevice } from './testing/simulated-device';
+import { cannedError, eventually, simulatedDevice } from '@/testing/simulated-device';
 
 const server = serverForTests();
 const photo = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'red' } })
@@ -186,6 +186,14 @@ describe('conflicts', () => {
     await device.sync.outbox.reapply(id);
     await drained();
     expect(await onServer()).toMatchObject([{ amount: '20.00', note: 'Mine', invoiceNo: 'A-1', version: 3 }]);
+  });
+
+  test('an overtaken edit stops counting as soon as the newer version is read, even if it cannot be sent', async () => {
+    const id = await syncedEntry({ amount: '10.00' });
+    device.network = (config, send) => (isWrite(config) ? Promise.reject(new Error('Dropped')) : send());
+    await device.edit(id, { amount: '15.00' });
+    await theyEdit({ amount: '20' })(id);
+    await eventually(() => expect([states(), device.balance()]).toEqual([['conflict'], '-20.00']));
   });
 
   test('a re-applied amount replaces line items that someone added', async () => {

@@ -4,7 +4,7 @@ import type { Device } from './device';
 import { DASHBOARD_KEY, fundKey, isKeptOffline, revisionIn, type Queries } from './queries';
 
 /** The least time between two reads of one thing, so that a burst of changes stays within the request limit. */
-const GAP_MS = { figures: 400, other: 1500 };
+const GAP_MS = { figures: 400, other: 1500, betweenFunds: 200 };
 
 /** Keeps what the device shows, and what it keeps for offline, level with the server. */
 export class Refresher {
@@ -85,8 +85,9 @@ export class Refresher {
   }
 
   private async stockFunds(): Promise<void> {
-    for (const { id, revision } of this.known.values()) {
-      if (this.isStopped || !this.known.has(id) || this.stocked.get(id) === revision) continue;
+    const behind = [...this.known.values()].filter(({ id, revision }) => this.stocked.get(id) !== revision);
+    for (const { id, revision } of behind) {
+      if (this.isStopped || !this.known.has(id)) continue;
       const { ledger, categories, people } = this.queries;
       const isBehind = (this.client.getQueryData(ledger(id).queryKey)?.revision ?? -1) < revision;
       try {
@@ -95,13 +96,16 @@ export class Refresher {
           this.client.fetchQuery({ ...categories(id), staleTime: 0 }),
           this.client.fetchQuery({ ...people(id), staleTime: 0 }),
         ]);
-        // A read that was already under way may have been older.
-        this.noteStored(id);
+        this.stocked.set(
+          id,
+          Math.min(revision, this.client.getQueryData(ledger(id).queryKey)?.revision ?? -1),
+        );
       } catch {
         continue;
       }
-      await this.pause(GAP_MS.other / this.known.size);
+      await this.pause(GAP_MS.betweenFunds);
     }
+    if (behind.length > 0) await this.pause(GAP_MS.other);
   }
 
   private refreshOne(query: Query, atOnce: boolean): Promise<void> {

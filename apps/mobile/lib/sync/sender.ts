@@ -41,16 +41,32 @@ export class Sender {
   /**
    * Reads figures so that each change counts exactly once. Figures can include a change whose answer is late
    * or lost, so before they are shown the server is asked about every change that is still in doubt.
+   * `read` adds the entries that it meets to `seen`.
    */
-  async readExactly<T>(read: () => Promise<T>): Promise<T> {
-    const figures = await read();
+  async readExactly<T>(read: (seen: Entry[]) => Promise<T>): Promise<T> {
+    const seen: Entry[] = [];
+    const figures = await read(seen);
     const keys = this.store.all.filter((change) => change.inDoubt && isUnsent(change)).map(({ id }) => id);
     for (let start = 0; start < keys.length; start += KEYS_PER_QUESTION) {
       const { items } = await this.api.entries.appliedKeys(keys.slice(start, start + KEYS_PER_QUESTION));
       for (const { key, revision } of items) await this.markApplied(key, revision);
       if (items.length > 0) this.wake();
     }
+    await this.noteOvertaken(seen);
     return figures;
+  }
+
+  /**
+   * A change made to an older version than the server's is bound to conflict. Marking it now keeps it from
+   * being laid over figures that have moved on, for as long as it cannot be sent.
+   */
+  async noteOvertaken(serverEntries: Entry[]): Promise<void> {
+    for (const serverEntry of serverEntries) {
+      const [first] = unsentChangesTo(serverEntry.id, this.store.all);
+      const isOvertaken = serverEntry.version > (first?.payload.before?.version ?? Infinity);
+      if (first && isOvertaken && first.status.state !== 'failed')
+        await this.noteConflict(first, serverEntry);
+    }
   }
 
   private markApplied(id: string, revision: number): Promise<void> {

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { plainTotals } from '../../../../backend/src/testing/arbitraries';
 import { serverForTests } from '../../../../backend/src/testing/server';
 import { isStuck, standing } from './pending-change';
-import { cannedError, eventually, simulatedDevice } from './testing/simulated-device';
+import { cannedError, eventually, simulatedDevice } from '@/testing/simulated-device';
 
 const server = serverForTests();
 const STEPS = 120;

@@ -4,10 +4,10 @@ import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
 import WebSocket from 'ws';
-import { startAccountSync } from '../account-sync';
-import { viewDashboard } from '../dashboard-view';
-import { viewLedger } from '../ledger';
-import { isUnsent } from '../pending-change';
+import { startAccountSync } from '@/lib/sync/account-sync';
+import { viewDashboard } from '@/lib/sync/dashboard-view';
+import { viewLedger } from '@/lib/sync/ledger';
+import { isUnsent } from '@/lib/sync/pending-change';
 
 vi.stubGlobal('WebSocket', WebSocket);
 const realAdapter = axios.getAdapter('http');
