@@ -1,9 +1,12 @@
-import type { ProfilePatch } from '@fundbook/shared';
+import { counted, type ProfilePatch } from '@fundbook/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from '@/context/account';
-import { noteUser } from '@/context/session';
+import { ask } from '@/context/questions';
+import { noteUser, signOut } from '@/context/session';
+import { forgetSavedFiles } from '@/lib/platform/save-file';
 import { ACCOUNT_KEY } from '@/lib/sync/queries';
+import { useAction } from './actions';
 
 /** Keeps the stored user level with the server's, whose plan and name can change on another device. */
 export function useAccountUpdates(): void {
@@ -22,4 +25,20 @@ export function useEditProfile() {
     sync.client.setQueryData(ACCOUNT_KEY, user);
     await noteUser(user);
   };
+}
+
+/** Asks first if the device holds changes that the server does not. */
+export function useSignOut() {
+  const { sync } = useAccount();
+  return useAction(async () => {
+    const unsent = sync.unsentCount();
+    const question = {
+      title: `Sign out with ${counted(unsent, 'unsent change')}?`,
+      message: 'Unsent changes stay on this device, and are sent the next time this account signs in here.',
+      action: 'Sign out',
+    };
+    if (unsent > 0 && !(await ask(question))) return;
+    await signOut();
+    forgetSavedFiles();
+  });
 }

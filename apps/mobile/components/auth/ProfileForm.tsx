@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { useEditProfile } from '@/hooks/account';
 import { useSubmit } from '@/hooks/actions';
+import { useDiscardGuard } from '@/hooks/navigation';
 
 interface ProfileFormProps {
   screen: ScreenProps;
@@ -25,7 +26,12 @@ interface ProfileFormProps {
 export function ProfileForm({ screen, start, action, onSaved, children }: ProfileFormProps) {
   const editProfile = useEditProfile();
   const form = useForm({ resolver: zodResolver(profileInput), defaultValues: start });
-  const { submit, isBusy, failure } = useSubmit(form, (profile) => editProfile(profile).then(onSaved));
+  // Profile setup has no way back, and ends by itself once there is a name.
+  const leave = useDiscardGuard(form.formState.isDirty && screen.kind === 'form');
+  const { submit, isBusy, failure } = useSubmit(form, async (profile) => {
+    await editProfile(profile);
+    if (onSaved) leave(onSaved);
+  });
   return (
     <Screen {...screen} footer={<Button label={action} busy={isBusy} needsServer onPress={submit} />}>
       <OfflineNote />

@@ -1,0 +1,1 @@
+export { NewRecoveryCode as default } from '@/components/settings/NewRecoveryCode';

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button, Empty, Loaded, PickerField, Screen } from '@/components/ui';
+import { FUND_TYPE_LOOKS } from '@/constants/labels';
+import { useDashboard } from '@/hooks/funds';
+import { dotted } from '@/lib/format';
+import { Reports } from './Reports';
+
+export function ReportsTab() {
+  const dashboard = useDashboard();
+  const [chosenId, setChosenId] = useState<string>();
+  const funds = dashboard.data?.funds ?? [];
+  const fund =
+    funds.find(({ id }) => id === chosenId) ?? funds.find(({ status }) => status === 'active') ?? funds[0];
+
+  if (!fund) {
+    return (
+      <Screen kind="tab" title="Reports">
+        <Loaded read={dashboard}>
+          {() => (
+            <Empty icon="pie-chart" message="Reports add up a fund's entries. Create a fund to start.">
+              <Button label="Create fund" onPress={() => router.push('/fund/new')} />
+            </Empty>
+          )}
+        </Loaded>
+      </Screen>
+    );
+  }
+  const options = funds.map(({ id, name, type, currency, status }) => ({
+    value: id,
+    label: name,
+    detail: dotted(currency, status === 'archived' && 'Archived'),
+    icon: FUND_TYPE_LOOKS[type].icon,
+  }));
+  return (
+    <Reports
+      fund={fund}
+      picker={<PickerField label="Fund" options={options} value={fund.id} onChange={setChosenId} />}
+    />
+  );
+}

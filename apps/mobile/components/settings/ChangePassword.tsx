@@ -1,0 +1,37 @@
+import { passwordChangeInput } from '@fundbook/shared';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { PasswordInput } from '@/components/auth/PasswordInput';
+import { Button, Failure, OfflineNote, Screen, Text } from '@/components/ui';
+import { useAccount } from '@/context/account';
+import { toast } from '@/context/toasts';
+import { useSubmit } from '@/hooks/actions';
+import { goBack, useDiscardGuard } from '@/hooks/navigation';
+
+export function ChangePassword() {
+  const { account } = useAccount().sync.api;
+  const form = useForm({
+    resolver: zodResolver(passwordChangeInput),
+    defaultValues: { currentPassword: '', password: '' },
+  });
+  const leave = useDiscardGuard(form.formState.isDirty);
+  const { submit, isBusy, failure } = useSubmit(form, async (input) => {
+    await account.changePassword(input);
+    leave(() => goBack('/settings'));
+    toast('Your password was changed');
+  });
+  return (
+    <Screen
+      kind="form"
+      title="Change password"
+      parent="/settings"
+      footer={<Button label="Save" needsServer busy={isBusy} onPress={submit} />}
+    >
+      <OfflineNote />
+      <Text tone="secondary">Your other devices will be signed out.</Text>
+      <PasswordInput control={form.control} name="currentPassword" label="Current password" />
+      <PasswordInput control={form.control} name="password" label="New password" isNew onSubmit={submit} />
+      <Failure message={failure} />
+    </Screen>
+  );
+}

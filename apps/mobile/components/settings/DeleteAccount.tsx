@@ -1,0 +1,117 @@
+import { DELETED_USER_NAME, counted } from '@fundbook/shared';
+import type { Href } from 'expo-router';
+import { Banner, Button, Card, Loaded, OfflineNote, Screen, SectionLabel, Text } from '@/components/ui';
+import { FUND_TYPE_LOOKS } from '@/constants/labels';
+import { useAccount } from '@/context/account';
+import { ask } from '@/context/questions';
+import { deleteAccount } from '@/context/session';
+import { toast } from '@/context/toasts';
+import { useAction } from '@/hooks/actions';
+import { useDashboard } from '@/hooks/funds';
+import { messageOf } from '@/lib/format';
+import { forgetSavedFiles } from '@/lib/platform/save-file';
+import type { ShownFund } from '@/lib/sync/dashboard-view';
+import { LinkRow } from './LinkRow';
+
+interface FundLinksProps {
+  title: string;
+  funds: ShownFund[];
+  linkFor(fund: ShownFund): { to: Href; detail: string };
+}
+
+function FundLinks({ title, funds, linkFor }: FundLinksProps) {
+  if (funds.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>{title}</SectionLabel>
+      <Card flush role="group" aria-label={title}>
+        {funds.map((fund) => (
+          <LinkRow
+            key={fund.id}
+            icon={FUND_TYPE_LOOKS[fund.type].icon}
+            title={fund.name}
+            {...linkFor(fund)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+export function DeleteAccount() {
+  const { user, sync } = useAccount();
+  const dashboard = useDashboard();
+  const owned = dashboard.data?.funds.filter(({ role }) => role === 'owner') ?? [];
+  const shared = owned.filter(({ memberCount }) => memberCount > 1);
+
+  const remove = useAction(
+    async () => {
+      const unsent = sync.unsentCount();
+      const alsoLost = unsent > 0 ? ` You also lose ${counted(unsent, 'unsent change')}.` : '';
+      const isSure = await ask({
+        title: 'Delete your account?',
+        message: `This cannot be undone.${alsoLost}`,
+        action: 'Delete for good',
+        isDestructive: true,
+        typedName: user.displayName ?? user.identifier,
+      });
+      if (!isSure) return;
+      await deleteAccount();
+      forgetSavedFiles();
+      toast('Your account was deleted');
+    },
+    (error) => {
+      toast(messageOf(error));
+      // Someone may have joined a fund since the list was read.
+      void dashboard.refetch();
+    },
+  );
+
+  return (
+    <Screen
+      title="Delete account"
+      parent="/settings"
+      footer={
+        <Button
+          kind="destructive"
+          label="Delete my account"
+          needsServer
+          disabled={!dashboard.data || shared.length > 0}
+          busy={remove.isBusy}
+          onPress={remove.run}
+        />
+      }
+    >
+      <OfflineNote />
+      {shared.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="users"
+          message="You own funds that have other members. Make one of them the owner first."
+        />
+      )}
+      <Text tone="secondary">
+        {`Your name and sign-in are erased, and your listings are unpublished. Your entries in other people's funds stay, under “${DELETED_USER_NAME}”.`}
+      </Text>
+      <Loaded read={dashboard}>
+        {() => (
+          <>
+            <FundLinks
+              title="Transfer first"
+              funds={shared}
+              linkFor={({ id, memberCount }) => ({
+                to: `/fund/${id}/members`,
+                detail: counted(memberCount - 1, 'other member'),
+              })}
+            />
+            <FundLinks
+              title="Deleted with all entries and receipts"
+              funds={owned.filter((fund) => !shared.includes(fund))}
+              linkFor={({ id }) => ({ to: `/fund/${id}/reports`, detail: 'Export a copy first' })}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
