@@ -37,7 +37,8 @@ const KEYED = {
 
 function plainGrouping(entries, group) {
   const groups = new Map();
-  for (const [key, part] of entries.flatMap(KEYED[group])) groups.set(key, [...(groups.get(key) ?? []), part]);
+  for (const [key, part] of entries.flatMap(KEYED[group]))
+    groups.set(key, [...(groups.get(key) ?? []), part]);
   return new Map([...groups].map(([key, parts]) => [key, plainTotals(parts)]));
 }
 
@@ -58,9 +59,15 @@ test('for any entries and range, every grouping is a plain grouping with the sam
       const fund = await owner.createFund();
       await owner.admit(fund, other);
       const categories = await owner.listAll(`/funds/${fund.id}/categories`);
-      const input = ({ category, ...fields }) => ({ ...fields, categoryId: categories[category]?.id ?? null });
+      const input = ({ category, ...fields }) => ({
+        ...fields,
+        categoryId: categories[category]?.id ?? null,
+      });
       for (const { fields, isForOther, fate, editedTo } of records) {
-        const { id } = await owner.addEntry(fund, { ...input(fields), memberId: isForOther ? other.id : null });
+        const { id } = await owner.addEntry(fund, {
+          ...input(fields),
+          memberId: isForOther ? other.id : null,
+        });
         if (fate === 'deleted') await owner.ok('DELETE', `/entries/${id}?version=1`);
         else if (editedTo) await owner.ok('PATCH', `/entries/${id}`, { ...input(editedTo), version: 1 });
       }
@@ -71,7 +78,9 @@ test('for any entries and range, every grouping is a plain grouping with the sam
       for (const group of REPORT_GROUPS) {
         expect((await report(other, fund, { group })).totals.net).toBe(balance);
         for (const range of [{}, ...ranges]) {
-          const within = entries.filter(({ date }) => date >= (range.from ?? '') && date <= (range.to ?? '9'));
+          const within = entries.filter(
+            ({ date }) => date >= (range.from ?? '') && date <= (range.to ?? '9'),
+          );
           const { rows, totals } = await report(other, fund, { group, ...range });
           const expected = plainGrouping(within, group);
           expect(totals).toEqual(plainTotals(within));

@@ -8,7 +8,7 @@ import type { FundLabel } from '@/lib/sync/pending-change';
 
 const FILES = [
   { file: 'report', label: 'This report', icon: 'table' },
-  { file: 'entries', label: 'Every entry', icon: 'list' },
+  { file: 'entries', label: 'Its entries', icon: 'list' },
 ] as const;
 
 export function ExportSheet({
