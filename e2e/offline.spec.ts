@@ -81,7 +81,7 @@ test("a conflict shows the user's copy beside the server's, and re-applying keep
   await page.context().setOffline(true);
   await button(page, 'Save').click();
 
-  await expect(shown(page)).toContainText(/Amount20\.0010\.00Note\(none\)Kitchen tap/);
+  await expect(shown(page)).toContainText(/Amount20\.00\(not changed\)Note\(none\)Kitchen tap/);
   await expect(balance(page)).toContainText('−$20.00');
   await expectAccessible(page);
   await button(page, 'Re-apply').click();

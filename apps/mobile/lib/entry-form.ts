@@ -90,7 +90,8 @@ export const entryFormSchema = z.custom<EntryFormValues>().transform((values, co
     qty: plainDecimal(qty, report(['lineItems', row, 'qty'])),
     unitPrice: plainDecimal(unitPrice, report(['lineItems', row, 'unitPrice'])),
   }));
-  const amount = rows.length > 0 ? undefined : plainDecimal(values.amount, report(['amount']));
+  const amount =
+    rows.length > 0 || !values.amount.trim() ? undefined : plainDecimal(values.amount, report(['amount']));
   if (!values.date) report(['date'])('Choose a date');
 
   const parsed = entryInput.safeParse({ ...values, amount, lineItems });

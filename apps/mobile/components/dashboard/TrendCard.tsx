@@ -44,7 +44,7 @@ export function TrendCard({ summary: { months, currency } }: { summary: ShownCur
           />
         }
       >
-        Last 6 months
+        6 months
       </SectionLabel>
       <Chart
         height={140}

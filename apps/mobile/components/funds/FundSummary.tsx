@@ -1,8 +1,10 @@
 import { ARCHIVED_DENIAL } from '@fundbook/shared';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { Banner, Icon, Inline, Money, Tap, Text, Tile } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { moneyText } from '@/lib/format';
+import { fundFacts } from '@/lib/fund-text';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { MonthTiles } from './MonthTiles';
 
@@ -14,6 +16,21 @@ const PAGES = [
   { page: 'deleted', label: 'Deleted', icon: 'trash' },
 ] as const;
 
+/** About two lines. A longer description folds, so that it does not push the ledger off the screen. */
+const SHORT_DESCRIPTION = 100;
+
+function Description({ text }: { text: string }) {
+  const [isOpen, setIsOpen] = useState(false);
+  if (text.length <= SHORT_DESCRIPTION && !text.includes('\n')) return <Text variant="meta">{text}</Text>;
+  return (
+    <Tap aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
+      <Text variant="meta" numberOfLines={isOpen ? undefined : 2}>
+        {text}
+      </Text>
+    </Tap>
+  );
+}
+
 export function FundSummary({ fund }: { fund: ShownFund }) {
   const { currency, waiting } = fund;
   return (
@@ -23,13 +40,12 @@ export function FundSummary({ fund }: { fund: ShownFund }) {
       )}
       <Tile hero label="Balance">
         <Money variant="hero" value={fund.balance} currency={currency} />
-        {waiting.net !== 0n ? (
-          <Text variant="meta">{`Includes ${moneyText(waiting.net, currency, { signed: true })} waiting to sync`}</Text>
-        ) : (
-          <Text variant="meta">
-            {fund.description ?? (fund.role === 'viewer' ? 'You can view this fund' : `In ${currency}`)}
-          </Text>
-        )}
+        <Text variant="meta">
+          {waiting.net === 0n
+            ? fundFacts(fund)
+            : `Includes ${moneyText(waiting.net, currency, { signed: true })} waiting to sync`}
+        </Text>
+        {fund.description && <Description text={fund.description} />}
       </Tile>
       <MonthTiles flow={fund.thisMonth} currency={currency} />
       <Inline wrap spread gap="hair">

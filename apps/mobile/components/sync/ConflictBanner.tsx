@@ -1,5 +1,5 @@
 import { isolated, type Entry } from '@fundbook/shared';
-import { Banner, Button, Inline, Text } from '@/components/ui';
+import { Banner, Button, Column, Inline, Text } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import { useAction } from '@/hooks/actions';
 import { useNameOf } from '@/hooks/people';
@@ -13,18 +13,15 @@ interface ConflictBannerProps {
   mine: Entry;
 }
 
-function Columns({ cells, variant = 'body' }: { cells: string[]; variant?: 'body' | 'badge' }) {
+function SideBySide({ cells, variant }: { cells: string[]; variant?: 'section' }) {
   return (
     <Inline align="flex-start">
       {cells.map((cell, index) => (
-        <Text
-          key={index}
-          tone="warning"
-          variant={index === 0 ? 'badge' : variant}
-          style={{ flex: 1, lineHeight: 20 }}
-        >
-          {cell}
-        </Text>
+        <Column key={index} grow>
+          <Text tone="warning" variant={variant}>
+            {cell}
+          </Text>
+        </Column>
       ))}
     </Inline>
   );
@@ -37,12 +34,21 @@ export function ConflictBanner({ change, serverEntry, mine }: ConflictBannerProp
   const reapply = useAction(() => outbox.reapply(mine.id));
   const discard = useAction(() => outbox.discard(change));
 
+  const mineChanged = fieldsChanged(change.payload.before ?? serverEntry, mine);
   const rows = fieldsChanged(serverEntry, mine).map((field) => {
     const { label, of } = ENTRY_FIELDS[field];
-    return [label, ...[serverEntry, mine].map((entry) => of(entry, nameOf) ?? '(none)')];
+    const textOf = (entry: Entry) => of(entry, nameOf) ?? '(none)';
+    return {
+      label,
+      cells: [textOf(serverEntry), mineChanged.includes(field) ? textOf(mine) : '(not changed)'],
+    };
   });
-  if (serverEntry.deleted !== mine.deleted)
-    rows.unshift(['Entry', ...[serverEntry, mine].map(({ deleted }) => (deleted ? 'Deleted' : 'Kept'))]);
+  if (serverEntry.deleted !== mine.deleted) {
+    rows.unshift({
+      label: 'Entry',
+      cells: [serverEntry, mine].map(({ deleted }) => (deleted ? 'Deleted' : 'Kept')),
+    });
+  }
   const what = serverEntry.deleted ? 'deleted' : 'changed';
   const effect =
     serverEntry.deleted && !mine.deleted ? 'restores it with your changes' : 'sends only what you changed';
@@ -53,9 +59,14 @@ export function ConflictBanner({ change, serverEntry, mine }: ConflictBannerProp
       icon="exchange"
       message={`“${isolated(entryTitle(serverEntry))}” was ${what} elsewhere before your change arrived.`}
     >
-      <Columns variant="badge" cells={['', 'Saved copy', 'Your copy']} />
-      {rows.map((cells) => (
-        <Columns key={cells[0]} cells={cells} />
+      <SideBySide variant="section" cells={['Saved copy', 'Your copy']} />
+      {rows.map(({ label, cells }) => (
+        <Column key={label} gap="hair">
+          <Text variant="badge" tone="warning">
+            {label}
+          </Text>
+          <SideBySide cells={cells} />
+        </Column>
       ))}
       <Text variant="meta" tone="warning">{`Re-applying ${effect}.`}</Text>
       <Inline>
