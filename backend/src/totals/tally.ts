@@ -7,6 +7,8 @@ const PERIOD_LENGTHS: [Grain, number][] = [
   ['day', 10],
 ];
 
+const COUNTERS = { income: 'incomeCount', expense: 'expenseCount' } as const;
+
 interface Part {
   dimension: Dimension;
   key: string;
@@ -35,36 +37,60 @@ function partsOf(entry: EntryContent): Part[] {
 
 /** Changes to one fund's kept totals, gathered so that each row is written once. */
 export class Tally {
-  private readonly byKey = new Map<string, TotalRow>();
+  readonly rows: TotalRow[] = [];
+  /** For each dimension and key, its rows by period. */
+  private readonly series = new Map<string, Map<string, TotalRow>>();
 
   constructor(private readonly fundId: string) {}
 
   /** Counts an entry in (1) or out (-1) of every total that it belongs to. */
   count(entry: EntryContent, sign: 1 | -1): this {
-    for (const { dimension, key, label = '', amount } of partsOf(entry)) {
+    const periods = PERIOD_LENGTHS.map(([grain, length]) => ({ grain, period: entry.date.slice(0, length) }));
+    const counter = COUNTERS[entry.kind];
+    for (const part of partsOf(entry)) {
+      const { label = '', amount } = part;
       const searchText = label && searchable(label);
-      for (const [grain, length] of PERIOD_LENGTHS) {
-        const row = this.rowFor(dimension, grain, entry.date.slice(0, length), key);
+      const byPeriod = this.seriesOf(part);
+      for (const { grain, period } of periods) {
+        const row = byPeriod.get(period) ?? this.startRow(byPeriod, part, grain, period);
         row[entry.kind] += sign > 0 ? amount : -amount;
-        row[`${entry.kind}Count`] += sign;
-        if (sign > 0) Object.assign(row, { label, searchText });
+        row[counter] += sign;
+        if (sign < 0) continue;
+        row.label = label;
+        row.searchText = searchText;
       }
     }
     return this;
   }
 
-  get rows(): TotalRow[] {
-    return [...this.byKey.values()];
+  private seriesOf({ dimension, key }: Part): Map<string, TotalRow> {
+    const id = `${dimension} ${key}`;
+    let byPeriod = this.series.get(id);
+    if (!byPeriod) this.series.set(id, (byPeriod = new Map()));
+    return byPeriod;
   }
 
-  private rowFor(dimension: Dimension, grain: Grain, period: string, key: string): TotalRow {
-    const id = `${dimension} ${period} ${key}`;
-    let row = this.byKey.get(id);
-    if (!row) {
-      const zero = { income: 0n, expense: 0n, incomeCount: 0, expenseCount: 0 };
-      row = { fundId: this.fundId, dimension, grain, period, key, label: '', searchText: '', ...zero };
-      this.byKey.set(id, row);
-    }
+  private startRow(
+    byPeriod: Map<string, TotalRow>,
+    { dimension, key }: Part,
+    grain: Grain,
+    period: string,
+  ): TotalRow {
+    const row = {
+      fundId: this.fundId,
+      dimension,
+      grain,
+      period,
+      key,
+      label: '',
+      searchText: '',
+      income: 0n,
+      expense: 0n,
+      incomeCount: 0,
+      expenseCount: 0,
+    };
+    byPeriod.set(period, row);
+    this.rows.push(row);
     return row;
   }
 }

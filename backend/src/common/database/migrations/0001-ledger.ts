@@ -113,7 +113,7 @@ const ENTRIES = `
     primary key ("fundId", deleted, date, position)
   ) without rowid;
   create index entries_by_category on entries ("fundId", deleted, "categoryId", date, position);
-  create index entries_by_member on entries ("fundId", deleted, "memberId", date, position);
+  create index entries_by_member on entries ("fundId", deleted, "memberId", date, position, "categoryId", kind, amount);
 
   create table totals (
     "fundId" text not null references funds (id) on delete cascade,
@@ -158,6 +158,25 @@ const ENTRIES = `
   create index receipts_by_fund on receipts ("fundId");
 `;
 
+/**
+ * Without statistics SQLite takes a fund to hold a handful of entries, and reads them all in place of using
+ * an index. Fixed ones, for large funds, give every installation the same plans. Each lists the table's rows,
+ * then how many share the index's first column, its first two, and so on.
+ */
+const SQLITE_STATISTICS = `
+  analyze sqlite_schema;
+  insert into sqlite_stat1 (tbl, idx, stat) values
+    ('entries', 'entries', '1000000 100000 100000 50 1'),
+    ('entries', 'sqlite_autoindex_entries_1', '1000000 1'),
+    ('entries', 'entries_by_category', '1000000 100000 100000 2000 2 1'),
+    ('entries', 'entries_by_member', '1000000 100000 100000 1000 2 1 1 1 1');
+  analyze sqlite_schema;
+`;
+
 export function createLedger(db: Kysely<unknown>, engine: Engine): Promise<void> {
-  return runPortableDdl(db, engine, ACCOUNTS + FUNDS + ENTRIES);
+  return runPortableDdl(
+    db,
+    engine,
+    ACCOUNTS + FUNDS + ENTRIES + (engine === 'sqlite' ? SQLITE_STATISTICS : ''),
+  );
 }
