@@ -75,3 +75,11 @@ test("Activity pages back to the fund's start", async ({ open, signUp }) => {
     await expect(shown(page).getByText('You created the fund')).toBeInViewport({ timeout: 200 });
   }).toPass();
 });
+
+test('a line that starts with an Arabic name still reads from the left', async ({ open, signUp }) => {
+  const { fund, owner, admit } = await cedarCourt(signUp);
+  await (await admit('عبد الرحمن')).addEntry(fund, { beneficiary: 'صيانة' });
+  const row = activityRows(await open(owner, `/fund/${fund.id}/activity`)).first();
+  for (const words of ['added an expense', '5 Jan 2027'])
+    await expect(row.getByText(words)).toHaveCSS('direction', 'ltr');
+});

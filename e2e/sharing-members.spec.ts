@@ -158,6 +158,10 @@ test("another member's entry moves the balance and not the reader's place", asyn
 
   await bilal.addEntry(fund, { amount: '5.00' });
   await expect(balance(page)).toContainText('−$405.00');
+  // The new row is out of sight. A later change to the watched row shows that the list has both.
+  const [watched] = await owner.listAll(`/funds/${fund.id}/entries?q=Shop 20.`);
+  await owner.ok('PATCH', `/entries/${watched.id}`, { version: 1, amount: '11.00' });
+  await expect(row).toContainText('−$11.00');
   await expect.poll(async () => Math.abs((await row.boundingBox()).y - y)).toBeLessThan(2);
   await page.mouse.wheel(0, -5000);
   await expect(rows(page).filter({ hasText: 'Bilal' })).toBeInViewport();

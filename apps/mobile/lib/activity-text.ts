@@ -18,7 +18,7 @@ function fromTo(label: string, from: string | null, to: string | null): string[]
 
 function tellEntry(event: EventWith<'snapshot'>, actorId: string, nameOf: NameOf): Telling {
   const { snapshot } = event;
-  const title = isolated(entryTitle(snapshot));
+  const title = entryTitle(snapshot) !== KIND_LABELS[snapshot.kind] && isolated(entryTitle(snapshot));
   if ('receipt' in event) {
     const deed = event.type === 'receipt_added' ? 'attached a receipt' : 'removed a receipt';
     return [deed, dotted(title, moneyText(snapshot.amount), dayText(snapshot.date))];
@@ -81,9 +81,13 @@ function tell({ event, actorId }: Activity, nameOf: NameOf): Telling {
   return 'category' in event ? tellCategory(event) : tellFund(event);
 }
 
+/** A browser takes a line's direction from its first letter, even an isolated one. */
+const asEnglish = (line: string) => `\u200e${line}`;
+
 /** One event in words: "Amina changed an expense", over "Amount 120.50 → 125.00". */
 export function activityText(activity: Activity, nameInFund: NameOf) {
   const { actorId, actorName, names } = activity;
   const [deed, ...details] = tell(activity, (userId) => nameInFund(userId, names[userId]));
-  return { sentence: `${isolated(nameInFund(actorId, actorName))} ${deed}`, details };
+  const sentence = `${isolated(nameInFund(actorId, actorName))} ${deed}`;
+  return { sentence: asEnglish(sentence), details: details.map(asEnglish) };
 }

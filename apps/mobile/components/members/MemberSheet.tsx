@@ -38,6 +38,7 @@ export function MemberSheet({ fund, member, name, membership, onClose }: MemberS
       run: () => membership.remove.run(userId),
     },
   ] as const;
+  const isBusy = Object.values(membership).some((change) => change.isBusy);
   const allowed = actions.filter(({ action }) => isOtherMember && may(action, fund));
 
   return (
@@ -58,6 +59,7 @@ export function MemberSheet({ fund, member, name, membership, onClose }: MemberS
           key={action}
           {...button}
           needsServer
+          disabled={isBusy}
           onPress={() => {
             onClose();
             return run();
