@@ -4,11 +4,12 @@ import { LIMITS } from '@fundbook/shared';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { registerApi, type ApiOptions } from './api';
+import { notFound, notJson } from './common/errors';
 import type { Api } from './common/http/api';
-import { replyWithError } from './common/http/error-replies';
+import { replyToUnreadableRequest, replyWithError } from './common/http/error-replies';
 import { serveWebApp } from './common/http/web-app';
 import type { Services } from './common/services';
-import { LIVE_MESSAGE_BYTES } from './live/routes';
+import { LIVE_SOCKET_SETTINGS, LiveOnlyUpgrade } from './live/transport';
 
 export interface ServerOptions extends ApiOptions {
   trustProxy?: string | undefined;
@@ -38,6 +39,13 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
+/** The upload parser takes any route's request and leaves it no body, which a sign-out would answer as done. */
+function refuseFormsForJson(app: FastifyInstance): void {
+  app.addHook('preValidation', async ({ routeOptions, headers }) => {
+    if (routeOptions.schema?.body && /^multipart\//i.test(headers['content-type'] ?? '')) throw notJson();
+  });
+}
+
 /** Logs the route and never the URL, which can hold an invite code or a search. */
 function logRequests(app: FastifyInstance): void {
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
@@ -53,16 +61,25 @@ export async function buildServer(services: Services, options: ServerOptions): P
     requestTimeout: 120_000,
     trustProxy: options.trustProxy ?? false,
     frameworkErrors: replyWithError,
+    clientErrorHandler: replyToUnreadableRequest,
+    // The database stays open until the last connection has closed, so a late request can still be served.
+    return503OnClosing: false,
+    http: { IncomingMessage: LiveOnlyUpgrade },
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
   acceptEmptyJson(app);
+  refuseFormsForJson(app);
   logRequests(app);
 
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: OWN_HOST_ONLY } });
-  await app.register(websocket, { options: { maxPayload: LIVE_MESSAGE_BYTES } });
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: OWN_HOST_ONLY },
+    xFrameOptions: { action: 'deny' },
+  });
+  await app.register(websocket, LIVE_SOCKET_SETTINGS);
   await app.register((api: Api) => registerApi(api, services, options), { prefix: '/api' });
   if (options.webRoot) await serveWebApp(app, options.webRoot);
+  else app.setNotFoundHandler(() => Promise.reject(notFound('address')));
   return app;
 }

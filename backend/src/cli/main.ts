@@ -9,6 +9,7 @@ import { restore } from './backup/restore';
 import { check } from './check/check';
 import { demo } from './demo';
 import { createProgress } from './progress';
+import { addReviewCommand } from './review';
 import { serve } from './serve';
 
 const settings = () => readSettings(process.env);
@@ -49,6 +50,8 @@ program
   .action((folder: string, options: { replace?: true }) =>
     summarise(restore(settings(), resolve(folder), options, progress)),
   );
+
+addReviewCommand(program);
 
 /** A full disk or a damaged file is no fault in the program, so a stack would only hide the message. */
 function messageForOperator(error: unknown): string | undefined {

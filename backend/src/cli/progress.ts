@@ -4,7 +4,7 @@ const CLEAR_LINE = '\r\x1b[K';
 
 /**
  * Says how far a long run is: in one line on a terminal, and in a new line now and then in a log. A short run
- * says nothing.
+ * leaves no trace.
  */
 export function createProgress(screen: Screen = process.stderr, now = Date.now) {
   const pauseMs = screen.isTTY ? 200 : 2000;
@@ -23,7 +23,7 @@ export function createProgress(screen: Screen = process.stderr, now = Date.now) 
     },
     /** For a step that cannot count its work. */
     announce(step: string): void {
-      if (now() - startedAt >= pauseMs) write(`${step}…`);
+      if (screen.isTTY || now() - startedAt >= pauseMs) write(`${step}…`);
     },
     /** Call before printing anything else. */
     clear(): void {

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { sql } from 'kysely';
 import { createHmac } from 'node:crypto';
 import { MINUTE_MS, instantFrom } from './clock';
@@ -19,31 +20,38 @@ export const SIGN_UPS: Allowance = { name: 'sign-ups from this address', most: 2
 
 /** Keyed, so that the table holds no identifier and no address. */
 function keyOf(visitor: Visitor, allowance: Allowance, account: string): string {
-  const subject = JSON.stringify([allowance.name, account, visitor.address]);
+  // One IPv6 customer holds a whole /64, so that counts as one address.
+  const subject = JSON.stringify([allowance.name, account, normalizeIP(visitor.address)]);
   return createHmac('sha256', visitor.signingKey).update(subject).digest('base64url');
+}
+
+function tooMany({ name, most, minutes }: Allowance, waitMs: number): Refusal {
+  const retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
+  return new Refusal(
+    'rate_limited',
+    `Too many ${name}: the limit is ${most} in ${minutes} minutes. Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`,
+    { retryAfterSeconds },
+  );
 }
 
 /** Counts one attempt in the database, which all processes share, and refuses it past the allowance. */
 export async function spendAttempt(visitor: Visitor, allowance: Allowance, account = ''): Promise<void> {
   const { db, clock } = visitor;
-  const { count, endsAt } = await db.write(async (tx) => {
+  await db.write(async (tx) => {
     await tx.deleteFrom('attempts').where('endsAt', '<=', instantFrom(clock)).execute();
-    const endsAt = instantFrom(clock, allowance.minutes * MINUTE_MS);
-    return tx
+    const { count, endsAt } = await tx
       .insertInto('attempts')
-      .values({ key: keyOf(visitor, allowance, account), count: 1, endsAt })
+      .values({
+        key: keyOf(visitor, allowance, account),
+        count: 1,
+        endsAt: instantFrom(clock, allowance.minutes * MINUTE_MS),
+      })
       .onConflict((conflict) => conflict.column('key').doUpdateSet({ count: sql`attempts.count + 1` }))
       .returningAll()
       .executeTakeFirstOrThrow();
+    // Refusing undoes the count, or a burst of right passwords would lock their owner out.
+    if (count > allowance.most) throw tooMany(allowance, Date.parse(endsAt) - clock().getTime());
   });
-  if (count <= allowance.most) return;
-  const retryAfterSeconds = Math.max(1, Math.ceil((Date.parse(endsAt) - clock().getTime()) / 1000));
-  const limit = `the limit is ${allowance.most} in ${allowance.minutes} minutes`;
-  throw new Refusal(
-    'rate_limited',
-    `Too many ${allowance.name}: ${limit}. Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`,
-    { retryAfterSeconds },
-  );
 }
 
 /**

@@ -25,6 +25,8 @@ export function invalidField(field: string, message: string): Refusal {
   return new Refusal('invalid', message, { fields: { [field]: message } });
 }
 
+export const notJson = () => new Refusal('unsupported_type', 'Send the body as application/json.');
+
 export const signedOut = () => new Refusal('unauthenticated', 'Sign in to continue.');
 
 /** A problem that the operator can fix. The command prints its message and no stack. */

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 import type { Database } from '../common/database/database';
 import { migrate } from '../common/database/migrate';
 import { openPostgres } from '../common/database/postgres';
@@ -24,7 +24,11 @@ const describeError = ({ name, message, stack, code, cause }: NodeJS.ErrnoExcept
   cause: cause instanceof Error ? cause.message : undefined,
 });
 
-const createLog = (level: Settings['logLevel']) => pino({ level, serializers: { err: describeError } });
+function createLog(level: Settings['logLevel']) {
+  // A log on a full disk loses lines. It must neither end the server nor fill its memory.
+  const stdout = destination({ dest: 1, sync: true, maxLength: 1024 * 1024 }).on('error', () => {});
+  return pino({ level, serializers: { err: describeError } }, stdout);
+}
 
 async function closingOnFailure<T>(db: Database, work: () => Promise<T>): Promise<T> {
   try {

@@ -6,14 +6,17 @@ import { OPEN, type Api } from '../common/http/api';
 import type { Services } from '../common/services';
 import { LiveHub, type Listener } from './hub';
 
-export const LIVE_MESSAGE_BYTES = 4096;
 const HELLO_DEADLINE_MS = 5000;
 const UNREAD_BYTES = 256 * 1024;
 const CLOSE = { badMessage: 1008, tryAgain: 1013 };
 
-function send(socket: WebSocket, message: LiveMessage): void {
+function dropIfNotReading(socket: WebSocket): void {
   if (socket.bufferedAmount > UNREAD_BYTES) socket.terminate();
-  else socket.send(JSON.stringify(message));
+}
+
+function send(socket: WebSocket, message: LiveMessage): void {
+  socket.send(JSON.stringify(message));
+  dropIfNotReading(socket);
 }
 
 /** Drops a connection that has not answered one ping by the time of the next. */
@@ -55,23 +58,32 @@ export function liveRoutes(api: Api, services: Services): void {
     keepAlive(socket);
   }
 
-  // Counted by address, the limit would turn away a congregation that reconnects together.
-  api.get(
-    '/live',
-    { websocket: true, config: { ...OPEN, rateLimit: false }, schema: { hide: true } },
-    (socket) => {
-      const deadline = setTimeout(() => socket.close(LIVE_UNAUTHENTICATED), HELLO_DEADLINE_MS);
-      socket.once('close', () => clearTimeout(deadline));
-      socket.once('message', (hello) => {
-        clearTimeout(deadline);
-        // A client has nothing more to say.
-        socket.on('message', () => socket.close(CLOSE.badMessage));
-        const token = tokenIn(String(hello));
-        if (token === undefined) return socket.close(CLOSE.badMessage);
-        admit(socket, token).catch((error) =>
-          socket.close(error instanceof Refusal ? LIVE_UNAUTHENTICATED : CLOSE.tryAgain),
-        );
-      });
+  function awaitHello(socket: WebSocket): void {
+    const deadline = setTimeout(() => socket.close(LIVE_UNAUTHENTICATED), HELLO_DEADLINE_MS);
+    socket.once('close', () => clearTimeout(deadline));
+    // Each ping is answered, and the answers would pile up.
+    socket.on('ping', () => dropIfNotReading(socket));
+    socket.once('message', (hello) => {
+      clearTimeout(deadline);
+      // A client has nothing more to say.
+      socket.on('message', () => socket.close(CLOSE.badMessage));
+      const token = tokenIn(String(hello));
+      if (token === undefined) return socket.close(CLOSE.badMessage);
+      admit(socket, token).catch((error) =>
+        socket.close(error instanceof Refusal ? LIVE_UNAUTHENTICATED : CLOSE.tryAgain),
+      );
+    });
+  }
+
+  api.route({
+    method: 'GET',
+    url: '/live',
+    // Counted by address, the limit would turn away a congregation that reconnects together.
+    config: { ...OPEN, rateLimit: false },
+    schema: { hide: true },
+    wsHandler: awaitHello,
+    handler() {
+      throw new Refusal('invalid', 'This address is a WebSocket. A proxy must pass on its Upgrade header.');
     },
-  );
+  });
 }

@@ -1,6 +1,9 @@
 import { counted } from '@fundbook/shared';
+import { sql } from 'kysely';
+import { randomInt } from 'node:crypto';
 import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import type { Reader } from '../../common/database/database';
 import { SetupError } from '../../common/errors';
 import { flushFolder, mediaPath } from '../../common/media/directory-store';
 import { dataPaths, prepareDataDir } from '../../config/data-dir';
@@ -14,10 +17,23 @@ import { MANIFEST, readManifest, type Manifest } from './manifest';
 const FOR_POSTGRES = `This server keeps its data in PostgreSQL. Stop it, and load your dump into an empty database:
 
   pg_restore --single-transaction --no-owner --dbname="$DATABASE_URL" fundbook.dump
+  psql "$DATABASE_URL" -c 'update funds set revision = revision + 1000000'
 
 Then put back your copy of DATA_DIR, which holds the images and the signing key.`;
 
 type Move = [from: string, to: string];
+
+/**
+ * Devices have seen revisions made after the backup. If those numbers came round again, a device would keep
+ * entries that no longer exist. The leap is random so that restoring one backup twice repeats none either.
+ */
+async function skipLostRevisions(db: Reader): Promise<void> {
+  await sql`pragma synchronous = full`.execute(db);
+  await db
+    .updateTable('funds')
+    .set({ revision: sql`revision + ${randomInt(1_000_000, 2_000_000)}` })
+    .execute();
+}
 
 /** Copies the backup next to its final place, and checks what arrived. */
 async function stage(folder: string, manifest: Manifest, staging: string, progress: Progress): Promise<void> {
@@ -39,8 +55,11 @@ async function stage(folder: string, manifest: Manifest, staging: string, progre
   }
   const tick = setInterval(() => progress.announce('Copying the database'), 2000);
   await copyChecked(from.database, to.database, manifest.database).finally(() => clearInterval(tick));
-  // The server upgrades an older database when it starts.
-  await withSqliteFile(to.database, isFromOlderRelease);
+  await withSqliteFile(to.database, async (db) => {
+    // The server upgrades an older database when it starts.
+    await isFromOlderRelease(db);
+    await skipLostRevisions(db);
+  });
   await flushFolders(staging);
 }
 

@@ -3,8 +3,9 @@ import { existsSync, readdirSync, rmSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { mediaPath } from '../../common/media/directory-store';
-import { signUpPerson } from '../../testing/client';
-import { attachPhoto, newInstallation, whileWriting } from '../../testing/installation';
+import { imageForm, signUpPerson } from '../../testing/client';
+import { attachPhoto, newInstallation, noisyPhoto, whileWriting } from '../../testing/installation';
+import { draftListing } from '../../testing/market';
 import { runCommand } from '../../testing/process';
 
 async function booksInUse() {
@@ -48,7 +49,9 @@ test('every wrong figure, member count, owner and image is named, and the exit c
   });
   const [lost, cut] = [await attachPhoto(owner, entry), await attachPhoto(owner, entry)];
   const media = join(site.env.DATA_DIR, 'media');
-  rmSync(mediaPath(media, lost.storageKey));
+  const listing = await draftListing(owner);
+  const { imageKey } = await owner.ok('POST', `/listings/${listing.id}/image`, imageForm(await noisyPhoto()));
+  for (const key of [lost.storageKey, imageKey]) rmSync(mediaPath(media, key));
   truncateSync(mediaPath(media, cut.storageKey), 10);
   await site.withDatabase(async (db) => {
     for (const damage of [
@@ -74,10 +77,11 @@ test('every wrong figure, member count, owner and image is named, and the exit c
     `entry ${priced.id} is for 6.00, but its line items add up to 8.00.`,
     `The image of receipt ${lost.id} is missing`,
     `The image of receipt ${cut.id} is damaged`,
+    `The image of listing ${listing.id} is missing`,
   ]) {
     expect(stdout).toContain(problem);
   }
-  expect(stderr).toContain('Checked 2 funds, 2 entries and 2 images: 13 problems.');
+  expect(stderr).toContain('Checked 2 funds, 2 entries and 3 images: 14 problems.');
   expect(code).toBe(1);
 });
 

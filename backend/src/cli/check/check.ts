@@ -24,7 +24,7 @@ async function checkFunds(db: Database, report: Report, progress: Progress): Pro
     for (const [index, { id }] of funds.entries()) {
       const count = (what: keyof typeof seen, more: number) =>
         progress.show(`Fund ${index + 1} of ${funds.length}, ${what} so far`, (seen[what] += more));
-      await db.read((tx) => auditFund(tx, id, { sheet, report, count }));
+      await db.scan((tx) => auditFund(tx, id, { sheet, report, count }));
     }
   } finally {
     sheet.close();
@@ -57,12 +57,13 @@ export async function check(settings: Settings, progress: Progress): Promise<str
 
   const db = await openExistingDatabase(settings);
   try {
-    const funds = await checkFunds(db, report, progress);
-    const images = await checkImages(db, dataPaths(settings.dataDir).media, report, progress);
     if (db.engine === 'sqlite') {
       progress.announce('Checking the database file');
-      for (const finding of await sqliteDamage(db.direct)) report(`The database file is damaged: ${finding}`);
+      const damage = await sqliteDamage(db.direct);
+      if (damage.length > 0) throw new SetupError(['The database file is damaged:', ...damage].join('\n'));
     }
+    const funds = await checkFunds(db, report, progress);
+    const images = await checkImages(db, dataPaths(settings.dataDir).media, report, progress);
     const summary = `Checked ${funds} and ${images}`;
     if (problems === 0) return `${summary}: no problems.`;
     const unlisted = problems > PROBLEMS_LISTED ? `, of which the first ${PROBLEMS_LISTED} are listed` : '';

@@ -15,8 +15,13 @@ export async function listenForSignals(settings: pg.ClientConfig, signals: Signa
     client = new pg.Client(settings);
     client.on('error', (err) => log.warn({ err }, 'lost the connection that hears live changes'));
     client.on('notification', ({ payload = '' }) => signals.emit('signal', JSON.parse(payload)));
-    await client.connect();
-    await client.query(`listen ${SIGNAL_CHANNEL}`);
+    try {
+      await client.connect();
+      await client.query(`listen ${SIGNAL_CHANNEL}`);
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
     client.once('end', reconnectSoon);
   }
 

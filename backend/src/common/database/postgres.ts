@@ -12,12 +12,18 @@ types.setTypeParser(pg.types.builtins.INT8, BigInt);
 types.setTypeParser(pg.types.builtins.NUMERIC, BigInt);
 
 export async function openPostgres(url: string, log: FastifyBaseLogger): Promise<Database> {
-  const settings = { connectionString: url, types, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const settings = {
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   const signals: Signals = new EventEmitter();
   const stopListening = await listenForSignals(settings, signals, log);
 
-  function kyselyOnPool(max: number): Reader {
-    const pool = new pg.Pool({ ...settings, max });
+  function kyselyOnPool(limits: pg.PoolConfig): Reader {
+    const pool = new pg.Pool({ ...settings, ...limits });
     // An unheard error event would end the process. The pool drops the connection, and its query fails.
     pool.on('error', () => {});
     pool.on('connect', (client) =>
@@ -25,8 +31,9 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
     );
     return new Kysely({ plugins: [integersPlugin], dialect: new PostgresDialect({ pool }) });
   }
-  const main = kyselyOnPool(10);
-  const scanners = kyselyOnPool(4);
+  // A machine that vanishes in the middle of a write must not keep its fund locked for the others.
+  const main = kyselyOnPool({ max: 10, idle_in_transaction_session_timeout: 30_000 });
+  const scanners = kyselyOnPool({ max: 4 });
 
   return {
     engine: 'postgres',

@@ -1,11 +1,13 @@
-import { ERROR_STATUS, LIMITS } from '@fundbook/shared';
+import { ERROR_STATUS, LIMITS, type ErrorCode } from '@fundbook/shared';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { Refusal } from '../errors';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+import { Refusal, notJson } from '../errors';
 
 /** Network errors, SQLite's for a busy or full disk, and PostgreSQL's classes for a server that is away. */
 const DATABASE_AWAY_CODE =
-  /^(E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH)|SQLITE_(BUSY|FULL|IOERR|READONLY)|08|40|53|57P)/;
+  /^(E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|(HOST|NET)UNREACH)|SQLITE_(BUSY|FULL|IOERR|READONLY)|08|25006|25P03|40|53|57P)/;
 /** pg gives these no code. */
 const DATABASE_AWAY_MESSAGE = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
@@ -23,7 +25,7 @@ function refusalFor(error: FastifyError): Refusal {
   if (statusCode === 413) {
     return new Refusal('too_large', `A request can be at most ${LIMITS.jsonBytes / 1024} KiB.`);
   }
-  if (statusCode === 415) return new Refusal('unsupported_type', 'Send the body as application/json.');
+  if (statusCode === 415) return notJson();
   if (statusCode < 500) {
     const fields = { [code.includes('URL') || code.includes('PARAM') ? 'url' : 'body']: 'Could not be read' };
     return new Refusal('invalid', 'The request could not be read.', { fields });
@@ -43,4 +45,27 @@ export function replyWithError(error: FastifyError | Refusal, request: FastifyRe
     .code(status)
     .type('application/json')
     .send({ error: { code, message, fields: particulars.fields }, ...particulars.extra });
+}
+
+const UNREADABLE: Record<string, [status: number, code: ErrorCode, message: string]> = {
+  HPE_HEADER_OVERFLOW: [431, 'too_large', 'The address and headers of a request can be at most 16 KiB.'],
+  ERR_HTTP_REQUEST_TIMEOUT: [408, 'invalid', 'The request took too long to arrive.'],
+};
+
+/** For what Node's parser turns away before there is a request to reply to. */
+export function replyToUnreadableRequest(error: { code: string }, socket: Socket): void {
+  const [status, code, message] = UNREADABLE[error.code] ?? [
+    400,
+    'invalid',
+    'The request could not be read.',
+  ];
+  const body = JSON.stringify({ error: { code, message } });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'content-type: application/json',
+    `content-length: ${body.length}`,
+    'connection: close',
+  ];
+  if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }

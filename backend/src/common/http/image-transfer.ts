@@ -8,10 +8,14 @@ export const IMAGE_UPLOAD = {
   description: 'Send a JPEG, PNG or WebP of at most 5 MB as the multipart field `file`.',
 };
 
+/** Room for the boundaries, headers and small fields around the file. */
+const WRAPPING_BYTES = 64 * 1024;
+
 const tooLarge = () => new Refusal('too_large', 'An image can be at most 5 MB.');
 
 export async function readUpload(request: FastifyRequest): Promise<Buffer> {
   if (!request.isMultipart()) throw new Refusal('unsupported_type', 'Send the image as multipart/form-data.');
+  if (Number(request.headers['content-length']) > LIMITS.imageBytes + WRAPPING_BYTES) throw tooLarge();
   try {
     const part = await request.file({ limits: { fileSize: LIMITS.imageBytes, fields: 10, fieldSize: 1024 } });
     if (part?.fieldname !== 'file') throw invalidField('file', 'Attach the image as the field "file"');

@@ -33,7 +33,9 @@ export function directoryMediaStore(root: string): MediaStore {
     get: (key) =>
       readFile(mediaPath(root, key)).catch((error: NodeJS.ErrnoException) => {
         if (error.code === 'ENOENT') return undefined;
-        throw error;
+        throw new Refusal('unavailable', 'The server cannot read images just now. Try again later.', {
+          cause: error,
+        });
       }),
     remove: (key) => rm(mediaPath(root, key), { force: true }),
   };
