@@ -1,9 +1,7 @@
 import type { Command } from 'commander';
-import { existsSync } from 'node:fs';
-import { SetupError } from '../common/errors';
 import { mediaPath } from '../common/media/directory-store';
 import type { Services } from '../common/services';
-import { dataPaths } from '../config/data-dir';
+import { dataPaths, demandSqliteFile } from '../config/data-dir';
 import { openServices } from '../config/open-services';
 import { readSettings } from '../config/settings';
 import { listHeldListings, removeListing, restoreListing } from '../listings/review';
@@ -35,10 +33,7 @@ async function describeHeld(services: Services, mediaDir: string): Promise<strin
 async function printResultOf(work: (services: Services, mediaDir: string) => Promise<string>) {
   const settings = readSettings(process.env);
   const paths = dataPaths(settings.dataDir);
-  // Opening would make an empty database, and report that nothing is held.
-  if (!settings.databaseUrl && !existsSync(paths.database)) {
-    throw new SetupError(`There is no Fundbook data in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL.`);
-  }
+  if (!settings.databaseUrl) demandSqliteFile(settings.dataDir);
   const services = await openServices(settings);
   console.log(await work(services, paths.media).finally(() => services.db.close()));
 }

@@ -1,0 +1,1 @@
+export { Threads as default } from '@/components/messages/Threads';

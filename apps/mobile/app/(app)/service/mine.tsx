@@ -1,0 +1,1 @@
+export { MyServices as default } from '@/components/services/MyServices';

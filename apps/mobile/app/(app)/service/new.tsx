@@ -1,0 +1,1 @@
+export { NewService as default } from '@/components/services/ServiceForm';

@@ -1,0 +1,46 @@
+import type { Listing } from '@fundbook/shared';
+import { PhotoProblemNote } from '@/components/receipts/PhotoProblemNote';
+import { Button, Field, Inline } from '@/components/ui';
+import type { usePhotoPicker } from '@/hooks/photos';
+import { ImageBand, ListingImage } from './ListingImage';
+
+/** A picked photo's URI, null to remove the saved image, or undefined to keep it. */
+export type ImageEdit = string | null | undefined;
+
+interface ImageFieldProps {
+  saved: Listing | undefined;
+  edit: ImageEdit;
+  picker: ReturnType<typeof usePhotoPicker>;
+  disabled: boolean;
+  onRemove(): void;
+}
+
+export function ImageField({ saved, edit, picker, disabled, onRemove }: ImageFieldProps) {
+  const image =
+    edit === undefined
+      ? saved?.imageKey && <ListingImage listingId={saved.id} imageKey={saved.imageKey} />
+      : edit && <ImageBand uri={edit} />;
+  return (
+    <Field label="Image">
+      {image}
+      <Inline wrap gap="wide">
+        <Button
+          kind="link"
+          icon="camera"
+          label="Camera"
+          disabled={disabled}
+          onPress={() => picker.pick('camera')}
+        />
+        <Button
+          kind="link"
+          icon="image"
+          label="Gallery"
+          disabled={disabled}
+          onPress={() => picker.pick('gallery')}
+        />
+        {image && <Button kind="dangerLink" label="Remove image" disabled={disabled} onPress={onRemove} />}
+      </Inline>
+      <PhotoProblemNote problem={picker.problem} />
+    </Field>
+  );
+}

@@ -1,0 +1,160 @@
+import { hasCode } from '@fundbook/api-client';
+import { LISTING_CATEGORIES, listingInput, type Listing } from '@fundbook/shared';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import {
+  Button,
+  Chips,
+  Column,
+  Failure,
+  Field,
+  FormInput,
+  Inline,
+  Loading,
+  OfflineNote,
+  ReadFailure,
+  Screen,
+} from '@/components/ui';
+import { useAccount } from '@/context/account';
+import { toast } from '@/context/toasts';
+import { useSubmit } from '@/hooks/actions';
+import { useLeaveWhenDone } from '@/hooks/focus';
+import { useListing, useListingChange } from '@/hooks/listings';
+import { goBack, useDiscardGuard, useRouteId } from '@/hooks/navigation';
+import { usePhotoPicker } from '@/hooks/photos';
+import { imagePartOf } from '@/lib/platform/image-part';
+import { ImageField, type ImageEdit } from './ImageField';
+import { UnavailableService } from './UnavailableService';
+
+const CATEGORY_OPTIONS = LISTING_CATEGORIES.map((value) => ({ value, label: value }));
+const EDIT_TITLE = 'Edit service';
+
+function ServiceForm({ listing }: { listing?: Listing }) {
+  // Saving takes up to three requests. After one that fails, the next try goes on with the same listing.
+  const [savedId, setSavedId] = useState(listing?.id);
+  const saved = useListing(savedId).data;
+  const [image, setImage] = useState<ImageEdit>();
+  const picker = usePhotoPicker(1, ([uri]) => setImage(uri));
+  const form = useForm({
+    resolver: zodResolver(listingInput),
+    defaultValues: {
+      title: listing?.title ?? '',
+      category: listing?.category ?? 'Other',
+      description: listing?.description ?? '',
+      area: listing?.area ?? '',
+      contactMethod: listing?.contactMethod ?? '',
+    },
+  });
+  const { control } = form;
+  const leave = useDiscardGuard(form.formState.isDirty || image !== undefined);
+  const back = useLeaveWhenDone(() =>
+    listing ? goBack('/service/mine') : router.dismissTo('/service/mine'),
+  );
+  const changeListing = useListingChange();
+
+  const { submit, isBusy, failure } = useSubmit(form, async (input, publishes: boolean) => {
+    const typed = { ...form.getValues() };
+    await changeListing(async (listings) => {
+      const { id } = await (savedId ? listings.edit(savedId, input) : listings.create(input));
+      setSavedId(id);
+      form.reset(typed, { keepValues: true });
+      if (image) await listings.setImage(id, await imagePartOf(image));
+      if (image === null) await listings.removeImage(id);
+      setImage(undefined);
+      if (publishes) await listings.edit(id, { status: 'published' });
+    });
+    toast(publishes ? 'Published' : 'Saved');
+    leave(back);
+  });
+  const mayPublish = listing?.status !== 'published' && !listing?.review;
+  const isWorking = isBusy || picker.isBusy;
+
+  const footer = (
+    <>
+      <Failure message={failure} />
+      <Inline align="stretch">
+        <Column grow>
+          <Button
+            kind={mayPublish ? 'secondary' : 'primary'}
+            label={listing ? 'Save' : 'Save draft'}
+            needsServer
+            disabled={isWorking}
+            busy={isBusy && !mayPublish}
+            onPress={() => submit(false)}
+          />
+        </Column>
+        {mayPublish && (
+          <Column grow>
+            <Button
+              label="Publish"
+              needsServer
+              disabled={isWorking}
+              busy={isBusy}
+              onPress={() => submit(true)}
+            />
+          </Column>
+        )}
+      </Inline>
+    </>
+  );
+
+  return (
+    <Screen kind="form" title={listing ? EDIT_TITLE : 'New service'} parent="/service/mine" footer={footer}>
+      <OfflineNote />
+      <FormInput control={control} name="title" label="Title" autoFocus={!listing} />
+      <Field label="Category">
+        <Controller
+          control={control}
+          name="category"
+          render={({ field: { value, onChange } }) => (
+            <Chips label="Category" options={CATEGORY_OPTIONS} {...{ value, onChange }} />
+          )}
+        />
+      </Field>
+      <FormInput
+        control={control}
+        name="description"
+        label="Description"
+        hint="What you offer, in at least 20 characters."
+        multiline
+        style={{ minHeight: 120 }}
+      />
+      <FormInput control={control} name="area" label="Area" placeholder="Optional" />
+      <FormInput
+        control={control}
+        name="contactMethod"
+        label="Contact method"
+        placeholder="Optional"
+        hint="A phone number or email address, shown to everyone who opens the listing."
+        autoCapitalize="none"
+      />
+      <ImageField
+        saved={saved}
+        edit={image}
+        picker={picker}
+        disabled={isWorking}
+        onRemove={() => setImage(saved?.imageKey ? null : undefined)}
+      />
+    </Screen>
+  );
+}
+
+export const NewService = () => <ServiceForm />;
+
+export function EditService() {
+  const { user } = useAccount();
+  const read = useListing(useRouteId());
+  // A copy from before this screen opened could undo an edit made on another device.
+  const listing = read.isFetchedAfterMount ? read.data : undefined;
+  if (listing?.providerId === user.id) return <ServiceForm key={listing.id} listing={listing} />;
+
+  const isSomeoneElses = listing || hasCode(read.error, 'not_found');
+  const waiting = read.error ? <ReadFailure read={read} /> : <Loading />;
+  return (
+    <Screen kind="form" title={EDIT_TITLE} parent="/service/mine">
+      {isSomeoneElses ? <UnavailableService message="This is not one of your services." /> : waiting}
+    </Screen>
+  );
+}

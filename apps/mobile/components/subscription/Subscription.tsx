@@ -1,0 +1,95 @@
+import { hasCode } from '@fundbook/api-client';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Banner, Button, Failure, Loaded, OfflineNote, Screen, Segments, Text } from '@/components/ui';
+import { toast } from '@/context/toasts';
+import { useAction } from '@/hooks/actions';
+import { useBilling } from '@/hooks/billing';
+import { useLeaveWhenDone } from '@/hooks/focus';
+import { goBack } from '@/hooks/navigation';
+import { dotted, instantText, messageOf, moneyText } from '@/lib/format';
+import { Tiers } from './Tiers';
+
+function purchaseFailure(error: unknown): string {
+  // Without the server's answer there is no knowing whether it took the purchase.
+  if (hasCode(error, 'unreachable', 'internal', 'unavailable')) {
+    return 'The purchase could not be confirmed. Tap Restore purchases to check your plan.';
+  }
+  return `The purchase was refused, and your plan has not changed. ${messageOf(error)}`;
+}
+
+/** Opens over the screen that met a limit, and goes back to it. `reason` says which limit. */
+export function Subscription() {
+  const { reason } = useLocalSearchParams<{ reason?: string }>();
+  const { offers, purchase, restore } = useBilling();
+  const [chosenId, setChosenId] = useState<string>();
+  const [failure, setFailure] = useState<string | null>(null);
+  const back = useLeaveWhenDone(() => goBack('/settings'));
+  const offerId = chosenId ?? offers.data?.items[0]?.id;
+  const isPremium = offers.data?.plan === 'premium';
+
+  function finish(premiumUntil: string) {
+    toast(`You have Premium until ${instantText(premiumUntil)}.`);
+    back();
+  }
+  const buying = useAction(
+    async (id: string) => {
+      setFailure(null);
+      const { isCancelled, premiumUntil } = await purchase(id);
+      if (isCancelled) toast('Purchase cancelled. Your plan has not changed.');
+      else if (premiumUntil) finish(premiumUntil);
+    },
+    (error) => setFailure(purchaseFailure(error)),
+  );
+  const restoring = useAction(async () => {
+    setFailure(null);
+    const { plan, premiumUntil } = await restore();
+    if (plan === 'premium' && premiumUntil) finish(premiumUntil);
+    else toast('There is no active purchase to restore.');
+  });
+
+  const footer = offers.data && offerId && (
+    <>
+      <Failure message={failure} />
+      <Segments
+        label="Length"
+        options={offers.data.items.map(({ id, name, price, currency }) => ({
+          value: id,
+          label: dotted(name, moneyText(price, currency)),
+        }))}
+        value={offerId}
+        onChange={setChosenId}
+      />
+      <Button
+        label={isPremium ? 'Extend Premium' : 'Subscribe'}
+        needsServer
+        busy={buying.isBusy}
+        onPress={() => buying.run(offerId)}
+      />
+      <Text variant="meta" centred>
+        Sandbox: no money is charged.
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen title="Subscription" parent="/settings" footer={footer}>
+      <OfflineNote />
+      {Boolean(reason) && !isPremium && <Banner icon="info-circle" message={String(reason)} />}
+      <Loaded read={offers} heights={[140, 180]}>
+        {({ plan, premiumUntil }) => (
+          <>
+            <Tiers plan={plan} premiumUntil={premiumUntil} />
+            <Button
+              kind="link"
+              label="Restore purchases"
+              needsServer
+              busy={restoring.isBusy}
+              onPress={restoring.run}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
