@@ -24,6 +24,20 @@ const appLayers = APP_LAYERS.map((layer, index) =>
   ),
 );
 
+/** TypeScript, Node and browsers all accept these. */
+const MISSING_ON_PHONES = [
+  ...['toSorted', 'formatToParts'].map((property) => ({ property })),
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -45,10 +59,25 @@ export default defineConfig(
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off', 'import/named': 'off' },
   },
   {
-    files: ['apps/mobile/**/*.js', 'apps/mobile/**/testing/**'],
+    files: ['apps/mobile/**/*.js', '**/*.phone.test.tsx', 'apps/mobile/**/testing/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // Jest's mock factories load their modules themselves.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['apps/mobile/**', 'packages/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_ON_PHONES.map((name) => ({
+          ...name,
+          message: 'Hermes, which runs the app on phones, lacks it.',
+        })),
+      ],
+    },
+  },
   appLayers,
   mayNotImport(
     ['packages/shared/**'],

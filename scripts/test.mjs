@@ -1,7 +1,7 @@
 // Runs every check, or only those named: npm test -- lint api
 import { ensureServerBuilt } from './lib/build-server.mjs';
 import { ensureWebBuilt } from './lib/build-web.mjs';
-import { MOBILE } from './lib/expo.mjs';
+import { MOBILE, expo } from './lib/expo.mjs';
 import { ensureInstalled } from './lib/install.mjs';
 import { ensureChromium, ensurePostgres } from './lib/programs.mjs';
 import { fail, run, say } from './lib/shell.mjs';
@@ -17,6 +17,8 @@ const CHECKS = {
     title: 'Checking types',
     check() {
       tool(['tsc']);
+      // Writes the types of the app's routes, so that a link to a missing screen is an error.
+      expo(['customize', 'tsconfig.json']);
       tool(['tsc'], { cwd: MOBILE });
     },
   },
