@@ -1,2 +1,5 @@
 import './lib/schema-settings';
 import 'expo-router/entry';
+import { dropLeftPhotoCopies } from './lib/platform/photo-copies';
+
+dropLeftPhotoCopies();

@@ -1,12 +1,19 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { dropPhotoCopy } from '@/lib/platform/photo-copies';
 import { pickPhotos, shrinkPhoto, type PhotoSource } from '@/lib/platform/photos';
 import { useAction } from './actions';
 
 export type PhotoProblem = { denied: PhotoSource } | { message: string };
 
-/** Picks up to `room` photos and resizes them. One that fails is reported, and the others are kept. */
+/**
+ * Picks up to `room` photos and resizes them. One that fails is reported, and the others are kept.
+ * The files are not encrypted, so they last only as long as the screen.
+ */
 export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unknown) {
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
+  const [copies] = useState(() => new Set<string>());
+  useEffect(() => () => copies.forEach(dropPhotoCopy), [copies]);
+
   const { run, isBusy } = useAction(async (source: PhotoSource) => {
     setProblem(null);
     const photos = await pickPhotos(source, room);
@@ -23,6 +30,7 @@ export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unkno
         });
       }
     }
+    for (const uri of uris) copies.add(uri);
     if (uris.length > 0) await onPicked(uris);
   });
   return { pick: run, isBusy, problem };

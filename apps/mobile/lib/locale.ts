@@ -1,4 +1,4 @@
-import { isCurrencyCode, type Separators } from '@fundbook/shared';
+import { displayMoney, isCurrencyCode, type Separators } from '@fundbook/shared';
 import currencyByRegion from 'country-to-currency';
 import { getLocales } from 'expo-localization';
 
@@ -7,11 +7,9 @@ const [device] = getLocales();
 /** Without any POSIX modifier, which Intl refuses. */
 export const LOCALE = device.languageTag.replace(/@.*/, '');
 
-const marks = new Intl.NumberFormat(`${LOCALE.split('-u-')[0]}-u-nu-latn`)
-  .format(1234567.5)
-  .replace(/\d/g, '');
+const marks = displayMoney(123_456_750n, { locale: LOCALE }).replace(/\d/g, '');
 
-/** Read from Intl, so that what the app shows can be typed back. */
+/** Read from a shown amount, so that what the app shows can be typed back. */
 export const SEPARATORS: Separators = { group: marks.charAt(0), decimal: marks.slice(-1) };
 
 /** A browser names only the region. */

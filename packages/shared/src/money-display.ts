@@ -11,6 +11,8 @@ export interface MoneyStyle {
 }
 
 const DIRECTION_MARKS = /[\u200e\u200f\u061c]/g;
+/** Hermes on iOS ignores `nu-latn`, and writes Arabic, Persian or Bengali digits with their own separators. */
+const ANY_DIGIT = /\p{Nd}/gu;
 const formats = new Map<string, Intl.NumberFormat>();
 
 function currencyFormat(
@@ -45,7 +47,11 @@ export function displayMoney(value: Hundredths, { locale, currency, signed }: Mo
     Number(`1e${digits.length - 3}`),
   );
   let next = 0;
-  const text = layout.replace(DIRECTION_MARKS, '').replace(/\d/g, () => digits.charAt(next++));
+  const text = layout
+    .replace(DIRECTION_MARKS, '')
+    .replaceAll('٬', ',')
+    .replace('٫', '.')
+    .replace(ANY_DIGIT, () => digits.charAt(next++));
   const plus = signed && value > 0n ? '+' : '';
   return leftToRight((value < 0n ? '−' : plus) + text);
 }

@@ -11,6 +11,9 @@ export const IDENTIFIER_INPUT = {
   autoCorrect: false,
   autoComplete: 'username',
   inputMode: 'email',
+  enterKeyHint: 'next',
+  // Keeps the keyboard open on the way to the next field.
+  submitBehavior: 'submit',
 } as const;
 
 /** A screen before sign-in. On a phone it ends with the server's address, which it asks for if there is none. */

@@ -1,3 +1,4 @@
+import { hasCode } from '@fundbook/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
@@ -18,10 +19,23 @@ const serverForm = z.object({
     ),
 });
 
+/** Names the address that was tried, since its scheme may have been filled in. */
+function noAnswerFrom(address: string): string {
+  const needsHttps = !__DEV__ && address.startsWith('http://');
+  const advice = needsHttps
+    ? 'The app needs an address that starts with https://.'
+    : 'Check the address and your connection.';
+  return `No Fundbook server answered at ${address}. ${advice}`;
+}
+
 export function ServerSheet({ origin, onClose }: { origin: string; onClose(): void }) {
   const form = useForm({ resolver: zodResolver(serverForm), defaultValues: { address: origin } });
   const { submit, isBusy, failure } = useSubmit(form, async ({ address }) => {
-    await authApi(address).health();
+    await authApi(address)
+      .health()
+      .catch((error: unknown) => {
+        throw hasCode(error, 'unreachable') ? new Error(noAnswerFrom(address)) : error;
+      });
     await chooseServer(address);
     onClose();
   });
@@ -34,6 +48,7 @@ export function ServerSheet({ origin, onClose }: { origin: string; onClose(): vo
         hint="Whoever runs your Fundbook server can tell you."
         placeholder="funds.example.org"
         inputMode="url"
+        enterKeyHint="go"
         autoCapitalize="none"
         autoCorrect={false}
         onSubmitEditing={() => submit()}

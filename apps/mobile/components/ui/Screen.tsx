@@ -1,11 +1,12 @@
 import { useIsFocused, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '@/constants/theme';
 import { goBack } from '@/hooks/navigation';
 import { themedStyles } from '@/hooks/theme';
 import { ADD_BUTTON_ROOM, IconButton } from './Button';
+import { AboveKeyboard, FieldScroller } from './KeyboardRoom';
 import { Inline } from './Layout';
 import { Text } from './Text';
 
@@ -60,12 +61,7 @@ export function Screen({
   const isCovered = !useIsFocused();
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={styles.page}
-      aria-hidden={isCovered}
-    >
+    <AboveKeyboard bottomInset={bottom} style={styles.page} aria-hidden={isCovered}>
       <View role="banner" style={[styles.header, { paddingTop: insets.top }]}>
         <Inline gap="tight" style={[styles.headerRow, !hasBack && styles.inset]}>
           {hasBack && (
@@ -94,14 +90,13 @@ export function Screen({
           {list ? (
             children
           ) : (
-            <ScrollView
+            <FieldScroller
               tabIndex={0}
-              keyboardShouldPersistTaps="handled"
               refreshControl={onRefresh && <RefreshControl {...pull} />}
               contentContainerStyle={[styles.content, floating ? { paddingBottom: ADD_BUTTON_ROOM } : null]}
             >
               {children}
-            </ScrollView>
+            </FieldScroller>
           )}
           {floating}
         </View>
@@ -111,7 +106,7 @@ export function Screen({
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

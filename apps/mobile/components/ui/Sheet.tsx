@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme';
 import { IconButton } from './Button';
+import { AboveKeyboard, FieldScroller } from './KeyboardRoom';
 import { Inline } from './Layout';
 import { Text } from './Text';
 
@@ -37,6 +38,10 @@ interface SheetProps {
 export function Sheet({ title, onClose, top, flush, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    // The keyboard of the page behind would cover the sheet.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
   return (
     <Modal
       transparent
@@ -47,8 +52,8 @@ export function Sheet({ title, onClose, top, flush, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <AboveKeyboard
+        bottomInset={insets.bottom}
         style={[styles.scrim, { paddingTop: insets.top + SPACE.wide }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
@@ -60,11 +65,9 @@ export function Sheet({ title, onClose, top, flush, children }: SheetProps) {
             <IconButton label="Close" icon="close" tone="muted" onPress={onClose} />
           </Inline>
           {top && <View style={styles.top}>{top}</View>}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.content}>
-            {children}
-          </ScrollView>
+          <FieldScroller contentContainerStyle={!flush && styles.content}>{children}</FieldScroller>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { jpegUri } from '../jpeg-uri';
 import type { ImageVault } from '../sync/device';
 import { keychain } from './keychain';
+import { UPLOADS_FOLDER, dropPhotoCopy } from './photo-copies';
 
 const KEY_NAME = 'fundbook.receipt-key';
 let key: Promise<AESEncryptionKey> | undefined;
@@ -40,13 +41,13 @@ export const imageVault: ImageVault = {
   async upload(id, send) {
     // React Native uploads only from a file, so a plain copy lasts as long as the request.
     const bytes = await unseal(id);
-    const plain = new File(Paths.cache, `upload-${id}.jpg`);
-    plain.create({ overwrite: true });
+    const plain = new File(Paths.cache, UPLOADS_FOLDER, `${id}.jpg`);
+    plain.create({ intermediates: true, overwrite: true });
     try {
       plain.write(bytes);
       return await send({ uri: plain.uri, name: 'receipt.jpg', type: 'image/jpeg' });
     } finally {
-      if (plain.exists) plain.delete();
+      dropPhotoCopy(plain.uri);
     }
   },
 

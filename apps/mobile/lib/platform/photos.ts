@@ -2,6 +2,7 @@ import { LIMITS } from '@fundbook/shared';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { dropPhotoCopy } from './photo-copies';
 
 export type PhotoSource = 'camera' | 'gallery';
 
@@ -27,26 +28,37 @@ export async function pickPhotos(
   return assets ?? [];
 }
 
-/** Answers the URI of a JPEG whose longest side is at most 1600 px. */
+/** Answers the URI of a JPEG whose longest side is at most 1600 px. It takes the picked copy's place. */
 export async function shrinkPhoto({
   uri,
   mimeType,
 }: Pick<ImagePicker.ImagePickerAsset, 'uri' | 'mimeType'>): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
-  // Measured once decoded, because the picker's own figures can ignore the photo's rotation.
-  const original = await context.renderAsync();
-  const scale = Math.min(1, LIMITS.imageSide / Math.max(original.width, original.height));
-  const size = {
-    width: Math.max(1, Math.round(original.width * scale)),
-    height: Math.max(1, Math.round(original.height * scale)),
-  };
-  if (scale < 1) context.resize(size);
+  // A decoded photo takes some 50 MB that the garbage collector does not see.
+  const held: { release(): void }[] = [context];
+  async function render() {
+    const image = await context.renderAsync();
+    held.push(image);
+    return image;
+  }
 
-  // A JPEG turns transparency black. A browser can paint white behind it; Android leaves that to the server.
-  if (Platform.OS === 'web') context.extent({ ...size, backgroundColor: '#ffffff' });
-  const mayBeTransparent = Platform.OS === 'android' && /png|webp/.test(mimeType ?? '');
-  const saved = await (
-    await context.renderAsync()
-  ).saveAsync(mayBeTransparent ? { ...JPEG, format: SaveFormat.WEBP } : JPEG);
-  return saved.uri;
+  try {
+    // Measured once decoded, because the picker's own figures can ignore the photo's rotation.
+    const original = await render();
+    const scale = Math.min(1, LIMITS.imageSide / Math.max(original.width, original.height));
+    const size = {
+      width: Math.max(1, Math.round(original.width * scale)),
+      height: Math.max(1, Math.round(original.height * scale)),
+    };
+    if (scale < 1) context.resize(size);
+
+    // A JPEG turns transparency black. A browser can paint white behind it; Android leaves that to the server.
+    if (Platform.OS === 'web') context.extent({ ...size, backgroundColor: '#ffffff' });
+    const mayBeTransparent = Platform.OS === 'android' && /png|webp/.test(mimeType ?? '');
+    const resized = await render();
+    return (await resized.saveAsync(mayBeTransparent ? { ...JPEG, format: SaveFormat.WEBP } : JPEG)).uri;
+  } finally {
+    for (const object of held) object.release();
+    dropPhotoCopy(uri);
+  }
 }

@@ -7,5 +7,5 @@ export const CAN_CHOOSE_SERVER: boolean = true;
 export function defaultServerOrigin(): string {
   const devHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
   const devOrigin = devHost ? `http://${devHost}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 8000}` : '';
-  return process.env.EXPO_PUBLIC_SERVER_URL ?? devOrigin;
+  return process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') || devOrigin;
 }

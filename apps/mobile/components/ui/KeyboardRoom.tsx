@@ -1,0 +1,53 @@
+import { useEffect, useRef } from 'react';
+import {
+  DeviceEventEmitter,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  TextInput,
+  type View,
+  type ScrollViewProps,
+  type ViewProps,
+} from 'react-native';
+import { SPACE } from '@/constants/theme';
+
+/** Ends where the keyboard begins. `bottomInset` is the content's own room for the home bar, which it covers. */
+export function AboveKeyboard({ bottomInset, ...props }: ViewProps & { bottomInset: number }) {
+  useEffect(() => {
+    // Android tells a new screen nothing of a keyboard that stayed open from the last one.
+    if (Platform.OS === 'android' && Keyboard.isVisible())
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: Keyboard.metrics(), duration: 0 });
+  }, []);
+  return <KeyboardAvoidingView {...props} behavior="padding" keyboardVerticalOffset={-bottomInset} />;
+}
+
+/** Keeps the focused field in view when the keyboard takes its room. Android and browsers do that themselves. */
+export function FieldScroller(props: ScrollViewProps) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null!);
+  const offset = useRef(0);
+
+  function revealField(room: number) {
+    const reveal = (_x: number, top: number, _width: number, height: number) => {
+      const y = Math.min(top, top + height + SPACE.gutter - room);
+      if (y > offset.current) scroller.current?.scrollTo({ y });
+    };
+    // Measuring fails for a field that is elsewhere, such as in a sheet.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, reveal, () => {});
+  }
+
+  const forIos: ScrollViewProps = {
+    innerViewRef: content,
+    onScroll: ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y),
+    onLayout: ({ nativeEvent }) => revealField(nativeEvent.layout.height),
+  };
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      {...(Platform.OS === 'ios' && forIos)}
+    />
+  );
+}
