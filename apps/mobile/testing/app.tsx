@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { join } from 'node:path';
@@ -29,9 +29,20 @@ export async function signIn({ identifier }) {
   await screen.findByRole('heading', { name: 'Dashboard' });
 }
 
+/** Signs a new person in, and opens their one fund. */
+export async function openFund() {
+  const person = await newPerson();
+  const fund = await person.createFund();
+  openApp();
+  await signIn(person);
+  await press(/Home/);
+  await screen.findByLabelText('Balance');
+  return { person, fund };
+}
+
 /** Leaves what is stored, as when the system ends the app. */
-export function killApp() {
-  cleanup();
+export async function killApp() {
+  await cleanupAsync();
   const { account } = useSession.getState();
   account?.unwatch();
   account?.sync.stop();
@@ -43,7 +54,7 @@ afterEach(async () => {
     await signOut();
     dismissToast();
   });
-  killApp();
+  await killApp();
   setNetwork(true);
   await AsyncStorage.clear();
 });

@@ -1,5 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { newPerson, openApp, press, signIn, type } from './app';
+import { RequestFailure } from '@fundbook/api-client';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { useSession } from '@/context/session';
+import { SERVER, openFund, press, type } from './app';
+import { requestedUrls } from './stand-ins/networking';
 
 async function record(kind, amount) {
   await press('Add entry');
@@ -8,13 +12,40 @@ async function record(kind, amount) {
   await press('Save');
 }
 
-test('signs in, records 500 in and 120.50 out, and shows 379.50', async () => {
-  const person = await newPerson();
-  const fund = await person.createFund();
-  openApp();
-  await signIn(person);
+const expectBalance = (text) =>
+  waitFor(() => expect(within(screen.getByLabelText('Balance')).getByText(text)).toBeOnTheScreen());
+
+test('records 500 in and 120.50 out, shows 379.50, and follows another device live', async () => {
+  const { person, fund } = await openFund();
   await record('Income', '500');
-  await screen.findAllByText('$500.00');
+  await expectBalance('$500.00');
   await record('Expense', '120.50');
-  await screen.findAllByText('$379.50');
+  await expectBalance('$379.50');
+  await waitFor(async () => expect((await person.ok('GET', `/funds/${fund.id}`)).balance).toBe('379.50'));
+
+  await person.addEntry(fund, { amount: '9.50', beneficiary: 'Bakery' });
+  await expectBalance('$370.00');
+  await screen.findByText('Bakery');
+  expect(requestedUrls.filter((url) => !url.startsWith(SERVER))).toEqual([]);
+});
+
+test('going back asks before typed input is thrown away', async () => {
+  await openFund();
+  await press('Add entry');
+  await type('Amount', '12');
+  // As Android's back button does.
+  act(() => router.back());
+  await press('Keep editing');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
+
+  await press('Cancel');
+  await press('Discard');
+  await expectBalance('$0.00');
+});
+
+test("reads the server's refusal where an image was asked for", async () => {
+  await openFund();
+  const reading = useSession.getState().account.sync.api.receipts.image(crypto.randomUUID());
+  await expect(reading).rejects.toThrow(RequestFailure);
+  await expect(reading).rejects.toMatchObject({ code: 'not_found' });
 });

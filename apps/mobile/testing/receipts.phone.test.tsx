@@ -1,0 +1,54 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+import sharp from 'sharp';
+import { killApp, openApp, openFund, press, type } from './app';
+import { filesIn, pickedPhoto } from './photos';
+import * as picker from './stand-ins/image-picker';
+import { setNetwork } from './stand-ins/net-info';
+
+test.each([
+  ['Camera', 'the camera', picker.requestCameraPermissionsAsync, picker.launchCameraAsync],
+  ['Gallery', 'your photos', picker.requestMediaLibraryPermissionsAsync, picker.launchImageLibraryAsync],
+])('%s asks on first need, and a refusal leads to the settings', async (source, what, request, launch) => {
+  const note = new RegExp(`not allowed to use ${what}`);
+  await openFund();
+  await press('Add entry');
+  await screen.findByRole('button', { name: source });
+  expect(request).not.toHaveBeenCalled();
+
+  request.mockResolvedValueOnce(picker.DENIED);
+  await press(source);
+  await screen.findByText(note);
+  expect(launch).not.toHaveBeenCalled();
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  await press(source);
+  await waitFor(() => expect(launch).toHaveBeenCalled());
+  await waitFor(() => expect(screen.queryByText(note)).toBeNull());
+});
+
+test('a photo taken offline waits encrypted, and reaches the server after a restart', async () => {
+  const { person, fund } = await openFund();
+  setNetwork(false);
+  await press('Add entry');
+  await type('Amount', '120.50');
+  picker.launchCameraAsync.mockResolvedValueOnce({ canceled: false, assets: [await pickedPhoto()] });
+  await press('Camera');
+  await screen.findByRole('button', { name: 'Remove receipt 1' });
+  await press('Save');
+  await screen.findAllByText(/Offline – will sync/);
+  await waitFor(() => expect(filesIn(Paths.cache)).toEqual([]));
+  expect(filesIn(Paths.document)).toHaveLength(1);
+
+  await killApp();
+  setNetwork(true);
+  openApp();
+  await waitFor(() => expect(filesIn(Paths.document)).toEqual([]));
+  const [entry, ...others] = await person.listAll(`/funds/${fund.id}/entries`);
+  expect(others).toEqual([]);
+  expect(entry).toMatchObject({ amount: '120.50', receipts: [{ status: 'uploaded' }] });
+  const image = await person.ok('GET', `/receipts/${entry.receipts[0].id}`);
+  expect(await sharp(image).metadata()).toMatchObject({ format: 'jpeg', width: 1600, height: 1200 });
+});
