@@ -8,15 +8,25 @@ import { LRUCache } from 'lru-cache';
  */
 export function connectSqlite(file, { readonly }) {
   const connection = new Sqlite(file, { readonly, timeout: 10_000 }).defaultSafeIntegers();
+  // In KiB. The system caches the file too, and a scan is no faster for a copy of its own.
+  connection.pragma(`cache_size = -${readonly ? 1000 : 4000}`);
   if (!readonly) {
     connection.pragma('journal_mode = WAL');
     connection.pragma('synchronous = FULL');
+    // The log grows for as long as an export or a backup reads. Afterwards it gives the space back.
+    connection.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
     connection.pragma('foreign_keys = ON');
     // A deleted account's name must not linger in free pages.
     connection.pragma('secure_delete = ON');
   }
   /** @type {LRUCache<string, Sqlite.Statement>} */
-  const statements = new LRUCache({ max: 400, memoMethod: (sql) => connection.prepare(sql) });
+  const statements = new LRUCache({
+    max: 400,
+    // A statement's memory follows its length, and an entry with 200 line items makes a long one.
+    maxSize: 200_000,
+    sizeCalculation: (_statement, sql) => sql.length,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
 
   return {
     /**

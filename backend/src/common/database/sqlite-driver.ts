@@ -21,6 +21,8 @@ export function threadRunner(file: string): SqliteRunner {
       thread ??= new Worker(new URL('./sqlite-thread.mjs', import.meta.url), {
         workerData: file,
         execArgv: [],
+        // Rows are dropped as soon as they are sent, so the default would only hold more garbage.
+        resourceLimits: { maxYoungGenerationSizeMb: 3 },
       }).once('exit', () => (thread = undefined));
       thread.postMessage({ sql, parameters });
       const [{ result, failure }] = await once(thread, 'message');
