@@ -81,13 +81,10 @@ function tell({ event, actorId }: Activity, nameOf: NameOf): Telling {
   return 'category' in event ? tellCategory(event) : tellFund(event);
 }
 
-/** A browser takes a line's direction from its first letter, even an isolated one. */
-const asEnglish = (line: string) => `\u200e${line}`;
-
 /** One event in words: "Amina changed an expense", over "Amount 120.50 → 125.00". */
 export function activityText(activity: Activity, nameInFund: NameOf) {
   const { actorId, actorName, names } = activity;
   const [deed, ...details] = tell(activity, (userId) => nameInFund(userId, names[userId]));
   const sentence = `${isolated(nameInFund(actorId, actorName))} ${deed}`;
-  return { sentence: asEnglish(sentence), details: details.map(asEnglish) };
+  return { sentence, details };
 }
