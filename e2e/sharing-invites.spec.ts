@@ -103,7 +103,7 @@ test('a shared link survives sign-up, a restart and Profile setup', async ({ ope
   await expect(field(page, 'Invite code')).toHaveValue(code);
   await expect(group(page, 'Invite')).toContainText(/Cedar Court.*Viewer/);
   await button(page, 'Join').click();
-  await expect(balance(page)).toContainText('You can view this fund');
+  await expect(balance(page)).toContainText('Viewer');
 
   await page.goto('/');
   await expect(shown(page).getByTestId('fund-card')).toContainText('Cedar Court');
