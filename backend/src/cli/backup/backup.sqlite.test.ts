@@ -168,3 +168,21 @@ test('a database from an older release is backed up as it is, and check does not
   expect(await site.run('backup', folder)).toMatchObject({ code: 0 });
   expect(await site.run('check')).toMatchObject(refused('older release'));
 });
+
+test('a damaged database is reported and not backed up, and a backup can replace it', async () => {
+  const { site, server, folder } = await booksInUse();
+  await site.run('backup', folder);
+  await server.stop();
+  const file = join(site.env.DATA_DIR, 'fundbook.sqlite');
+  const db = new Sqlite(file);
+  const page = db.prepare("select rootpage from sqlite_master where name = 'events'").pluck().get();
+  db.close();
+  writeFileSync(file, readFileSync(file).fill(0xff, (page - 1) * 4096, page * 4096));
+
+  const damaged = { code: 1, stderr: expect.stringMatching(/damaged|malformed/) };
+  expect(await site.run('check')).toMatchObject(damaged);
+  expect(await site.run('backup', `${folder}-later`)).toMatchObject(damaged);
+  expect(existsSync(`${folder}-later`)).toBe(false);
+  await site.run('restore', folder, '--replace');
+  expect(await site.run('check')).toMatchObject({ code: 0 });
+});

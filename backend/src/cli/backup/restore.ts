@@ -106,8 +106,8 @@ export async function restore(
   const release = takeDataDir(dataDir);
   const staging = join(dataDir, 'restore-copy');
   try {
-    const { database, media } = dataPaths(dataDir);
-    const holdsData = existsSync(database) || hasContents(media);
+    const { database, media, restoreMark } = dataPaths(dataDir);
+    const holdsData = existsSync(database) || hasContents(media) || existsSync(restoreMark);
     if (holdsData && !replace) {
       throw new SetupError(
         `${dataDir} already holds data. Add --replace to set it aside, or set DATA_DIR to a new folder.`,
