@@ -1,10 +1,10 @@
-import { counted, isolated, localDayOf, type User } from '@fundbook/shared';
+import { counted, localDayOf, type User } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Button, Card, Screen, SectionLabel } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import { useSignOut } from '@/hooks/account';
 import { usePendingChanges } from '@/hooks/pending';
-import { dayText, dotted } from '@/lib/format';
+import { dayText } from '@/lib/format';
 import { isUnsent } from '@/lib/sync/pending-change';
 import { LinkRow } from './LinkRow';
 
@@ -35,7 +35,7 @@ export function Settings() {
           to="/account/profile"
           icon="user"
           title="Profile"
-          detail={dotted(isolated(user.displayName ?? ''), isolated(user.identifier))}
+          detail={[user.displayName, user.identifier].join('\n')}
         />
         <LinkRow to="/account/profile" icon="money" title="Currency" detail={user.defaultCurrency} />
         <LinkRow to="/subscription" icon="star" title="Plan" detail={planText(user)} />
