@@ -25,7 +25,7 @@ const TITLES = [
   'Entry ID',
 ];
 /** Other requests get their turn between pieces. */
-const ENTRIES_PER_PIECE = 250;
+const ENTRIES_PER_PIECE = 100;
 /** Each unfinished export holds a file on disk. */
 export const EXPORTS_PER_USER = 4;
 

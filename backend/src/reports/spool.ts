@@ -1,10 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { open, unlink } from 'node:fs/promises';
+import { open, unlink, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
+import { StringDecoder } from 'node:string_decoder';
 
 export type Append = (text: string) => Promise<void>;
+
+/** Through one buffer: a file stream makes a new one for each read, and tens of megabytes of them pile up. */
+async function* textOf(file: FileHandle): AsyncGenerator<string> {
+  const buffer = Buffer.alloc(64 * 1024);
+  const decoder = new StringDecoder();
+  for (let position = 0; ;) {
+    const { bytesRead } = await file.read({ buffer, position });
+    if (bytesRead === 0) return;
+    position += bytesRead;
+    yield decoder.write(buffer.subarray(0, bytesRead));
+  }
+}
 
 /**
  * Collects text on disk, to be read back at any pace. The file loses its name before anything is written, so
@@ -17,7 +30,8 @@ export async function spool<T>(fill: (append: Append) => Promise<T>) {
     await unlink(path);
     const result = await fill((text) => file.appendFile(text));
     const { size } = await file.stat();
-    const body: Readable = file.createReadStream({ start: 0 });
+    const body = Readable.from(textOf(file), { highWaterMark: 1 });
+    body.once('close', () => void file.close().catch(() => {}));
     return { result, body, size };
   } catch (error) {
     await file.close();
