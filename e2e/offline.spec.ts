@@ -163,3 +163,14 @@ test('the queue outlasts an ended sign-in, and is sent at the next', async ({ op
   await button(page, 'Sign in').click();
   await expect.poll(onServer).toMatchObject([{ amount: '8.00' }]);
 });
+
+test('after one dropped request the app finds by itself that it is online', async ({ open }) => {
+  const page = await open(owner, '/fund/new');
+  await field(page, 'Name').fill('Shop');
+  await page.route('**/api/funds', (route) => route.abort(), { times: 1 });
+  await page.waitForLoadState('networkidle');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Cannot reach the server');
+  await button(page, 'Save').click();
+  await expect(balance(page)).toBeVisible();
+});

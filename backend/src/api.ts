@@ -1,6 +1,6 @@
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { healthSchema, type SignedIn } from '@fundbook/shared';
 import { createAuthenticator } from './accounts/access-tokens';
 import { accountRoutes } from './accounts/routes';
@@ -56,7 +56,8 @@ function limitRequests(api: Api, perMinute: number) {
   return api.register(rateLimit, {
     max: perMinute,
     timeWindow: '1 minute',
-    keyGenerator: (request) => (request.routeOptions.config.open ? request.ip : request.caller.userId),
+    keyGenerator: (request) =>
+      request.routeOptions.config.open ? normalizeIP(request.ip) : request.caller.userId,
     errorResponseBuilder: (_request, { after }) =>
       new Refusal(
         'rate_limited',

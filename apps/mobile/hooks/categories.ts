@@ -2,6 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/context/account';
 
 /** All of a fund's categories. Kept for offline. */
-export function useCategories(fundId: string) {
+export function useFundCategories(fundId: string) {
   return useQuery(useAccount().sync.queries.categories(fundId));
 }

@@ -1,3 +1,4 @@
+import { createAuthApi } from '@fundbook/api-client';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
@@ -9,6 +10,8 @@ focusManager.setEventListener((setFocused) => {
   return () => subscription.remove();
 });
 
+const PROBE_MS = 4000;
+
 export const noteReachable = (isReachable: boolean) => onlineManager.setOnline(isReachable);
 
 /** Calls `resume` when the network, the server or the user comes back. Answers the function that stops it. */
@@ -16,7 +19,11 @@ export function watchConnectivity(origin: string, resume: () => void): () => voi
   // Left unconfigured, NetInfo would call a Google address.
   NetInfo.configure({ reachabilityUrl: `${origin}/api/health`, reachabilityShouldRun: () => false });
   let hadNetwork = true;
+  // One dropped request can leave the live connection standing, and then nothing else would ask again.
+  const { health } = createAuthApi({ origin, onReachable: noteReachable });
+  const probe = setInterval(() => onlineManager.isOnline() || health().catch(() => {}), PROBE_MS);
   const stops = [
+    () => clearInterval(probe),
     NetInfo.addEventListener(({ isConnected }) => {
       const hasNetwork = isConnected !== false;
       if (!hasNetwork) noteReachable(false);

@@ -145,3 +145,13 @@ test('someone who joins at the same moment either blocks the deletion or finds n
     expect(['204 404', '409 200']).toContain(answers.map(({ status }) => status).join(' '));
   }
 });
+
+test('a name that an open snapshot still needed goes once it has closed', async () => {
+  const name = 'Zuleikha Outlasted';
+  const user = await server.signUp(name);
+  await server.services.db.scan(async (tx) => {
+    await tx.selectFrom('users').select('id').execute();
+    await user.ok('DELETE', '/account');
+  });
+  await expect.poll(() => placesHolding(name), { timeout: 20_000 }).toEqual([]);
+});

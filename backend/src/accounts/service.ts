@@ -1,6 +1,6 @@
 import type { ProfilePatch, User } from '@fundbook/shared';
-import { sql } from 'kysely';
 import type { Writer } from '../common/database/database';
+import { emptyWriteAheadLog } from '../common/database/write-ahead-log';
 import { Refusal } from '../common/errors';
 import { discardImages } from '../common/media/store';
 import type { Caller } from '../common/services';
@@ -76,6 +76,5 @@ export async function deleteAccount(caller: Caller): Promise<void> {
     return keys.flat();
   });
   await discardImages(caller, imageKeys);
-  // SQLite's write-ahead log still holds the old pages.
-  if (db.engine === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db.direct);
+  await emptyWriteAheadLog(caller);
 }

@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
 import { mediaPath } from '../common/media/directory-store';
 import type { Services } from '../common/services';
-import { dataPaths, demandSqliteFile } from '../config/data-dir';
-import { openServices } from '../config/open-services';
+import { dataPaths } from '../config/data-dir';
+import { openExistingDatabase, openServices } from '../config/open-services';
 import { readSettings } from '../config/settings';
 import { listHeldListings, removeListing, restoreListing } from '../listings/review';
 
@@ -33,7 +33,8 @@ async function describeHeld(services: Services, mediaDir: string): Promise<strin
 async function printResultOf(work: (services: Services, mediaDir: string) => Promise<string>) {
   const settings = readSettings(process.env);
   const paths = dataPaths(settings.dataDir);
-  if (!settings.databaseUrl) demandSqliteFile(settings.dataDir);
+  // Opening the services would set up a new installation where a setting is mistyped.
+  await (await openExistingDatabase(settings)).close();
   const services = await openServices(settings);
   console.log(await work(services, paths.media).finally(() => services.db.close()));
 }

@@ -22,7 +22,7 @@ const RULES = {
   addCategory: { least: 'editor', doing: 'add categories' },
   changeCategory: { least: 'owner', doing: 'rename or delete categories' },
   editFund: { least: 'owner', doing: 'edit this fund' },
-  unarchive: { least: 'owner', doing: 'unarchive this fund', whenArchived: true },
+  unarchive: { least: 'owner', doing: 'edit or unarchive this fund', whenArchived: true },
   deleteFund: { least: 'owner', doing: 'delete this fund', whenArchived: true },
   invite: { least: 'owner', doing: 'add or invite members' },
   manageInvites: { least: 'owner', doing: 'see or revoke invites', whenArchived: true },

@@ -1,8 +1,7 @@
 import { localDayOf, type Activity, type Day } from '@fundbook/shared';
 import { useMemo } from 'react';
-import { ListHeading } from '@/components/members/ListHeading';
 import { SyncStrip } from '@/components/sync/SyncStrip';
-import { Empty, PagedList, Screen } from '@/components/ui';
+import { Empty, PagedList, Screen, ListHeading } from '@/components/ui';
 import { useActivity } from '@/hooks/activity';
 import { useNameOf } from '@/hooks/people';
 import { useToday } from '@/hooks/today';

@@ -1,13 +1,13 @@
 import { counted, denialOf, may, type Category } from '@fundbook/shared';
 import { useState } from 'react';
 import { ADD_BUTTON_ROOM, AddButton, Empty, Icon, PagedList, Row, Screen, Text } from '@/components/ui';
-import { useCategories } from '@/hooks/categories';
+import { useFundCategories } from '@/hooks/categories';
 import { dotted } from '@/lib/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { CATEGORY_KINDS, CategorySheet } from './CategorySheet';
 
 export function Categories({ fund }: { fund: ShownFund }) {
-  const { data, error, refetch } = useCategories(fund.id);
+  const { data, error, refetch } = useFundCategories(fund.id);
   const [opened, setOpened] = useState<Category | 'new' | null>(null);
   const mayAdd = may('addCategory', fund);
   const denial = denialOf('changeCategory', fund);

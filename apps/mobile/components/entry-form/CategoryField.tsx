@@ -2,7 +2,7 @@ import { UNCATEGORISED } from '@fundbook/shared';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Chip, Field, Inline, PickerSheet } from '@/components/ui';
-import { useCategories } from '@/hooks/categories';
+import { useFundCategories } from '@/hooks/categories';
 import type { EntryControl } from './control';
 
 const CHIPS = 7;
@@ -12,7 +12,7 @@ export function CategoryField({ control, fundId }: { control: EntryControl; fund
   const { value, onChange } = useController({ control, name: 'categoryId' }).field;
   const kind = useWatch({ control, name: 'kind' });
   const [isListOpen, setIsListOpen] = useState(false);
-  const suited = (useCategories(fundId).data ?? []).filter(
+  const suited = (useFundCategories(fundId).data ?? []).filter(
     (category) => category.id === value || [kind, 'both'].includes(category.kind),
   );
   const mostUsed = [...suited].sort((a, b) => b.entryCount - a.entryCount).slice(0, CHIPS);

@@ -19,7 +19,7 @@ import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
 import { useSubmit } from '@/hooks/actions';
-import { useCategories } from '@/hooks/categories';
+import { useFundCategories } from '@/hooks/categories';
 import { useDiscardGuard } from '@/hooks/navigation';
 import { usePeople } from '@/hooks/people';
 import { usePhotoPicker } from '@/hooks/photos';
@@ -52,7 +52,7 @@ interface EntryFormProps {
 export function EntryForm({ fund, start, existingReceipts, lostBecause, fundChoice, save }: EntryFormProps) {
   const { user } = useAccount();
   const isNew = !existingReceipts;
-  const categories = useCategories(fund.id).data ?? [];
+  const categories = useFundCategories(fund.id).data ?? [];
   const people = usePeople(fund.id).data ?? [];
   const form = useForm({ resolver: zodResolver(entryFormSchema), defaultValues: start });
   const { control } = form;

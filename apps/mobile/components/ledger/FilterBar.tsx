@@ -2,7 +2,7 @@ import { NO_CATEGORY, UNCATEGORISED, type EntryFilter } from '@fundbook/shared';
 import { useState } from 'react';
 import { Chip, Inline, PickerSheet, RangeSheet, optionsOf, rangeName, type Option } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
-import { useCategories } from '@/hooks/categories';
+import { useFundCategories } from '@/hooks/categories';
 import { useNameOf, usePeople } from '@/hooks/people';
 import { useToday } from '@/hooks/today';
 
@@ -16,7 +16,7 @@ export function FilterBar({ fundId, filter, onChange }: FilterBarProps) {
   const [open, setOpen] = useState<string>();
   const close = () => setOpen(undefined);
   const today = useToday();
-  const categories = useCategories(fundId).data ?? [];
+  const categories = useFundCategories(fundId).data ?? [];
   const people = usePeople(fundId).data ?? [];
   const nameOf = useNameOf(fundId);
   const hasDates = Boolean(filter.from || filter.to);

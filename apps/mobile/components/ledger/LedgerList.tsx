@@ -1,8 +1,7 @@
 import { monthOf, type EntryFilter, type Month } from '@fundbook/shared';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ADD_BUTTON_ROOM, PagedList, SectionLabel } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
+import { StyleSheet } from 'react-native';
+import { ADD_BUTTON_ROOM, ListHeading, PagedList } from '@/components/ui';
 import { useLedger } from '@/hooks/entries';
 import { useNameOf } from '@/hooks/people';
 import { monthText } from '@/lib/format';
@@ -33,13 +32,7 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
   const data = useMemo(() => ledger.data && withMonthHeaders(ledger.data), [ledger.data]);
 
   function renderItem({ item }: { item: Month | LedgerLine }) {
-    if (typeof item === 'string') {
-      return (
-        <View style={styles.month}>
-          <SectionLabel>{monthText(item)}</SectionLabel>
-        </View>
-      );
-    }
+    if (typeof item === 'string') return <ListHeading>{monthText(item)}</ListHeading>;
     const { memberId, memberName } = item.entry;
     const isOnlyMember = fund.memberCount === 1 && memberId === fund.ownerId;
     return (
@@ -66,6 +59,5 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
 }
 
 const styles = StyleSheet.create({
-  month: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.cards, paddingBottom: SPACE.tiles },
   content: { paddingBottom: ADD_BUTTON_ROOM },
 });

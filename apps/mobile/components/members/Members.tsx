@@ -1,7 +1,16 @@
 import { ARCHIVED_DENIAL, FREE_PLAN, counted, may, type Member } from '@fundbook/shared';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { Banner, Column, Loaded, OfflineNote, Screen, Text, usePullToRefresh } from '@/components/ui';
+import {
+  Banner,
+  Column,
+  Loaded,
+  OfflineNote,
+  Screen,
+  Text,
+  usePullToRefresh,
+  ListHeading,
+} from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/context/account';
 import { useMembership } from '@/hooks/membership';
@@ -10,7 +19,6 @@ import { useNameOf, usePeople } from '@/hooks/people';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { Invites } from './Invites';
 import { LeaveFund } from './LeaveFund';
-import { ListHeading } from './ListHeading';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 

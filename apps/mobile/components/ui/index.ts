@@ -7,6 +7,7 @@ export * from './Field';
 export * from './FitText';
 export * from './Icon';
 export * from './Layout';
+export * from './ListHeading';
 export * from './Money';
 export * from './Notices';
 export * from './PagedList';

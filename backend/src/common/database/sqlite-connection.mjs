@@ -2,12 +2,15 @@
 import Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 
+/** How long a statement waits for another process to let go of the file. */
+export const BUSY_TIMEOUT_MS = 10_000;
+
 /**
  * @param {string} file
  * @param {{ readonly: boolean }} options
  */
 export function connectSqlite(file, { readonly }) {
-  const connection = new Sqlite(file, { readonly, timeout: 10_000 }).defaultSafeIntegers();
+  const connection = new Sqlite(file, { readonly, timeout: BUSY_TIMEOUT_MS }).defaultSafeIntegers();
   // In KiB. The system caches the file too, and a scan is no faster for a copy of its own.
   connection.pragma(`cache_size = -${readonly ? 1000 : 4000}`);
   if (!readonly) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { SectionLabel } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+import { SectionLabel } from './Row';
 
 /** A section's label between the rows of a list. */
 export function ListHeading({ children }: { children: string }) {
