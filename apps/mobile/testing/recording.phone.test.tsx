@@ -1,6 +1,7 @@
 import { RequestFailure } from '@fundbook/api-client';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { useSession } from '@/context/session';
 import { SERVER, openFund, press, type } from './app';
 import { requestedUrls } from './stand-ins/networking';
@@ -29,12 +30,11 @@ test('records 500 in and 120.50 out, shows 379.50, and follows another device li
   expect(requestedUrls.filter((url) => !url.startsWith(SERVER))).toEqual([]);
 });
 
-test('going back asks before typed input is thrown away', async () => {
+test("going back, by Android's button too, asks before typed input is thrown away", async () => {
   await openFund();
   await press('Add entry');
   await type('Amount', '12');
-  // As Android's back button does.
-  act(() => router.back());
+  act(() => void (Platform.OS === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : router.back()));
   await press('Keep editing');
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
 

@@ -1,6 +1,6 @@
 import { Connection } from '@fundbook/api-client';
 import { QueryObserver } from '@tanstack/react-query';
-import axios from 'axios';
+import { getAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
 import WebSocket from 'ws';
@@ -10,7 +10,7 @@ import { viewLedger } from '@/lib/sync/ledger';
 import { isUnsent } from '@/lib/sync/pending-change';
 
 vi.stubGlobal('WebSocket', WebSocket);
-const realAdapter = axios.getAdapter('http');
+const realAdapter = getAdapter('http');
 
 export const eventually = (check) => vi.waitFor(check, { timeout: 60_000, interval: 10 });
 
