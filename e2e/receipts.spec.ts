@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, field, rows, shown } from './support/screens';
+import { attach, button, expectAccessible, field, rows, shown } from './support/screens';
 
 let owner, fund;
 test.beforeEach(async ({ signUp }) => {
@@ -11,17 +11,6 @@ test.beforeEach(async ({ signUp }) => {
 const canvas = (width, height, background = 'teal') =>
   sharp({ create: { width, height, channels: 4, background } });
 const receipts = async () => (await owner.listAll(`/funds/${fund.id}/entries`))[0]?.receipts ?? [];
-
-async function attach(page, files) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Gallery').click()]);
-  await chooser.setFiles(
-    Object.entries(files).map(([name, buffer]) => ({
-      name,
-      buffer,
-      mimeType: `image/${name.split('.')[1]}`,
-    })),
-  );
-}
 
 async function openForm(open, options) {
   const page = await open(owner, `/entry/new?fund=${fund.id}`, options);

@@ -32,3 +32,15 @@ export async function expectAccessible(page) {
     }).toPass({ timeout: 15_000 });
   }
 }
+
+/** Picks these images, given by file name, from the gallery. */
+export async function attach(page, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Gallery').click()]);
+  await chooser.setFiles(
+    Object.entries(files).map(([name, buffer]) => ({
+      name,
+      buffer,
+      mimeType: `image/${name.split('.')[1]}`,
+    })),
+  );
+}

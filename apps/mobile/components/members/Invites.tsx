@@ -1,4 +1,4 @@
-import { LIMITS, isolated, may, type GrantedRole } from '@fundbook/shared';
+import { LIMITS, counted, isolated, may, type GrantedRole } from '@fundbook/shared';
 import { useState } from 'react';
 import { Button, Empty, Loaded, Sheet, Text, type Option } from '@/components/ui';
 import { toast } from '@/context/toasts';
@@ -12,6 +12,9 @@ import { AddMemberSheet } from './AddMemberSheet';
 import { InviteCard } from './InviteCard';
 import { RoleChoice } from './RoleChoice';
 
+/** More would push the members off the screen. */
+const NEWEST_INVITES = 2;
+
 /** The owner's open invites, and the two ways to bring someone in. */
 export function Invites({ fund }: { fund: ShownFund }) {
   const invites = useInvites(fund.id);
@@ -19,6 +22,8 @@ export function Invites({ fund }: { fund: ShownFund }) {
   const isOnline = useIsOnline();
   const [sheet, setSheet] = useState<'invite' | 'add' | null>(null);
   const [role, setRole] = useState<GrantedRole>('viewer');
+  const [shownInvites, setShownInvites] = useState(NEWEST_INVITES);
+  const folded = (invites.data?.length ?? 0) - shownInvites;
   const mayInvite = may('invite', fund);
   const close = () => setSheet(null);
 
@@ -37,8 +42,20 @@ export function Invites({ fund }: { fund: ShownFund }) {
     <>
       {(isOnline || invites.data) && (
         <Loaded read={invites} heights={[88]}>
-          {(open) => open.map((invite) => <InviteCard key={invite.code} fund={fund} invite={invite} />)}
+          {(open) =>
+            open
+              .slice(0, shownInvites)
+              .map((invite) => <InviteCard key={invite.code} fund={fund} invite={invite} />)
+          }
         </Loaded>
+      )}
+      {folded > 0 && (
+        <Button
+          kind="link"
+          icon="angle-down"
+          label={`Show ${counted(folded, 'older invite')}`}
+          onPress={() => setShownInvites(Infinity)}
+        />
       )}
       {mayInvite && invites.data?.length === 0 && fund.memberCount === 1 && (
         <Empty icon="users" message="Only you can see this fund. Invite others to share its books." />
