@@ -20,7 +20,12 @@ export function Recover() {
       <Text tone="secondary">
         Use the recovery code that you saved when you signed up. Your other devices will be signed out.
       </Text>
-      <FormInput control={form.control} name="identifier" {...IDENTIFIER_INPUT} />
+      <FormInput
+        control={form.control}
+        name="identifier"
+        {...IDENTIFIER_INPUT}
+        onSubmitEditing={() => form.setFocus('recoveryCode')}
+      />
       <FormInput
         control={form.control}
         name="recoveryCode"

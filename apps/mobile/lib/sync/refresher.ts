@@ -15,6 +15,7 @@ export class Refresher {
   /** The revision of each fund that its offline copies were last read for. */
   private readonly stocked = new Map<string, number>();
   private stocking = Promise.resolve();
+  private readonly pauses = new Set<ReturnType<typeof setTimeout>>();
   private isStopped = false;
 
   constructor(
@@ -66,6 +67,7 @@ export class Refresher {
 
   stop(): void {
     this.isStopped = true;
+    this.pauses.forEach(clearTimeout);
   }
 
   private noteStored(fundId: string): void {
@@ -131,6 +133,10 @@ export class Refresher {
   }
 
   private async pause(ms: number): Promise<void> {
-    if (ms > 0) await new Promise((resolve) => setTimeout(resolve, ms * this.device.pace));
+    if (ms <= 0 || this.isStopped) return;
+    await new Promise((resolve) => {
+      const timer = setTimeout(() => resolve(this.pauses.delete(timer)), ms * this.device.pace);
+      this.pauses.add(timer);
+    });
   }
 }
