@@ -97,7 +97,7 @@ export async function refreshSession(services: Services, refreshToken = ''): Pro
       })
       .where('id', '=', sessionId)
       .execute();
-    // A token used in its grace gets a successor as new as any, or that one would soon look stolen.
+    // A token used in its grace gets a successor of the newest generation, or that one would soon look stolen.
     return issueTokens(tx, services, user, sessionId, Math.max(generation, usedGeneration) + 1);
   });
   if (!renewed) throw signedOut();

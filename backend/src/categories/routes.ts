@@ -1,6 +1,6 @@
 import { categoryInput, categoryPatch, categorySchema, idParams, pageOf, pageQuery } from '@fundbook/shared';
 import { NO_CONTENT, answers, creates, type Api } from '../common/http/api';
-import { addCategory, editCategory, listCategories, removeCategory } from './service';
+import { addCategory, editCategory, listFundCategories, removeCategory } from './service';
 
 const route = { tags: ['Categories'], params: idParams };
 
@@ -15,7 +15,7 @@ export function categoryRoutes(api: Api): void {
         response: answers(pageOf(categorySchema)),
       },
     },
-    ({ caller, params, query }) => listCategories(caller, params.id, query),
+    ({ caller, params, query }) => listFundCategories(caller, params.id, query),
   );
 
   api.post(

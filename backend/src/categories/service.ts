@@ -59,7 +59,7 @@ export async function seedCategories(tx: Writer, fundId: string): Promise<void> 
     .execute();
 }
 
-export function listCategories(
+export function listFundCategories(
   { db, userId }: Caller,
   fundId: string,
   { cursor, limit }: PageQuery,

@@ -7,7 +7,7 @@ import { serverForTests } from '../testing/server';
 const server = serverForTests();
 
 const anyStep = fc.record({
-  action: fc.constantFrom('add', 'add', 'add', 'edit', 'edit', 'delete', 'restore', 'deleteCategory'),
+  action: fc.constantFrom('add', 'add', 'add', 'edit', 'edit', 'delete', 'restore', 'dropCategory'),
   target: fc.nat(),
   fields: anyEntry,
   isForOther: fc.boolean(),
@@ -35,7 +35,7 @@ test('after any writes, concurrent ones too, every kept total is a plain sum of 
           edit: () => owner.patch(`/entries/${id}`, { ...input, version }),
           delete: () => owner.delete(`/entries/${id}?version=${version}`),
           restore: () => owner.post(`/entries/${id}/restore`, { version }),
-          deleteCategory: () => owner.delete(`/categories/${categoryId}`),
+          dropCategory: () => owner.delete(`/categories/${categoryId}`),
         }[action]();
         expect([200, 201, 204, 404, 409]).toContain(status);
         if (body.entry) known.set(body.entry.id, body.entry);

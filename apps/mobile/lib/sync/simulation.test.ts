@@ -1,5 +1,5 @@
 import { toAmount, toHundredths } from '@fundbook/shared';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { plainTotals } from '../../../../backend/src/testing/arbitraries';
