@@ -1,6 +1,6 @@
 import { netOf } from '@fundbook/shared';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge, Card, Column, IconTile, Inline, Money, Text } from '@/components/ui';
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
 import { SPACE } from '@/constants/theme';
@@ -9,13 +9,14 @@ import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 export function FundCard({ fund }: { fund: ShownFund }) {
   const isOverdrawn = fund.balance.startsWith('-');
+  const { fontScale } = useWindowDimensions();
   const net = netOf(fund.thisMonth);
   return (
     <Card testID="fund-card" onPress={() => router.push(`/fund/${fund.id}`)}>
       <Inline gap="cards" align="flex-start">
         <IconTile icon={FUND_TYPE_LOOKS[fund.type].icon} />
         <Inline grow wrap gap="cards" style={styles.body}>
-          <Column gap="hair" style={styles.name}>
+          <Column gap="hair" style={{ flexGrow: 1, flexBasis: 100 * fontScale }}>
             <Text variant="name" numberOfLines={2}>
               {fund.name}
             </Text>
@@ -42,7 +43,7 @@ export function FundCard({ fund }: { fund: ShownFund }) {
 // A long balance moves under the name, and neither is squeezed.
 const styles = StyleSheet.create({
   body: { minHeight: 40, alignContent: 'center', rowGap: SPACE.tight },
-  name: { flexGrow: 1, flexBasis: 100 },
+
   figures: { alignItems: 'flex-end', maxWidth: '100%', marginStart: 'auto' },
   marks: { width: '100%' },
 });

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { Controller, useController, useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import {
   Button,
   Column,
@@ -94,6 +95,8 @@ export function EntryForm({ fund, start, existingReceipts, lostBecause, fundChoi
     form.setValue('memberId', user.id);
   }
 
+  // Side by side where there is room for a whole date.
+  const half = { minWidth: Math.min(160 * useWindowDimensions().fontScale, 280) };
   const cannotSave = Boolean(lostBecause) || picker.isBusy;
   const footer = (
     <>
@@ -145,7 +148,7 @@ export function EntryForm({ fund, start, existingReceipts, lostBecause, fundChoi
       <MemberField control={control} fundId={fund.id} />
       <BeneficiaryField control={control} fundId={fund.id} />
       <Inline wrap align="flex-start" style={{ rowGap: SPACE.cards }}>
-        <Column grow style={HALF}>
+        <Column grow style={half}>
           <Controller
             control={control}
             name="date"
@@ -154,7 +157,7 @@ export function EntryForm({ fund, start, existingReceipts, lostBecause, fundChoi
             )}
           />
         </Column>
-        <Column grow style={HALF}>
+        <Column grow style={half}>
           <FormInput
             control={control}
             name="invoiceNo"
@@ -177,6 +180,3 @@ export function EntryForm({ fund, start, existingReceipts, lostBecause, fundChoi
     </Screen>
   );
 }
-
-/** Side by side where there is room for a whole date. */
-const HALF = { minWidth: 160 };

@@ -48,7 +48,7 @@ export function FundSummary({ fund }: { fund: ShownFund }) {
         {fund.description && <Description text={fund.description} />}
       </Tile>
       <MonthTiles flow={fund.thisMonth} currency={currency} />
-      <Inline wrap spread gap="hair">
+      <Inline wrap spread gap="hair" style={{ rowGap: SPACE.tiles }}>
         {PAGES.map(({ page, label, icon }) => (
           <Tap
             key={page}

@@ -63,7 +63,7 @@ export function Screen({
   return (
     <AboveKeyboard bottomInset={bottom} style={styles.page} aria-hidden={isCovered}>
       <View role="banner" style={[styles.header, { paddingTop: insets.top }]}>
-        <Inline gap="tight" style={[styles.headerRow, !hasBack && styles.inset]}>
+        <Inline gap="tight" wrap={!hasBack} style={[styles.headerRow, !hasBack && styles.inset]}>
           {hasBack && (
             <IconButton
               label={kind === 'form' ? 'Cancel' : 'Back'}
@@ -77,7 +77,7 @@ export function Screen({
             aria-level={1}
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
-            style={styles.fill}
+            style={hasBack ? styles.fill : styles.wholeTitle}
           >
             {title}
           </Text>
@@ -113,8 +113,10 @@ export function Screen({
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  // With large text, a tab's actions move under its title.
+  wholeTitle: { flexGrow: 1 },
   header: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.cardBorder },
-  headerRow: { ...COLUMN, minHeight: 56, paddingHorizontal: SPACE.tight },
+  headerRow: { ...COLUMN, minHeight: 56, alignContent: 'center', paddingHorizontal: SPACE.tight },
   inset: { paddingStart: SPACE.gutter },
   body: { ...COLUMN, flex: 1 },
   content: { padding: SPACE.gutter, gap: SPACE.cards },
