@@ -174,3 +174,31 @@ test('after one dropped request the app finds by itself that it is online', asyn
   await button(page, 'Save').click();
   await expect(balance(page)).toBeVisible();
 });
+
+test('signing out offline signs out the other tabs, and the server once it can be reached', async ({
+  open,
+}) => {
+  const one = await open(owner, `/fund/${fund.id}`);
+  const two = await one.context().newPage();
+  await two.goto('/settings');
+  await expect(button(two, 'Sign out')).toBeVisible();
+  await goOffline(one);
+  await button(two, 'Sign out').click();
+  await expect(button(one, 'Sign in')).toBeVisible();
+  await one.context().setOffline(false);
+  await expect.poll(() => one.context().cookies()).toEqual([]);
+  expect(await stored(one)).not.toContain(fund.id);
+});
+
+test('discarding a failed new entry from its own screen leads back to the fund', async ({ open }) => {
+  const page = await open(editor, `/fund/${fund.id}`);
+  await goOffline(page);
+  await record(page, { Amount: '30' });
+  await rows(page).click();
+  await owner.ok('PATCH', `/funds/${fund.id}`, { currency: 'JPY' });
+  await page.context().setOffline(false);
+  await button(page, 'Discard').click();
+  await button(page, 'Discard for good').click();
+  await expect(balance(page)).toContainText('¥0');
+  await expect(rows(page)).toHaveCount(0);
+});

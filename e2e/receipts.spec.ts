@@ -75,7 +75,7 @@ test('a queued receipt outlasts a reload, shows pending and then failed, and upl
   open,
 }) => {
   const page = await openForm(open);
-  let obstacle = (route) => route.abort();
+  let obstacle = () => 'The request hangs';
   await page.route('**/receipts', (route) => obstacle(route));
   await attach(page, { 'photo.jpeg': await canvas(200, 100).jpeg().toBuffer() });
   await button(page, 'Save').click();

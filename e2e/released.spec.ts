@@ -48,12 +48,12 @@ for (const release of readdirSync(RELEASED).filter((name) => /^\d/.test(name))) 
         data: credentials,
         headers: { 'fundbook-session': 'cookie' },
       });
-      await context.route('**/api/funds/*/entries', (route) => route.abort());
+      await context.route('**/api/funds/*/entries', () => {});
       const page = await context.newPage();
       await page.goto(`${origin}/fund/${fund.id}`);
       await expect(balance(page)).toContainText('$278.50Includes −$57.00 waiting to sync');
 
-      await context.unrouteAll();
+      await context.unrouteAll({ behavior: 'ignoreErrors' });
       await page.reload();
       const painter = { beneficiary: 'Painter', amount: '66.00', receipts: [{ width: 64 }] };
       await expect.poll(() => itemsOf(`/funds/${fund.id}/entries?q=painter`)).toMatchObject([painter]);

@@ -1,8 +1,9 @@
-import { Connection, createAuthApi, hasCode, type Tokens } from '@fundbook/api-client';
+import { Connection, createAuthApi, type Tokens } from '@fundbook/api-client';
 import { isolated, type SignedIn, type User } from '@fundbook/shared';
 import { create } from 'zustand';
 import { noteReachable, watchConnectivity } from '@/lib/connectivity';
 import { device } from '@/lib/device';
+import { forgetSavedFiles } from '@/lib/platform/save-file';
 import { CAN_CHOOSE_SERVER, defaultServerOrigin } from '@/lib/platform/server-address';
 import { tokenVault } from '@/lib/platform/token-vault';
 import { storedValue } from '@/lib/stored-value';
@@ -25,8 +26,11 @@ interface Session {
 
 const storedUser = storedValue<User>('user');
 const storedOrigin = storedValue<string>('server');
-/** Set while a browser's cookie outlives a sign-out that could not reach the server. */
+/** Set from a browser's sign-out until the server has heard of it. */
 const owedSignOut = storedValue<true>('owed-sign-out');
+
+const SIGN_OUT_RETRY_MS = 5000;
+const otherTabs = device.openTabChannel<'signed out'>('fundbook.session', () => void closeAccount());
 
 export const useSession = create<Session>(() => ({
   isReady: false,
@@ -76,28 +80,34 @@ async function closeAccount(): Promise<boolean> {
   dismissToast();
   account.unwatch();
   account.sync.stop();
+  forgetSavedFiles();
   // Another tab may already have signed in as someone else.
   if ((await storedUser.load())?.id === account.user.id) await storedUser.clear();
   await Promise.all([tokenVault.clear(), account.sync.erase({ queueToo: false })]);
   return true;
 }
 
+/** A browser keeps trying, because only the server can take its cookie away. A phone has erased its tokens. */
 async function endOnServer(origin: string, refreshToken: string | null): Promise<void> {
-  await authApi(origin)
-    .signOut(refreshToken)
-    .then(owedSignOut.clear, (error: unknown) => {
-      if (hasCode(error, 'unreachable', 'unavailable') && tokenVault.usesCookie)
-        return owedSignOut.save(true);
-    });
+  try {
+    await authApi(origin).signOut(refreshToken);
+    await owedSignOut.clear();
+  } catch {
+    if (tokenVault.usesCookie) setTimeout(() => void payOwedSignOut(origin), SIGN_OUT_RETRY_MS);
+  }
+}
+
+async function payOwedSignOut(origin: string): Promise<void> {
+  if (await owedSignOut.load()) await endOnServer(origin, null);
 }
 
 /** Starts signed in, with no request, if the device was signed in before. */
 export async function restoreSession(): Promise<void> {
   if (useSession.getState().isReady) return;
   const origin = (CAN_CHOOSE_SERVER && (await storedOrigin.load())) || defaultServerOrigin();
-  const user = await storedUser.load();
+  const user = (await owedSignOut.load()) ? null : await storedUser.load();
   const account = user && (await openAccount(origin, user, await tokenVault.load()));
-  if (!user && (await owedSignOut.load())) void endOnServer(origin, null);
+  void payOwedSignOut(origin);
   useSession.setState({ isReady: true, origin, account });
 }
 
@@ -126,7 +136,9 @@ export const forgetRecoveryCode = () => useSession.setState({ recoveryCode: null
 /** Unsent changes stay on the device, for this account's next sign-in. */
 export async function signOut(): Promise<void> {
   const { account, origin } = useSession.getState();
+  otherTabs.tell('signed out');
   await closeAccount();
+  if (tokenVault.usesCookie) await owedSignOut.save(true);
   await endOnServer(origin, account?.connection.refreshToken ?? null);
 }
 

@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import { useAccount } from '@/context/account';
 import { ask } from '@/context/questions';
 import { noteUser, signOut } from '@/context/session';
-import { forgetSavedFiles } from '@/lib/platform/save-file';
 import { ACCOUNT_KEY } from '@/lib/sync/queries';
 import { useAction } from './actions';
 
@@ -39,6 +38,5 @@ export function useSignOut() {
     };
     if (unsent > 0 && !(await ask(question))) return;
     await signOut();
-    forgetSavedFiles();
   });
 }

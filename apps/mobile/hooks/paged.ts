@@ -17,5 +17,3 @@ export function usePaged<T>(
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }
-
-export type Paged<T> = ReturnType<typeof usePaged<T>>;

@@ -1,6 +1,6 @@
 import { OWN_NAME, isolated, type Activity, type FundEvent } from '@fundbook/shared';
 import { FUND_TYPE_LOOKS, KIND_LABELS, ROLE_LABELS } from '@/constants/labels';
-import { ENTRY_VERBS, changeLines, entryTitle, type NameOf } from './entry-text';
+import { ENTRY_VERBS, changeLines, entryTitle, fromTo, type NameOf } from './entry-text';
 import { dayText, dotted, moneyText } from './format';
 import { A_ROLE } from './member-text';
 
@@ -10,11 +10,6 @@ type EventWith<Key extends string> = Extract<FundEvent, Record<Key, unknown>>;
 type Telling = [deed: string, ...details: string[]];
 
 const CATEGORY_KINDS = { ...KIND_LABELS, both: 'Income and expense' };
-
-/** One line if the value changed, or none. */
-function fromTo(label: string, from: string | null, to: string | null): string[] {
-  return from === to ? [] : [`${label} ${isolated(from ?? '(none)')} → ${isolated(to ?? '(none)')}`];
-}
 
 function tellEntry(event: EventWith<'snapshot'>, actorId: string, nameOf: NameOf): Telling {
   const { snapshot } = event;

@@ -19,7 +19,7 @@ export interface Size {
 const MARGIN = 8;
 
 /** Maps values to heights so that they all fit, and zero does too. With only zeros, zero is the floor. */
-export function verticalScale(values: bigint[], height: number): (value: bigint) => number {
+function verticalScale(values: bigint[], height: number): (value: bigint) => number {
   const numbers = values.map(Number);
   const [least, most] = [Math.min(0, ...numbers), Math.max(0, ...numbers)];
   return (value) => height - MARGIN - ((Number(value) - least) / (most - least || 1)) * (height - 2 * MARGIN);

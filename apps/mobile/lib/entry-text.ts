@@ -52,12 +52,15 @@ export const ENTRY_FIELDS: Record<keyof EntryContent, FieldText> = {
 export const fieldsChanged = (before: EntryContent, after: EntryContent) =>
   Object.keys(editsBetween(before, after)) as (keyof EntryContent)[];
 
-/** One line for each field that differs: "Amount 120.50 → 125.00". */
+/** One line if a value changed, or none: "Amount 120.50 → 125.00". */
+export function fromTo(label: string, from: string | null, to: string | null): string[] {
+  return from === to ? [] : [`${label} ${isolated(from ?? '(none)')} → ${isolated(to ?? '(none)')}`];
+}
+
 export function changeLines(before: EntrySnapshot, after: EntrySnapshot, nameOf: NameOf): string[] {
-  return fieldsChanged(before, after).map((field) => {
+  return fieldsChanged(before, after).flatMap((field) => {
     const { label, of } = ENTRY_FIELDS[field];
-    const [from, to] = [before, after].map((entry) => isolated(of(entry, nameOf) ?? '(none)'));
-    return `${label} ${from} → ${to}`;
+    return fromTo(label, of(before, nameOf), of(after, nameOf));
   });
 }
 

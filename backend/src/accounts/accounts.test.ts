@@ -54,6 +54,18 @@ describe('signing up and in', () => {
     expect((await signIn(person, 'a new password')).status).toBe(200);
   });
 
+  test('of two password changes at once, only the one that holds succeeds', async () => {
+    const person = await server.signUp();
+    const passwords = ['the first new one', 'the second new one'];
+    const answers = await Promise.all(
+      passwords.map((password) => person.post('/account/password', { currentPassword: PASSWORD, password })),
+    );
+    expect(answers.map(({ status }) => status).sort()).toEqual([204, 400]);
+    expect((await signIn(person, passwords[answers.findIndex(({ status }) => status === 204)])).status).toBe(
+      200,
+    );
+  });
+
   test('a password change keeps only the sign-in that made it', async () => {
     const person = await server.signUp();
     const other = (await signIn(person)).body;
@@ -99,6 +111,15 @@ describe('tokens', () => {
     const live = await watchLive(server.origin, person);
     expect((await post('/auth/signout', { refreshToken: person.refreshToken })).status).toBe(204);
     expect([await isSignedIn(person), await live.closed]).toEqual([false, 4401]);
+  });
+
+  test('a sign-out beside a refresh still ends the sign-in', async () => {
+    const account = await server.signUp();
+    for (let round = 0; round < 10; round++) {
+      const session = (await signIn(account)).body;
+      const [renewal, signOut] = await Promise.all([refresh(session), post('/auth/signout', session)]);
+      expect([signOut.status, renewal.status < 500, await isSignedIn(session)]).toEqual([204, true, false]);
+    }
   });
 
   test('a browser gets its refresh token as a cookie, which works only with its header', async () => {

@@ -17,6 +17,7 @@ import {
   spendAttempt,
 } from '../common/attempts';
 import { instantFrom } from '../common/clock';
+import type { Writer } from '../common/database/database';
 import { Refusal, invalidField } from '../common/errors';
 import { fingerprint, randomCode } from '../common/secrets';
 import type { Caller, Visitor } from '../common/services';
@@ -105,29 +106,35 @@ export async function recoverAccount(visitor: Visitor, input: RecoverInput): Pro
   });
 }
 
-/** A 400 and not a 401, which would have the app refresh its token and send the guess again. */
-async function confirmPassword(caller: Caller, password: string): Promise<void> {
+/**
+ * Checks the caller's password, and answers the function that takes their row for a change that depends on
+ * it. Wrong is a 400 and not a 401, which would have the app refresh its token and send the guess again.
+ */
+async function confirmPassword(caller: Caller, password: string) {
+  const wrong = () => invalidField('currentPassword', 'This is not your current password');
   const { identifier } = await loadUser(caller.db.direct, caller.userId);
-  if (!(await userWithPassword(caller, identifier ?? '', password))) {
-    throw invalidField('currentPassword', 'This is not your current password');
-  }
+  const checked = await userWithPassword(caller, identifier ?? '', password);
+  if (!checked) throw wrong();
+  return async (tx: Writer) => {
+    if ((await takeUser(tx, caller.userId)).passwordHash !== checked.passwordHash) throw wrong();
+  };
 }
 
 export async function changePassword(caller: Caller, input: PasswordChangeInput): Promise<void> {
-  await confirmPassword(caller, input.currentPassword);
+  const takeConfirmedUser = await confirmPassword(caller, input.currentPassword);
   const passwordHash = await hashPassword(input.password);
   await caller.db.write(async (tx) => {
-    await takeUser(tx, caller.userId);
+    await takeConfirmedUser(tx);
     await tx.updateTable('users').set({ passwordHash }).where('id', '=', caller.userId).execute();
     await endSessions(tx, caller.userId, { except: caller.sessionId });
   });
 }
 
 export async function replaceRecoveryCode(caller: Caller, currentPassword: string) {
-  await confirmPassword(caller, currentPassword);
+  const takeConfirmedUser = await confirmPassword(caller, currentPassword);
   const { recoveryCode, recoveryHash } = newRecovery();
   await caller.db.write(async (tx) => {
-    await takeUser(tx, caller.userId);
+    await takeConfirmedUser(tx);
     await tx.updateTable('users').set({ recoveryHash }).where('id', '=', caller.userId).execute();
   });
   return { recoveryCode };

@@ -39,7 +39,7 @@ export async function startSession(tx: Writer, services: Services, user: UserRow
   return issueTokens(tx, services, user, id, 1);
 }
 
-/** Ends all of a user's sign-ins, only one, or all but one. Their live connections close. */
+/** Ends all of a user's sign-ins, only one, or all but one. Their live connections close. Take the user first. */
 export async function endSessions(
   tx: Writer,
   userId: string,
@@ -106,5 +106,9 @@ export async function refreshSession(services: Services, refreshToken = ''): Pro
 
 export async function signOut({ db }: Services, refreshToken = ''): Promise<void> {
   const token = await findToken(db.direct, refreshToken);
-  if (token) await db.write((tx) => endSessions(tx, token.userId, { only: token.sessionId }));
+  if (!token) return;
+  await db.write(async (tx) => {
+    await takeUser(tx, token.userId);
+    await endSessions(tx, token.userId, { only: token.sessionId });
+  });
 }

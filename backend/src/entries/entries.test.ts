@@ -32,7 +32,7 @@ describe('recording', () => {
 
   test('line items decide the amount, until they are cleared', async () => {
     const lineItems = [{ product: 'Cable', qty: '8.33', unitPrice: '49.50' }];
-    const { id, amount } = await owner.addEntry(fund, { amount: '1', lineItems });
+    const { id, amount } = await owner.addEntry(fund, { amount: '0', lineItems });
     expect(amount).toBe('412.34');
     expect((await owner.ok('PATCH', `/entries/${id}`, { version: 1, amount: '5' })).balance).toBe('-412.34');
     expect((await owner.ok('PATCH', `/entries/${id}`, { version: 2, lineItems: [] })).entry.amount).toBe(

@@ -93,6 +93,13 @@ export function createEntry(caller: Caller, fundId: string, input: EntryInput, k
       if (entry.authorId === caller.userId) return { ...answer(fund, entry, entry.position), isRepeat: true };
     }
     demand('addEntry', fund);
+    // An empty fund's currency can change while an entry waits on a device.
+    if (input.currency && input.currency !== fund.currency) {
+      throw invalidField(
+        'currency',
+        `This fund is now kept in ${fund.currency}, not ${input.currency}. Check the amount.`,
+      );
+    }
 
     const content = await withKnownReferences(tx, fund, newContent(input, caller.userId));
     const { numInsertedOrUpdatedRows } = await tx

@@ -15,7 +15,7 @@ import type { Entry } from './schemas/entry';
 
 export const LATEST_ENTRIES = 5;
 
-export function chartMonths(today: Day): Month[] {
+function chartMonths(today: Day): Month[] {
   return [-5, -4, -3, -2, -1, 0].map((back) => shiftMonth(monthOf(today), back));
 }
 

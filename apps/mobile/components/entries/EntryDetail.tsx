@@ -6,6 +6,7 @@ import { SyncStrip } from '@/components/sync/SyncStrip';
 import { Badge, Banner, Card, Fact, Inline, Money, Screen, Text, Tile } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
 import type { EntryRead } from '@/hooks/entries';
+import { goBack } from '@/hooks/navigation';
 import { useNameOf } from '@/hooks/people';
 import { signedAmount } from '@/lib/entry-text';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
@@ -20,7 +21,9 @@ function Details({ fund, entry, read }: { fund: ShownFund; entry: ShownEntry; re
   const [stuck] = read.stuck;
   return (
     <Screen title="Entry" parent={`/fund/${fund.id}`} strip={<SyncStrip />}>
-      {stuck && <ChangeCard change={stuck} />}
+      {stuck && (
+        <ChangeCard change={stuck} onDiscarded={() => stuck.op === 'insert' && goBack(`/fund/${fund.id}`)} />
+      )}
       {entry.deleted && (
         <Banner tone="warning" icon="trash" message="This entry is deleted, and counts in no total." />
       )}

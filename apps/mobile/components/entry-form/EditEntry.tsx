@@ -25,7 +25,7 @@ export function EditEntry({ entry, read }: { entry: ShownEntry; read: EntryRead 
   ];
 
   async function save(fund: FundLabel, content: NamedContent, receipts: ReceiptEdits) {
-    if (isCorrection) return sync.outbox.revise(seen.id, content, receipts);
+    if (isCorrection) return sync.outbox.revise(fund, seen, content, receipts);
     await sync.outbox.editEntry(fund, seen, content, receipts);
     if (entry.version > seen.version && !entry.isWaiting) await sync.noteOvertaken(entry);
   }

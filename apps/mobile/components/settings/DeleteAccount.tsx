@@ -9,7 +9,6 @@ import { toast } from '@/context/toasts';
 import { useAction } from '@/hooks/actions';
 import { useDashboard } from '@/hooks/funds';
 import { messageOf } from '@/lib/format';
-import { forgetSavedFiles } from '@/lib/platform/save-file';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { LinkRow } from './LinkRow';
 
@@ -57,7 +56,6 @@ export function DeleteAccount() {
       });
       if (!isSure) return;
       await deleteAccount();
-      forgetSavedFiles();
       toast('Your account was deleted');
     },
     (error) => {

@@ -3,10 +3,7 @@ import { router } from 'expo-router';
 import { EntryFacts } from '@/components/entries/EntryFacts';
 import { ReceiptThumbnail } from '@/components/receipts/ReceiptThumbnail';
 import { Badge, Button, Card, Column, Failure, Inline, Money, Text, figuresAtEnd } from '@/components/ui';
-import { useAccount } from '@/context/account';
-import { ask } from '@/context/questions';
-import { useAction } from '@/hooks/actions';
-import { usePendingChanges } from '@/hooks/pending';
+import { usePendingChanges, useSettling } from '@/hooks/pending';
 import { entryTitle, signedAmount } from '@/lib/entry-text';
 import { dotted } from '@/lib/format';
 import { unsentChangesTo, type PendingChange } from '@/lib/sync/pending-change';
@@ -18,20 +15,11 @@ const CHANGE_NAMES = {
 };
 
 /** One unsent change. A failed one shows all that was typed, with the ways to settle it. */
-export function ChangeCard({ change }: { change: PendingChange }) {
-  const { outbox } = useAccount().sync;
+export function ChangeCard({ change, onDiscarded }: { change: PendingChange; onDiscarded?(): void }) {
   const { status, fund, table, op } = change;
   const chain = unsentChangesTo(change.payload.entry.id, usePendingChanges());
   const { entry } = ((status.state !== 'waiting' && table === 'entries' && chain.at(-1)) || change).payload;
-  const retry = useAction(() => outbox.retry(change));
-  const discard = useAction(async () => {
-    const question = {
-      title: 'Discard this change?',
-      message: 'It exists only on this device, and will be gone for good.',
-    };
-    if (await ask({ ...question, action: 'Discard for good', isDestructive: true }))
-      await outbox.discard(change);
-  });
+  const { retry, discard } = useSettling(change, onDiscarded);
 
   if (status.state === 'conflict' && change.table === 'entries') {
     return <ConflictBanner change={change} serverEntry={status.serverEntry} mine={entry} />;
@@ -62,7 +50,7 @@ export function ChangeCard({ change }: { change: PendingChange }) {
             <ReceiptThumbnail fundId={fund.id} source={{ place: 'queue', id: change.id }} label="Receipt" />
           )}
           <Inline gap="gutter" wrap>
-            <Button kind="link" icon="refresh" label="Retry" onPress={retry.run} />
+            <Button kind="link" icon="refresh" label="Retry" onPress={retry} />
             {table === 'entries' && !entry.deleted && (
               <Button
                 kind="link"
@@ -71,7 +59,7 @@ export function ChangeCard({ change }: { change: PendingChange }) {
                 onPress={() => router.push(`/fund/${fund.id}/entry/${entry.id}/edit`)}
               />
             )}
-            <Button kind="dangerLink" icon="trash" label="Discard" onPress={discard.run} />
+            <Button kind="dangerLink" icon="trash" label="Discard" onPress={discard} />
           </Inline>
         </>
       )}

@@ -1,9 +1,9 @@
 import { isolated, type Entry } from '@fundbook/shared';
 import { Banner, Button, Column, Inline, Text } from '@/components/ui';
-import { useAccount } from '@/context/account';
-import { useAction } from '@/hooks/actions';
+import { useSettling } from '@/hooks/pending';
 import { useNameOf } from '@/hooks/people';
 import { ENTRY_FIELDS, entryTitle, fieldsChanged } from '@/lib/entry-text';
+import { dotted } from '@/lib/format';
 import type { EntryChange } from '@/lib/sync/pending-change';
 
 interface ConflictBannerProps {
@@ -29,10 +29,8 @@ function SideBySide({ cells, variant }: { cells: string[]; variant?: 'section' }
 
 /** The server's copy stands. The user's is shown beside it, to re-apply or discard. */
 export function ConflictBanner({ change, serverEntry, mine }: ConflictBannerProps) {
-  const { outbox } = useAccount().sync;
   const nameOf = useNameOf(change.fund.id);
-  const reapply = useAction(() => outbox.reapply(mine.id));
-  const discard = useAction(() => outbox.discard(change));
+  const { reapply, discard, heldReceipts } = useSettling(change);
 
   const mineChanged = fieldsChanged(change.payload.before ?? serverEntry, mine);
   const rows = fieldsChanged(serverEntry, mine).map((field) => {
@@ -48,6 +46,11 @@ export function ConflictBanner({ change, serverEntry, mine }: ConflictBannerProp
       label: 'Entry',
       cells: [serverEntry, mine].map(({ deleted }) => (deleted ? 'Deleted' : 'Kept')),
     });
+  }
+  const { added, removed } = heldReceipts;
+  if (added + removed > 0) {
+    const edits = dotted(added > 0 && `${added} added`, removed > 0 && `${removed} removed`);
+    rows.push({ label: 'Receipts', cells: [String(serverEntry.receipts.length), edits] });
   }
   const what = serverEntry.deleted ? 'deleted' : 'changed';
   const effect =
@@ -70,8 +73,8 @@ export function ConflictBanner({ change, serverEntry, mine }: ConflictBannerProp
       ))}
       <Text variant="meta" tone="warning">{`Re-applying ${effect}.`}</Text>
       <Inline>
-        <Button label="Re-apply" onPress={reapply.run} style={{ flex: 1 }} />
-        <Button kind="secondary" label="Discard" onPress={discard.run} style={{ flex: 1 }} />
+        <Button label="Re-apply" onPress={reapply} style={{ flex: 1 }} />
+        <Button kind="secondary" label="Discard" onPress={discard} style={{ flex: 1 }} />
       </Inline>
     </Banner>
   );

@@ -19,7 +19,7 @@ import { Sheet } from './Sheet';
 
 const rangeSchema = z.object(dayRangeFields).check(rangeInOrder);
 
-export function rangePresets(today: Day) {
+function rangePresets(today: Day) {
   const months = (first: string, last = first): DayRange => ({
     from: firstDayOf(first),
     to: lastDayOf(last),

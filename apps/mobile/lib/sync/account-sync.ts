@@ -21,17 +21,15 @@ interface SyncOptions {
 
 const RESUME_GAP_MS = 2000;
 
+const isPassing = (error: unknown) => hasCode(error, 'internal', 'unavailable', 'rate_limited');
+
 function createQueryClient(): QueryClient {
   // Requests are tried even when the device claims to be offline: failing at once beats waiting unseen, and
   // the live connection's return is what reads everything again.
   const networkMode = 'always';
-  const retry = (failures: number, error: Error) =>
-    failures < 1 && hasCode(error, 'internal', 'unavailable', 'rate_limited');
-  const retryDelay = (_failures: number, error: Error) =>
-    1000 * ((hasCode(error, 'rate_limited') && error.retryAfterSeconds) || 1);
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode, retry, retryDelay, refetchOnWindowFocus: false },
+      queries: { networkMode, retry: false, refetchOnWindowFocus: false },
       mutations: { networkMode },
     },
   });
@@ -92,7 +90,10 @@ export async function startAccountSync({ userId, origin, connection, device, onF
 
   const unsubscribes = [
     client.getQueryCache().subscribe((event) => {
-      if (event.type !== 'updated' || event.action.type !== 'success') return;
+      if (event.type !== 'updated') return;
+      if (event.action.type === 'error' && isPassing(event.action.error))
+        void refresher.retryLater(event.query);
+      if (event.action.type !== 'success') return;
       if (event.query.queryKey[0] === DASHBOARD_KEY[0])
         refresher.noteDashboard(event.query.state.data, { isFromServer: true });
       cache.saveSoon();

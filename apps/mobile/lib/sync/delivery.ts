@@ -5,9 +5,10 @@ import type { EntryChange, PendingChange } from './pending-change';
 
 function writeEntry(
   { entries }: FundbookApi,
-  { id: key, payload: { entry, before } }: EntryChange,
+  { id: key, fund, payload: { entry, before } }: EntryChange,
 ): Promise<EntryWrite> {
-  if (!before) return entries.create(entry.fundId, { ...contentOf(entry), id: entry.id }, key);
+  if (!before)
+    return entries.create(entry.fundId, { ...contentOf(entry), id: entry.id, currency: fund.currency }, key);
   if (entry.deleted) return entries.remove(entry.id, before.version, key);
   if (before.deleted) return entries.restore(entry.id, before.version, key);
   return entries.edit(entry.id, { ...editsBetween(before, entry), version: before.version }, key);

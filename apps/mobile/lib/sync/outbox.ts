@@ -3,7 +3,9 @@ import type { ChangeStore } from './change-store';
 import type { Device } from './device';
 import {
   QUEUE_FORMAT,
+  isStuck,
   unsentChangesTo,
+  withDependents,
   type FundLabel,
   type PendingChange,
   type Write,
@@ -59,8 +61,12 @@ export class Outbox {
     return writes.at(-1)?.payload.entry ?? seen;
   }
 
-  restoreEntry(fund: FundLabel, seen: Entry): Promise<void> {
-    return this.editEntry(fund, seen, seen);
+  async restoreEntry(fund: FundLabel, seen: Entry): Promise<void> {
+    const chain = unsentChangesTo(seen.id, this.store.all);
+    const last = chain.at(-1);
+    // A deletion that the server has not taken is undone by dropping it.
+    if (last?.op === 'delete' && !last.inDoubt && chain.some(isStuck)) return this.discard(last);
+    await this.editEntry(fund, seen, seen);
   }
 
   async retry(change: PendingChange): Promise<void> {
@@ -68,16 +74,8 @@ export class Outbox {
     this.sender.wake();
   }
 
-  /** Drops a change with those that were made on top of it. */
   async discard(change: PendingChange): Promise<void> {
-    const entryId = change.payload.entry.id;
-    const dropped =
-      change.table === 'receipts'
-        ? [change]
-        : change.op === 'insert'
-          ? this.store.all.filter((other) => other.payload.entry.id === entryId)
-          : unsentChangesTo(entryId, this.store.all);
-    await this.store.remove(dropped);
+    await this.store.remove(withDependents(change, this.store.all));
     this.sender.wake();
   }
 
@@ -89,38 +87,38 @@ export class Outbox {
     if (first?.status.state !== 'conflict' || !first.payload.before || !mine) return;
     const { serverEntry } = first.status;
     const goal = mine.deleted ? 'deleted' : reapplied(serverEntry, first.payload.before, mine);
-    await this.replace(first, chain, amendments(serverEntry, goal));
+    await this.replace(first.fund, chain, amendments(serverEntry, goal));
   }
 
-  /** Sends an entry whose change failed again, with corrected content. */
-  async revise(entryId: string, content: NamedContent, receipts = NO_RECEIPT_EDITS): Promise<void> {
-    const chain = unsentChangesTo(entryId, this.store.all);
-    const [first] = chain;
-    const mine = chain.at(-1)?.payload.entry;
-    if (!first || !mine) throw new Error('This change has been sent meanwhile. Open the entry to edit it.');
-    const { before } = first.payload;
-    if (first.inDoubt || first.status.state !== 'failed') {
-      // The server may have the first try, and would then take a replacement for a repeat of it.
-      await this.editEntry(first.fund, mine, content, receipts);
-      return this.retry(first);
-    }
-    const author = { id: mine.authorId, name: mine.authorName };
-    await this.replace(
-      first,
-      chain,
-      before
-        ? amendments(before, content)
-        : [insertion({ id: entryId, fundId: mine.fundId }, author, content)],
+  /** Sends an entry whose change failed again, with corrected content. `seen` is the user's failed copy. */
+  async revise(
+    fund: FundLabel,
+    seen: Entry,
+    content: NamedContent,
+    receipts = NO_RECEIPT_EDITS,
+  ): Promise<void> {
+    const serverAnswers = await this.sender.settleDoubts().then(
+      () => true,
+      () => false,
     );
-    await this.enqueue(first.fund, [], { entry: mine, receipts });
+    const chain = unsentChangesTo(seen.id, this.store.all);
+    const [first] = chain;
+    if (first?.status.state !== 'failed' || (first.inDoubt && !serverAnswers)) {
+      // The server has the first try, or may have, and would take a replacement for a repeat of it.
+      await this.editEntry(fund, seen, content, receipts);
+      return first && this.retry(first);
+    }
+    const { before } = first.payload;
+    const author = { id: seen.authorId, name: seen.authorName };
+    const ids = { id: seen.id, fundId: fund.id };
+    await this.replace(fund, chain, before ? amendments(before, content) : [insertion(ids, author, content)]);
+    await this.enqueue(fund, [], { entry: seen, receipts });
   }
 
   /** The new changes take the old ones' place in line, and are stored before those go. */
-  private async replace(first: PendingChange, old: PendingChange[], writes: Write[]): Promise<void> {
-    const step = 1 / 64;
-    await this.save(
-      writes.map((write, index) => this.toChange(first.fund, write, first.order + step * (index + 1))),
-    );
+  private async replace(fund: FundLabel, old: PendingChange[], writes: Write[]): Promise<void> {
+    const place = old[0]?.order ?? 0;
+    await this.save(writes.map((write, index) => this.toChange(fund, write, place + (index + 1) / 64)));
     await this.store.remove(old);
     this.sender.wake();
   }
@@ -158,7 +156,8 @@ export class Outbox {
     };
     await attempt()
       .catch(() => this.makeRoom().then(attempt))
-      .catch((cause: unknown) => {
+      .catch(async (cause: unknown) => {
+        await Promise.allSettled([...images.keys()].map((id) => this.device.images.discard(id)));
         throw new Error('This could not be stored on your device. Free some space and try again.', { cause });
       });
   }

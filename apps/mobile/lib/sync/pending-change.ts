@@ -62,3 +62,12 @@ export function unsentChangesTo(entryId: string, changes: PendingChange[]): Entr
     .filter(isEntryChange)
     .filter((change) => isUnsent(change) && change.payload.entry.id === entryId);
 }
+
+/** A change with all that was made on top of it, which makes no sense without it. */
+export function withDependents(change: PendingChange, changes: PendingChange[]): PendingChange[] {
+  if (!isEntryChange(change)) return [change];
+  const { id } = change.payload.entry;
+  return changes.filter(
+    (other) => other.payload.entry.id === id && other.order >= change.order && isUnsent(other),
+  );
+}

@@ -77,6 +77,7 @@ describe('sending', () => {
     ];
     const attempts = [];
     device.network = async (config, send) => {
+      if (config.url === '/applied-keys' && obstacles.length > 0) throw new Error('Offline');
       if (!isWrite(config)) return send();
       attempts.push(device.changes()[0].attempts);
       return (obstacles.shift() ?? send)(config);
@@ -103,6 +104,34 @@ describe('sending', () => {
     await device.sync.outbox.retry(device.unsent()[0]);
     await drained();
     expect(await onServer()).toMatchObject([{ amount: '13.00', note: 'Later' }, { amount: '2.00' }]);
+  });
+
+  test('a change that a reachable server never answers fails, and lets the next one through', async () => {
+    device.network = (config, send) =>
+      config.url.endsWith('/receipts') ? Promise.reject(new Error('Reset')) : send();
+    await device.add({}, withPhoto());
+    await device.add({ amount: '2.00' });
+    await eventually(() => expect(states()).toEqual(['failed']));
+    expect(await onServer()).toHaveLength(2);
+  });
+
+  test('correcting a change that the server choked on sends only the correction', async () => {
+    device.network = async (config, send) =>
+      config.data?.includes?.('Poison') ? cannedError(config, 500, 'internal') : send();
+    const entry = await device.add({ note: 'Poison' }, withPhoto());
+    await eventually(() => expect(states()).toEqual(['failed', 'waiting']));
+    await device.sync.outbox.revise(fund, entry, { ...entry, note: 'Fine' });
+    await drained();
+    expect(await onServer()).toMatchObject([{ note: 'Fine', version: 1, receipts: [{}] }]);
+  });
+
+  test('figures that could not be read are read again once the server recovers', async () => {
+    await syncedEntry();
+    let refusals = 0;
+    device.network = async (config, send) =>
+      config.url === '/dashboard' && refusals++ < 6 ? cannedError(config, 503, 'unavailable') : send();
+    await owner.addEntry(fund, { amount: '50' });
+    await eventually(() => expect(device.balance()).toBe('-60.00'));
   });
 
   test('a change that cannot be stored is refused, and is neither shown nor sent', async () => {
@@ -134,7 +163,7 @@ describe('refusals', () => {
     });
 
     await owner.ok('PATCH', `/funds/${fund.id}/members/${editor.id}`, { role: 'editor' });
-    await device.sync.outbox.revise(id, { ...failed.payload.entry, amount: '4.00' });
+    await device.sync.outbox.revise(fund, failed.payload.entry, { ...failed.payload.entry, amount: '4.00' });
     await drained();
     expect(await onServer()).toMatchObject([{ id, amount: '4.00', note: 'Typed with care', receipts: [{}] }]);
   });
@@ -153,6 +182,29 @@ describe('refusals', () => {
     expect(device.unsent()[0].payload.entry.note).toBe('Mine');
     await device.sync.outbox.discard(device.unsent()[0]);
     expect([device.stored.size, device.images.size]).toEqual([1, 0]);
+  });
+
+  test('an amount queued in one currency is not booked in another', async () => {
+    device.goOffline();
+    await device.add({ amount: '100.00' });
+    await owner.ok('PATCH', `/funds/${fund.id}`, { currency: 'JPY' });
+    device.goOnline();
+    await eventually(() => expect(device.unsent()[0].status.reason).toContain('now kept in JPY, not USD'));
+    expect(await onServer()).toEqual([]);
+  });
+
+  test('an entry saved just before a removal is not reported as failed', async () => {
+    device.network = async (config, send) => {
+      if (!isWrite(config)) throw new Error('Offline');
+      const reply = await send();
+      if (reply.status === 404) device.network = (_config, send) => send();
+      if (reply.status !== 201) return reply;
+      await owner.ok('DELETE', `/funds/${fund.id}/members/${editor.id}`);
+      throw new Error('Lost');
+    };
+    await device.add({});
+    await eventually(() => expect(device.unsent()).toEqual([]));
+    expect(await onServer()).toHaveLength(1);
   });
 
   test('an image that the server cannot read fails by itself, and holds nothing back', async () => {
@@ -190,7 +242,8 @@ describe('conflicts', () => {
 
   test('an overtaken edit stops counting as soon as the newer version is read, even if it cannot be sent', async () => {
     const id = await syncedEntry({ amount: '10.00' });
-    device.network = (config, send) => (isWrite(config) ? Promise.reject(new Error('Dropped')) : send());
+    device.network = async (config, send) =>
+      isWrite(config) ? cannedError(config, 429, 'rate_limited', { 'retry-after': '1' }) : send();
     await device.edit(id, { amount: '15.00' });
     await theyEdit({ amount: '20' })(id);
     await eventually(() => expect([states(), device.balance()]).toEqual([['conflict'], '-20.00']));
@@ -211,6 +264,29 @@ describe('conflicts', () => {
     await device.sync.outbox.reapply(id);
     await drained();
     expect(await onServer()).toMatchObject([{ amount: '11.00', version: 4 }]);
+  });
+
+  test('discarding an edit also drops the changes to receipts that came with it', async () => {
+    const { id } = await device.add({}, withPhoto());
+    await drained();
+    const { receipts } = device.entry(id);
+    device.goOffline();
+    await device.edit(id, { amount: '11.00' }, { added: [photo], removedIds: [receipts[0].id] });
+    await theyEdit({ note: 'Theirs' })(id);
+    device.goOnline();
+    await inConflict();
+    await device.sync.outbox.discard(device.unsent()[0]);
+    expect([device.changes(), device.images.size]).toEqual([[], 0]);
+    expect(await onServer()).toMatchObject([{ amount: '10.00', receipts }]);
+  });
+
+  test('undoing a deletion that is in conflict drops it', async () => {
+    let deleted;
+    await collide(theyEdit({ amount: '20' }), async (id) => (deleted = await device.remove(id)));
+    await inConflict();
+    await device.sync.outbox.restoreEntry(fund, deleted);
+    expect(device.changes()).toEqual([]);
+    await eventually(() => expect(device.balance()).toBe('-20.00'));
   });
 
   test('two people deleting one entry move the balance once, with nothing to decide', async () => {

@@ -4,7 +4,7 @@ import type { Device } from './device';
 import { DASHBOARD_KEY, fundKey, isKeptOffline, revisionIn, type Queries } from './queries';
 
 /** The least time between two reads of one thing, so that a burst of changes stays within the request limit. */
-const GAP_MS = { figures: 400, other: 1500, betweenFunds: 200 };
+const GAP_MS = { figures: 400, other: 1500, afterFailure: 4000, betweenFunds: 200 };
 
 /** Keeps what the device shows, and what it keeps for offline, level with the server. */
 export class Refresher {
@@ -49,6 +49,12 @@ export class Refresher {
   catchUp(): Promise<void> {
     this.dropUnusedFigures({ queryKey: ['fund'] });
     return this.refresh({});
+  }
+
+  /** Nothing else would read it again, and its old figures would pass for current. */
+  async retryLater({ queryKey }: Query): Promise<void> {
+    await this.pause(GAP_MS.afterFailure);
+    if (!this.isStopped) await this.refresh({ queryKey, exact: true });
   }
 
   /** Drops the funds that have gone from the dashboard, and stocks the others for offline use. */

@@ -8,7 +8,7 @@ import { MOST_ATTEMPTS, isUnsent, standing, unsentChangesTo, type PendingChange 
 const LONGEST_WAIT_MS = 30_000;
 const KEYS_PER_QUESTION = 50;
 
-export const backoffMs = (failures: number) => Math.min(1000 * 2 ** failures, LONGEST_WAIT_MS);
+const backoffMs = (failures: number) => Math.min(1000 * 2 ** failures, LONGEST_WAIT_MS);
 
 /** Sends the queue in order, one change at a time. */
 export class Sender {
@@ -46,14 +46,19 @@ export class Sender {
   async readExactly<T>(read: (seen: Entry[]) => Promise<T>): Promise<T> {
     const seen: Entry[] = [];
     const figures = await read(seen);
+    await this.settleDoubts();
+    await this.noteOvertaken(seen);
+    return figures;
+  }
+
+  /** Asks the server about the changes in doubt, and marks those that it has. */
+  async settleDoubts(): Promise<void> {
     const keys = this.store.all.filter((change) => change.inDoubt && isUnsent(change)).map(({ id }) => id);
     for (let start = 0; start < keys.length; start += KEYS_PER_QUESTION) {
       const { items } = await this.api.entries.appliedKeys(keys.slice(start, start + KEYS_PER_QUESTION));
       for (const { key, revision } of items) await this.markApplied(key, revision);
       if (items.length > 0) this.wake();
     }
-    await this.noteOvertaken(seen);
-    return figures;
   }
 
   /**
@@ -96,26 +101,32 @@ export class Sender {
   }
 
   private async afterFailure(change: PendingChange, error: unknown): Promise<boolean> {
-    // None of these is the change's fault, so they use up no attempt.
-    if (hasCode(error, 'unreachable', 'unauthenticated'))
-      return this.waitFor(backoffMs(this.timesUnreachable++), false);
+    // A 401, a 429 and being offline are not the change's fault, so they use up no attempt.
     if (hasCode(error, 'rate_limited')) return this.waitFor((error.retryAfterSeconds ?? 30) * 1000, true);
-
     if (hasCode(error, 'version_conflict')) {
       await this.noteConflict(change, error.body?.entry as Entry);
       return true;
     }
+    // This try or an earlier one may have got through. And if the server answers this but not the change, as
+    // when a proxy drops uploads, the device is not offline, and the change must not block the queue for good.
+    const serverAnswers = await this.settleDoubts().then(
+      () => true,
+      () => false,
+    );
+    if (!this.store.all.some((other) => other.id === change.id && isUnsent(other))) return true;
+    if (hasCode(error, 'unauthenticated') || (hasCode(error, 'unreachable') && !serverAnswers)) {
+      return this.waitFor(backoffMs(this.timesUnreachable++), false);
+    }
+
     const attempts = change.attempts + 1;
-    const isFinal = error instanceof RequestFailure && !hasCode(error, 'internal', 'unavailable');
+    const isFinal =
+      error instanceof RequestFailure && !hasCode(error, 'unreachable', 'internal', 'unavailable');
     if (!isFinal && attempts < MOST_ATTEMPTS) {
       await this.store.update(change.id, { attempts });
       return this.waitFor(backoffMs(attempts), true);
     }
-    await this.store.update(change.id, {
-      attempts,
-      status: { state: 'failed', reason: reasonFor(change, error) },
-      inDoubt: !isFinal,
-    });
+    const status = { state: 'failed', reason: reasonFor(change, error) } as const;
+    await this.store.update(change.id, { attempts, status, inDoubt: !(isFinal && serverAnswers) });
     return true;
   }
 
@@ -139,5 +150,6 @@ export class Sender {
 
 function reasonFor(change: PendingChange, error: unknown): string {
   if (hasCode(error, 'not_found')) return `You are no longer a member of ${change.fund.name}.`;
+  if (hasCode(error, 'unreachable')) return 'The server can be reached, but did not answer this change.';
   return error instanceof RequestFailure ? error.message : 'The image could not be read from this device.';
 }

@@ -5,6 +5,7 @@ import {
   TOO_LARGE,
   amountField,
   choiceField,
+  currencyField,
   dayField,
   dayRangeFields,
   flagField,
@@ -27,7 +28,7 @@ const entryKindSchema = choiceField(['income', 'expense']);
 const lineSchema = z.object({ product: z.string(), qty: z.string(), unitPrice: z.string() });
 
 /** What a person records, and so what an edit can change. */
-export const entryContentSchema = z.object({
+const entryContentSchema = z.object({
   kind: entryKindSchema,
   amount: moneySchema,
   date: z.string(),
@@ -99,13 +100,30 @@ const entryFields = z.object({
 
 const versionField = z.int('Send the version that you are changing').min(0);
 
-export const entryInput = entryFields
-  .extend({ id: z.guid('Must be a UUID').toLowerCase().optional() })
-  .refine((entry) => entry.amount !== undefined || entry.lineItems?.length, {
-    path: ['amount'],
-    error: 'Enter an amount',
-  });
-export const entryPatch = entryFields.partial().extend({ version: versionField });
+/** Line items decide the amount, so one sent beside them is not even checked. */
+function withoutOverruledAmount(body: unknown): unknown {
+  const { lineItems } = (body ?? {}) as { lineItems?: unknown };
+  return Array.isArray(lineItems) && lineItems.length > 0 ? { ...(body as object), amount: undefined } : body;
+}
+
+export const entryInput = z.preprocess(
+  withoutOverruledAmount,
+  entryFields
+    .extend({
+      id: z.guid('Must be a UUID').toLowerCase().optional(),
+      currency: currencyField
+        .optional()
+        .meta({ description: "Refuses the entry unless this is the fund's currency" }),
+    })
+    .refine((entry) => entry.amount !== undefined || entry.lineItems?.length, {
+      path: ['amount'],
+      error: 'Enter an amount',
+    }),
+);
+export const entryPatch = z.preprocess(
+  withoutOverruledAmount,
+  entryFields.partial().extend({ version: versionField }),
+);
 export const entryVersionInput = z.object({ version: versionField });
 export const entryVersionQuery = z.object({ version: wholeNumberField(0) });
 

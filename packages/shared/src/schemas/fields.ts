@@ -3,6 +3,7 @@ import { isCurrencyCode } from '../currencies';
 import { PLAIN_DECIMAL, decimalPlaces, fromScaled, magnitude, toScaled } from '../decimal';
 import { LIMITS } from '../limits';
 import { PLACES } from '../money';
+import { displayMoney } from '../money-display';
 
 /** Control characters other than tabs and line breaks, and halves of a surrogate pair. */
 const UNSTORABLE =
@@ -66,10 +67,9 @@ interface DecimalRule {
   mayBeNegative?: true;
 }
 
-const WHOLE_DIGITS = 12;
 /** A double holds any decimal of this many digits, so a JSON number that short is what was written. */
 const EXACT_DIGITS = 15;
-export const TOO_LARGE = 'Must be at most 999,999,999,999.99';
+export const TOO_LARGE = `Must be at most ${displayMoney(LIMITS.amount, { locale: 'en' })}`;
 
 function decimalProblem(input: string | number, rule: DecimalRule): string | undefined {
   const text = String(input);
@@ -78,7 +78,7 @@ function decimalProblem(input: string | number, rule: DecimalRule): string | und
   if (text.length > 64) return TOO_LARGE;
   const units = toScaled(text, rule.places);
   if (units <= 0n && !rule.mayBeNegative) return 'Must be more than 0';
-  if (magnitude(units) >= 10n ** BigInt(WHOLE_DIGITS + rule.places)) return TOO_LARGE;
+  if (magnitude(units) / 10n ** BigInt(rule.places - PLACES.amount) > LIMITS.amount) return TOO_LARGE;
   const isRounded = typeof input === 'number' && text.replace(/\D/g, '').length > EXACT_DIGITS;
   return isRounded ? 'Send a number this long as a string' : undefined;
 }
@@ -99,7 +99,6 @@ export const unitPriceField = decimalField({ places: PLACES.unitPrice, leastPlac
 export const moneySchema = z.string().meta({ description: 'A decimal with two places', example: '379.50' });
 export const instantSchema = z.string().meta({ format: 'date-time' });
 export const flowSchema = z.object({ income: moneySchema, expense: moneySchema, net: moneySchema });
-export type FlowAmounts = z.infer<typeof flowSchema>;
 
 /** A whole number in a query string. */
 export function wholeNumberField(least: number, most = Number.MAX_SAFE_INTEGER) {

@@ -11,7 +11,7 @@ import {
 
 export const FUND_TYPES = ['personal', 'household', 'business', 'project', 'shared'] as const;
 export const roleSchema = choiceField(['owner', 'editor', 'viewer']);
-export const fundStatusSchema = choiceField(['active', 'archived']);
+const fundStatusSchema = choiceField(['active', 'archived']);
 
 export const fundSchema = z.object({
   id: z.string(),

@@ -1,6 +1,7 @@
+import type { Entry } from '@fundbook/shared';
 import { entryRoute } from '@/components/entries/EntryRoute';
 import { NewEntry } from '@/components/entry-form/NewEntry';
 
-export default entryRoute('New entry', function Duplicate({ entry }) {
-  return <NewEntry fundId={entry.fundId} like={entry} />;
-});
+const Duplicate = ({ entry }: { entry: Entry }) => <NewEntry fundId={entry.fundId} like={entry} />;
+
+export default entryRoute('New entry', Duplicate, { isForm: true });
