@@ -46,7 +46,9 @@ test('one fund: the total, this month against last, the chart and where it went'
   await homeWithBooks(person);
   const page = await open(person, '/', MID_JANUARY);
   await expect(group(page, 'Total balance · USD')).toContainText('$1,209.50+$379.50net this month');
-  await expect(group(page, 'Expense this month')).toContainText(/−\$120\.50\$20\.50 more than 1\W+15\sDec/);
+  await expect(group(page, 'Expense this month')).toContainText(
+    /−\$120\.50So far \$20\.50 more than 1\W+15\sDec/,
+  );
   await expect(group(page, 'Where it went')).toContainText('Food$120.50');
 
   const chart = group(page, 'Last 6 months');
@@ -111,6 +113,16 @@ test('currencies are never added together, and huge figures fit a 320 pt screen'
           .map((figure) => figure.textContent),
       );
   await expect.poll(spillingFigures).toEqual([]);
+});
+
+test('entries dated later this month count in its total, and not in the comparison', async ({
+  open,
+  signUp,
+}) => {
+  const person = await signUp();
+  await person.addEntry(await homeWithBooks(person), { amount: '900', date: '2027-01-20' });
+  const page = await open(person, '/', MID_JANUARY);
+  await expect(group(page, 'Expense this month')).toContainText('−$1,020.50So far $20.50 more');
 });
 
 test('if Skia cannot load, the figures show and the chart is told in words', async ({ open, signUp }) => {

@@ -97,3 +97,13 @@ test('the recovery code resets a forgotten password, which ends the other sign-i
   await expect(heading(page, 'Dashboard')).toBeVisible();
   await expect(button(elsewhere, 'Sign in')).toBeVisible();
 });
+
+test('a recovery code that was never confirmed is brought up at the next start', async ({ open }) => {
+  const page = await open(null, '/sign-up');
+  await field(page, 'Username or email').fill(randomUUID());
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign up').click();
+  await expect(group(page, 'Recovery code')).toBeVisible();
+  await page.reload();
+  await expect(heading(page, 'Did you save your recovery code?')).toBeVisible();
+});

@@ -202,3 +202,12 @@ test('discarding a failed new entry from its own screen leads back to the fund',
   await expect(balance(page)).toContainText('¥0');
   await expect(rows(page)).toHaveCount(0);
 });
+
+test('offline, a search narrows the entries that the device holds', async ({ open }) => {
+  for (const beneficiary of ['Baker', 'Plumber']) await owner.addEntry(fund, { beneficiary });
+  const page = await open(owner, `/fund/${fund.id}`);
+  await goOffline(page);
+  await button(page, 'Search').click();
+  await page.getByLabel('Search entries').fill('plumb');
+  await expect(rows(page)).toHaveText([/Plumber/]);
+});

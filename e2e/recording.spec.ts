@@ -237,3 +237,32 @@ test('a fund is renamed, archived, unarchived and deleted', async ({ open }) => 
   await expect(page.getByText('Create your first fund')).toBeVisible();
   expect(await owner.listAll('/funds')).toEqual([]);
 });
+
+test("the browser's Back closes a sheet, and Back and reload ask before typed input is lost", async ({
+  open,
+}) => {
+  const page = await open(owner, `/fund/${fund.id}`);
+  const devtools = await page.context().newCDPSession(page);
+  // `page.goBack` would wait for a navigation that is rightly refused.
+  async function pressBack() {
+    const { currentIndex, entries } = await devtools.send('Page.getNavigationHistory');
+    await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  }
+  await button(page, 'Add entry').click();
+  await field(page, 'Amount').click();
+  await page.keyboard.type('42');
+  await pressBack();
+  await heading(page, 'Discard what you typed?').click();
+  await pressBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+  await expect(field(page, 'Amount')).toHaveValue('42');
+
+  await field(page, 'Amount').click();
+  await pressBack();
+  await button(page, 'Discard').click();
+  await expect(balance(page)).toContainText('$0.00');
+});

@@ -52,6 +52,15 @@ function requireSignIn(api: Api, services: Services): void {
   });
 }
 
+/** `?from=&to=`, as a form with empty fields sends it, asks for no range. */
+function ignoreEmptyParameters(api: Api): void {
+  api.addHook('preValidation', async (request) => {
+    request.query = Object.fromEntries(
+      Object.entries(request.query ?? {}).filter(([, value]) => value !== ''),
+    );
+  });
+}
+
 function limitRequests(api: Api, perMinute: number) {
   return api.register(rateLimit, {
     max: perMinute,
@@ -95,6 +104,7 @@ export async function registerApi(
     await api.register(cookie);
     await api.register(multipart);
     requireSignIn(api, services);
+    ignoreEmptyParameters(api);
     if (rateLimitPerMinute > 0) await limitRequests(api, rateLimitPerMinute);
     for (const register of DOMAINS) register(api, services);
     if (signInToDemo) demoRoutes(api, signInToDemo);

@@ -6,8 +6,9 @@ import { device } from '@/lib/device';
 import { forgetSavedFiles } from '@/lib/platform/save-file';
 import { CAN_CHOOSE_SERVER, defaultServerOrigin } from '@/lib/platform/server-address';
 import { tokenVault } from '@/lib/platform/token-vault';
-import { storedValue } from '@/lib/stored-value';
+import { lastFundOf, storedValue } from '@/lib/stored-value';
 import { startAccountSync, type AccountSync } from '@/lib/sync/account-sync';
+import { ask } from './questions';
 import { dismissToast, toast } from './toasts';
 
 export interface Account {
@@ -25,6 +26,8 @@ interface Session {
 }
 
 const storedUser = storedValue<User>('user');
+/** The user who was shown a recovery code and has not said that it is saved. */
+const owesRecoveryCode = storedValue<string>('unsaved-recovery-code');
 const storedOrigin = storedValue<string>('server');
 /** Set from a browser's sign-out until the server has heard of it. */
 const owedSignOut = storedValue<true>('owed-sign-out');
@@ -109,6 +112,17 @@ export async function restoreSession(): Promise<void> {
   const account = user && (await openAccount(origin, user, await tokenVault.load()));
   void payOwedSignOut(origin);
   useSession.setState({ isReady: true, origin, account });
+  if (user && (await owesRecoveryCode.load()) === user.id) void remindOfRecoveryCode();
+}
+
+async function remindOfRecoveryCode(): Promise<void> {
+  const isSaved = await ask({
+    title: 'Did you save your recovery code?',
+    message: 'It cannot be shown again, and a forgotten password needs it. Settings can make you a new one.',
+    action: 'I have saved it',
+    cancel: 'Remind me next time',
+  });
+  if (isSaved) forgetRecoveryCode();
 }
 
 export async function chooseServer(origin: string): Promise<void> {
@@ -118,6 +132,7 @@ export async function chooseServer(origin: string): Promise<void> {
 
 export async function startSession(signedIn: SignedIn & { recoveryCode?: string }): Promise<void> {
   await Promise.all([tokenVault.save(signedIn), storedUser.save(signedIn.user), owedSignOut.clear()]);
+  if (signedIn.recoveryCode) await owesRecoveryCode.save(signedIn.user.id);
   noteReachable(true);
   dismissToast();
   const account = await openAccount(useSession.getState().origin, signedIn.user, signedIn);
@@ -131,7 +146,10 @@ export async function noteUser(user: User): Promise<void> {
   await storedUser.save(user);
 }
 
-export const forgetRecoveryCode = () => useSession.setState({ recoveryCode: null });
+export function forgetRecoveryCode(): void {
+  useSession.setState({ recoveryCode: null });
+  void owesRecoveryCode.clear();
+}
 
 /** Unsent changes stay on the device, for this account's next sign-in. */
 export async function signOut(): Promise<void> {
@@ -148,4 +166,5 @@ export async function deleteAccount(): Promise<void> {
   await closeAccount();
   // The ended live connection may have closed the account first.
   await account?.sync.erase({ queueToo: true });
+  if (account) await lastFundOf(account.user.id).clear();
 }

@@ -2,13 +2,15 @@ import { RequestFailure, hasCode } from '@fundbook/api-client';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { usePlanLimit } from '@/context/plan-limit';
 import { toast } from '@/context/toasts';
 import { messageOf } from '@/lib/format';
 
 /** Going over a plan limit opens Subscription on top of the screen, which keeps its input. */
 function openedSubscription(error: unknown): boolean {
   if (!hasCode(error, 'plan_limit')) return false;
-  router.push({ pathname: '/subscription', params: { reason: error.message } });
+  usePlanLimit.setState(error.message, true);
+  router.push('/subscription');
   return true;
 }
 

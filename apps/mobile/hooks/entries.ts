@@ -1,6 +1,8 @@
+import { hasCode } from '@fundbook/api-client';
 import {
   addFlows,
   flowFromAmounts,
+  matchesFilter,
   searchable,
   type Dashboard,
   type Entry,
@@ -21,7 +23,14 @@ import { useSettled } from './settled';
 export function useLedger(fundId: string, filter: EntryFilter) {
   const { sync } = useAccount();
   const options = sync.queries.ledger(fundId, filter);
-  const { data: ledger, error } = useQuery(options);
+  const { data: read, error } = useQuery(options);
+  // With no connection, a filter narrows the entries that the device holds.
+  const isStandIn = !read && !filter.deleted && hasCode(error, 'unreachable');
+  const held = isStandIn ? sync.client.getQueryData(sync.queries.ledger(fundId).queryKey) : undefined;
+  const ledger = useMemo(
+    () => (held ? { ...held, entries: held.entries.filter((entry) => matchesFilter(entry, filter)) } : read),
+    [held, read, filter],
+  );
   const changes = usePendingChanges();
   const data = useMemo(
     () => ledger && viewLedger(ledger, changes, fundId, filter),

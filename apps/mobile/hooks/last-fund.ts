@@ -1,13 +1,12 @@
 import { may } from '@fundbook/shared';
 import { useAccount } from '@/context/account';
-import { storedValue } from '@/lib/stored-value';
+import { lastFundOf } from '@/lib/stored-value';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 export const writableFunds = (funds: ShownFund[]) => funds.filter((fund) => may('addEntry', fund));
 
-/** The fund that this user last recorded in, on this device. */
 export function useLastFund() {
-  const stored = storedValue<string>(`last-fund.${useAccount().user.id}`);
+  const stored = lastFundOf(useAccount().user.id);
   return {
     remember: (fundId: string) => void stored.save(fundId).catch(() => {}),
     async among(funds: ShownFund[]): Promise<ShownFund | undefined> {

@@ -1,8 +1,9 @@
-import { router, useLocalSearchParams, useNavigation, type Href } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams, useNavigation, type Href } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { ask } from '@/context/questions';
 import { useSession } from '@/context/session';
+import { useBrowserBack, useUnloadGuard } from './browser-exits';
 
 /** A screen opened by a link has nothing behind it. */
 export function goBack(otherwise: Href = '/'): void {
@@ -20,6 +21,9 @@ export const useRouteId = () => useLocalSearchParams<{ id: string }>().id;
 export function useDiscardGuard(hasUnsavedInput: boolean): (leave: () => void) => void {
   const navigation = useNavigation();
   const isAllowed = useRef(false);
+  const isFocused = useIsFocused();
+  useBrowserBack(() => goBack(), hasUnsavedInput && isFocused);
+  useUnloadGuard(hasUnsavedInput);
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const mayLeave =
       isAllowed.current ||

@@ -3,7 +3,7 @@ import { dropPhotoCopy } from '@/lib/platform/photo-copies';
 import { pickPhotos, shrinkPhoto, type PhotoSource } from '@/lib/platform/photos';
 import { useAction } from './actions';
 
-export type PhotoProblem = { denied: PhotoSource } | { message: string };
+type PhotoProblem = { denied: PhotoSource } | { message: string };
 
 /**
  * Picks up to `room` photos and resizes them. One that fails is reported, and the others are kept.
@@ -11,6 +11,7 @@ export type PhotoProblem = { denied: PhotoSource } | { message: string };
  */
 export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unknown) {
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
+  const [isShrinking, setIsShrinking] = useState(false);
   const [copies] = useState(() => new Set<string>());
   useEffect(() => () => copies.forEach(dropPhotoCopy), [copies]);
 
@@ -21,6 +22,7 @@ export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unkno
     if (photos.length > room)
       setProblem({ message: `There is room for ${room} more, so the rest were left out.` });
     const uris: string[] = [];
+    setIsShrinking(true);
     for (const photo of photos.slice(0, room)) {
       try {
         uris.push(await shrinkPhoto(photo));
@@ -30,8 +32,9 @@ export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unkno
         });
       }
     }
+    setIsShrinking(false);
     for (const uri of uris) copies.add(uri);
     if (uris.length > 0) await onPicked(uris);
   });
-  return { pick: run, isBusy, problem };
+  return { pick: run, isBusy, isShrinking, problem };
 }

@@ -23,7 +23,12 @@ export function entryTitle(entry: EntrySnapshot): string {
 
 export const signedAmount = ({ kind, amount }: EntryContent) => (kind === 'income' ? amount : `-${amount}`);
 
-export const lineText = ({ qty, unitPrice }: Line) => `${typedDecimal(qty)} × ${typedDecimal(unitPrice)}`;
+export const lineText = ({ qty, unitPrice }: Line) =>
+  `${typedDecimal(qty)} × ${typedDecimal(unitPrice).replace('-', '−')}`;
+
+export function linesText(lines: Line[], separator = ', '): string | null {
+  return lines.map((line) => `${isolated(line.product)} ${lineText(line)}`).join(separator) || null;
+}
 
 export type NameOf = (userId: string, otherwise?: string) => string;
 
@@ -44,8 +49,7 @@ export const ENTRY_FIELDS: Record<keyof EntryContent, FieldText> = {
   note: { label: 'Note', of: ({ note }) => note },
   lineItems: {
     label: 'Line items',
-    of: ({ lineItems }) =>
-      lineItems.map((line) => `${isolated(line.product)} ${lineText(line)}`).join(', ') || null,
+    of: ({ lineItems }) => linesText(lineItems),
   },
 };
 

@@ -9,3 +9,6 @@ export function storedValue<T>(name: string) {
     clear: () => AsyncStorage.removeItem(key),
   };
 }
+
+/** The id of the fund that a user last recorded in, on this device. */
+export const lastFundOf = (userId: string) => storedValue<string>(`last-fund.${userId}`);

@@ -41,6 +41,10 @@ function expectCurrency(dashboard, currency, entries) {
   const compared = dashboard.lastMonthToDate.find((totals) => totals.currency === currency);
   expect(compared ?? { income: '0.00', expense: '0.00' }).toMatchObject({ income, expense });
 
+  const toCome = plainTotals(inMonth(monthBefore(today, 0)).filter(({ date }) => date > today));
+  const rest = dashboard.restOfMonth.find((totals) => totals.currency === currency);
+  expect(toCome).toMatchObject({ income: rest?.income ?? '0.00', expense: rest?.expense ?? '0.00' });
+
   const spent = inMonth(monthBefore(today, 0)).filter(({ kind }) => kind === 'expense');
   const byName = spent.map(({ categoryName }) => [
     categoryName,

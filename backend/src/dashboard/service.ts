@@ -2,6 +2,7 @@ import {
   LATEST_ENTRIES,
   latestFirst,
   monthOf,
+  restOfMonth,
   sameDaysLastMonth,
   shiftMonth,
   summariseCurrencies,
@@ -54,12 +55,7 @@ async function fundsWithMonths(tx: Reader, userId: string, today: Day): Promise<
   return [...funds.values()];
 }
 
-async function lastMonthToDate(
-  tx: Reader,
-  userId: string,
-  today: Day,
-): Promise<Dashboard['lastMonthToDate']> {
-  const { from, to } = sameDaysLastMonth(today);
+async function flowsByCurrency(tx: Reader, userId: string, { from, to }: { from: Day; to: Day }) {
   const rows = await totalsSince(tx, userId, 'fund', 'day', from)
     .where('period', '<=', to)
     .where('funds.status', '=', 'active')
@@ -117,7 +113,8 @@ export function getDashboard(
       today,
       currencies: summariseCurrencies(funds, today, defaultCurrency),
       funds,
-      lastMonthToDate: await lastMonthToDate(tx, userId, today),
+      lastMonthToDate: await flowsByCurrency(tx, userId, sameDaysLastMonth(today)),
+      restOfMonth: await flowsByCurrency(tx, userId, restOfMonth(today)),
       spending: await spending(tx, userId, today),
       latest: await latestEntries(tx, userId),
     };

@@ -163,6 +163,12 @@ describe('listing', () => {
     expect(seen).toEqual(ids);
   });
 
+  test('an empty parameter is an absent one', async () => {
+    await owner.addEntry(fund);
+    expect((await owner.ok('GET', `${entries}?cursor=&limit=&kind=&from=&to=`)).items).toHaveLength(1);
+    expect((await owner.ok('GET', `/funds/${fund.id}/reports?group=&from=&to=`)).totals.net).toBe('-10.00');
+  });
+
   test('search is literal and ignores case and accents', async () => {
     await owner.addEntry(fund, { beneficiary: 'Ремонт', amount: '1' });
     await owner.addEntry(fund, { note: 'Café', amount: '2' });

@@ -1,4 +1,4 @@
-import { firstDayOf, lastDayOf, monthOf, shiftMonth, type Day, type Month } from './dates';
+import { firstDayOf, lastDayOf, monthOf, shiftDay, shiftMonth, type Day, type Month } from './dates';
 import {
   NO_FLOW,
   addFlows,
@@ -25,6 +25,9 @@ export function sameDaysLastMonth(today: Day): { from: Day; to: Day } {
   const sameDay = month + today.slice(7);
   return { from: firstDayOf(month), to: sameDay < lastDayOf(month) ? sameDay : lastDayOf(month) };
 }
+
+/** Empty on a month's last day. */
+export const restOfMonth = (today: Day) => ({ from: shiftDay(today, 1), to: lastDayOf(monthOf(today)) });
 
 /** The order of entries from several funds, whose positions cannot be compared. */
 export function latestFirst(

@@ -5,19 +5,20 @@ import { moneyText, shortDayText } from '@/lib/format';
 import type { ShownCurrency } from '@/lib/sync/dashboard-view';
 
 export function CurrencyOverview({
-  summary: { currency, balance, month, lastMonth },
+  summary: { currency, balance, month, comparison },
 }: {
   summary: ShownCurrency;
 }) {
   const flow = flowFromAmounts(month);
 
-  function comparison(kind: keyof Flow): string | undefined {
-    if (!lastMonth || lastMonth.income + lastMonth.expense === 0n) return undefined;
+  function captionFor(kind: keyof Flow): string | undefined {
+    if (!comparison) return undefined;
+    const { lastMonth, [kind]: step } = comparison;
     // Joined so that the range is never split over two lines.
     const days = `${lastMonth.from === lastMonth.to ? '' : '1\u2060–\u2060'}${shortDayText(lastMonth.to).replace(' ', '\u00a0')}`;
-    const step = flow[kind] - lastMonth[kind];
-    if (step === 0n) return `Same as ${days}`;
-    return `${moneyText(magnitude(step), currency)} ${step > 0n ? 'more' : 'less'} than ${days}`;
+
+    if (step === 0n) return `So far the same as ${days}`;
+    return `So far ${moneyText(magnitude(step), currency)} ${step > 0n ? 'more' : 'less'} than ${days}`;
   }
 
   return (
@@ -29,7 +30,7 @@ export function CurrencyOverview({
           <Text variant="meta">net this month</Text>
         </Inline>
       </Tile>
-      <MonthTiles flow={flow} currency={currency} captionFor={comparison} />
+      <MonthTiles flow={flow} currency={currency} captionFor={captionFor} />
     </>
   );
 }

@@ -32,8 +32,14 @@ function ArchivedFunds({ funds, startsOpen }: { funds: ShownFund[]; startsOpen: 
   );
 }
 
-function Overview({ view: { funds, currencies, latest } }: { view: DashboardView }) {
-  const [chosen, setChosen] = useState('');
+interface OverviewProps {
+  view: DashboardView;
+  /** The currency that the user tapped, if they have. */
+  chosen: string;
+  onChoose(currency: string): void;
+}
+
+function Overview({ view: { funds, currencies, latest }, chosen, onChoose }: OverviewProps) {
   const summary = currencies.find(({ currency }) => currency === chosen) ?? currencies[0];
   const archived = (
     <ArchivedFunds funds={funds.filter(({ status }) => status === 'archived')} startsOpen={!summary} />
@@ -60,7 +66,7 @@ function Overview({ view: { funds, currencies, latest } }: { view: DashboardView
             return { value: currency, label: total.includes(currency) ? total : `${currency} · ${total}` };
           })}
           value={summary.currency}
-          onChange={setChosen}
+          onChange={onChoose}
         />
       )}
       <CurrencyOverview summary={summary} />
@@ -89,10 +95,13 @@ function Overview({ view: { funds, currencies, latest } }: { view: DashboardView
 export function Dashboard() {
   const dashboard = useDashboard();
   const lastFund = useLastFund();
+  const [chosen, setChosen] = useState('');
   const writable = writableFunds(dashboard.data?.funds ?? []);
 
   async function quickAdd() {
-    router.push({ pathname: '/entry/new', params: { fund: (await lastFund.among(writable))?.id } });
+    const inChosen = writable.filter(({ currency }) => currency === chosen);
+    const fund = await lastFund.among(inChosen.length > 0 ? inChosen : writable);
+    router.push({ pathname: '/entry/new', params: { fund: fund?.id } });
   }
 
   return (
@@ -115,7 +124,7 @@ export function Dashboard() {
       onRefresh={dashboard.refetch}
     >
       <Loaded read={dashboard} heights={[104, 68, 260, 76]}>
-        {(view) => <Overview view={view} />}
+        {(view) => <Overview view={view} chosen={chosen} onChoose={setChosen} />}
       </Loaded>
     </Screen>
   );

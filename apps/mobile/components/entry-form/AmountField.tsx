@@ -5,6 +5,9 @@ import { amountFromLines } from '@/lib/entry-form';
 import { typedDecimal } from '@/lib/entry-text';
 import type { EntryControl } from './control';
 
+/** As many as fit the narrowest phone in large type. */
+const LARGE_DIGITS = 12;
+
 interface AmountFieldProps {
   control: EntryControl;
   currency: string;
@@ -18,6 +21,7 @@ export function AmountField({ control, currency, autoFocus, onSubmit }: AmountFi
     fieldState: { error },
   } = useController({ control, name: 'amount' });
   const computed = amountFromLines(useWatch({ control, name: 'lineItems' }));
+  const text = computed === null ? value : typedDecimal(computed);
   return (
     <Input
       ref={ref}
@@ -27,12 +31,12 @@ export function AmountField({ control, currency, autoFocus, onSubmit }: AmountFi
       autoComplete="off"
       placeholder={typedDecimal('0.00')}
       readOnly={computed !== null}
-      value={computed === null ? value : typedDecimal(computed)}
+      value={text}
       hint={computed === null ? undefined : 'Worked out from the line items'}
       error={error?.message}
       onChangeText={onChange}
       onSubmitEditing={onSubmit}
-      style={[TYPE.hero, { fontVariant: ['tabular-nums'] }]}
+      style={[text.length > LARGE_DIGITS ? TYPE.sheetTitle : TYPE.hero, { fontVariant: ['tabular-nums'] }]}
       end={
         <Text variant="label" tone="secondary" maxFontSizeMultiplier={1.2}>
           {currency}

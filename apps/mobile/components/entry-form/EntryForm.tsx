@@ -1,4 +1,4 @@
-import { LIMITS } from '@fundbook/shared';
+import { LIMITS, isolated } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
@@ -78,7 +78,9 @@ export function EntryForm({ fund, start, existingReceipts, lostBecause, fundChoi
       isClosing.current = true;
       return leave(() => router.dismissTo(`/fund/${fund.id}`));
     }
-    toast(`Saved ${moneyText(signedAmount(content), fund.currency, { signed: true })}`);
+    const whose =
+      people.length > 1 ? ` for ${content.memberId === user.id ? 'you' : isolated(memberName)}` : '';
+    toast(`Saved ${moneyText(signedAmount(content), fund.currency, { signed: true })}${whose}`);
     const { kind, date, categoryId } = content;
     form.reset(formValuesOf({ kind, date, categoryId, memberId: user.id }), { keepFieldsRef: true });
     form.setFocus('amount');
@@ -169,7 +171,7 @@ export function EntryForm({ fund, start, existingReceipts, lostBecause, fundChoi
         </Column>
       </Inline>
       <FormInput control={control} name="note" label="Note" multiline />
-      <LineItemsField control={control} />
+      <LineItemsField control={control} currency={fund.currency} />
       <ReceiptsField
         fundId={fund.id}
         shown={shownReceipts}

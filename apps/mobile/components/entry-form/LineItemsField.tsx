@@ -1,15 +1,27 @@
 import { LIMITS } from '@fundbook/shared';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { Button, Card, Column, FormInput, IconButton, Inline, SectionLabel } from '@/components/ui';
+import { Button, Card, Column, FormInput, IconButton, Inline, SectionLabel, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { BLANK_LINE } from '@/lib/entry-form';
+import { BLANK_LINE, amountFromLines } from '@/lib/entry-form';
+import { moneyText } from '@/lib/format';
 import type { EntryControl } from './control';
+
+interface LineItemsFieldProps {
+  control: EntryControl;
+  currency: string;
+}
 
 /** A discount needs the minus key, which iOS leaves off its decimal pad. */
 const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-export function LineItemsField({ control }: { control: EntryControl }) {
+/** The amount field is out of view while the lines are typed. */
+function LinesTotal({ control, currency }: LineItemsFieldProps) {
+  const total = amountFromLines(useWatch({ control, name: 'lineItems' }));
+  return total && <Text variant="label">{`Total ${moneyText(total, currency)}`}</Text>;
+}
+
+export function LineItemsField({ control, currency }: LineItemsFieldProps) {
   const { fields, append, remove } = useFieldArray({ control, name: 'lineItems' });
   const add = fields.length < LIMITS.lineItems && (
     <Button kind="link" icon="plus" label="Add item" onPress={() => append(BLANK_LINE)} />
@@ -53,7 +65,12 @@ export function LineItemsField({ control }: { control: EntryControl }) {
           </Inline>
         </Card>
       ))}
-      {fields.length > 0 && add}
+      {fields.length > 0 && (
+        <Inline spread wrap>
+          {add}
+          <LinesTotal control={control} currency={currency} />
+        </Inline>
+      )}
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@fundbook/shared';
-import { PhotoProblemNote } from '@/components/receipts/PhotoProblemNote';
+import { PhotoPickerNote } from '@/components/receipts/PhotoPickerNote';
 import { ReceiptThumbnail, THUMBNAIL_SIZE } from '@/components/receipts/ReceiptThumbnail';
 import { Badge, Button, Icon, Inline, SectionLabel, Tap, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -68,7 +68,7 @@ export function ReceiptsField({ fundId, shown, picker, edits, onChange }: Receip
             </Tap>
           ))}
       </Inline>
-      <PhotoProblemNote problem={picker.problem} />
+      <PhotoPickerNote picker={picker} />
     </>
   );
 }

@@ -43,7 +43,14 @@ export function FundDetail({ fund }: { fund: ShownFund }) {
     </>
   );
   const empty = isFiltered ? (
-    <Empty icon="search" message="No entries match. Try other words or filters." />
+    <Empty
+      icon="search"
+      message={
+        q
+          ? 'No beneficiary, note, invoice number or product matches. For a category or a member, use its filter.'
+          : 'No entries match these filters.'
+      }
+    />
   ) : (
     <Empty
       icon="file-text-o"

@@ -3,6 +3,7 @@ import { Image, Modal, ScrollView, View, useWindowDimensions } from 'react-nativ
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Inline, Text } from '@/components/ui';
 import { PALETTES, SPACE } from '@/constants/theme';
+import { useBrowserBack } from '@/hooks/browser-exits';
 
 const ZOOM = 2.5;
 const BAR_HEIGHT = 56;
@@ -11,6 +12,7 @@ const BAR_HEIGHT = 56;
 export function ImageViewer({ uri, label, onClose }: { uri: string; label: string; onClose(): void }) {
   const [isZoomed, setIsZoomed] = useState(false);
   const insets = useSafeAreaInsets();
+  useBrowserBack(onClose);
   const { width, height } = useWindowDimensions();
   const scale = isZoomed ? ZOOM : 1;
   const size = { width: width * scale, height: (height - insets.top - insets.bottom - BAR_HEIGHT) * scale };

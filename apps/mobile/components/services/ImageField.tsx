@@ -1,5 +1,5 @@
 import type { Listing } from '@fundbook/shared';
-import { PhotoProblemNote } from '@/components/receipts/PhotoProblemNote';
+import { PhotoPickerNote } from '@/components/receipts/PhotoPickerNote';
 import { Button, Field, Inline } from '@/components/ui';
 import type { usePhotoPicker } from '@/hooks/photos';
 import { ImageBand, ListingImage } from './ListingImage';
@@ -40,7 +40,7 @@ export function ImageField({ saved, edit, picker, disabled, onRemove }: ImageFie
         />
         {image && <Button kind="dangerLink" label="Remove image" disabled={disabled} onPress={onRemove} />}
       </Inline>
-      <PhotoProblemNote problem={picker.problem} />
+      <PhotoPickerNote picker={picker} />
     </Field>
   );
 }

@@ -1,8 +1,8 @@
 import { hasCode } from '@fundbook/api-client';
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Banner, Button, Failure, Loaded, OfflineNote, Screen, Segments, Text } from '@/components/ui';
 import { toast } from '@/context/toasts';
+import { usePlanLimit } from '@/context/plan-limit';
 import { useAction } from '@/hooks/actions';
 import { useBilling } from '@/hooks/billing';
 import { useLeaveWhenDone } from '@/hooks/focus';
@@ -18,9 +18,10 @@ function purchaseFailure(error: unknown): string {
   return `The purchase was refused, and your plan has not changed. ${messageOf(error)}`;
 }
 
-/** Opens over the screen that met a limit, and goes back to it. `reason` says which limit. */
+/** Opens over the screen that met a limit, and goes back to it.  */
 export function Subscription() {
-  const { reason } = useLocalSearchParams<{ reason?: string }>();
+  const reason = usePlanLimit();
+  useEffect(() => () => usePlanLimit.setState(null, true), []);
   const { offers, purchase, restore } = useBilling();
   const [chosenId, setChosenId] = useState<string>();
   const [failure, setFailure] = useState<string | null>(null);
@@ -75,7 +76,7 @@ export function Subscription() {
   return (
     <Screen title="Subscription" parent="/settings" footer={footer}>
       <OfflineNote />
-      {Boolean(reason) && !isPremium && <Banner icon="info-circle" message={String(reason)} />}
+      {reason && !isPremium && <Banner icon="info-circle" message={reason} />}
       <Loaded read={offers} heights={[140, 180]}>
         {({ plan, premiumUntil }) => (
           <>

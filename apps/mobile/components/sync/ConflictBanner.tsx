@@ -1,10 +1,11 @@
-import { isolated, type Entry } from '@fundbook/shared';
+import { isolated, type Entry, type EntrySnapshot } from '@fundbook/shared';
 import { Banner, Button, Column, Inline, Text } from '@/components/ui';
 import { useSettling } from '@/hooks/pending';
 import { useNameOf } from '@/hooks/people';
-import { ENTRY_FIELDS, entryTitle, fieldsChanged } from '@/lib/entry-text';
+import { ENTRY_FIELDS, entryTitle, fieldsChanged, linesText } from '@/lib/entry-text';
 import { dotted } from '@/lib/format';
 import type { EntryChange } from '@/lib/sync/pending-change';
+import { reapplied } from '@/lib/sync/writes';
 
 interface ConflictBannerProps {
   change: EntryChange;
@@ -15,7 +16,7 @@ interface ConflictBannerProps {
 
 function SideBySide({ cells, variant }: { cells: string[]; variant?: 'section' }) {
   return (
-    <Inline align="flex-start">
+    <Inline gap="gutter" align="flex-start">
       {cells.map((cell, index) => (
         <Column key={index} grow>
           <Text tone="warning" variant={variant}>
@@ -32,13 +33,16 @@ export function ConflictBanner({ change, serverEntry, mine }: ConflictBannerProp
   const nameOf = useNameOf(change.fund.id);
   const { reapply, discard, heldReceipts } = useSettling(change);
 
-  const mineChanged = fieldsChanged(change.payload.before ?? serverEntry, mine);
-  const rows = fieldsChanged(serverEntry, mine).map((field) => {
+  // Exactly what Re-apply would save, so that nothing which it replaces goes unseen.
+  const outcome = { ...mine, ...reapplied(serverEntry, change.payload.before ?? serverEntry, mine) };
+  const replaced = fieldsChanged(serverEntry, outcome);
+  const rows = [...new Set([...fieldsChanged(serverEntry, mine), ...replaced])].map((field) => {
     const { label, of } = ENTRY_FIELDS[field];
-    const textOf = (entry: Entry) => of(entry, nameOf) ?? '(none)';
+    const textOf = (entry: EntrySnapshot) =>
+      (field === 'lineItems' ? linesText(entry.lineItems, '\n') : of(entry, nameOf)) ?? '(none)';
     return {
       label,
-      cells: [textOf(serverEntry), mineChanged.includes(field) ? textOf(mine) : '(not changed)'],
+      cells: [textOf(serverEntry), replaced.includes(field) ? textOf(outcome) : '(not changed)'],
     };
   });
   if (serverEntry.deleted !== mine.deleted) {
@@ -54,7 +58,9 @@ export function ConflictBanner({ change, serverEntry, mine }: ConflictBannerProp
   }
   const what = serverEntry.deleted ? 'deleted' : 'changed';
   const effect =
-    serverEntry.deleted && !mine.deleted ? 'restores it with your changes' : 'sends only what you changed';
+    serverEntry.deleted && !mine.deleted
+      ? 'restores it with your changes'
+      : 'saves the values under “Your copy”, and keeps the rest';
 
   return (
     <Banner

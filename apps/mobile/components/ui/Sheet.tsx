@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, RADIUS, SPACE } from '@/constants/theme';
+import { useBrowserBack } from '@/hooks/browser-exits';
 import { themedStyles } from '@/hooks/theme';
 import { IconButton } from './Button';
 import { AboveKeyboard, FieldScroller } from './KeyboardRoom';
@@ -38,6 +39,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, top, flush, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useBrowserBack(onClose);
   useEffect(() => {
     // The keyboard of the page behind would cover the sheet.
     if (Platform.OS !== 'web') Keyboard.dismiss();

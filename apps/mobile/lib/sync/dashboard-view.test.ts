@@ -50,7 +50,7 @@ test('with changes waiting, the dashboard shows what it will once they have arri
 
         // A device that has been offline since an earlier day has the same figures, except the comparison.
         for (const stale of before.filter(({ today }) => today < after.today)) {
-          const [{ lastMonth: _unknown, ...rolled }] = figuresOf(
+          const [{ comparison: _unknown, ...rolled }] = figuresOf(
             viewDashboard(stale, waiting, after.today, 'USD'),
           ).currencies;
           expect(expected.currencies[0]).toMatchObject(rolled);

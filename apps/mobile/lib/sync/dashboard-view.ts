@@ -10,6 +10,7 @@ import {
   latestFirst,
   monthOf,
   netOf,
+  restOfMonth,
   sameDaysLastMonth,
   summariseCurrencies,
   toAmount,
@@ -18,6 +19,7 @@ import {
   type Dashboard,
   type DashboardFund,
   type Day,
+  type DayRange,
   type Flow,
   type Hundredths,
 } from '@fundbook/shared';
@@ -31,8 +33,11 @@ export type ShownFund = DashboardFund & {
 };
 
 export type ShownCurrency = CurrencySummary & {
-  /** Null when the figures were read in an earlier month and the device has been offline since. */
-  lastMonth: (Flow & { from: Day; to: Day }) | null;
+  /**
+   * This month up to a day, less last month up to `lastMonth.to`. Null if last month had nothing by then, or
+   * the figures were read in an earlier month and the device has been offline since.
+   */
+  comparison: (Flow & { lastMonth: { from: Day; to: Day } }) | null;
   /** This month's expense by category name, largest first. */
   spending: { name: string | null; expense: Hundredths }[];
 };
@@ -59,14 +64,18 @@ function showFund(fund: DashboardFund, missing: PendingChange[], today: Day): Sh
   };
 }
 
-function lastMonthOf(dashboard: Dashboard, currency: string, movements: Movement[]) {
-  const days = sameDaysLastMonth(dashboard.today);
-  const read = dashboard.lastMonthToDate.find((totals) => totals.currency === currency);
-  const moved = movements.filter(({ entry }) => isInRange(entry.date, days));
-  return {
-    ...days,
-    ...moved.reduce((sum, { flow }) => addFlows(sum, flow), read ? flowFromAmounts(read) : NO_FLOW),
-  };
+function comparisonOf(dashboard: Dashboard, { currency, month }: CurrencySummary, movements: Movement[]) {
+  function flowWithin(days: DayRange, totals: Dashboard['lastMonthToDate']): Flow {
+    const read = totals.find((row) => row.currency === currency);
+    const moved = movements.filter(({ entry }) => isInRange(entry.date, days));
+    return moved.reduce((sum, { flow }) => addFlows(sum, flow), read ? flowFromAmounts(read) : NO_FLOW);
+  }
+  const lastMonth = sameDaysLastMonth(dashboard.today);
+  const before = flowWithin(lastMonth, dashboard.lastMonthToDate);
+  if (before.income + before.expense === 0n) return null;
+  const toCome = flowWithin(restOfMonth(dashboard.today), dashboard.restOfMonth);
+  const step = (kind: keyof Flow) => toHundredths(month[kind]) - toCome[kind] - before[kind];
+  return { lastMonth, income: step('income'), expense: step('expense') };
 }
 
 function spendingOf(dashboard: Dashboard, currency: string, movements: Movement[], today: Day) {
@@ -108,9 +117,9 @@ export function viewDashboard(
     const movements = movementsOf(
       active.flatMap(({ fund, missing }) => (fund.currency === currency ? missing : [])),
     );
-    const lastMonth =
-      monthOf(dashboard.today) === monthOf(today) ? lastMonthOf(dashboard, currency, movements) : null;
-    return { ...summary, lastMonth, spending: spendingOf(dashboard, currency, movements, today) };
+    const comparison =
+      monthOf(dashboard.today) === monthOf(today) ? comparisonOf(dashboard, summary, movements) : null;
+    return { ...summary, comparison, spending: spendingOf(dashboard, currency, movements, today) };
   });
 
   const latest = overlayEntries(

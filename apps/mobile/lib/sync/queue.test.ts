@@ -249,6 +249,22 @@ describe('conflicts', () => {
     await eventually(() => expect([states(), device.balance()]).toEqual([['conflict'], '-20.00']));
   });
 
+  test("re-applying keeps the other person's correction to another line", async () => {
+    const lines = (bulbs, hours) => [
+      { product: 'Bulb', qty: bulbs, unitPrice: '15.25' },
+      { product: 'Labour', qty: hours, unitPrice: '49.50' },
+    ];
+    const id = await syncedEntry({ amount: '442.84', lineItems: lines('2', '8.33') });
+    device.goOffline();
+    await device.edit(id, { amount: '458.09', lineItems: lines('3', '8.33') });
+    await theyEdit({ lineItems: lines('2', '8') })(id);
+    device.goOnline();
+    await inConflict();
+    await device.sync.outbox.reapply(id);
+    await drained();
+    expect(await onServer()).toMatchObject([{ amount: '441.75', lineItems: lines('3', '8') }]);
+  });
+
   test('a re-applied amount replaces line items that someone added', async () => {
     const lineItems = [{ product: 'Bulb', qty: '1', unitPrice: '99' }];
     const id = await collide(theyEdit({ lineItems }), (id) => device.edit(id, { amount: '11.00' }));

@@ -5,6 +5,7 @@ import {
   numberedLines,
   type Entry,
   type EntryContent,
+  type Line,
 } from '@fundbook/shared';
 import type { Write } from './pending-change';
 
@@ -65,9 +66,21 @@ export function amendments(start: Entry, goal: NamedContent | 'deleted'): Write[
   return writes;
 }
 
+/** Corrections to the same products are merged cell by cell. Otherwise the user's list replaces the other. */
+function mergedLines(server: Line[], seen: Line[], mine: Line[]): Line[] {
+  const productsOf = (lines: Line[]) => JSON.stringify(lines.map(({ product }) => product));
+  if (productsOf(server) !== productsOf(seen) || productsOf(mine) !== productsOf(seen)) return mine;
+  return mine.map((line, row) => {
+    const cell = (name: keyof Line) =>
+      (line[name] === seen[row]?.[name] ? (server[row] ?? line) : line)[name];
+    return { product: line.product, qty: cell('qty'), unitPrice: cell('unitPrice') };
+  });
+}
+
 /** The server's copy, with only the fields that this user changed laid over it. */
 export function reapplied(server: Entry, seen: Entry, mine: Entry): NamedContent {
   const edits = editsBetween(seen, mine);
+  if (edits.lineItems) edits.lineItems = mergedLines(server.lineItems, seen.lineItems, edits.lineItems);
   // Line items that someone added meanwhile would silently overrule a typed amount.
   if (edits.amount && mine.lineItems.length === 0) edits.lineItems = [];
   return {

@@ -21,12 +21,18 @@ const currencySummarySchema = z.object({
   months: z.array(monthFlowSchema.extend({ balance: moneySchema })),
 });
 
+const flowsByCurrency = z.array(
+  z.object({ currency: z.string(), income: moneySchema, expense: moneySchema }),
+);
+
 export const dashboardSchema = z.object({
   today: z.string(),
   currencies: z.array(currencySummarySchema),
   funds: z.array(dashboardFundSchema),
   /** Last month from its first day to the same day as today, for each currency. */
-  lastMonthToDate: z.array(z.object({ currency: z.string(), income: moneySchema, expense: moneySchema })),
+  lastMonthToDate: flowsByCurrency,
+  /** What is dated after today in this month, which a comparison with last month leaves out. */
+  restOfMonth: flowsByCurrency,
   /** Expense by category name, from this month on. `name` is null for uncategorised entries. */
   spending: z.array(
     z.object({ currency: z.string(), month: z.string(), name: z.string().nullable(), expense: moneySchema }),

@@ -1,9 +1,14 @@
 import { Linking } from 'react-native';
 import { Banner, Button, Failure } from '@/components/ui';
-import type { PhotoProblem } from '@/hooks/photos';
+import type { usePhotoPicker } from '@/hooks/photos';
 
 /** A browser grants both permissions, so only phones reach the settings button. */
-export function PhotoProblemNote({ problem }: { problem: PhotoProblem | null }) {
+export function PhotoPickerNote({
+  picker: { problem, isShrinking },
+}: {
+  picker: ReturnType<typeof usePhotoPicker>;
+}) {
+  if (isShrinking) return <Banner icon="hourglass-half" message="Preparing the photo…" />;
   if (!problem || 'message' in problem) return <Failure message={problem?.message ?? null} />;
   const what = problem.denied === 'camera' ? 'the camera' : 'your photos';
   return (
