@@ -16,7 +16,7 @@ import { Readable } from 'node:stream';
 import type { Reader } from '../common/database/database';
 import type { Caller } from '../common/services';
 import { viewFund } from '../funds/access';
-import { SUMS, totalsWithin } from '../totals/service';
+import { FLOW_SUMS, totalsWithin } from '../totals/service';
 import { csvHeading, csvLines, type CsvFile } from './csv';
 import { categoryNames, memberNames } from './names';
 
@@ -37,22 +37,20 @@ async function groupsOf(tx: Reader, fundId: string, { group, ...range }: ReportQ
   if (group === 'month') {
     const month = sql<string>`substr(period, 1, 7)`;
     return totalsWithin(tx, fundId, 'fund', range, 'month')
-      .select([month.as('key'), month.as('label'), ...SUMS])
+      .select([month.as('key'), month.as('label'), ...FLOW_SUMS])
       .groupBy(month)
       .orderBy(month)
       .execute();
   }
   const groups = await totalsWithin(tx, fundId, group, range)
-    .select((total) => ['key', total.fn.min('label').as('label'), ...SUMS])
+    .select((total) => ['key', total.fn.min('label').as('label'), ...FLOW_SUMS])
     .groupBy('key')
     .orderBy(sql`sum(income) / 2 + sum(expense) / 2`, 'desc')
     .orderBy('key')
     .execute();
   const names = await NAMES[group]?.(tx, fundId);
-  return groups.map((row) => ({
-    ...row,
-    label: names?.get(row.key) ?? (row.label || (WITHOUT[group] ?? '')),
-  }));
+  for (const row of groups) row.label = names?.get(row.key) ?? (row.label || (WITHOUT[group] ?? ''));
+  return groups;
 }
 
 /** Read from kept totals, so its cost follows the number of groups and not of entries. */
@@ -68,7 +66,7 @@ function addUp({ db, userId }: Caller, fundId: string, query: ReportQuery) {
 export async function getReport(caller: Caller, fundId: string, query: ReportQuery): Promise<Report> {
   const { groups, totals } = await addUp(caller, fundId, query);
   return {
-    rows: groups.map(({ key, label, ...flow }) => ({ key: key || null, label, ...flowToAmounts(flow) })),
+    rows: groups.map((group) => ({ key: group.key || null, label: group.label, ...flowToAmounts(group) })),
     totals: flowToAmounts(totals),
   };
 }

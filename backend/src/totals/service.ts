@@ -42,12 +42,8 @@ const summed = <K extends keyof Sums>(column: K) =>
   sql<Sums[K]>`coalesce(sum(${sql.ref(column)}), 0)`.as(column);
 
 /** Select these from kept totals. */
-export const SUMS = [
-  summed('income'),
-  summed('expense'),
-  summed('incomeCount'),
-  summed('expenseCount'),
-] as const;
+export const FLOW_SUMS = [summed('income'), summed('expense')] as const;
+export const SUMS = [...FLOW_SUMS, summed('incomeCount'), summed('expenseCount')] as const;
 
 /** A total whose entries have all gone keeps its row, at zero. */
 export const HAS_ENTRIES = sql<boolean>`"incomeCount" + "expenseCount" > 0`;
