@@ -42,3 +42,6 @@ export function useDiscardGuard(hasUnsavedInput: boolean): (leave: () => void) =
     leave();
   };
 }
+
+/** A covered screen stays mounted. These props keep it from screen readers and the Tab key. */
+export const useCoveredProps = () => (useIsFocused() ? {} : { 'aria-hidden': true, inert: true });

@@ -1,5 +1,6 @@
-import { Stack, router } from 'expo-router';
+import { Stack, router, type NativeStackNavigationOptions } from 'expo-router';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { takeHeldInvite } from '@/context/invite-link';
 import { useAccountUpdates } from '@/hooks/account';
@@ -7,13 +8,19 @@ import { useDashboardUpdates } from '@/hooks/funds';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
+/** A browser would otherwise hide the ledger behind the Entry form, and lay it all out again at Save. */
+function optionsFor({ route }: { route: { name: string } }): NativeStackNavigationOptions {
+  const keepsLayout = Platform.OS === 'web' && route.name === 'entry/new';
+  return { headerShown: false, ...(keepsLayout && { presentation: 'transparentModal' }) };
+}
+
 function Screens() {
   useAccountUpdates();
   useDashboardUpdates();
   useEffect(() => {
     void takeHeldInvite().then((code) => code && router.navigate(`/join/${code}`));
   }, []);
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={optionsFor} />;
 }
 
 export default function SignedIn() {

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 import { Icon, Tap, Text, type IconName } from '@/components/ui';
 import { COLUMN, SPACE } from '@/constants/theme';
+import { useCoveredProps } from '@/hooks/navigation';
 import { themedStyles } from '@/hooks/theme';
 
 const TABS: { route: string; label: string; icon: IconName }[] = [
@@ -16,7 +17,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const current = state.routes[state.index]?.name;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...useCoveredProps()} role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ route, label, icon }) => {
           const tone = route === current ? 'link' : 'muted';

@@ -1,9 +1,9 @@
-import { useIsFocused, type Href } from 'expo-router';
+import { type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '@/constants/theme';
-import { goBack } from '@/hooks/navigation';
+import { goBack, useCoveredProps } from '@/hooks/navigation';
 import { themedStyles } from '@/hooks/theme';
 import { ADD_BUTTON_ROOM, IconButton } from './Button';
 import { AboveKeyboard, FieldScroller } from './KeyboardRoom';
@@ -58,10 +58,10 @@ export function Screen({
   const hasBack = kind === 'page' || kind === 'form';
   // The tab bar keeps clear of the home bar by itself.
   const bottom = kind === 'tab' ? 0 : insets.bottom;
-  const isCovered = !useIsFocused();
+  const covered = useCoveredProps();
 
   return (
-    <AboveKeyboard bottomInset={bottom} style={styles.page} aria-hidden={isCovered}>
+    <AboveKeyboard bottomInset={bottom} style={styles.page} {...covered}>
       <View role="banner" style={[styles.header, { paddingTop: insets.top }]}>
         <Inline gap="tight" wrap={!hasBack} style={[styles.headerRow, !hasBack && styles.inset]}>
           {hasBack && (

@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import { asWriter, readSnapshot, type Database, type Reader, type Signal, type Signals } from './database';
@@ -10,6 +10,10 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, BigInt);
 // The sum of a bigint column is a numeric.
 types.setTypeParser(pg.types.builtins.NUMERIC, BigInt);
+
+// Compiling a plan, or starting parallel workers, takes longer than a quick query does.
+const NO_COMPILING = 'set jit = off';
+const NO_WORKERS = 'set max_parallel_workers_per_gather = 0';
 
 export async function openPostgres(url: string, log: FastifyBaseLogger): Promise<Database> {
   const settings = {
@@ -22,18 +26,26 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
   const signals: Signals = new EventEmitter();
   const stopListening = await listenForSignals(settings, signals, log);
 
-  function kyselyOnPool(limits: pg.PoolConfig): Reader {
+  function kyselyOnPool(limits: pg.PoolConfig, tuning: string): Reader {
     const pool = new pg.Pool({ ...settings, ...limits });
     // An unheard error event would end the process. The pool drops the connection, and its query fails.
     pool.on('error', () => {});
     pool.on('connect', (client) =>
       client.on('error', (err) => log.warn({ err }, 'lost a database connection')),
     );
-    return new Kysely({ plugins: [integersPlugin], dialect: new PostgresDialect({ pool }) });
+    const dialect = new PostgresDialect({
+      pool,
+      onCreateConnection: async (connection) =>
+        void (await connection.executeQuery(CompiledQuery.raw(tuning))),
+    });
+    return new Kysely({ plugins: [integersPlugin], dialect });
   }
   // A machine that vanishes in the middle of a write must not keep its fund locked for the others.
-  const main = kyselyOnPool({ max: 10, idle_in_transaction_session_timeout: 30_000 });
-  const scanners = kyselyOnPool({ max: 4 });
+  const main = kyselyOnPool(
+    { max: 10, idle_in_transaction_session_timeout: 30_000 },
+    `${NO_COMPILING}; ${NO_WORKERS}`,
+  );
+  const scanners = kyselyOnPool({ max: 4 }, NO_COMPILING);
 
   return {
     engine: 'postgres',
