@@ -18,7 +18,8 @@ export function fromScaled(units: bigint, scale: number, leastPlaces = scale): s
   const digits = magnitude(units)
     .toString()
     .padStart(scale + 1, '0');
-  const fraction = digits.slice(-scale).replace(/0+$/, '').padEnd(leastPlaces, '0');
+  const places = digits.slice(-scale);
+  const fraction = leastPlaces < scale ? places.replace(/0+$/, '').padEnd(leastPlaces, '0') : places;
   return `${units < 0n ? '-' : ''}${digits.slice(0, -scale)}${fraction && `.${fraction}`}`;
 }
 
