@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { PLAIN_DECIMAL } from '../decimal';
 import { LIMITS } from '../limits';
 import { lineShares, sumOf } from '../money';
 import {
@@ -100,10 +101,15 @@ const entryFields = z.object({
 
 const versionField = z.int('Send the version that you are changing').min(0);
 
-/** Line items decide the amount, so one sent beside them is not even checked. */
+const overruledAmount = z.looseObject({
+  lineItems: z.array(z.unknown()).min(1),
+  amount: z.union([z.string().regex(PLAIN_DECIMAL), z.number(), z.null()]),
+});
+
+/** Line items decide the amount, so a number sent beside them is ignored, even one such as 0. */
 function withoutOverruledAmount(body: unknown): unknown {
-  const { lineItems } = (body ?? {}) as { lineItems?: unknown };
-  return Array.isArray(lineItems) && lineItems.length > 0 ? { ...(body as object), amount: undefined } : body;
+  const { data } = overruledAmount.safeParse(body);
+  return data ? { ...data, amount: undefined } : body;
 }
 
 export const entryInput = z.preprocess(
