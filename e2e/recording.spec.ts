@@ -266,3 +266,16 @@ test("the browser's Back closes a sheet, and Back and reload ask before typed in
   await button(page, 'Discard').click();
   await expect(balance(page)).toContainText('$0.00');
 });
+
+test('a change of theme reaches the screens that were covered', async ({ open }) => {
+  const page = await open(owner, '/', { colorScheme: 'dark' });
+  await shown(page).getByTestId('fund-card').click();
+  await button(page, 'Search').click();
+  await button(page, 'Close search').click();
+  await button(page, 'Activity').click();
+  await page.emulateMedia({ colorScheme: 'light' });
+  await button(page, 'Back').click();
+  await expect(balance(page)).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await button(page, 'Back').click();
+  await expect(shown(page).getByTestId('fund-card')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+});

@@ -1,7 +1,13 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { PALETTES, type Colors } from '@/constants/theme';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const systemScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+/** One listener for the app: on the web, `useColorScheme` misses a change in a part that is rendering. */
+export const useScheme = create<keyof typeof PALETTES>(systemScheme);
+Appearance.addChangeListener(() => useScheme.setState(systemScheme(), true));
+
 export const useColors = (): Colors => PALETTES[useScheme()];
 
 /** Builds a style sheet once for each theme, and answers the hook that picks one. */
