@@ -4,7 +4,7 @@ import { PALETTES, type Colors } from '@/constants/theme';
 
 const systemScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
 
-/** One listener for the app: on the web, `useColorScheme` misses a change in a part that is rendering. */
+/** One listener for the app: in a browser, `useColorScheme` can miss a change and leave the themes mixed. */
 export const useScheme = create<keyof typeof PALETTES>(systemScheme);
 Appearance.addChangeListener(() => useScheme.setState(systemScheme(), true));
 
