@@ -3,8 +3,9 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { importLayers } from './eslint.layers.js';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'backend/tests/**', 'e2e/**'];
 
 /** Imports run one way. Tests may reach anywhere. */
 function mayNotImport(files, group, message) {
@@ -14,15 +15,6 @@ function mayNotImport(files, group, message) {
     rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
   };
 }
-
-const APP_LAYERS = ['app', 'components', 'hooks', 'context', 'lib', 'constants'];
-const appLayers = APP_LAYERS.map((layer, index) =>
-  mayNotImport(
-    [`apps/mobile/${layer}/**`],
-    [...APP_LAYERS.slice(0, index).flatMap((above) => [`@/${above}/*`, `../**/${above}/*`]), '**/backend/**'],
-    `The app's imports run ${APP_LAYERS.join(' → ')} → api-client → shared.`,
-  ),
-);
 
 /** TypeScript, Node and browsers all accept these. */
 const MISSING_ON_PHONES = [
@@ -78,7 +70,8 @@ export default defineConfig(
       ],
     },
   },
-  appLayers,
+  { ...importLayers, ignores: TESTS },
+  mayNotImport(['apps/mobile/**'], ['**/backend/**'], 'The app reaches the server through api-client.'),
   mayNotImport(
     ['packages/shared/**'],
     ['@fundbook/*', 'node:*', 'react*', '**/backend/**'],
@@ -89,16 +82,5 @@ export default defineConfig(
     ['node:*', 'react*', '**/backend/**', '**/apps/**'],
     'The client needs only shared code.',
   ),
-  mayNotImport(
-    ['backend/src/*/*.ts'],
-    ['**/routes', '**/apps/**'],
-    'Imports run routes → services → common → shared.',
-  ),
-  ...[0, 1, 2].map((depth) =>
-    mayNotImport(
-      [`backend/src/common/${'*/'.repeat(depth)}*`],
-      [`${'../'.repeat(depth + 1)}*`],
-      'Common code knows no domain.',
-    ),
-  ),
+  mayNotImport(['backend/**'], ['**/apps/**'], 'The server needs only shared code.'),
 );

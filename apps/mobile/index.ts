@@ -1,4 +1,4 @@
-import './lib/schema-settings';
+import './lib/platform/schema-settings';
 import 'expo-router/entry';
 import { dropLeftPhotoCopies } from './lib/platform/photo-copies';
 

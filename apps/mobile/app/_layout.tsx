@@ -7,7 +7,7 @@ import { QuestionHost } from '@/components/shell/QuestionHost';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { watchInviteLinks } from '@/context/invite-link';
 import { restoreSession, stageOf, useSession } from '@/context/session';
-import { useColors, useScheme } from '@/hooks/theme';
+import { useColors, useScheme } from '@/hooks/screen/theme';
 import { prepareOfflineStart } from '@/lib/platform/start-up';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';

@@ -1,6 +1,6 @@
 import { codeInLink } from '@fundbook/shared';
 import * as Linking from 'expo-linking';
-import { storedValue } from '@/lib/stored-value';
+import { storedValue } from '@/lib/platform/stored-value';
 import { stageOf, useSession } from './session';
 import { toast } from './toasts';
 

@@ -1,12 +1,12 @@
-import { Connection, createAuthApi, type Tokens } from '@fundbook/api-client';
-import { isolated, type SignedIn, type User } from '@fundbook/shared';
+import { Connection, createOpenApi, type Tokens } from '@fundbook/api-client';
+import { accountRoutes, authRoutes, isolated, type SignedIn, type User } from '@fundbook/shared';
 import { create } from 'zustand';
-import { noteReachable, watchConnectivity } from '@/lib/connectivity';
-import { device } from '@/lib/device';
+import { setReachable, watchConnectivity } from '@/lib/platform/connectivity';
+import { device } from '@/lib/platform/this-device';
 import { forgetSavedFiles } from '@/lib/platform/save-file';
 import { CAN_CHOOSE_SERVER, defaultServerOrigin } from '@/lib/platform/server-address';
 import { tokenVault } from '@/lib/platform/token-vault';
-import { lastFundOf, storedValue } from '@/lib/stored-value';
+import { lastFundOf, storedValue } from '@/lib/platform/stored-value';
 import { startAccountSync, type AccountSync } from '@/lib/sync/account-sync';
 import { ask } from './questions';
 import { dismissToast, toast } from './toasts';
@@ -27,10 +27,10 @@ interface Session {
 
 const storedUser = storedValue<User>('user');
 /** The user who was shown a recovery code and has not said that it is saved. */
-const owesRecoveryCode = storedValue<string>('unsaved-recovery-code');
+const unsavedRecoveryCode = storedValue<string>('unsaved-recovery-code');
 const storedOrigin = storedValue<string>('server');
 /** Set from a browser's sign-out until the server has heard of it. */
-const owedSignOut = storedValue<true>('owed-sign-out');
+const unsentSignOut = storedValue<true>('owed-sign-out');
 
 const SIGN_OUT_RETRY_MS = 5000;
 const otherTabs = device.openTabChannel<'signed out'>('fundbook.session', () => void closeAccount());
@@ -49,14 +49,14 @@ export function stageOf({ isReady, account, recoveryCode }: Session) {
 }
 
 const transport = (origin: string) => ({ origin, usesCookie: tokenVault.usesCookie });
-export const authApi = (origin = useSession.getState().origin) => createAuthApi(transport(origin));
+export const authApi = (origin = useSession.getState().origin) => createOpenApi(transport(origin));
 
 async function openAccount(origin: string, user: User, tokens: Tokens) {
   const connection = new Connection({
     ...transport(origin),
     userId: user.id,
     tokens,
-    onReachable: noteReachable,
+    onReachable: setReachable,
     onRenewed: tokenVault.save,
     onEnded: () =>
       void closeAccount().then(
@@ -93,26 +93,26 @@ async function closeAccount(): Promise<boolean> {
 /** A browser keeps trying, because only the server can take its cookie away. A phone has erased its tokens. */
 async function endOnServer(origin: string, refreshToken: string | null): Promise<void> {
   try {
-    await authApi(origin).signOut(refreshToken);
-    await owedSignOut.clear();
+    await authApi(origin).call(authRoutes.signOut, { body: { refreshToken: refreshToken ?? undefined } });
+    await unsentSignOut.clear();
   } catch {
-    if (tokenVault.usesCookie) setTimeout(() => void payOwedSignOut(origin), SIGN_OUT_RETRY_MS);
+    if (tokenVault.usesCookie) setTimeout(() => void retryUnsentSignOut(origin), SIGN_OUT_RETRY_MS);
   }
 }
 
-async function payOwedSignOut(origin: string): Promise<void> {
-  if (await owedSignOut.load()) await endOnServer(origin, null);
+async function retryUnsentSignOut(origin: string): Promise<void> {
+  if (await unsentSignOut.load()) await endOnServer(origin, null);
 }
 
 /** Starts signed in, with no request, if the device was signed in before. */
 export async function restoreSession(): Promise<void> {
   if (useSession.getState().isReady) return;
   const origin = (CAN_CHOOSE_SERVER && (await storedOrigin.load())) || defaultServerOrigin();
-  const user = (await owedSignOut.load()) ? null : await storedUser.load();
+  const user = (await unsentSignOut.load()) ? null : await storedUser.load();
   const account = user && (await openAccount(origin, user, await tokenVault.load()));
-  void payOwedSignOut(origin);
+  void retryUnsentSignOut(origin);
   useSession.setState({ isReady: true, origin, account });
-  if (user && (await owesRecoveryCode.load()) === user.id) void remindOfRecoveryCode();
+  if (user && (await unsavedRecoveryCode.load()) === user.id) void remindOfRecoveryCode();
 }
 
 async function remindOfRecoveryCode(): Promise<void> {
@@ -131,15 +131,15 @@ export async function chooseServer(origin: string): Promise<void> {
 }
 
 export async function startSession(signedIn: SignedIn & { recoveryCode?: string }): Promise<void> {
-  await Promise.all([tokenVault.save(signedIn), storedUser.save(signedIn.user), owedSignOut.clear()]);
-  if (signedIn.recoveryCode) await owesRecoveryCode.save(signedIn.user.id);
-  noteReachable(true);
+  await Promise.all([tokenVault.save(signedIn), storedUser.save(signedIn.user), unsentSignOut.clear()]);
+  if (signedIn.recoveryCode) await unsavedRecoveryCode.save(signedIn.user.id);
+  setReachable(true);
   dismissToast();
   const account = await openAccount(useSession.getState().origin, signedIn.user, signedIn);
   useSession.setState({ account, recoveryCode: signedIn.recoveryCode ?? null });
 }
 
-export async function noteUser(user: User): Promise<void> {
+export async function storeUser(user: User): Promise<void> {
   const { account } = useSession.getState();
   if (account?.user.id !== user.id) return;
   useSession.setState({ account: { ...account, user } });
@@ -148,7 +148,7 @@ export async function noteUser(user: User): Promise<void> {
 
 export function forgetRecoveryCode(): void {
   useSession.setState({ recoveryCode: null });
-  void owesRecoveryCode.clear();
+  void unsavedRecoveryCode.clear();
 }
 
 /** Unsent changes stay on the device, for this account's next sign-in. */
@@ -156,13 +156,13 @@ export async function signOut(): Promise<void> {
   const { account, origin } = useSession.getState();
   otherTabs.tell('signed out');
   await closeAccount();
-  if (tokenVault.usesCookie) await owedSignOut.save(true);
+  if (tokenVault.usesCookie) await unsentSignOut.save(true);
   await endOnServer(origin, account?.connection.refreshToken ?? null);
 }
 
 export async function deleteAccount(): Promise<void> {
   const { account } = useSession.getState();
-  await account?.sync.api.account.remove();
+  await account?.sync.api.call(accountRoutes.remove, {});
   await closeAccount();
   // The ended live connection may have closed the account first.
   await account?.sync.erase({ queueToo: true });

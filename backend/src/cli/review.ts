@@ -4,7 +4,7 @@ import type { Services } from '../common/services';
 import { dataPaths } from '../config/data-dir';
 import { openExistingDatabase, openServices } from '../config/open-services';
 import { readSettings } from '../config/settings';
-import { listHeldListings, removeListing, restoreListing } from '../listings/review';
+import { listHeldListings, removeListing, restoreListing } from '../market/listings/review';
 
 /** Users' text on one line, with nothing that a terminal would obey or that would reorder its neighbours. */
 const printable = (text: string) => text.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' ');

@@ -1,7 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { openServices } from '../config/open-services';
 import type { Settings } from '../config/settings';
-import { buildServer } from '../server';
+import { buildServer } from '../server/server';
 import { WEB_ROOT, listen } from './listen';
 
 export async function serve(settings: Settings): Promise<void> {

@@ -31,7 +31,7 @@ export function prepareDataDir(dataDir: string): void {
   chmodSync(dataDir, 0o700);
 }
 
-export function demandSqliteFile(dataDir: string): void {
+export function requireSqliteFile(dataDir: string): void {
   if (!statSync(dataPaths(dataDir).database, { throwIfNoEntry: false })?.size) {
     throw new SetupError(`There is no Fundbook database in ${dataDir}. Set DATA_DIR to the server's folder.`);
   }

@@ -31,7 +31,7 @@ export function shareDataDir(dataDir: string): Release {
   throw new SetupError(`A restore into ${dataDir} was cut short. Run it again, with --replace.`);
 }
 
-export function takeDataDir(dataDir: string): Release {
+export function lockDataDir(dataDir: string): Release {
   return lock(
     dataDir,
     'pragma journal_mode = memory; begin exclusive',

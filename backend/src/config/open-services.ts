@@ -8,7 +8,7 @@ import { SetupError } from '../common/errors';
 import { directoryMediaStore } from '../common/media/directory-store';
 import { memoryMediaStore } from '../common/media/store';
 import type { Services } from '../common/services';
-import { SIGNING_KEY_BYTES, dataPaths, demandSqliteFile, loadSigningKey, prepareDataDir } from './data-dir';
+import { SIGNING_KEY_BYTES, dataPaths, requireSqliteFile, loadSigningKey, prepareDataDir } from './data-dir';
 import { shareDataDir } from './data-lock';
 import { isFromOlderRelease } from './release';
 import type { Settings } from './settings';
@@ -65,7 +65,7 @@ export async function openServices(settings: Settings): Promise<Services> {
 
 /** For commands that work on an installation: a mistyped setting creates nothing, and nothing is migrated. */
 export async function openExistingDatabase(settings: Settings): Promise<Database> {
-  if (!settings.databaseUrl) demandSqliteFile(settings.dataDir);
+  if (!settings.databaseUrl) requireSqliteFile(settings.dataDir);
   const db = await connect(settings, createLog(settings.logLevel));
   return closingOnFailure(db, async () => {
     if (await isFromOlderRelease(db.direct)) {

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { openServices } from '../config/open-services';
 import { readSettings } from '../config/settings';
-import { buildServer } from '../server';
+import { buildServer } from '../server/server';
 import { httpClient, signUpPerson } from './client';
 import { emptyStorage } from './storage';
 

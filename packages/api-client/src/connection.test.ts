@@ -1,3 +1,4 @@
+import { accountRoutes } from '@fundbook/shared';
 import axios from 'axios';
 import { expect, test, vi } from 'vitest';
 import { serverForTests } from '../../../backend/src/testing/server';
@@ -22,7 +23,9 @@ test('five requests that meet a 401 together share one refresh and all succeed',
   const person = await server.signUp();
   const { connection, onRenewed } = connect(person);
   server.advanceClock(16 * 60_000);
-  const accounts = await Promise.all(Array.from({ length: 5 }, () => connection.get('/account')));
+  const accounts = await Promise.all(
+    Array.from({ length: 5 }, () => connection.api.call(accountRoutes.read, {})),
+  );
   expect(accounts.map(({ id }) => id)).toEqual(Array(5).fill(person.id));
   expect(onRenewed).toHaveBeenCalledOnce();
 });
@@ -31,7 +34,9 @@ test('a refused refresh ends the sign-in', async () => {
   const person = await server.signUp();
   const { connection, onEnded } = connect(person);
   await person.ok('POST', '/auth/signout', { refreshToken: person.refreshToken });
-  await expect(connection.get('/account')).rejects.toMatchObject({ code: 'unauthenticated' });
+  await expect(connection.api.call(accountRoutes.read, {})).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
   expect(onEnded).toHaveBeenCalledOnce();
 });
 
@@ -40,7 +45,9 @@ test("so does a refresh that answers with someone else's account", async () => {
   const { connection, onEnded } = connect(person, {
     tokens: { accessToken: null, refreshToken: other.refreshToken },
   });
-  await expect(connection.get('/account')).rejects.toMatchObject({ code: 'unauthenticated' });
+  await expect(connection.api.call(accountRoutes.read, {})).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
   expect(onEnded).toHaveBeenCalledOnce();
 });
 
@@ -58,6 +65,6 @@ test.each([
   const adapter = (config) => (config.url === '/auth/refresh' ? obstacle(config) : realAdapter(config));
   const { connection, onEnded } = connect(await server.signUp(), { adapter });
   server.advanceClock(16 * 60_000);
-  await expect(connection.get('/account')).rejects.toMatchObject({ code: 'unreachable' });
+  await expect(connection.api.call(accountRoutes.read, {})).rejects.toMatchObject({ code: 'unreachable' });
   expect(onEnded).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
-import type { SignedIn } from '@fundbook/shared';
-import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import { authRoutes, type SignedIn } from '@fundbook/shared';
+import type { AxiosRequestConfig } from 'axios';
+import { createApi, type Send } from './calls';
 import { RequestFailure, hasCode } from './failure';
 import { createTransport, type TransportOptions } from './transport';
 
@@ -21,13 +22,14 @@ const ended = () => new RequestFailure('unauthenticated', 'Sign in to continue.'
 
 /** One account's way to the server. It never sends as anyone else, and sends nothing once closed. */
 export class Connection {
-  private readonly http: AxiosInstance;
+  readonly api = createApi((config) => this.sendSignedIn(config));
+  private readonly send: Send;
   private tokens: Tokens;
   private renewal: Promise<string> | undefined;
   private isClosed = false;
 
   constructor(private readonly options: ConnectionOptions) {
-    this.http = createTransport(options);
+    this.send = createTransport(options);
     this.tokens = options.tokens;
   }
 
@@ -47,14 +49,9 @@ export class Connection {
     return (this.renewal ??= this.renew().finally(() => (this.renewal = undefined)));
   }
 
-  async request<T>(config: AxiosRequestConfig): Promise<T> {
-    const send = async (token: string) =>
-      (
-        await this.http.request<T>({
-          ...config,
-          headers: { ...config.headers, Authorization: `Bearer ${token}` },
-        })
-      ).data;
+  private async sendSignedIn(config: AxiosRequestConfig): Promise<unknown> {
+    const send = (token: string) =>
+      this.send({ ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } });
     const token = await this.accessToken();
     try {
       return await send(token);
@@ -64,27 +61,10 @@ export class Connection {
     }
   }
 
-  get<T>(url: string, params?: object): Promise<T> {
-    return this.request({ url, params });
-  }
-
-  post<T = void>(url: string, data: object = {}): Promise<T> {
-    return this.request({ method: 'POST', url, data });
-  }
-
-  patch<T>(url: string, data: object): Promise<T> {
-    return this.request({ method: 'PATCH', url, data });
-  }
-
-  delete(url: string): Promise<void> {
-    return this.request({ method: 'DELETE', url });
-  }
-
   private async renew(): Promise<string> {
     try {
-      const { data } = await this.http.post<SignedIn>('/auth/refresh', {
-        refreshToken: this.refreshToken ?? undefined,
-      });
+      const body = { refreshToken: this.refreshToken ?? undefined };
+      const data = await createApi(this.send).call(authRoutes.refresh, { body });
       // Tabs share one cookie, and another tab may have signed in as someone else.
       if (this.isClosed || data.user.id !== this.options.userId) throw ended();
       await this.options.onRenewed(data);

@@ -1,5 +1,6 @@
 import { SESSION_MODE_HEADER } from '@fundbook/shared';
-import axios, { type AxiosInstance, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
+import axios, { type AxiosResponse, type CreateAxiosDefaults } from 'axios';
+import { createApi, type FundbookApi, type Send } from './calls';
 import { failureOf, unreachable } from './failure';
 
 export interface TransportOptions {
@@ -22,17 +23,14 @@ function withJsonError(response: AxiosResponse): AxiosResponse {
   return { ...response, data: isJson ? JSON.parse(new TextDecoder().decode(response.data)) : undefined };
 }
 
-/** An axios instance that answers only real successes of our server, and otherwise throws a RequestFailure. */
-export function createTransport({
-  origin,
-  usesCookie,
-  onReachable,
-  adapter,
-}: TransportOptions): AxiosInstance {
+/** Answers only real successes of our server, and otherwise throws a RequestFailure. */
+export function createTransport({ origin, usesCookie, onReachable, adapter }: TransportOptions): Send {
   const http = axios.create({
     baseURL: `${origin}/api`,
     timeout: TIMEOUT_MS,
     validateStatus: null,
+    paramsSerializer: (query) =>
+      new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined)).toString(),
     headers: usesCookie ? { [SESSION_MODE_HEADER]: 'cookie' } : {},
     ...(adapter && { adapter }),
   });
@@ -49,5 +47,8 @@ export function createTransport({
       throw unreachable();
     },
   );
-  return http;
+  return async (config) => (await http.request<unknown>(config)).data;
 }
+
+/** For the routes that need no sign-in. */
+export const createOpenApi = (options: TransportOptions): FundbookApi => createApi(createTransport(options));

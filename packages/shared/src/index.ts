@@ -1,3 +1,4 @@
+export * from './contract';
 export * from './currencies';
 export * from './dashboard';
 export * from './dates';

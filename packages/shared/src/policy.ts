@@ -1,7 +1,7 @@
 import type { FundStatus, Role } from './schemas/fund';
 
 /** Where someone stands in a fund. A Fund from the API is one. */
-export interface Standing {
+export interface FundAccess {
   role: Role;
   status: FundStatus;
 }
@@ -46,7 +46,7 @@ export const ARCHIVED_DENIAL: Denial = {
 const RANK: Record<Role, number> = { viewer: 0, editor: 1, owner: 2 };
 
 /** Why a member may not do this, or null. It decides both the server's 403 and the app's hidden button. */
-export function denialOf(action: FundAction, { role, status }: Standing): Denial | null {
+export function denialOf(action: FundAction, { role, status }: FundAccess): Denial | null {
   const rule: Rule = RULES[action];
   if (RANK[role] < RANK[rule.least]) {
     const who = rule.least === 'owner' ? 'the owner' : 'the owner and editors';
@@ -56,7 +56,7 @@ export function denialOf(action: FundAction, { role, status }: Standing): Denial
   return status === 'archived' && !rule.whenArchived ? ARCHIVED_DENIAL : null;
 }
 
-export const may = (action: FundAction, standing: Standing): boolean => denialOf(action, standing) === null;
+export const may = (action: FundAction, access: FundAccess): boolean => denialOf(action, access) === null;
 
 /** The action behind editing, deleting or restoring an entry, or changing its receipts. */
 export function entryChangeBy(userId: string, entry: { authorId: string }): FundAction {

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { takeHeldInvite } from '@/context/invite-link';
-import { useAccountUpdates } from '@/hooks/account';
-import { useDashboardUpdates } from '@/hooks/funds';
+import { useAccountUpdates } from '@/hooks/data/account';
+import { useDashboardUpdates } from '@/hooks/data/funds';
 
 export const unstable_settings = { anchor: '(tabs)' };
 

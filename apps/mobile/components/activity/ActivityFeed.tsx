@@ -2,10 +2,10 @@ import { localDayOf, type Activity, type Day } from '@fundbook/shared';
 import { useMemo } from 'react';
 import { SyncStrip } from '@/components/sync/SyncStrip';
 import { Empty, PagedList, Screen, ListHeading } from '@/components/ui';
-import { useActivity } from '@/hooks/activity';
-import { useNameOf } from '@/hooks/people';
-import { useToday } from '@/hooks/today';
-import { relativeDayText } from '@/lib/format';
+import { useActivity } from '@/hooks/data/activity';
+import { useNameOf } from '@/hooks/data/people';
+import { useToday } from '@/hooks/screen/today';
+import { relativeDayText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { ActivityRow } from './ActivityRow';
 

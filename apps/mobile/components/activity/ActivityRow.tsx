@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Column, Icon, Money, Row, Text, type IconName } from '@/components/ui';
-import { activityText } from '@/lib/activity-text';
-import { signedAmount, type NameOf } from '@/lib/entry-text';
+import { activityText } from './wording';
+import { signedAmount } from '@/components/entry-facts/wording';
+import type { NameOf } from '@/hooks/data/people';
 
 const ICONS: Record<FundEvent['type'], IconName> = {
   entry_added: 'plus',

@@ -11,9 +11,9 @@ import {
   Screen,
   type ScreenProps,
 } from '@/components/ui';
-import { useEditProfile } from '@/hooks/account';
-import { useSubmit } from '@/hooks/actions';
-import { useDiscardGuard } from '@/hooks/navigation';
+import { useEditProfile } from '@/hooks/data/account';
+import { useSubmit } from '@/hooks/screen/actions';
+import { useDiscardGuard } from '@/hooks/screen/navigation';
 
 interface ProfileFormProps {
   screen: ScreenProps;

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui';
 import { signOut } from '@/context/session';
-import { deviceCurrency } from '@/lib/locale';
+import { deviceCurrency } from '@/lib/i18n/locale';
 import { ProfileForm } from './ProfileForm';
 
 export function ProfileSetup() {

@@ -1,9 +1,9 @@
-import { recoverInput } from '@fundbook/shared';
+import { authRoutes, recoverInput } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button, Failure, FormInput, Text } from '@/components/ui';
 import { authApi, startSession } from '@/context/session';
-import { useSubmit } from '@/hooks/actions';
+import { useSubmit } from '@/hooks/screen/actions';
 import { AuthScreen, IDENTIFIER_INPUT } from './AuthScreen';
 import { PasswordInput } from './PasswordInput';
 
@@ -13,7 +13,7 @@ export function Recover() {
     defaultValues: { identifier: '', recoveryCode: '', password: '' },
   });
   const { submit, isBusy, failure } = useSubmit(form, async (input) =>
-    startSession(await authApi().recover(input)),
+    startSession(await authApi().call(authRoutes.recover, { body: input })),
   );
   return (
     <AuthScreen title="Reset password" parent="/sign-in">

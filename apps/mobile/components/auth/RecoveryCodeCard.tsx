@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Banner, Button, FitText, Text, Tile } from '@/components/ui';
 import { toast } from '@/context/toasts';
-import { useAction } from '@/hooks/actions';
+import { useAction } from '@/hooks/screen/actions';
 
 export function RecoveryCodeCard({ code }: { code: string }) {
   const copy = useAction(async () =>

@@ -1,10 +1,11 @@
 import { hasCode } from '@fundbook/api-client';
+import { serverRoutes } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { Button, Failure, FormInput, Sheet } from '@/components/ui';
 import { authApi, chooseServer } from '@/context/session';
-import { useSubmit } from '@/hooks/actions';
+import { useSubmit } from '@/hooks/screen/actions';
 
 const ADDRESS = /^(https?:\/\/)?([^\s/@?#]+)([/?#]\S*)?$/i;
 
@@ -32,7 +33,7 @@ export function ServerSheet({ origin, onClose }: { origin: string; onClose(): vo
   const form = useForm({ resolver: zodResolver(serverForm), defaultValues: { address: origin } });
   const { submit, isBusy, failure } = useSubmit(form, async ({ address }) => {
     await authApi(address)
-      .health()
+      .call(serverRoutes.health, {})
       .catch((error: unknown) => {
         throw hasCode(error, 'unreachable') ? new Error(noAnswerFrom(address)) : error;
       });

@@ -1,4 +1,4 @@
-import { signInInput } from '@fundbook/shared';
+import { authRoutes, signInInput } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
@@ -6,8 +6,8 @@ import { Button, Column, FormInput, IconTile, Inline, Text } from '@/components/
 import { SPACE } from '@/constants/theme';
 import { authApi, startSession } from '@/context/session';
 import { toast } from '@/context/toasts';
-import { useAction } from '@/hooks/actions';
-import { messageOf } from '@/lib/format';
+import { useAction } from '@/hooks/screen/actions';
+import { messageOf } from '@/lib/i18n/format';
 import { AuthScreen, IDENTIFIER_INPUT } from './AuthScreen';
 import { DemoButton } from './DemoButton';
 import { PasswordInput } from './PasswordInput';
@@ -18,7 +18,10 @@ export function SignIn() {
     defaultValues: { identifier: '', password: '' },
   });
   const signIn = useAction(
-    () => form.handleSubmit(async (credentials) => startSession(await authApi().signIn(credentials)))(),
+    () =>
+      form.handleSubmit(async (credentials) =>
+        startSession(await authApi().call(authRoutes.signIn, { body: credentials })),
+      )(),
     (error, retry) => toast(messageOf(error), { label: 'Retry', run: retry }),
   );
 

@@ -1,9 +1,9 @@
-import { signUpInput } from '@fundbook/shared';
+import { authRoutes, signUpInput } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button, Failure, FormInput } from '@/components/ui';
 import { authApi, startSession } from '@/context/session';
-import { useSubmit } from '@/hooks/actions';
+import { useSubmit } from '@/hooks/screen/actions';
 import { AuthScreen, IDENTIFIER_INPUT } from './AuthScreen';
 import { PasswordInput } from './PasswordInput';
 
@@ -13,7 +13,7 @@ export function SignUp() {
     defaultValues: { identifier: '', password: '' },
   });
   const { submit, isBusy, failure } = useSubmit(form, async (credentials) =>
-    startSession(await authApi().signUp(credentials)),
+    startSession(await authApi().call(authRoutes.signUp, { body: credentials })),
   );
   return (
     <AuthScreen title="Create account" parent="/sign-in">

@@ -1,8 +1,8 @@
 import { counted, denialOf, may, type Category } from '@fundbook/shared';
 import { useState } from 'react';
 import { ADD_BUTTON_ROOM, AddButton, Empty, Icon, PagedList, Row, Screen, Text } from '@/components/ui';
-import { useFundCategories } from '@/hooks/categories';
-import { dotted } from '@/lib/format';
+import { useFundCategories } from '@/hooks/data/categories';
+import { dotted } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { CATEGORY_KINDS, CategorySheet } from './CategorySheet';
 

@@ -1,4 +1,4 @@
-import { categoryInput, counted, isolated, type Category } from '@fundbook/shared';
+import { categoryInput, categoryRoutes, counted, isolated, type Category } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -6,9 +6,9 @@ import { Button, Failure, Field, FormInput, OfflineNote, Segments, Sheet, option
 import { KIND_LABELS } from '@/constants/labels';
 import { ask, type Question } from '@/context/questions';
 import { toast } from '@/context/toasts';
-import { useAction, useSubmit } from '@/hooks/actions';
-import { useFundChange } from '@/hooks/funds';
-import { messageOf } from '@/lib/format';
+import { useAction, useSubmit } from '@/hooks/screen/actions';
+import { useFundChange } from '@/hooks/data/funds';
+import { messageOf } from '@/lib/i18n/format';
 
 export const CATEGORY_KINDS = { ...KIND_LABELS, both: 'Both' };
 
@@ -44,13 +44,15 @@ export function CategorySheet({ fundId, category, onClose }: CategorySheetProps)
     defaultValues: { name: category?.name ?? '', kind: category?.kind ?? 'both' },
   });
   const { dirtyFields } = form.formState;
-  const { submit, isBusy, failure } = useSubmit(form, async (input) => {
-    await changeFund(fundId, ({ categories }) =>
-      category ? categories.edit(category.id, input) : categories.add(fundId, input),
+  const { submit, isBusy, failure } = useSubmit(form, async (body) => {
+    await changeFund(fundId, ({ call }) =>
+      category
+        ? call(categoryRoutes.edit, { params: { id: category.id }, body })
+        : call(categoryRoutes.add, { params: { id: fundId }, body }),
     );
     onClose();
     // It joins the end of the list, which may be out of view.
-    if (!category) toast(`${isolated(input.name)} was added`);
+    if (!category) toast(`${isolated(body.name)} was added`);
   });
 
   /** Only one sheet shows at a time. This one comes back, as it was, unless the answer is yes. */
@@ -64,7 +66,7 @@ export function CategorySheet({ fundId, category, onClose }: CategorySheetProps)
   const remove = useAction(
     async (doomed: Category) => {
       if (!(await confirm(deletionOf(doomed)))) return;
-      await changeFund(fundId, ({ categories }) => categories.remove(doomed.id));
+      await changeFund(fundId, ({ call }) => call(categoryRoutes.remove, { params: { id: doomed.id } }));
       onClose();
       toast(`${isolated(doomed.name)} was deleted`);
     },

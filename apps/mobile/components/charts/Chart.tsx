@@ -2,7 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { Component, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Text } from '@/components/ui';
-import type { Shape, Size } from '@/lib/chart-geometry';
+import type { Shape, Size } from './geometry';
 import { prepareSkia } from '@/lib/platform/skia';
 
 /** A query, so that a load which failed offline is tried again with everything else. */

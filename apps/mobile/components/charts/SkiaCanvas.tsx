@@ -1,6 +1,6 @@
 // The only module that imports Skia. On the web it is loaded late, so that no figure waits for it.
 import { Canvas, Circle, Points, Rect } from '@shopify/react-native-skia';
-import type { Shape, Size } from '@/lib/chart-geometry';
+import type { Shape, Size } from './geometry';
 
 function Drawn({ shape }: { shape: Shape }) {
   const { color } = shape;

@@ -1,7 +1,7 @@
 import { flowFromAmounts, magnitude, type Flow } from '@fundbook/shared';
 import { MonthTiles } from '@/components/funds/MonthTiles';
 import { Inline, Money, Text, Tile } from '@/components/ui';
-import { moneyText, shortDayText } from '@/lib/format';
+import { moneyText, shortDayText } from '@/lib/i18n/format';
 import type { ShownCurrency } from '@/lib/sync/dashboard-view';
 
 export function CurrencyOverview({

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge, Card, Column, IconTile, Inline, Money, Text } from '@/components/ui';
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
 import { SPACE } from '@/constants/theme';
-import { fundFacts } from '@/lib/fund-text';
+import { fundFacts } from '@/components/fund-gate/wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 export function FundCard({ fund }: { fund: ShownFund }) {

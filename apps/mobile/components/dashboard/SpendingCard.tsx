@@ -2,7 +2,7 @@ import { UNCATEGORISED, sumOf } from '@fundbook/shared';
 import { View } from 'react-native';
 import { Card, Column, Inline, Money, SectionLabel, Text } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
-import { themedStyles } from '@/hooks/theme';
+import { themedStyles } from '@/hooks/screen/theme';
 import type { ShownCurrency } from '@/lib/sync/dashboard-view';
 
 const TOP = 5;

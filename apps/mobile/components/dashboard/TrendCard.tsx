@@ -2,9 +2,9 @@ import { toHundredths } from '@fundbook/shared';
 import { useState } from 'react';
 import { Chart, Swatch } from '@/components/charts/Chart';
 import { Card, Chips, Column, Inline, Money, SectionLabel, Tap, Text, optionsOf } from '@/components/ui';
-import { useColors } from '@/hooks/theme';
-import { lineChartShapes } from '@/lib/chart-geometry';
-import { moneyText, monthText, shortMonthText } from '@/lib/format';
+import { useColors } from '@/hooks/screen/theme';
+import { lineChartShapes } from '@/components/charts/geometry';
+import { moneyText, monthText, shortMonthText } from '@/lib/i18n/format';
 import type { ShownCurrency } from '@/lib/sync/dashboard-view';
 
 const VIEWS = {

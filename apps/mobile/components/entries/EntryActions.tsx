@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { Button, Inline } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
-import { useAction } from '@/hooks/actions';
-import { goBack } from '@/hooks/navigation';
+import { useAction } from '@/hooks/screen/actions';
+import { goBack } from '@/hooks/screen/navigation';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 export function EntryActions({ fund, entry }: { fund: ShownFund; entry: Entry }) {

@@ -1,18 +1,18 @@
 import { isolated, may, type Entry } from '@fundbook/shared';
-import { FundGate } from '@/components/funds/FundGate';
+import { FundGate } from '@/components/fund-gate/FundGate';
 import { ReceiptGallery } from '@/components/receipts/ReceiptGallery';
 import { ChangeCard } from '@/components/sync/ChangeCard';
 import { SyncStrip } from '@/components/sync/SyncStrip';
 import { Badge, Banner, Card, Fact, Inline, Money, Screen, Text, Tile } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
-import type { EntryRead } from '@/hooks/entries';
-import { goBack } from '@/hooks/navigation';
-import { useNameOf } from '@/hooks/people';
-import { signedAmount } from '@/lib/entry-text';
+import type { EntryRead } from '@/hooks/data/entries';
+import { goBack } from '@/hooks/screen/navigation';
+import { useNameOf } from '@/hooks/data/people';
+import { signedAmount } from '@/components/entry-facts/wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import type { ShownEntry } from '@/lib/sync/overlay';
 import { EntryActions } from './EntryActions';
-import { EntryFacts } from './EntryFacts';
+import { EntryFacts } from '@/components/entry-facts/EntryFacts';
 import { HistoryCard } from './HistoryCard';
 import { LineItemsCard } from './LineItemsCard';
 

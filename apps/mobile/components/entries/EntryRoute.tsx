@@ -2,7 +2,7 @@ import type { Entry } from '@fundbook/shared';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType } from 'react';
 import { Loaded, Screen } from '@/components/ui';
-import { useEntry, type EntryRead } from '@/hooks/entries';
+import { useEntry, type EntryRead } from '@/hooks/data/entries';
 
 /** A route under `fund/[id]/entry/[entryId]/` that shows this screen once it has the entry. */
 export function entryRoute(

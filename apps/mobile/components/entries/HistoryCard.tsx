@@ -1,9 +1,10 @@
 import { isolated, type Entry } from '@fundbook/shared';
 import { Button, Card, Column, Loaded, SectionLabel, Text } from '@/components/ui';
-import { useEntryHistory } from '@/hooks/entries';
-import { useIsOnline } from '@/hooks/online';
-import { ENTRY_VERBS, changeLines, type NameOf } from '@/lib/entry-text';
-import { instantText } from '@/lib/format';
+import { useEntryHistory } from '@/hooks/data/entries';
+import { useIsOnline } from '@/hooks/screen/online';
+import { ENTRY_VERBS, changeLines } from '@/components/entry-facts/wording';
+import type { NameOf } from '@/hooks/data/people';
+import { instantText } from '@/lib/i18n/format';
 
 export function HistoryCard({ entry, nameOf }: { entry: Entry; nameOf: NameOf }) {
   const history = useEntryHistory(entry.fundId, entry.id);

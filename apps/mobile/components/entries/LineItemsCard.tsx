@@ -1,6 +1,6 @@
 import { lineShares, type Entry } from '@fundbook/shared';
 import { Card, Column, Inline, Money, SectionLabel, Text, figuresAtEnd } from '@/components/ui';
-import { lineText } from '@/lib/entry-text';
+import { lineText } from '@/components/entry-facts/wording';
 
 export function LineItemsCard({ lines, currency }: { lines: Entry['lineItems']; currency: string }) {
   if (lines.length === 0) return null;

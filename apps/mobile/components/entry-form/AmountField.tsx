@@ -1,8 +1,8 @@
 import { useController, useWatch } from 'react-hook-form';
 import { Input, Text } from '@/components/ui';
 import { TYPE } from '@/constants/theme';
-import { amountFromLines } from '@/lib/entry-form';
-import { typedDecimal } from '@/lib/entry-text';
+import { amountFromLines } from './form-values';
+import { typedDecimal } from '@/components/entry-facts/wording';
 import type { EntryControl } from './control';
 
 /** As many as fit the narrowest phone in large type. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Chip, Column, FormInput, Inline } from '@/components/ui';
-import { useBeneficiaries } from '@/hooks/entries';
+import { useBeneficiaries } from '@/hooks/data/entries';
 import type { EntryControl } from './control';
 
 function Suggestions({

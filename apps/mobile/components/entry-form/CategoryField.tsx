@@ -2,7 +2,7 @@ import { UNCATEGORISED } from '@fundbook/shared';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Chip, Field, Inline, PickerSheet } from '@/components/ui';
-import { useFundCategories } from '@/hooks/categories';
+import { useFundCategories } from '@/hooks/data/categories';
 import type { EntryControl } from './control';
 
 const CHIPS = 7;

@@ -1,10 +1,10 @@
 import { entryChangeBy } from '@fundbook/shared';
 import { useState } from 'react';
-import { FundGate } from '@/components/funds/FundGate';
+import { FundGate } from '@/components/fund-gate/FundGate';
 import { useAccount } from '@/context/account';
-import type { EntryRead } from '@/hooks/entries';
-import type { ReceiptSource } from '@/hooks/receipts';
-import { formValuesOf } from '@/lib/entry-form';
+import type { EntryRead } from '@/hooks/data/entries';
+import type { ReceiptSource } from '@/hooks/data/receipts';
+import { formValuesOf } from './form-values';
 import type { ReceiptEdits } from '@/lib/sync/outbox';
 import type { ShownEntry } from '@/lib/sync/overlay';
 import type { FundLabel } from '@/lib/sync/pending-change';

@@ -3,8 +3,8 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { Button, Card, Column, FormInput, IconButton, Inline, SectionLabel, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { BLANK_LINE, amountFromLines } from '@/lib/entry-form';
-import { moneyText } from '@/lib/format';
+import { BLANK_LINE, amountFromLines } from './form-values';
+import { moneyText } from '@/lib/i18n/format';
 import type { EntryControl } from './control';
 
 interface LineItemsFieldProps {

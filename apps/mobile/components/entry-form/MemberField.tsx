@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { PickerField } from '@/components/ui';
-import { useNameOf, usePeople } from '@/hooks/people';
+import { useNameOf, usePeople } from '@/hooks/data/people';
 import type { EntryControl } from './control';
 
 /** Lets a treasurer record someone else's payment. A fund of one has nothing to ask. */

@@ -1,15 +1,15 @@
 import type { EntryContent } from '@fundbook/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { FundGate } from '@/components/funds/FundGate';
+import { FundGate } from '@/components/fund-gate/FundGate';
 import { Chip, PickerSheet, Text } from '@/components/ui';
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
 import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/context/account';
-import { useDashboard } from '@/hooks/funds';
-import { useLastFund, writableFunds } from '@/hooks/last-fund';
-import { useToday } from '@/hooks/today';
-import { formValuesOf } from '@/lib/entry-form';
+import { useDashboard } from '@/hooks/data/funds';
+import { useLastFund, writableFunds } from '@/hooks/data/last-fund';
+import { useToday } from '@/hooks/screen/today';
+import { formValuesOf } from './form-values';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { EntryForm } from './EntryForm';
 

@@ -3,9 +3,9 @@ import { PhotoPickerNote } from '@/components/receipts/PhotoPickerNote';
 import { ReceiptThumbnail, THUMBNAIL_SIZE } from '@/components/receipts/ReceiptThumbnail';
 import { Badge, Button, Icon, Inline, SectionLabel, Tap, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
-import type { usePhotoPicker } from '@/hooks/photos';
-import type { ReceiptSource } from '@/hooks/receipts';
-import { themedStyles } from '@/hooks/theme';
+import type { usePhotoPicker } from '@/hooks/screen/photos';
+import type { ReceiptSource } from '@/hooks/data/receipts';
+import { themedStyles } from '@/hooks/screen/theme';
 import type { ReceiptEdits } from '@/lib/sync/outbox';
 
 const SOURCES = [

@@ -7,7 +7,7 @@ import { LedgerList } from '@/components/ledger/LedgerList';
 import { Conflicts } from '@/components/sync/Conflicts';
 import { SyncStrip } from '@/components/sync/SyncStrip';
 import { AddButton, Empty, IconButton, Input, Screen } from '@/components/ui';
-import { useSettled } from '@/hooks/settled';
+import { useSettled } from '@/hooks/screen/settled';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { FundSummary } from './FundSummary';
 

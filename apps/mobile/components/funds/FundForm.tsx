@@ -1,4 +1,4 @@
-import { ARCHIVED_DENIAL, FUND_TYPES, fundInput, may } from '@fundbook/shared';
+import { ARCHIVED_DENIAL, FUND_TYPES, fundInput, fundRoutes, may } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { Controller, useForm } from 'react-hook-form';
@@ -15,9 +15,9 @@ import {
 } from '@/components/ui';
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
 import { useAccount } from '@/context/account';
-import { useSubmit } from '@/hooks/actions';
-import { useFundChange } from '@/hooks/funds';
-import { useDiscardGuard } from '@/hooks/navigation';
+import { useSubmit } from '@/hooks/screen/actions';
+import { useFundChange } from '@/hooks/data/funds';
+import { useDiscardGuard } from '@/hooks/screen/navigation';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { FundLifecycle } from './FundLifecycle';
 
@@ -38,10 +38,11 @@ export function FundForm({ fund }: { fund?: ShownFund }) {
   });
   const { control } = form;
   const leave = useDiscardGuard(form.formState.isDirty);
-  const { submit, isBusy, failure } = useSubmit(form, async (input) => {
+  const { submit, isBusy, failure } = useSubmit(form, async (body) => {
     const saved = await changeFund(
       ({ id }: { id: string }) => id,
-      ({ funds }) => (fund ? funds.edit(fund.id, input) : funds.create(input)),
+      ({ call }) =>
+        fund ? call(fundRoutes.edit, { params: { id: fund.id }, body }) : call(fundRoutes.create, { body }),
     );
     leave(() => router.dismissTo(`/fund/${saved.id}`));
   });

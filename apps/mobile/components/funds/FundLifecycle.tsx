@@ -1,25 +1,26 @@
-import { counted, isolated } from '@fundbook/shared';
+import { counted, fundRoutes, isolated } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Button, Column, SectionLabel } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { ask } from '@/context/questions';
 import { toast } from '@/context/toasts';
-import { useAction } from '@/hooks/actions';
-import { useFundChange } from '@/hooks/funds';
+import { useAction } from '@/hooks/screen/actions';
+import { useFundChange } from '@/hooks/data/funds';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 /** The owner's ways to archive, unarchive and delete a fund. */
 export function FundLifecycle({ fund, leave }: { fund: ShownFund; leave(navigate: () => void): void }) {
   const changeFund = useFundChange();
   const isArchived = fund.status === 'archived';
+  const params = { id: fund.id };
   const name = isolated(fund.name);
 
   const toggleArchive = useAction(async () => {
     const message =
       'It becomes read-only for every member and leaves the totals. You can unarchive it at any time.';
     if (!isArchived && !(await ask({ title: `Archive ${name}?`, message, action: 'Archive' }))) return;
-    await changeFund(fund.id, ({ funds }) =>
-      funds.edit(fund.id, { status: isArchived ? 'active' : 'archived' }),
+    await changeFund(fund.id, ({ call }) =>
+      call(fundRoutes.edit, { params, body: { status: isArchived ? 'active' : 'archived' } }),
     );
     leave(() => router.dismissTo(`/fund/${fund.id}`));
   });
@@ -47,8 +48,8 @@ export function FundLifecycle({ fund, leave }: { fund: ShownFund; leave(navigate
       }))
     )
       return;
-    await changeFund(fund.id, async ({ funds }) => {
-      await funds.remove(fund.id);
+    await changeFund(fund.id, async ({ call }) => {
+      await call(fundRoutes.remove, { params });
       leave(() => router.dismissTo('/'));
     });
     toast(`${name} was deleted`);

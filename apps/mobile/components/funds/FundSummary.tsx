@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Banner, Icon, Inline, Money, Tap, Text, Tile } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { moneyText } from '@/lib/format';
-import { fundFacts } from '@/lib/fund-text';
+import { moneyText } from '@/lib/i18n/format';
+import { fundFacts } from '@/components/fund-gate/wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { MonthTiles } from './MonthTiles';
 

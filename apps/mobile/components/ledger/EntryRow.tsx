@@ -2,8 +2,8 @@ import { counted, isolated, type Hundredths } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { Badge, Column, Icon, Inline, Money, Row, Text, figuresAtEnd } from '@/components/ui';
-import { entryTitle, signedAmount } from '@/lib/entry-text';
-import { dotted, shortDayText } from '@/lib/format';
+import { entryTitle, signedAmount } from '@/components/entry-facts/wording';
+import { dotted, shortDayText } from '@/lib/i18n/format';
 import type { ShownEntry } from '@/lib/sync/overlay';
 
 interface EntryRowProps {

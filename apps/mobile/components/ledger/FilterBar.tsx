@@ -2,9 +2,9 @@ import { NO_CATEGORY, UNCATEGORISED, type EntryFilter } from '@fundbook/shared';
 import { useState } from 'react';
 import { Chip, Inline, PickerSheet, RangeSheet, optionsOf, rangeName, type Option } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
-import { useFundCategories } from '@/hooks/categories';
-import { useNameOf, usePeople } from '@/hooks/people';
-import { useToday } from '@/hooks/today';
+import { useFundCategories } from '@/hooks/data/categories';
+import { useNameOf, usePeople } from '@/hooks/data/people';
+import { useToday } from '@/hooks/screen/today';
 
 interface FilterBarProps {
   fundId: string;

@@ -1,6 +1,6 @@
 import { counted, netOf, type EntryFilter } from '@fundbook/shared';
 import { Card, Column, Inline, Money, Text } from '@/components/ui';
-import { useFilteredTotals } from '@/hooks/entries';
+import { useFilteredTotals } from '@/hooks/data/entries';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 export function FilteredTotals({ fund, filter }: { fund: ShownFund; filter: EntryFilter }) {

@@ -1,7 +1,7 @@
 import { distinctNames, isolated, type Candidate, type GrantedRole } from '@fundbook/shared';
 import { useState } from 'react';
 import { Button, Empty, Loaded, PickerField, Sheet, type Option } from '@/components/ui';
-import { useCandidates } from '@/hooks/invites';
+import { useCandidates } from '@/hooks/data/invites';
 import { RoleChoice } from './RoleChoice';
 
 interface AddMemberSheetProps {

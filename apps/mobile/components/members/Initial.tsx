@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
-import { themedStyles } from '@/hooks/theme';
+import { themedStyles } from '@/hooks/screen/theme';
 
 /** The first letter of a name, on a tinted disc. */
 export function Initial({ name }: { name: string }) {

@@ -6,10 +6,10 @@ import { SPACE } from '@/constants/theme';
 import { ask } from '@/context/questions';
 import { useSession } from '@/context/session';
 import { toast } from '@/context/toasts';
-import { useAction } from '@/hooks/actions';
-import { useFundChange } from '@/hooks/funds';
-import { revokeCode } from '@/hooks/invites';
-import { A_ROLE, inviteStatus, spacedCode } from '@/lib/member-text';
+import { useAction } from '@/hooks/screen/actions';
+import { useFundChange } from '@/hooks/data/funds';
+import { revokeCode } from '@/hooks/data/invites';
+import { A_ROLE, inviteStatus, spacedCode } from './wording';
 import { shareLink } from '@/lib/platform/share-link';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 

@@ -1,12 +1,20 @@
-import { LIMITS, counted, isolated, may, type GrantedRole } from '@fundbook/shared';
+import {
+  LIMITS,
+  counted,
+  inviteRoutes,
+  isolated,
+  may,
+  memberRoutes,
+  type GrantedRole,
+} from '@fundbook/shared';
 import { useState } from 'react';
 import { Button, Empty, Loaded, Sheet, Text, type Option } from '@/components/ui';
 import { toast } from '@/context/toasts';
-import { useAction } from '@/hooks/actions';
-import { useFundChange } from '@/hooks/funds';
-import { useInvites } from '@/hooks/invites';
-import { useIsOnline } from '@/hooks/online';
-import { A_ROLE } from '@/lib/member-text';
+import { useAction } from '@/hooks/screen/actions';
+import { useFundChange } from '@/hooks/data/funds';
+import { useInvites } from '@/hooks/data/invites';
+import { useIsOnline } from '@/hooks/screen/online';
+import { A_ROLE } from './wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { AddMemberSheet } from './AddMemberSheet';
 import { InviteCard } from './InviteCard';
@@ -30,11 +38,15 @@ export function Invites({ fund }: { fund: ShownFund }) {
   // A sheet closes first, or it would cover Subscription when the fund is full.
   const create = useAction(() => {
     close();
-    return changeFund(fund.id, (api) => api.invites.create(fund.id, role));
+    return changeFund(fund.id, ({ call }) =>
+      call(inviteRoutes.create, { params: { id: fund.id }, body: { role } }),
+    );
   });
   const add = useAction(async (person: Option<string>, role: GrantedRole) => {
     close();
-    await changeFund(fund.id, ({ members }) => members.add(fund.id, { userId: person.value, role }));
+    await changeFund(fund.id, ({ call }) =>
+      call(memberRoutes.add, { params: { id: fund.id }, body: { userId: person.value, role } }),
+    );
     toast(`${isolated(person.label)} is now ${A_ROLE[role]}`);
   });
 

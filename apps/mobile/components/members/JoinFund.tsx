@@ -1,5 +1,5 @@
 import { hasCode } from '@fundbook/api-client';
-import { joinInput, type InvitePreview } from '@fundbook/shared';
+import { inviteRoutes, joinInput, type InvitePreview } from '@fundbook/shared';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import {
@@ -17,11 +17,11 @@ import {
   Text,
 } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/labels';
-import { useAction } from '@/hooks/actions';
-import { useFundChange } from '@/hooks/funds';
-import { useInvitePreview } from '@/hooks/invites';
-import { messageOf } from '@/lib/format';
-import { A_ROLE, ROLE_POWERS } from '@/lib/member-text';
+import { useAction } from '@/hooks/screen/actions';
+import { useFundChange } from '@/hooks/data/funds';
+import { useInvitePreview } from '@/hooks/data/invites';
+import { messageOf } from '@/lib/i18n/format';
+import { A_ROLE, ROLE_POWERS } from './wording';
 
 function PreviewCard({ invite: { fundName, role, isMember } }: { invite: InvitePreview }) {
   return (
@@ -65,7 +65,7 @@ function JoinFund({ linkedCode }: { linkedCode: string }) {
       // Nobody joins a fund whose name they have not seen.
       if (!preview.data) return preview.refetch({ cancelRefetch: false });
       const { fundId } = preview.data;
-      await changeFund(fundId, ({ invites }) => invites.join(code));
+      await changeFund(fundId, ({ call }) => call(inviteRoutes.join, { params: { code } }));
       router.dismissTo(`/fund/${fundId}`);
     },
     (error) => setFailure(messageOf(error)),

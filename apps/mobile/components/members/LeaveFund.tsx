@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { Button, Column, PickerSheet, Sheet, Text } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/labels';
 import { SPACE } from '@/constants/theme';
-import type { Membership } from '@/hooks/membership';
-import { useNameOf } from '@/hooks/people';
+import type { Membership } from './membership-actions';
+import { useNameOf } from '@/hooks/data/people';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 interface LeaveFundProps {

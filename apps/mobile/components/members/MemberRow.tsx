@@ -1,7 +1,7 @@
 import type { Member } from '@fundbook/shared';
 import { Badge, Icon, Inline, Money, Row, Text } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/labels';
-import { hundredthsOf } from '@/lib/format';
+import { hundredthsOf } from '@/lib/i18n/format';
 import { Initial } from './Initial';
 
 interface MemberRowProps {

@@ -1,9 +1,9 @@
 import { localDayOf, may, type Member } from '@fundbook/shared';
 import { Button, Inline, Money, OfflineNote, Sheet, Text, Tile } from '@/components/ui';
 import { useAccount } from '@/context/account';
-import type { Membership } from '@/hooks/membership';
-import { dayText, dotted } from '@/lib/format';
-import { A_ROLE, ROLE_POWERS } from '@/lib/member-text';
+import type { Membership } from './membership-actions';
+import { dayText, dotted } from '@/lib/i18n/format';
+import { A_ROLE, ROLE_POWERS } from './wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 interface MemberSheetProps {

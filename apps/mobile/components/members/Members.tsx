@@ -13,9 +13,9 @@ import {
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/context/account';
-import { useMembership } from '@/hooks/membership';
-import { useIsOnline } from '@/hooks/online';
-import { useNameOf, usePeople } from '@/hooks/people';
+import { useMembership } from './membership-actions';
+import { useIsOnline } from '@/hooks/screen/online';
+import { useNameOf, usePeople } from '@/hooks/data/people';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { Invites } from './Invites';
 import { LeaveFund } from './LeaveFund';

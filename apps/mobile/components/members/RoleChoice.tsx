@@ -1,7 +1,7 @@
 import type { GrantedRole } from '@fundbook/shared';
 import { Field, Segments, optionsOf } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/labels';
-import { ROLE_POWERS } from '@/lib/member-text';
+import { ROLE_POWERS } from './wording';
 
 const OPTIONS = optionsOf<GrantedRole>({ viewer: ROLE_LABELS.viewer, editor: ROLE_LABELS.editor });
 

@@ -2,10 +2,10 @@ import { CLOSED_CONVERSATION, messageInput, type Conversation } from '@fundbook/
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, Column, FieldError, Inline, Input, OfflineNote } from '@/components/ui';
-import { useAction } from '@/hooks/actions';
-import { useSendMessage } from '@/hooks/messages';
-import { useDiscardGuard } from '@/hooks/navigation';
-import { messageOf } from '@/lib/format';
+import { useAction } from '@/hooks/screen/actions';
+import { useSendMessage } from '@/hooks/data/messages';
+import { useDiscardGuard } from '@/hooks/screen/navigation';
+import { messageOf } from '@/lib/i18n/format';
 
 /** The text stays in the box until the server has it. */
 export function Composer({ conversation, onSent }: { conversation: Conversation; onSent(): void }) {

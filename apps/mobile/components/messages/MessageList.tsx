@@ -4,9 +4,9 @@ import { FlatList, View } from 'react-native';
 import { Empty, Loaded, Loading, ReadFailure, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useAccount } from '@/context/account';
-import { useMessages, useOtherName } from '@/hooks/messages';
-import { themedStyles } from '@/hooks/theme';
-import { dotted, instantText } from '@/lib/format';
+import { useMessages, useOtherName } from '@/hooks/data/messages';
+import { themedStyles } from '@/hooks/screen/theme';
+import { dotted, instantText } from '@/lib/i18n/format';
 
 function Bubble({ message, otherName }: { message: Message; otherName: string }) {
   const styles = useStyles();

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { FlatList } from 'react-native';
 import { Button, Empty, Icon, Loaded, Row, Screen } from '@/components/ui';
-import { useConversation, useOtherName } from '@/hooks/messages';
-import { useRouteId } from '@/hooks/navigation';
+import { useConversation, useOtherName } from '@/hooks/data/messages';
+import { useRouteId } from '@/hooks/screen/navigation';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 

@@ -1,9 +1,9 @@
 import { localDayOf } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Button, Empty, IconTile, PagedList, Row, Screen, Text } from '@/components/ui';
-import { useConversations, useOtherName } from '@/hooks/messages';
-import { useToday } from '@/hooks/today';
-import { relativeDayText } from '@/lib/format';
+import { useConversations, useOtherName } from '@/hooks/data/messages';
+import { useToday } from '@/hooks/screen/today';
+import { relativeDayText } from '@/lib/i18n/format';
 
 export function Threads() {
   const conversations = useConversations();

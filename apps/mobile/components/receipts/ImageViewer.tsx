@@ -3,7 +3,7 @@ import { Image, Modal, ScrollView, View, useWindowDimensions } from 'react-nativ
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Inline, Text } from '@/components/ui';
 import { PALETTES, SPACE } from '@/constants/theme';
-import { useBrowserBack } from '@/hooks/browser-exits';
+import { useBrowserBack } from '@/hooks/screen/browser-exits';
 
 const ZOOM = 2.5;
 const BAR_HEIGHT = 56;

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { Banner, Button, Failure } from '@/components/ui';
-import type { usePhotoPicker } from '@/hooks/photos';
+import type { usePhotoPicker } from '@/hooks/screen/photos';
 
 /** A browser grants both permissions, so only phones reach the settings button. */
 export function PhotoPickerNote({

@@ -3,9 +3,9 @@ import { Image, StyleSheet } from 'react-native';
 import { Column, Icon, Tap } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
 import { toast } from '@/context/toasts';
-import { useReceiptUri, type ReceiptSource } from '@/hooks/receipts';
-import { themedStyles } from '@/hooks/theme';
-import { messageOf } from '@/lib/format';
+import { useReceiptUri, type ReceiptSource } from '@/hooks/data/receipts';
+import { themedStyles } from '@/hooks/screen/theme';
+import { messageOf } from '@/lib/i18n/format';
 import { ImageViewer } from './ImageViewer';
 
 export const THUMBNAIL_SIZE = 80;

@@ -1,9 +1,9 @@
 import { isolated, type ReportQuery } from '@fundbook/shared';
 import { useState } from 'react';
 import { Button, Failure, OfflineNote, Sheet, Text } from '@/components/ui';
-import { useAction } from '@/hooks/actions';
-import { useExport } from '@/hooks/reports';
-import { dotted, messageOf, rangeText } from '@/lib/format';
+import { useAction } from '@/hooks/screen/actions';
+import { useExport } from '@/hooks/data/reports';
+import { dotted, messageOf, rangeText } from '@/lib/i18n/format';
 import type { FundLabel } from '@/lib/sync/pending-change';
 
 const FILES = [

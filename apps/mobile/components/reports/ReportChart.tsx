@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Chart, Swatch } from '@/components/charts/Chart';
 import { Card, Column, Inline, SectionLabel, Text } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
-import { useColors } from '@/hooks/theme';
-import { charted, flowBarShapes } from '@/lib/report-chart';
+import { useColors } from '@/hooks/screen/theme';
+import { charted, flowBarShapes } from './chart-bars';
 import { rowInWords } from './ReportTable';
 
 const ROW_HEIGHT = 28;

@@ -2,8 +2,8 @@ import { toHundredths, type Report, type ReportRow } from '@fundbook/shared';
 import { View, useWindowDimensions } from 'react-native';
 import { Column, Inline, Money, Text } from '@/components/ui';
 import { COLUMN, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/theme';
-import { moneyText } from '@/lib/format';
+import { themedStyles } from '@/hooks/screen/theme';
+import { moneyText } from '@/lib/i18n/format';
 
 type Amounts = Report['totals'];
 

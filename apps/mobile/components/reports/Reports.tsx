@@ -19,10 +19,10 @@ import {
   rangeName,
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/online';
-import { usePendingChanges } from '@/hooks/pending';
-import { useReport } from '@/hooks/reports';
-import { useToday } from '@/hooks/today';
+import { useIsOnline } from '@/hooks/screen/online';
+import { usePendingChanges } from '@/hooks/data/pending';
+import { useReport } from '@/hooks/data/reports';
+import { useToday } from '@/hooks/screen/today';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { isEntryChange, isUnsent } from '@/lib/sync/pending-change';
 import { ExportSheet } from './ExportSheet';

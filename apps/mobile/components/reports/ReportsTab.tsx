@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button, Empty, Loaded, PickerField, Screen } from '@/components/ui';
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
-import { useDashboard } from '@/hooks/funds';
-import { dotted } from '@/lib/format';
+import { useDashboard } from '@/hooks/data/funds';
+import { dotted } from '@/lib/i18n/format';
 import { Reports } from './Reports';
 
 export function ReportsTab() {

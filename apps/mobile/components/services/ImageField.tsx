@@ -1,7 +1,7 @@
 import type { Listing } from '@fundbook/shared';
 import { PhotoPickerNote } from '@/components/receipts/PhotoPickerNote';
 import { Button, Field, Inline } from '@/components/ui';
-import type { usePhotoPicker } from '@/hooks/photos';
+import type { usePhotoPicker } from '@/hooks/screen/photos';
 import { ImageBand, ListingImage } from './ListingImage';
 
 /** A picked photo's URI, null to remove the saved image, or undefined to keep it. */

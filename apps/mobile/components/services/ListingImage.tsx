@@ -3,7 +3,7 @@ import { Image, StyleSheet } from 'react-native';
 import { ImageViewer } from '@/components/receipts/ImageViewer';
 import { Loaded, Tap } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
-import { useListingImage } from '@/hooks/listings';
+import { useListingImage } from '@/hooks/data/listings';
 
 const HEIGHT = 200;
 const LABEL = 'Service image';

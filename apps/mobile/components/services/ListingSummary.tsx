@@ -1,6 +1,6 @@
 import { isolated, type Listing, type ListingCategory } from '@fundbook/shared';
 import { Badge, Column, IconTile, Inline, Text, type IconName } from '@/components/ui';
-import { dotted } from '@/lib/format';
+import { dotted } from '@/lib/i18n/format';
 
 const CATEGORY_ICONS: Record<ListingCategory, IconName> = {
   Repairs: 'wrench',

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Button, Card, Chips, Column, Empty, Input, Screen, Text, type Option } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useListings } from '@/hooks/listings';
-import { useSettled } from '@/hooks/settled';
+import { useListings } from '@/hooks/data/listings';
+import { useSettled } from '@/hooks/screen/settled';
 import { ListingCards } from './ListingCards';
 import { ListingSummary } from './ListingSummary';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { ADD_BUTTON_ROOM, AddButton, Card, Empty, OfflineNote, Screen, Tap } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useListings } from '@/hooks/listings';
-import { useIsOnline } from '@/hooks/online';
+import { useListings } from '@/hooks/data/listings';
+import { useIsOnline } from '@/hooks/screen/online';
 import { ListingCards } from './ListingCards';
 import { ListingSummary } from './ListingSummary';
 import { ProviderActions } from './ProviderActions';

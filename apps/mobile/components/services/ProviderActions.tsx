@@ -1,10 +1,10 @@
-import { LIMITS, REVIEW_NOTICES, type Listing } from '@fundbook/shared';
+import { LIMITS, REVIEW_NOTICES, listingRoutes, type Listing } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Banner, Button, Inline, Text } from '@/components/ui';
 import { toast } from '@/context/toasts';
-import { useAction } from '@/hooks/actions';
-import { useListingChange } from '@/hooks/listings';
-import { instantText } from '@/lib/format';
+import { useAction } from '@/hooks/screen/actions';
+import { useListingChange } from '@/hooks/data/listings';
+import { instantText } from '@/lib/i18n/format';
 
 /** What its provider can do with a listing. */
 export function ProviderActions({ listing }: { listing: Listing }) {
@@ -12,11 +12,16 @@ export function ProviderActions({ listing }: { listing: Listing }) {
   const isPublished = listing.status === 'published';
   const changeListing = useListingChange();
   const toggle = useAction(async () => {
-    await changeListing(({ edit }) => edit(id, { status: isPublished ? 'unpublished' : 'published' }));
+    await changeListing(({ call }) =>
+      call(listingRoutes.edit, {
+        params: { id },
+        body: { status: isPublished ? 'unpublished' : 'published' },
+      }),
+    );
     toast(isPublished ? 'Unpublished. Only you can see it now.' : 'Published');
   });
   const promotion = useAction(async () => {
-    await changeListing(({ promote }) => promote(id));
+    await changeListing(({ call }) => call(listingRoutes.promote, { params: { id } }));
     toast(`Promoted for ${LIMITS.promotionDays} days`);
   });
 

@@ -1,13 +1,13 @@
 import { hasCode } from '@fundbook/api-client';
-import type { Listing } from '@fundbook/shared';
+import { conversationRoutes, listingRoutes, type Listing } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Button, Card, Fact, Loaded, OfflineNote, Screen, SectionLabel, Text } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import { ask } from '@/context/questions';
 import { toast } from '@/context/toasts';
-import { useAction } from '@/hooks/actions';
-import { useListing, useListingChange } from '@/hooks/listings';
-import { useRouteId } from '@/hooks/navigation';
+import { useAction } from '@/hooks/screen/actions';
+import { useListing, useListingChange } from '@/hooks/data/listings';
+import { useRouteId } from '@/hooks/screen/navigation';
 import { ListingImage } from './ListingImage';
 import { ListingSummary } from './ListingSummary';
 import { ProviderActions } from './ProviderActions';
@@ -16,7 +16,7 @@ import { UnavailableService } from './UnavailableService';
 function MessageButton({ listingId }: { listingId: string }) {
   const { api } = useAccount().sync;
   const { run, isBusy } = useAction(async () => {
-    const { id } = await api.conversations.open(listingId);
+    const { id } = await api.call(conversationRoutes.open, { body: { listingId } });
     router.push(`/thread/${id}`);
   });
   return <Button label="Message provider" icon="comment" needsServer busy={isBusy} onPress={run} />;
@@ -32,7 +32,7 @@ function ReportButton({ listingId }: { listingId: string }) {
       isDestructive: true,
     });
     if (!isSure) return;
-    await changeListing(({ report }) => report(listingId));
+    await changeListing(({ call }) => call(listingRoutes.report, { params: { id: listingId } }));
     toast('Report sent. Thank you.');
   });
   return <Button kind="dangerLink" icon="flag" label="Report" needsServer busy={isBusy} onPress={run} />;

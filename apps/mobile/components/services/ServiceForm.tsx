@@ -1,5 +1,5 @@
 import { hasCode } from '@fundbook/api-client';
-import { LISTING_CATEGORIES, listingInput, type Listing } from '@fundbook/shared';
+import { LISTING_CATEGORIES, listingInput, listingRoutes, type Listing } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -19,11 +19,11 @@ import {
 } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
-import { useSubmit } from '@/hooks/actions';
-import { useLeaveWhenDone } from '@/hooks/focus';
-import { useListing, useListingChange } from '@/hooks/listings';
-import { goBack, useDiscardGuard, useRouteId } from '@/hooks/navigation';
-import { usePhotoPicker } from '@/hooks/photos';
+import { useSubmit } from '@/hooks/screen/actions';
+import { useLeaveWhenDone } from '@/hooks/screen/focus';
+import { useListing, useListingChange } from '@/hooks/data/listings';
+import { goBack, useDiscardGuard, useRouteId } from '@/hooks/screen/navigation';
+import { usePhotoPicker } from '@/hooks/screen/photos';
 import { imagePartOf } from '@/lib/platform/image-part';
 import { ImageField, type ImageEdit } from './ImageField';
 import { UnavailableService } from './UnavailableService';
@@ -54,16 +54,19 @@ function ServiceForm({ listing }: { listing?: Listing }) {
   );
   const changeListing = useListingChange();
 
-  const { submit, isBusy, failure } = useSubmit(form, async (input, publishes: boolean) => {
+  const { submit, isBusy, failure } = useSubmit(form, async (body, publishes: boolean) => {
     const typed = { ...form.getValues() };
-    await changeListing(async (listings) => {
-      const { id } = await (savedId ? listings.edit(savedId, input) : listings.create(input));
+    await changeListing(async ({ call }) => {
+      const { id } = await (savedId
+        ? call(listingRoutes.edit, { params: { id: savedId }, body })
+        : call(listingRoutes.create, { body }));
+      const params = { id };
       setSavedId(id);
       form.reset(typed, { keepValues: true });
-      if (image) await listings.setImage(id, await imagePartOf(image));
-      if (image === null) await listings.removeImage(id);
+      if (image) await call(listingRoutes.setImage, { params, file: await imagePartOf(image) });
+      if (image === null) await call(listingRoutes.removeImage, { params });
       setImage(undefined);
-      if (publishes) await listings.edit(id, { status: 'published' });
+      if (publishes) await call(listingRoutes.edit, { params, body: { status: 'published' } });
     });
     toast(publishes ? 'Published' : 'Saved');
     leave(back);

@@ -1,22 +1,22 @@
-import { passwordChangeInput } from '@fundbook/shared';
+import { accountRoutes, passwordChangeInput } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { PasswordInput } from '@/components/auth/PasswordInput';
 import { Button, Failure, OfflineNote, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
-import { useSubmit } from '@/hooks/actions';
-import { goBack, useDiscardGuard } from '@/hooks/navigation';
+import { useSubmit } from '@/hooks/screen/actions';
+import { goBack, useDiscardGuard } from '@/hooks/screen/navigation';
 
 export function ChangePassword() {
-  const { account } = useAccount().sync.api;
+  const { api } = useAccount().sync;
   const form = useForm({
     resolver: zodResolver(passwordChangeInput),
     defaultValues: { currentPassword: '', password: '' },
   });
   const leave = useDiscardGuard(form.formState.isDirty);
   const { submit, isBusy, failure } = useSubmit(form, async (input) => {
-    await account.changePassword(input);
+    await api.call(accountRoutes.changePassword, { body: input });
     leave(() => goBack('/settings'));
     toast('Your password was changed');
   });

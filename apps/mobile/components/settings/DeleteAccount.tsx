@@ -6,9 +6,9 @@ import { useAccount } from '@/context/account';
 import { ask } from '@/context/questions';
 import { deleteAccount } from '@/context/session';
 import { toast } from '@/context/toasts';
-import { useAction } from '@/hooks/actions';
-import { useDashboard } from '@/hooks/funds';
-import { messageOf } from '@/lib/format';
+import { useAction } from '@/hooks/screen/actions';
+import { useDashboard } from '@/hooks/data/funds';
+import { messageOf } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { LinkRow } from './LinkRow';
 

@@ -1,6 +1,6 @@
 import { ProfileForm } from '@/components/auth/ProfileForm';
 import { useAccount } from '@/context/account';
-import { goBack } from '@/hooks/navigation';
+import { goBack } from '@/hooks/screen/navigation';
 
 export function EditProfile() {
   const { displayName, defaultCurrency } = useAccount().user;

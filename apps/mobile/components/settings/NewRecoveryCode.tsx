@@ -1,4 +1,4 @@
-import { passwordCheckInput } from '@fundbook/shared';
+import { accountRoutes, passwordCheckInput } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,17 +6,17 @@ import { PasswordInput } from '@/components/auth/PasswordInput';
 import { RecoveryCodeCard } from '@/components/auth/RecoveryCodeCard';
 import { Button, Failure, OfflineNote, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/context/account';
-import { useSubmit } from '@/hooks/actions';
-import { goBack } from '@/hooks/navigation';
+import { useSubmit } from '@/hooks/screen/actions';
+import { goBack } from '@/hooks/screen/navigation';
 
 const SCREEN = { kind: 'form', title: 'New recovery code', parent: '/settings' } as const;
 
 export function NewRecoveryCode() {
-  const { account } = useAccount().sync.api;
+  const { api } = useAccount().sync;
   const [code, setCode] = useState<string>();
   const form = useForm({ resolver: zodResolver(passwordCheckInput), defaultValues: { currentPassword: '' } });
   const { submit, isBusy, failure } = useSubmit(form, async (input) =>
-    setCode((await account.replaceRecoveryCode(input)).recoveryCode),
+    setCode((await api.call(accountRoutes.replaceRecoveryCode, { body: input })).recoveryCode),
   );
 
   if (code) {

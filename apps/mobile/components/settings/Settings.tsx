@@ -2,9 +2,9 @@ import { counted, localDayOf, type User } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Button, Card, Screen, SectionLabel } from '@/components/ui';
 import { useAccount } from '@/context/account';
-import { useSignOut } from '@/hooks/account';
-import { usePendingChanges } from '@/hooks/pending';
-import { dayText } from '@/lib/format';
+import { useSignOut } from '@/hooks/data/account';
+import { usePendingChanges } from '@/hooks/data/pending';
+import { dayText } from '@/lib/i18n/format';
 import { isUnsent } from '@/lib/sync/pending-change';
 import { LinkRow } from './LinkRow';
 

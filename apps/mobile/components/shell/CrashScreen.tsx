@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { View } from 'react-native';
 import { Button, Empty } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useColors } from '@/hooks/theme';
+import { useColors } from '@/hooks/screen/theme';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (

@@ -2,8 +2,8 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 import { Icon, Tap, Text, type IconName } from '@/components/ui';
 import { COLUMN, SPACE } from '@/constants/theme';
-import { useCoveredProps } from '@/hooks/navigation';
-import { themedStyles } from '@/hooks/theme';
+import { useCoveredProps } from '@/hooks/screen/navigation';
+import { themedStyles } from '@/hooks/screen/theme';
 
 const TABS: { route: string; label: string; icon: IconName }[] = [
   { route: 'index', label: 'Dashboard', icon: 'home' },

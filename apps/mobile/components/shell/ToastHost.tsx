@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Inline, Tap, Text } from '@/components/ui';
 import { COLUMN, RADIUS, SPACE, TARGET } from '@/constants/theme';
 import { dismissToast, useToast } from '@/context/toasts';
-import { themedStyles } from '@/hooks/theme';
+import { themedStyles } from '@/hooks/screen/theme';
 
 /** Clear of the tab bar, a form's Save button and the add button. */
 const ABOVE_CONTROLS = 140;

@@ -3,11 +3,11 @@ import { useEffect, useState } from 'react';
 import { Banner, Button, Failure, Loaded, OfflineNote, Screen, Segments, Text } from '@/components/ui';
 import { toast } from '@/context/toasts';
 import { usePlanLimit } from '@/context/plan-limit';
-import { useAction } from '@/hooks/actions';
-import { useBilling } from '@/hooks/billing';
-import { useLeaveWhenDone } from '@/hooks/focus';
-import { goBack } from '@/hooks/navigation';
-import { dotted, instantText, messageOf, moneyText } from '@/lib/format';
+import { useAction } from '@/hooks/screen/actions';
+import { useBilling } from '@/hooks/data/billing';
+import { useLeaveWhenDone } from '@/hooks/screen/focus';
+import { goBack } from '@/hooks/screen/navigation';
+import { dotted, instantText, messageOf, moneyText } from '@/lib/i18n/format';
 import { Tiers } from './Tiers';
 
 function purchaseFailure(error: unknown): string {

@@ -1,7 +1,7 @@
 import { FREE_PLAN, LIMITS, counted, type PlanState } from '@fundbook/shared';
 import type { ReactNode } from 'react';
 import { Badge, Card, Icon, Inline, Text } from '@/components/ui';
-import { instantText } from '@/lib/format';
+import { instantText } from '@/lib/i18n/format';
 
 const FREE = [
   counted(FREE_PLAN.funds, 'active fund'),

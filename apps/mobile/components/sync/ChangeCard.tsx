@@ -1,11 +1,11 @@
 import { isolated } from '@fundbook/shared';
 import { router } from 'expo-router';
-import { EntryFacts } from '@/components/entries/EntryFacts';
+import { EntryFacts } from '@/components/entry-facts/EntryFacts';
 import { ReceiptThumbnail } from '@/components/receipts/ReceiptThumbnail';
 import { Badge, Button, Card, Column, Failure, Inline, Money, Text, figuresAtEnd } from '@/components/ui';
-import { usePendingChanges, useSettling } from '@/hooks/pending';
-import { entryTitle, signedAmount } from '@/lib/entry-text';
-import { dotted } from '@/lib/format';
+import { usePendingChanges, useSettling } from '@/hooks/data/pending';
+import { entryTitle, signedAmount } from '@/components/entry-facts/wording';
+import { dotted } from '@/lib/i18n/format';
 import { unsentChangesTo, type PendingChange } from '@/lib/sync/pending-change';
 import { ConflictBanner } from './ConflictBanner';
 

@@ -1,9 +1,9 @@
 import { isolated, type Entry, type EntrySnapshot } from '@fundbook/shared';
 import { Banner, Button, Column, Inline, Text } from '@/components/ui';
-import { useSettling } from '@/hooks/pending';
-import { useNameOf } from '@/hooks/people';
-import { ENTRY_FIELDS, entryTitle, fieldsChanged, linesText } from '@/lib/entry-text';
-import { dotted } from '@/lib/format';
+import { useSettling } from '@/hooks/data/pending';
+import { useNameOf } from '@/hooks/data/people';
+import { ENTRY_FIELDS, entryTitle, fieldsChanged, linesText } from '@/components/entry-facts/wording';
+import { dotted } from '@/lib/i18n/format';
 import type { EntryChange } from '@/lib/sync/pending-change';
 import { reapplied } from '@/lib/sync/writes';
 

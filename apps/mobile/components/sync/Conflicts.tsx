@@ -1,4 +1,4 @@
-import { usePendingChanges } from '@/hooks/pending';
+import { usePendingChanges } from '@/hooks/data/pending';
 import { ChangeCard } from './ChangeCard';
 
 /** More than this would bury the ledger. The rest follow as these are settled. */

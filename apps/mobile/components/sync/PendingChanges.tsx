@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { Empty, Screen, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { usePendingChanges } from '@/hooks/pending';
+import { usePendingChanges } from '@/hooks/data/pending';
 import { isStuck, isUnsent } from '@/lib/sync/pending-change';
 import { ChangeCard } from './ChangeCard';
 

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Inline, Tap, Text, type IconName } from '@/components/ui';
 import { COLUMN, SPACE, type Notice } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/online';
-import { usePendingChanges } from '@/hooks/pending';
-import { useColors } from '@/hooks/theme';
+import { useIsOnline } from '@/hooks/screen/online';
+import { usePendingChanges } from '@/hooks/data/pending';
+import { useColors } from '@/hooks/screen/theme';
 import { isStuck, isUnsent, type PendingChange } from '@/lib/sync/pending-change';
 
 /** A save with its receipts passes too quickly to be worth moving the page for. */

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/online';
-import { themedStyles, useColors } from '@/hooks/theme';
+import { useIsOnline } from '@/hooks/screen/online';
+import { themedStyles, useColors } from '@/hooks/screen/theme';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text, colorOf, type Tone } from './Text';

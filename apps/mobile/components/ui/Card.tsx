@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/theme';
+import { themedStyles } from '@/hooks/screen/theme';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';

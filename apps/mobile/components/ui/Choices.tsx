@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/theme';
+import { themedStyles } from '@/hooks/screen/theme';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Tap, type TapProps } from './Tap';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@fundbook/shared';
 import type { CSSProperties } from 'react';
 import { RADIUS, SPACE, TARGET, TYPE } from '@/constants/theme';
-import { useColors, useScheme } from '@/hooks/theme';
+import { useColors, useScheme } from '@/hooks/screen/theme';
 import type { DateFieldProps } from './DateField';
 import { Field } from './Field';
 

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE, TARGET, TYPE } from '@/constants/theme';
-import { themedStyles, useColors } from '@/hooks/theme';
+import { themedStyles, useColors } from '@/hooks/screen/theme';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Tap } from './Tap';

@@ -1,6 +1,6 @@
 import FontAwesome from '@expo/vector-icons/FontAwesome';
 import type { ComponentProps } from 'react';
-import { useColors } from '@/hooks/theme';
+import { useColors } from '@/hooks/screen/theme';
 import { colorOf, type Tone } from './Text';
 
 export type IconName = ComponentProps<typeof FontAwesome>['name'];

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { hundredthsOf, moneyText, type MoneyValue } from '@/lib/format';
+import { hundredthsOf, moneyText, type MoneyValue } from '@/lib/i18n/format';
 import { FitText, type FitTextProps } from './FitText';
 import type { Tone } from './Text';
 

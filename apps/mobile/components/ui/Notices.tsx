@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, type Notice } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/online';
-import { useColors } from '@/hooks/theme';
+import { useIsOnline } from '@/hooks/screen/online';
+import { useColors } from '@/hooks/screen/theme';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';

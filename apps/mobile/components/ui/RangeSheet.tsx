@@ -10,8 +10,8 @@ import {
 } from '@fundbook/shared';
 import { useState } from 'react';
 import * as z from 'zod';
-import { useToday } from '@/hooks/today';
-import { rangeText } from '@/lib/format';
+import { useToday } from '@/hooks/screen/today';
+import { rangeText } from '@/lib/i18n/format';
 import { Button } from './Button';
 import { Chips } from './Choices';
 import { DateField } from './DateField';

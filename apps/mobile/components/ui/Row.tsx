@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/theme';
+import { themedStyles } from '@/hooks/screen/theme';
 import { Column, Inline } from './Layout';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';

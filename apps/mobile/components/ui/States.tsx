@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/theme';
-import { messageOf } from '@/lib/format';
+import { themedStyles } from '@/hooks/screen/theme';
+import { messageOf } from '@/lib/i18n/format';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
 import { TYPE, type Colors, type Notice } from '@/constants/theme';
-import { useColors } from '@/hooks/theme';
+import { useColors } from '@/hooks/screen/theme';
 
 export type Tone = 'text' | 'secondary' | 'muted' | 'link' | 'income' | 'expense' | 'onFill' | Notice;
 

@@ -1,3 +1,3 @@
-import type { ImagePart } from '@fundbook/api-client';
+import type { FilePart } from '@fundbook/api-client';
 
-export const imagePartOf = async (uri: string): Promise<ImagePart> => (await fetch(uri)).blob();
+export const imagePartOf = async (uri: string): Promise<FilePart> => (await fetch(uri)).blob();

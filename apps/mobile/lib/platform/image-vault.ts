@@ -1,7 +1,7 @@
 import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
-import { jpegUri } from '../jpeg-uri';
-import type { ImageVault } from '../sync/device';
+import { jpegUri } from './jpeg-uri';
+import type { ImageVault } from './device';
 import { keychain } from './keychain';
 import { UPLOADS_FOLDER, dropPhotoCopy } from './photo-copies';
 

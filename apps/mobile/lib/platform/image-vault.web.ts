@@ -1,6 +1,6 @@
 import { createStore, del, get, set } from 'idb-keyval';
-import { jpegUri } from '../jpeg-uri';
-import type { ImageVault } from '../sync/device';
+import { jpegUri } from './jpeg-uri';
+import type { ImageVault } from './device';
 
 const store = createStore('fundbook', 'queued-receipts');
 

@@ -1,4 +1,4 @@
-import type { TabChannel } from '../sync/device';
+import type { TabChannel } from './device';
 
 export function openTabChannel<T>(name: string, hear: (message: T) => void): TabChannel<T> {
   const channel = new BroadcastChannel(name);

@@ -1,8 +1,8 @@
-import { createApi, hasCode, type Connection } from '@fundbook/api-client';
+import { hasCode, type Connection } from '@fundbook/api-client';
 import type { Entry, Fund, LiveMessage } from '@fundbook/shared';
 import { QueryClient } from '@tanstack/react-query';
 import { ChangeStore } from './change-store';
-import type { Device } from './device';
+import type { Device } from '@/lib/platform/device';
 import { LiveConnection } from './live-connection';
 import { Outbox } from './outbox';
 import { isUnsent } from './pending-change';
@@ -37,7 +37,7 @@ function createQueryClient(): QueryClient {
 
 /** Everything that one account has on the device. Nothing in it is shared with another account. */
 export async function startAccountSync({ userId, origin, connection, device, onFundLost }: SyncOptions) {
-  const api = createApi(connection);
+  const { api } = connection;
   const client = createQueryClient();
   const store = new ChangeStore(device, userId);
   const sender = new Sender(store, api, device);

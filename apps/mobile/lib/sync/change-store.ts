@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Device, TabChannel } from './device';
+import type { Device, TabChannel } from '@/lib/platform/device';
 import { QUEUE_FORMAT, isUnsent, type PendingChange } from './pending-change';
 
 interface Update {

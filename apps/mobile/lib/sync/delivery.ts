@@ -1,17 +1,28 @@
 import { hasCode, type FundbookApi } from '@fundbook/api-client';
-import { contentOf, editsBetween, type EntryWrite } from '@fundbook/shared';
-import type { ImageVault } from './device';
+import {
+  activityRoutes,
+  contentOf,
+  editsBetween,
+  entryRoutes,
+  receiptRoutes,
+  type EntryWrite,
+} from '@fundbook/shared';
+import type { ImageVault } from '@/lib/platform/device';
 import type { EntryChange, PendingChange } from './pending-change';
 
 function writeEntry(
-  { entries }: FundbookApi,
+  { call }: FundbookApi,
   { id: key, fund, payload: { entry, before } }: EntryChange,
 ): Promise<EntryWrite> {
-  if (!before)
-    return entries.create(entry.fundId, { ...contentOf(entry), id: entry.id, currency: fund.currency }, key);
-  if (entry.deleted) return entries.remove(entry.id, before.version, key);
-  if (before.deleted) return entries.restore(entry.id, before.version, key);
-  return entries.edit(entry.id, { ...editsBetween(before, entry), version: before.version }, key);
+  if (!before) {
+    const body = { ...contentOf(entry), id: entry.id, currency: fund.currency };
+    return call(entryRoutes.create, { params: { id: fund.id }, body, key });
+  }
+  const request = { params: { id: entry.id }, key };
+  const { version } = before;
+  if (entry.deleted) return call(entryRoutes.remove, { ...request, query: { version } });
+  if (before.deleted) return call(entryRoutes.restore, { ...request, body: { version } });
+  return call(entryRoutes.edit, { ...request, body: { ...editsBetween(before, entry), version } });
 }
 
 /** Sends a change, and answers the fund's revision at which it took effect. */
@@ -19,12 +30,17 @@ export async function deliver(api: FundbookApi, images: ImageVault, change: Pend
   const key = change.id;
   if (change.table === 'entries') return (await writeEntry(api, change)).revision;
   if (change.op === 'insert') {
-    return (await images.upload(key, (image) => api.receipts.add(change.payload.entry.id, image, key)))
-      .revision;
+    return (
+      await images.upload(key, (file) =>
+        api.call(receiptRoutes.add, { params: { id: change.payload.entry.id }, file, key }),
+      )
+    ).revision;
   }
-  await api.receipts.remove(change.payload.receiptId, key).catch((error: unknown) => {
-    // Someone else removed it first, which comes to the same.
-    if (!hasCode(error, 'not_found')) throw error;
-  });
-  return (await api.entries.appliedKeys([key])).items[0]?.revision ?? 0;
+  await api
+    .call(receiptRoutes.remove, { params: { id: change.payload.receiptId }, key })
+    .catch((error: unknown) => {
+      // Someone else removed it first, which comes to the same.
+      if (!hasCode(error, 'not_found')) throw error;
+    });
+  return (await api.call(activityRoutes.appliedKeys, { query: { keys: [key] } })).items[0]?.revision ?? 0;
 }

@@ -2,6 +2,7 @@ import type { FundbookApi } from '@fundbook/api-client';
 import {
   LIMITS,
   entryNet,
+  entryRoutes,
   matchesFilter,
   netOf,
   newestFirst,
@@ -51,13 +52,13 @@ interface LedgerRequest {
 
 /** Brings a ledger up to date by reading only what has changed, however many pages are loaded. */
 export async function readLedger(
-  { entries }: FundbookApi,
+  { call }: FundbookApi,
   { fundId, filter, loaded, wantsMore, seen }: LedgerRequest,
 ): Promise<Ledger> {
   async function fromTheTop(): Promise<Ledger> {
     const wanted = (loaded?.entries.length ?? 0) + (wantsMore ? LIMITS.pageSize : 0);
     const limit = Math.min(Math.max(wanted, LIMITS.pageSize), LIMITS.largestPage);
-    const page = await entries.list(fundId, { ...filter, limit });
+    const page = await call(entryRoutes.list, { params: { id: fundId }, query: { ...filter, limit } });
     seen.push(...page.items);
     return { revision: page.revision, balance: page.balance, entries: page.items, end: endOf(page) };
   }
@@ -65,15 +66,21 @@ export async function readLedger(
 
   let ledger = loaded;
   if (wantsMore && loaded.end) {
-    const page = await entries.list(fundId, {
-      ...filter,
-      cursor: loaded.end.cursor,
-      limit: 2 * LIMITS.pageSize,
+    const page = await call(entryRoutes.list, {
+      params: { id: fundId },
+      query: {
+        ...filter,
+        cursor: loaded.end.cursor,
+        limit: 2 * LIMITS.pageSize,
+      },
     });
     ledger = { ...loaded, entries: [...loaded.entries, ...page.items], end: endOf(page) };
     if (page.revision === loaded.revision) return ledger;
   }
-  const { items, revision, balance } = await entries.changesSince(fundId, loaded.revision);
+  const { items, revision, balance } = await call(entryRoutes.changes, {
+    params: { id: fundId },
+    query: { since: loaded.revision },
+  });
   seen.push(...(items ?? []));
   return items ? { ...ledger, revision, balance, entries: withChanged(ledger, items, filter) } : fromTheTop();
 }

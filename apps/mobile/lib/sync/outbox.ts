@@ -1,6 +1,6 @@
 import type { Entry } from '@fundbook/shared';
 import type { ChangeStore } from './change-store';
-import type { Device } from './device';
+import type { Device } from '@/lib/platform/device';
 import {
   QUEUE_FORMAT,
   isStuck,

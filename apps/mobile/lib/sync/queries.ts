@@ -1,5 +1,11 @@
-import type { FundbookApi } from '@fundbook/api-client';
-import { localDayOf, type EntryFilter } from '@fundbook/shared';
+import { everyPage, type FundbookApi } from '@fundbook/api-client';
+import {
+  categoryRoutes,
+  dashboardRoutes,
+  localDayOf,
+  memberRoutes,
+  type EntryFilter,
+} from '@fundbook/shared';
 import { hashKey, queryOptions, type Query } from '@tanstack/react-query';
 import { readLedger, type Ledger } from './ledger';
 import type { Sender } from './sender';
@@ -45,13 +51,16 @@ export function createQueries(api: FundbookApi, sender: Sender) {
     dashboard: queryOptions({
       ...kept,
       queryKey: DASHBOARD_KEY,
-      queryFn: () => sender.readExactly(() => api.funds.dashboard(localDayOf(new Date()))),
+      queryFn: () =>
+        sender.readExactly(() =>
+          api.call(dashboardRoutes.read, { query: { today: localDayOf(new Date()) } }),
+        ),
     }),
     categories: (fundId: string) =>
       queryOptions({
         ...kept,
         queryKey: fundKey(fundId, 'categories'),
-        queryFn: () => api.categories.all(fundId),
+        queryFn: () => everyPage((query) => api.call(categoryRoutes.list, { params: { id: fundId }, query })),
       }),
     /** Members, then former members. */
     people: (fundId: string) =>
@@ -59,7 +68,15 @@ export function createQueries(api: FundbookApi, sender: Sender) {
         ...kept,
         queryKey: fundKey(fundId, 'people'),
         queryFn: async () =>
-          (await Promise.all([false, true].map((former) => api.members.all(fundId, { former })))).flat(),
+          (
+            await Promise.all(
+              [false, true].map((former) =>
+                everyPage((page) =>
+                  api.call(memberRoutes.list, { params: { id: fundId }, query: { ...page, former } }),
+                ),
+              ),
+            )
+          ).flat(),
       }),
   };
 }

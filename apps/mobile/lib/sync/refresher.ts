@@ -1,6 +1,6 @@
 import type { Dashboard, Fund } from '@fundbook/shared';
 import type { Query, QueryClient, QueryFilters } from '@tanstack/react-query';
-import type { Device } from './device';
+import type { Device } from '@/lib/platform/device';
 import { DASHBOARD_KEY, fundKey, isKeptOffline, revisionIn, type Queries } from './queries';
 
 /** The least time between two reads of one thing, so that a burst of changes stays within the request limit. */

@@ -1,8 +1,8 @@
 import { RequestFailure, hasCode, type FundbookApi } from '@fundbook/api-client';
-import type { Entry } from '@fundbook/shared';
+import { activityRoutes, type Entry } from '@fundbook/shared';
 import type { ChangeStore } from './change-store';
 import { deliver } from './delivery';
-import type { Device } from './device';
+import type { Device } from '@/lib/platform/device';
 import { MOST_ATTEMPTS, isUnsent, standing, unsentChangesTo, type PendingChange } from './pending-change';
 
 const LONGEST_WAIT_MS = 30_000;
@@ -55,7 +55,9 @@ export class Sender {
   async settleDoubts(): Promise<void> {
     const keys = this.store.all.filter((change) => change.inDoubt && isUnsent(change)).map(({ id }) => id);
     for (let start = 0; start < keys.length; start += KEYS_PER_QUESTION) {
-      const { items } = await this.api.entries.appliedKeys(keys.slice(start, start + KEYS_PER_QUESTION));
+      const { items } = await this.api.call(activityRoutes.appliedKeys, {
+        query: { keys: keys.slice(start, start + KEYS_PER_QUESTION) },
+      });
       for (const { key, revision } of items) await this.markApplied(key, revision);
       if (items.length > 0) this.wake();
     }

@@ -1,7 +1,7 @@
 import type { Dashboard } from '@fundbook/shared';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { ChangeStore } from './change-store';
-import type { Device } from './device';
+import type { Device } from '@/lib/platform/device';
 import { firstPageOf, type Ledger } from './ledger';
 import { DASHBOARD_KEY, fundKey, isKeptOffline, revisionIn } from './queries';
 

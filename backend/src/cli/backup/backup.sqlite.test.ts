@@ -13,7 +13,7 @@ import {
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { mediaPath } from '../../common/media/directory-store';
-import { takeDataDir } from '../../config/data-lock';
+import { lockDataDir } from '../../config/data-lock';
 import { readSettings } from '../../config/settings';
 import { signUpPerson } from '../../testing/client';
 import { attachPhoto, newInstallation, whileWriting } from '../../testing/installation';
@@ -148,7 +148,7 @@ test('no server starts during a restore, or after one that was cut short until i
   const { site, server, folder } = await booksInUse();
   await site.run('backup', folder);
   await server.stop();
-  const release = takeDataDir(site.env.DATA_DIR);
+  const release = lockDataDir(site.env.DATA_DIR);
   await expect(site.start().finally(release)).rejects.toThrow('is being restored');
 
   writeFileSync(join(site.env.DATA_DIR, 'restore-unfinished'), '');

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import type { Reader } from '../../common/database/database';
 import { SetupError } from '../../common/errors';
 import { flushFolder, mediaPath } from '../../common/media/directory-store';
-import { dataPaths, demandSqliteFile } from '../../config/data-dir';
+import { dataPaths, requireSqliteFile } from '../../config/data-dir';
 import { shareDataDir } from '../../config/data-lock';
 import { RELEASE, isFromOlderRelease } from '../../config/release';
 import type { Settings } from '../../config/settings';
@@ -121,7 +121,7 @@ async function intoEmptyFolder<T>(folder: string, fill: () => Promise<T>): Promi
 
 export async function backup({ dataDir, databaseUrl }: Settings, folder: string, progress: Progress) {
   if (databaseUrl) throw new SetupError(FOR_POSTGRES);
-  demandSqliteFile(dataDir);
+  requireSqliteFile(dataDir);
   const job: Job = { from: dataPaths(dataDir), to: dataPaths(folder), progress, copied: new Map() };
   const release = shareDataDir(dataDir);
   const lost = await withSqliteFile(job.from.database, async (latest) => {

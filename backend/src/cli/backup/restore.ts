@@ -7,7 +7,7 @@ import type { Reader } from '../../common/database/database';
 import { SetupError } from '../../common/errors';
 import { flushFolder, mediaPath } from '../../common/media/directory-store';
 import { dataPaths, prepareDataDir } from '../../config/data-dir';
-import { takeDataDir } from '../../config/data-lock';
+import { lockDataDir } from '../../config/data-lock';
 import { isFromOlderRelease } from '../../config/release';
 import type { Settings } from '../../config/settings';
 import type { Progress } from '../progress';
@@ -103,7 +103,7 @@ export async function restore(
     throw new SetupError(`${dataDir} is itself a backup. Set DATA_DIR to the server's folder.`);
   }
   prepareDataDir(dataDir);
-  const release = takeDataDir(dataDir);
+  const release = lockDataDir(dataDir);
   const staging = join(dataDir, 'restore-copy');
   try {
     const { database, media, restoreMark } = dataPaths(dataDir);

@@ -2,8 +2,8 @@ import { counted, linesTotal, toAmount } from '@fundbook/shared';
 import type { Reader } from '../../common/database/database';
 import { pastCursor } from '../../common/database/expressions';
 import type { EntryRow, FundRow } from '../../common/database/tables';
-import { contentOfRow } from '../../entries/rows';
-import { Tally } from '../../totals/tally';
+import { contentOfRow } from '../../ledger/entry-rows';
+import { Tally } from '../../ledger/totals/tally';
 import { FIGURES, TOTAL_KEY, type Difference, type Figures, type Worksheet } from './worksheet';
 
 export interface Audit {

@@ -1,7 +1,5 @@
-import { errorBodySchema } from '@fundbook/shared';
-import type { FastifyBaseLogger, FastifyInstance, RawServerDefault } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { IncomingMessage, ServerResponse } from 'node:http';
+import { NO_JSON, errorBodySchema, idempotencyHeaders, type Route } from '@fundbook/shared';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
 import type { Caller, Visitor } from '../services';
 
@@ -17,19 +15,70 @@ declare module 'fastify' {
   }
 }
 
-export type Api = FastifyInstance<
-  RawServerDefault,
-  IncomingMessage,
-  ServerResponse,
-  FastifyBaseLogger,
-  ZodTypeProvider
->;
+export type Api = FastifyInstance;
 
 export const OPEN = { open: true } as const;
 
-const refused = errorBodySchema.meta({ description: 'Refused; `error.code` says why' });
+/** A request as the route's schemas leave it. */
+interface Checked<R extends Route> {
+  Params: z.output<R['params']>;
+  Querystring: z.output<R['query']>;
+  Body: z.output<R['body']>;
+  Headers: z.output<typeof idempotencyHeaders>;
+}
 
-/** A route's `response` schemas. */
-export const answers = <T extends z.ZodType>(body: T) => ({ 200: body, '4xx': refused });
-export const creates = <T extends z.ZodType>(body: T) => ({ 201: body, '4xx': refused });
-export const NO_CONTENT = { 204: z.undefined().meta({ description: 'Done' }), '4xx': refused };
+/** Answers the reply's body, or sends a file itself. */
+type Handler<R extends Route> = (
+  request: FastifyRequest<Checked<R>>,
+  reply: FastifyReply,
+) => Promise<z.input<R['reply']> | (R extends { produces: string[] } ? void : never)>;
+
+const REFUSED = errorBodySchema.meta({ description: 'Refused; `error.code` says why' });
+const DONE = z.undefined().meta({ description: 'Done' });
+
+function responsesOf({ reply, creates, produces }: Route) {
+  if (reply !== NO_JSON) return { 200: reply, ...(creates && { 201: reply }), '4xx': REFUSED };
+  return produces ? undefined : { 204: DONE, '4xx': REFUSED };
+}
+
+function schemaOf(route: Route, tag: string): FastifySchema {
+  const { summary, description, params, query, body, keyed, upload, produces } = route;
+  const response = responsesOf(route);
+  return {
+    tags: [tag],
+    summary,
+    description,
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(keyed && { headers: idempotencyHeaders }),
+    ...(upload && { consumes: ['multipart/form-data'] }),
+    ...(response ? { response } : { produces }),
+  };
+}
+
+/** Answers the function that gives a route of the contract its handler, under this heading of the OpenAPI page. */
+export function routesTagged(api: Api, tag: string) {
+  return <R extends Route>(route: R, handle: Handler<R>): void => {
+    const isEmpty = route.reply === NO_JSON && !route.produces;
+    const status = route.creates ? 201 : isEmpty ? 204 : 200;
+    api.route<Checked<R>>({
+      method: route.method,
+      url: route.path,
+      config: { open: route.open },
+      // A HEAD would make the whole file, for nobody.
+      ...(route.produces && { exposeHeadRoute: false }),
+      schema: schemaOf(route, tag),
+      async handler(request, reply: FastifyReply) {
+        const body = await handle(request, reply.code(status));
+        return isEmpty ? reply.send() : body;
+      },
+    });
+  };
+}
+
+/** A create that was sent before answers 200 in place of 201. */
+export function markingRepeat<T extends { isRepeat?: boolean }>(reply: FastifyReply, created: T): T {
+  if (created.isRepeat) reply.code(200);
+  return created;
+}

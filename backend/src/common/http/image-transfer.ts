@@ -2,12 +2,6 @@ import { LIMITS } from '@fundbook/shared';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal, invalidField } from '../errors';
 
-/** Spread into an upload route's schema. */
-export const IMAGE_UPLOAD = {
-  consumes: ['multipart/form-data'],
-  description: 'Send a JPEG, PNG or WebP of at most 5 MB as the multipart field `file`.',
-};
-
 /** Room for the boundaries, headers and small fields around the file. */
 const WRAPPING_BYTES = 64 * 1024;
 

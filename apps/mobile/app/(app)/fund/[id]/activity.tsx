@@ -1,4 +1,4 @@
 import { ActivityFeed } from '@/components/activity/ActivityFeed';
-import { fundRoute } from '@/components/funds/FundGate';
+import { fundRoute } from '@/components/fund-gate/FundGate';
 
 export default fundRoute('Activity', ActivityFeed);

@@ -1,4 +1,4 @@
 import { Categories } from '@/components/categories/Categories';
-import { fundRoute } from '@/components/funds/FundGate';
+import { fundRoute } from '@/components/fund-gate/FundGate';
 
 export default fundRoute('Categories', Categories);

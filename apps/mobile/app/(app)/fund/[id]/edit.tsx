@@ -1,4 +1,4 @@
 import { FundForm } from '@/components/funds/FundForm';
-import { fundRoute } from '@/components/funds/FundGate';
+import { fundRoute } from '@/components/fund-gate/FundGate';
 
 export default fundRoute('Edit fund', FundForm, 'unarchive');

@@ -1,4 +1,4 @@
 import { FundDetail } from '@/components/funds/FundDetail';
-import { fundRoute } from '@/components/funds/FundGate';
+import { fundRoute } from '@/components/fund-gate/FundGate';
 
 export default fundRoute('Fund', FundDetail);

@@ -1,4 +1,4 @@
-import { fundRoute } from '@/components/funds/FundGate';
+import { fundRoute } from '@/components/fund-gate/FundGate';
 import { Members } from '@/components/members/Members';
 
 export default fundRoute('Members', Members);

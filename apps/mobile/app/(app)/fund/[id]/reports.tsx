@@ -1,4 +1,4 @@
-import { fundRoute } from '@/components/funds/FundGate';
+import { fundRoute } from '@/components/fund-gate/FundGate';
 import { Reports } from '@/components/reports/Reports';
 
 export default fundRoute('Reports', Reports);

@@ -1,9 +1,0 @@
-import { useAccount } from '@/context/account';
-import { fundKey } from '@/lib/sync/queries';
-import { usePaged } from './paged';
-
-/** Who did what in a fund, newest first. */
-export function useActivity(fundId: string) {
-  const { api } = useAccount().sync;
-  return usePaged(fundKey(fundId, 'activity'), (page) => api.funds.activity(fundId, page));
-}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { useAccount } from '@/context/account';
+import { ask } from '@/context/questions';
+import { createSandboxBilling } from '@/lib/billing/billing-service';
+import { ACCOUNT_KEY } from '@/lib/sync/queries';
+
+const confirmInSandbox = () =>
+  ask({
+    title: 'Sandbox purchase',
+    message: 'This turns on Premium for your account. No money is charged.',
+    action: 'Confirm purchase',
+  });
+
+export function useBilling() {
+  const { sync } = useAccount();
+  const billing = createSandboxBilling(sync.api, confirmInSandbox);
+  const offers = useQuery({ queryKey: [...ACCOUNT_KEY, 'offers'], queryFn: billing.getOffers });
+
+  const shownEverywhere = <T>(request: Promise<T>): Promise<T> =>
+    request.finally(() => sync.refresher.refresh({ queryKey: ACCOUNT_KEY }, { atOnce: true }));
+  return {
+    offers,
+    purchase: (offerId: string) => shownEverywhere(billing.purchase(offerId)),
+    restore: () => shownEverywhere(billing.restore()),
+  };
+}

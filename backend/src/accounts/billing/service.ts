@@ -1,0 +1,40 @@
+import { LIMITS, type Offer, type Offers, type PlanState } from '@fundbook/shared';
+import { getAccount } from '../profile/service';
+import { lockUser } from '../../ledger/users';
+import { DAY_MS } from '../../common/clock';
+import { invalidField } from '../../common/errors';
+import type { Caller } from '../../common/services';
+
+/** A sandbox: the prices are shown, and nothing is charged. */
+const OFFERS: Offer[] = [
+  { id: 'premium-month', name: '1 month', days: 30, price: '2.99', currency: 'USD' },
+  { id: 'premium-year', name: '1 year', days: 365, price: '29.99', currency: 'USD' },
+];
+
+/** The server's record is the sandbox's only one, so restoring a purchase is reading it. */
+export async function getPlan(caller: Caller): Promise<PlanState> {
+  const { plan, premiumUntil } = await getAccount(caller);
+  return { plan, premiumUntil };
+}
+
+export async function listOffers(caller: Caller): Promise<Offers> {
+  return { items: OFFERS, nextCursor: null, ...(await getPlan(caller)) };
+}
+
+/** Adds the offer's days to whatever Premium is left. */
+export async function purchase({ db, userId, clock }: Caller, offerId: string): Promise<PlanState> {
+  const offer = OFFERS.find(({ id }) => id === offerId);
+  if (!offer) throw invalidField('offerId', 'This offer is not on sale');
+  return db.write(async (tx) => {
+    const user = await lockUser(tx, userId);
+    const now = clock().getTime();
+    const end = Math.max(now, user.premiumUntil ? Date.parse(user.premiumUntil) : 0) + offer.days * DAY_MS;
+    if (end - now > LIMITS.premiumYears * 365 * DAY_MS) {
+      throw invalidField('offerId', `Premium can be bought at most ${LIMITS.premiumYears} years ahead`);
+    }
+    const premiumUntil = new Date(end).toISOString();
+    await tx.updateTable('users').set({ premiumUntil }).where('id', '=', userId).execute();
+    tx.announce({ type: 'user', userId, message: { type: 'account' } });
+    return { plan: 'premium', premiumUntil };
+  });
+}

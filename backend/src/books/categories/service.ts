@@ -1,0 +1,143 @@
+import {
+  LIMITS,
+  caseless,
+  type Category,
+  type CategoryInput,
+  type CategoryPatch,
+  type Page,
+  type PageQuery,
+} from '@fundbook/shared';
+import { randomUUID } from 'node:crypto';
+import { recordEvent } from '../../ledger/events';
+import type { Reader, Writer } from '../../common/database/database';
+import type { CategoryRow } from '../../common/database/tables';
+import { Refusal, invalidField, notFound } from '../../common/errors';
+import { cursorNumber, mapPage, readCursor, toPage } from '../../common/paging';
+import type { Caller } from '../../common/services';
+import { requirePermission, fundIdOf, lockFund, loadMemberFund } from '../../ledger/fund-access';
+import { moveTotalsToUncategorised, sumsByKey, type Sums } from '../../ledger/totals/kept-totals';
+
+const SEEDS: CategoryInput[] = [
+  { name: 'Food', kind: 'expense' },
+  { name: 'Utilities', kind: 'expense' },
+  { name: 'Maintenance', kind: 'expense' },
+  { name: 'Salaries', kind: 'both' },
+  { name: 'Donations', kind: 'both' },
+  { name: 'Sales', kind: 'income' },
+  { name: 'Other', kind: 'both' },
+];
+
+function newRow(fundId: string, { name, kind }: CategoryInput, position: number): CategoryRow {
+  return { id: randomUUID(), fundId, name, nameKey: caseless(name), kind, position };
+}
+
+function toCategory(row: CategoryRow, sums?: Sums): Category {
+  return { ...row, entryCount: sums ? sums.incomeCount + sums.expenseCount : 0 };
+}
+
+const describe = ({ name, kind }: CategoryRow) => ({ name, kind });
+
+function categoriesOf(tx: Reader, fundId: string) {
+  return tx
+    .selectFrom('categories')
+    .selectAll()
+    .where('fundId', '=', fundId)
+    .where('nameKey', 'is not', null);
+}
+
+function requireFreeName(others: CategoryRow[], name: string): void {
+  if (!others.some(({ nameKey }) => nameKey === caseless(name))) return;
+  const message = 'This fund already has a category with this name';
+  throw new Refusal('taken', message, { fields: { name: message } });
+}
+
+/** Seeds take the positions below zero; later categories take the revision that added them. */
+export async function seedCategories(tx: Writer, fundId: string): Promise<void> {
+  await tx
+    .insertInto('categories')
+    .values(SEEDS.map((seed, index) => newRow(fundId, seed, index - SEEDS.length)))
+    .execute();
+}
+
+export function listFundCategories(
+  { db, userId }: Caller,
+  fundId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Category>> {
+  const after = readCursor(cursor, cursorNumber);
+  return db.read(async (tx) => {
+    await loadMemberFund(tx, userId, fundId);
+    let rows = categoriesOf(tx, fundId)
+      .orderBy('position')
+      .limit(limit + 1);
+    if (after !== undefined) rows = rows.where('position', '>', after);
+    const sums = await sumsByKey(tx, fundId, 'category');
+    return mapPage(
+      toPage(await rows.execute(), limit, (last) => last.position),
+      (row) => toCategory(row, sums.get(row.id)),
+    );
+  });
+}
+
+export function addCategory(caller: Caller, fundId: string, input: CategoryInput): Promise<Category> {
+  return caller.db.write(async (tx) => {
+    const fund = await lockFund(tx, caller, fundId);
+    requirePermission('addCategory', fund);
+    const others = await categoriesOf(tx, fundId).execute();
+    requireFreeName(others, input.name);
+    if (others.length >= LIMITS.categories) {
+      throw invalidField('name', `A fund can have at most ${LIMITS.categories} categories`);
+    }
+    const row = newRow(fundId, input, fund.revision);
+    await tx.insertInto('categories').values(row).execute();
+    await recordEvent(tx, fund, { type: 'category_added', category: describe(row), previous: null });
+    return toCategory(row);
+  });
+}
+
+async function lockCategory(tx: Writer, caller: Caller, id: string) {
+  const fund = await lockFund(tx, caller, await fundIdOf(tx, 'categories', id), 'category');
+  const all = await categoriesOf(tx, fund.id).execute();
+  const category = all.find((row) => row.id === id);
+  if (!category) throw notFound('category');
+  requirePermission('changeCategory', fund);
+  return { fund, category, others: all.filter((row) => row !== category) };
+}
+
+export function editCategory(caller: Caller, id: string, patch: CategoryPatch): Promise<Category> {
+  return caller.db.write(async (tx) => {
+    const { fund, category, others } = await lockCategory(tx, caller, id);
+    const { name = category.name, kind = category.kind } = patch;
+    requireFreeName(others, name);
+    if (name !== category.name || kind !== category.kind) {
+      await tx
+        .updateTable('categories')
+        .set({ name, kind, nameKey: caseless(name) })
+        .where('id', '=', id)
+        .execute();
+      await recordEvent(tx, fund, {
+        type: 'category_changed',
+        category: { name, kind },
+        previous: describe(category),
+      });
+    }
+    return toCategory({ ...category, name, kind }, (await sumsByKey(tx, fund.id, 'category')).get(id));
+  });
+}
+
+/** Its entries become uncategorised and keep their versions, or queued edits would conflict. */
+export function removeCategory(caller: Caller, id: string): Promise<void> {
+  return caller.db.write(async (tx) => {
+    const { fund, category } = await lockCategory(tx, caller, id);
+    await tx.updateTable('categories').set({ nameKey: null }).where('id', '=', id).execute();
+    await tx
+      .updateTable('entries')
+      .set({ categoryId: null })
+      .where('fundId', '=', fund.id)
+      .where('deleted', 'in', [0, 1])
+      .where('categoryId', '=', id)
+      .execute();
+    await moveTotalsToUncategorised(tx, fund.id, id);
+    await recordEvent(tx, fund, { type: 'category_deleted', category: describe(category), previous: null });
+  });
+}

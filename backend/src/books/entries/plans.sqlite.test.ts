@@ -1,0 +1,36 @@
+import { CompiledQuery } from 'kysely';
+import { expect, test } from 'vitest';
+import { serverForTests } from '../../testing/server';
+import { matching } from './reads';
+
+const server = serverForTests();
+const dates = { from: '2024-01-01', to: '2026-12-31' };
+
+async function planOf(query) {
+  const { sql, parameters } = query.compile();
+  const { rows } = await server.services.db.direct.executeQuery(
+    CompiledQuery.raw(`explain query plan ${sql}`, parameters),
+  );
+  return rows.map(({ detail }) => detail);
+}
+const entries = (filter) => server.services.db.direct.selectFrom('entries').where(matching('fund', filter));
+
+test.each([
+  [{}, 'PRIMARY KEY'],
+  [dates, 'PRIMARY KEY'],
+  [{ q: 'roof', kind: 'income' }, 'PRIMARY KEY'],
+  [{ categoryId: 'food' }, 'INDEX entries_by_category'],
+  [{ categoryId: 'none' }, 'INDEX entries_by_category'],
+  [{ categoryId: 'food', ...dates }, 'INDEX entries_by_category'],
+  [{ memberId: 'amina' }, 'INDEX entries_by_member'],
+  [{ memberId: 'amina', ...dates }, 'INDEX entries_by_member'],
+  [{ memberId: 'amina', categoryId: 'food' }, 'INDEX entries_by_member'],
+])('a page filtered by %j is read in order from the %s', async (filter, index) => {
+  const page = entries(filter).selectAll().orderBy('date', 'desc').orderBy('position', 'desc').limit(51);
+  expect(await planOf(page)).toEqual([expect.stringContaining(`SEARCH entries USING ${index} (`)]);
+});
+
+test("a member's amounts in a category are read from the index alone", async () => {
+  const amounts = entries({ memberId: 'amina', categoryId: 'food' }).select(['kind', 'amount']);
+  expect(await planOf(amounts)).toEqual([expect.stringContaining('COVERING INDEX entries_by_member')]);
+});

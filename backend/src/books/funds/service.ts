@@ -1,0 +1,151 @@
+import {
+  FREE_PLAN,
+  toAmount,
+  type Fund,
+  type FundInput,
+  type FundPatch,
+  type Page,
+  type PageQuery,
+} from '@fundbook/shared';
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import * as z from 'zod';
+import { isPremium, lockUser } from '../../ledger/users';
+import { recordEvent } from '../../ledger/events';
+import { seedCategories } from '../categories/service';
+import { instantFrom } from '../../common/clock';
+import type { Writer } from '../../common/database/database';
+import { pastCursor } from '../../common/database/expressions';
+import type { FundRow, UserRow } from '../../common/database/tables';
+import { Refusal, invalidField } from '../../common/errors';
+import { discardImages } from '../../common/media/store';
+import { cursorText, mapPage, readCursor, toPage } from '../../common/paging';
+import type { Caller } from '../../common/services';
+import {
+  requirePermission,
+  fundsOf,
+  lockFund,
+  updateFund,
+  loadMemberFund,
+  type MemberFund,
+  type LockedFund,
+} from '../../ledger/fund-access';
+
+export function toFund(fund: MemberFund): Fund {
+  return { ...fund, currencyFixed: fund.currencyFixed === 1, balance: toAmount(fund.balance) };
+}
+
+const describe = ({ name, type, currency, description, status }: FundRow) => ({
+  name,
+  type,
+  currency,
+  description,
+  status,
+});
+
+async function requireRoomForFund(tx: Writer, caller: Caller, owner: UserRow): Promise<void> {
+  if (isPremium(owner, caller.clock)) return;
+  const active = await tx
+    .selectFrom('funds')
+    .select('id')
+    .where('ownerId', '=', owner.id)
+    .where('status', '=', 'active')
+    .limit(FREE_PLAN.funds)
+    .execute();
+  if (active.length >= FREE_PLAN.funds) {
+    throw new Refusal('plan_limit', `The free plan has room for ${FREE_PLAN.funds} active funds.`);
+  }
+}
+
+export async function listFunds({ db, userId }: Caller, { cursor, limit }: PageQuery): Promise<Page<Fund>> {
+  const after = readCursor(cursor, z.tuple([cursorText, cursorText]));
+  let funds = fundsOf(db.direct, userId)
+    .orderBy('funds.createdAt')
+    .orderBy('funds.id')
+    .limit(limit + 1);
+  if (after) funds = funds.where(pastCursor(['funds.createdAt', 'funds.id'], 'asc', after));
+  return mapPage(
+    toPage(await funds.execute(), limit, (last) => [last.createdAt, last.id]),
+    toFund,
+  );
+}
+
+export async function getFund({ db, userId }: Caller, fundId: string): Promise<Fund> {
+  return toFund(await loadMemberFund(db.direct, userId, fundId));
+}
+
+export function createFund(caller: Caller, input: FundInput): Promise<Fund> {
+  const { db, userId, clock } = caller;
+  return db.write(async (tx) => {
+    await requireRoomForFund(tx, caller, await lockUser(tx, userId));
+    const id = randomUUID();
+    const now = instantFrom(clock);
+    await tx
+      .insertInto('funds')
+      .values({
+        ...input,
+        id,
+        ownerId: userId,
+        currencyFixed: 0,
+        status: 'active',
+        balance: 0n,
+        revision: 0,
+        memberCount: 1,
+        createdAt: now,
+        updatedAt: now,
+      })
+      .execute();
+    await tx.insertInto('memberships').values({ fundId: id, userId, role: 'owner', joinedAt: now }).execute();
+    await seedCategories(tx, id);
+    const fund = await lockFund(tx, caller, id);
+    await recordEvent(tx, fund, { type: 'fund_created', fund: describe(fund), previous: null });
+    return toFund(fund);
+  });
+}
+
+export function editFund(caller: Caller, fundId: string, patch: FundPatch): Promise<Fund> {
+  return caller.db.write(async (tx) => {
+    const user = await lockUser(tx, caller.userId);
+    const fund = await lockFund(tx, caller, fundId);
+    const isUnarchiving = fund.status === 'archived' && patch.status === 'active';
+    requirePermission(isUnarchiving ? 'unarchive' : 'editFund', fund);
+    if (isUnarchiving) await requireRoomForFund(tx, caller, user);
+
+    const previous = describe(fund);
+    const next = describe({ ...fund, ...patch });
+    if (fund.currencyFixed && next.currency !== previous.currency) {
+      throw invalidField('currency', 'The currency is fixed once a fund has had an entry');
+    }
+    if (!isDeepStrictEqual(next, previous)) {
+      await updateFund(tx, fund, next);
+      await recordEvent(tx, fund, { type: 'fund_changed', fund: next, previous });
+    }
+    return toFund(fund);
+  });
+}
+
+/** Deletes a fund with all that is in it, and answers the images to discard after the commit. */
+export async function eraseFund(tx: Writer, fund: LockedFund): Promise<string[]> {
+  const receipts = await tx
+    .selectFrom('receipts')
+    .select('storageKey')
+    .where('fundId', '=', fund.id)
+    .execute();
+  await tx.deleteFrom('funds').where('id', '=', fund.id).execute();
+  return receipts.map(({ storageKey }) => storageKey);
+}
+
+export async function deleteFund(caller: Caller, fundId: string): Promise<void> {
+  const imageKeys = await caller.db.write(async (tx) => {
+    const fund = await lockFund(tx, caller, fundId);
+    requirePermission('deleteFund', fund);
+    if (fund.memberCount > 1) {
+      throw new Refusal(
+        'fund_has_members',
+        'A fund with other members cannot be deleted. Archive it instead.',
+      );
+    }
+    return eraseFund(tx, fund);
+  });
+  await discardImages(caller, imageKeys);
+}

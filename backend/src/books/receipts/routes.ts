@@ -1,0 +1,19 @@
+import { receiptRoutes } from '@fundbook/shared';
+import { markingRepeat, routesTagged, type Api } from '../../common/http/api';
+import { readUpload, sendJpeg } from '../../common/http/image-transfer';
+import { addReceipt, loadReceiptImage, removeReceipt } from './service';
+
+export function serveReceipts(api: Api): void {
+  const on = routesTagged(api, 'Receipts');
+  on(receiptRoutes.add, async (request, reply) => {
+    const { caller, params, headers } = request;
+    const upload = () => readUpload(request);
+    return markingRepeat(reply, await addReceipt(caller, params.id, upload, headers['idempotency-key']));
+  });
+  on(receiptRoutes.file, async ({ caller, params }, reply) =>
+    sendJpeg(reply, await loadReceiptImage(caller, params.id)),
+  );
+  on(receiptRoutes.remove, ({ caller, params, headers }) =>
+    removeReceipt(caller, params.id, headers['idempotency-key']),
+  );
+}

@@ -1,0 +1,95 @@
+import { LIMITS, entryChangeBy, snapshotOf, type AddedReceipt, type Entry } from '@fundbook/shared';
+import { randomUUID } from 'node:crypto';
+import { findRepeated, recordEvent } from '../../ledger/events';
+import type { Reader } from '../../common/database/database';
+import { Refusal, invalidField, notFound } from '../../common/errors';
+import { loadImage, storeImage } from '../../common/media/images';
+import { discardImages } from '../../common/media/store';
+import type { Caller } from '../../common/services';
+import { loadEntry, toReceipt } from '../../ledger/entry-rows';
+import {
+  requirePermission,
+  fundIdOf,
+  lockFund,
+  loadMemberFund,
+  type MemberFund,
+} from '../../ledger/fund-access';
+
+function requireRoomForReceipt(userId: string, fund: MemberFund, entry: Entry): void {
+  requirePermission(entryChangeBy(userId, entry), fund);
+  if (entry.deleted) throw invalidField('file', 'This entry has been deleted. Restore it to add a receipt');
+  if (entry.receipts.length >= LIMITS.receipts) {
+    throw new Refusal('too_many_receipts', `An entry can hold at most ${LIMITS.receipts} receipts.`);
+  }
+}
+
+const findReceipt = (tx: Reader, id: string) =>
+  tx.selectFrom('receipts').selectAll().where('id', '=', id).executeTakeFirst();
+
+/** `readUpload` runs only for someone who may add a receipt, so that nobody else costs a conversion. */
+export async function addReceipt(
+  caller: Caller,
+  entryId: string,
+  readUpload: () => Promise<Buffer>,
+  key?: string,
+) {
+  const { db, userId } = caller;
+  const fundId = await db.read(async (tx) => {
+    const fund = await loadMemberFund(tx, userId, await fundIdOf(tx, 'entries', entryId), 'entry');
+    const repeated = await findRepeated(tx, userId, key, { type: 'receipt_added', entryId });
+    if (!repeated) requireRoomForReceipt(userId, fund, await loadEntry(tx, entryId));
+    return fund.id;
+  });
+
+  return storeImage(caller, await readUpload(), (image) =>
+    db.write(async (tx): Promise<AddedReceipt & { isRepeat?: true }> => {
+      const fund = await lockFund(tx, caller, fundId, 'entry');
+      const repeated = await findRepeated(tx, userId, key, { type: 'receipt_added', entryId });
+      if (repeated && 'receipt' in repeated.event) {
+        return { ...repeated.event.receipt, revision: repeated.revision, isRepeat: true };
+      }
+      const entry = await loadEntry(tx, entryId);
+      requireRoomForReceipt(userId, fund, entry);
+      const row = { ...image, id: randomUUID(), fundId: fund.id, entryId, revision: fund.revision };
+      await tx.insertInto('receipts').values(row).execute();
+      const receipt = toReceipt(row);
+      await recordEvent(
+        tx,
+        fund,
+        { type: 'receipt_added', entryId, receipt, snapshot: snapshotOf(entry) },
+        key,
+      );
+      return { ...receipt, revision: fund.revision };
+    }),
+  );
+}
+
+export async function loadReceiptImage(caller: Caller, id: string): Promise<Buffer> {
+  const receipt = await findReceipt(caller.db.direct, id);
+  if (!receipt) throw notFound('receipt');
+  await loadMemberFund(caller.db.direct, caller.userId, receipt.fundId, 'receipt');
+  return loadImage(caller, receipt.storageKey);
+}
+
+export async function removeReceipt(caller: Caller, id: string, key?: string): Promise<void> {
+  const imageKeys = await caller.db.write(async (tx) => {
+    const fundId = await fundIdOf(tx, 'receipts', id);
+    const fund = fundId ? await lockFund(tx, caller, fundId, 'receipt') : undefined;
+    const row = await findReceipt(tx, id);
+    if (await findRepeated(tx, caller.userId, key, { type: 'receipt_removed', receiptId: id })) return [];
+    if (!fund || !row) throw notFound('receipt');
+
+    const entry = await loadEntry(tx, row.entryId);
+    requirePermission(entryChangeBy(caller.userId, entry), fund);
+    await tx.deleteFrom('receipts').where('id', '=', id).execute();
+    const receipt = toReceipt(row);
+    await recordEvent(
+      tx,
+      fund,
+      { type: 'receipt_removed', entryId: entry.id, receipt, snapshot: snapshotOf(entry) },
+      key,
+    );
+    return [row.storageKey];
+  });
+  await discardImages(caller, imageKeys);
+}

@@ -1,0 +1,119 @@
+import { csvFileName, type EntryFilter, type Line } from '@fundbook/shared';
+import { pastCursor } from '../../common/database/expressions';
+import type { Reader } from '../../common/database/database';
+import type { FundRow } from '../../common/database/tables';
+import { Refusal } from '../../common/errors';
+import type { Caller } from '../../common/services';
+import { matching } from '../../books/entries/reads';
+import { loadMemberFund } from '../../ledger/fund-access';
+import { csvHeading, csvLines, type CsvFile } from './csv';
+import { categoryNames, memberNames } from './names';
+import { spool, type Append } from './spool';
+
+const TITLES = [
+  'Date',
+  'Kind',
+  'Amount',
+  'Currency',
+  'Category',
+  'Beneficiary',
+  'Member',
+  'Invoice number',
+  'Note',
+  'Line items',
+  'Recorded by',
+  'Entry ID',
+];
+/** Other requests get their turn between pieces. */
+const ENTRIES_PER_PIECE = 100;
+/** Each unfinished export holds a file on disk. */
+export const EXPORTS_PER_USER = 4;
+
+function describeLines(json: string): string {
+  const lines = JSON.parse(json) as Line[];
+  return lines.map(({ product, qty, unitPrice }) => `${product}: ${qty} × ${unitPrice}`).join(' | ');
+}
+
+async function writeEntries(tx: Reader, fund: FundRow, filter: EntryFilter, append: Append): Promise<void> {
+  const categories = await categoryNames(tx, fund.id);
+  const people = await memberNames(tx, fund.id);
+  const entries = tx
+    .selectFrom('entries')
+    .select(['id', 'date', 'position', 'kind', 'amount', 'categoryId', 'memberId', 'authorId'])
+    .select(['beneficiary', 'invoiceNo', 'note', 'lineItems'])
+    .where(matching(fund.id, filter))
+    .orderBy('date')
+    .orderBy('position')
+    .limit(ENTRIES_PER_PIECE);
+
+  await append(csvHeading(TITLES));
+  for (let piece = entries; ;) {
+    const rows = await piece.execute();
+    const cells = rows.map((row) => [
+      row.date,
+      row.kind,
+      row.kind === 'expense' ? -row.amount : row.amount,
+      fund.currency,
+      categories.get(row.categoryId ?? '') ?? null,
+      row.beneficiary,
+      people.get(row.memberId) ?? null,
+      row.invoiceNo,
+      row.note,
+      describeLines(row.lineItems),
+      people.get(row.authorId) ?? null,
+      row.id,
+    ]);
+    await append(csvLines(cells));
+    const last = rows[ENTRIES_PER_PIECE - 1];
+    if (!last) return;
+    // The cursor takes the place of `from`, or the database may seek to `from` again for every piece.
+    piece = entries
+      .clearWhere()
+      .where(matching(fund.id, { ...filter, from: undefined }))
+      .where(pastCursor(['date', 'position'], 'asc', [last.date, last.position]));
+  }
+}
+
+/**
+ * Exports entries, oldest first, from one snapshot. They go to disk before they are sent, so a slow reader
+ * holds no database connection, and one export at a time, so a connection stays free for searches.
+ */
+export function createExporter() {
+  let lastInLine: Promise<unknown> = Promise.resolve();
+  const unfinished = new Set<{ userId: string }>();
+
+  function takeSlot(userId: string): () => void {
+    if ([...unfinished].filter((slot) => slot.userId === userId).length >= EXPORTS_PER_USER) {
+      const message = `Too many exports at once: the limit is ${EXPORTS_PER_USER}. Wait for one to finish.`;
+      throw new Refusal('rate_limited', message, { retryAfterSeconds: 10 });
+    }
+    const slot = { userId };
+    unfinished.add(slot);
+    return () => unfinished.delete(slot);
+  }
+
+  return async (
+    { db, userId }: Caller,
+    fundId: string,
+    filter: EntryFilter,
+    isWanted: () => boolean,
+  ): Promise<CsvFile> => {
+    await loadMemberFund(db.direct, userId, fundId);
+    const release = takeSlot(userId);
+    const turn = lastInLine.then(() =>
+      spool((append) =>
+        db.scan(async (tx) => {
+          const fund = await loadMemberFund(tx, userId, fundId);
+          await writeEntries(tx, fund, filter, async (text) => {
+            if (!isWanted()) throw new Refusal('invalid', 'The download was cancelled.');
+            await append(text);
+          });
+          return csvFileName(fund.name, filter);
+        }),
+      ),
+    );
+    lastInLine = turn.then(({ body }) => void body.once('close', release), release);
+    const { result: name, body, size } = await turn;
+    return { name, body, size };
+  };
+}

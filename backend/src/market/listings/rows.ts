@@ -1,0 +1,58 @@
+import type { Listing } from '@fundbook/shared';
+import { nameOfUser } from '../../ledger/users';
+import { instantFrom } from '../../common/clock';
+import type { Reader, Writer } from '../../common/database/database';
+import type { ListingRow } from '../../common/database/tables';
+import { Refusal, notFound } from '../../common/errors';
+import type { Caller } from '../../common/services';
+
+export function selectListings(tx: Reader) {
+  return tx
+    .selectFrom('listings')
+    .selectAll('listings')
+    .select((listing) => [
+      nameOfUser('listings.providerId').as('providerName'),
+      listing
+        .selectFrom('promotions')
+        .select((promotion) => promotion.fn.max('endsAt').as('endsAt'))
+        .whereRef('listingId', '=', 'listings.id')
+        .as('promotedUntil'),
+    ]);
+}
+
+export function toListing(row: Omit<Listing, 'promoted'>, now: string): Listing {
+  return { ...row, promoted: row.promotedUntil !== null && row.promotedUntil > now };
+}
+
+/** To everyone but its provider, a listing that is not published does not exist. */
+export async function viewListing(tx: Reader, { userId, clock }: Caller, id: string): Promise<Listing> {
+  const row = await selectListings(tx).where('id', '=', id).executeTakeFirst();
+  if (!row || (row.status !== 'published' && row.providerId !== userId)) throw notFound('listing');
+  return toListing(row, instantFrom(clock));
+}
+
+export function requireProvider({ userId }: Caller, listing: Listing): Listing {
+  if (listing.providerId !== userId) {
+    throw new Refusal('forbidden', 'Only its provider can change a listing.');
+  }
+  return listing;
+}
+
+export async function updateListing(tx: Writer, id: string, changes: Partial<ListingRow>): Promise<void> {
+  await tx.updateTable('listings').set(changes).where('id', '=', id).execute();
+}
+
+/** Locks the row, so that a hold cannot race an edit. Lock the user first, always. */
+export async function lockListing(tx: Writer, id: string): Promise<ListingRow | undefined> {
+  return tx
+    .updateTable('listings')
+    .set((row) => ({ createdAt: row.ref('createdAt') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export async function lockVisibleListing(tx: Writer, caller: Caller, id: string): Promise<Listing> {
+  await lockListing(tx, id);
+  return viewListing(tx, caller, id);
+}

@@ -1,0 +1,148 @@
+import {
+  CLOSED_CONVERSATION,
+  type Conversation,
+  type Message,
+  type MessageInput,
+  type Page,
+  type PageQuery,
+} from '@fundbook/shared';
+import { sql, type SqlBool } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+import { nameOfUser, lockUser } from '../../ledger/users';
+import { instantFrom } from '../../common/clock';
+import type { Reader } from '../../common/database/database';
+import { pastCursor } from '../../common/database/expressions';
+import { Refusal, notFound } from '../../common/errors';
+import { cursorNumber, cursorText, mapPage, readCursor, toPage } from '../../common/paging';
+import type { Caller } from '../../common/services';
+import { viewListing } from '../listings/rows';
+
+/** Every read starts here: to anyone but its two people, a conversation does not exist. */
+function conversationsOf(tx: Reader, userId: string) {
+  return tx
+    .selectFrom('conversations')
+    .innerJoin('listings', 'listings.id', 'conversations.listingId')
+    .leftJoin('messages as last', (join) =>
+      join.onRef('last.conversationId', '=', 'conversations.id').onRef('last.position', '=', 'messageCount'),
+    )
+    .selectAll('conversations')
+    .select((conversation) => [
+      'listings.title as listingTitle',
+      'last.body as lastMessageBody',
+      nameOfUser('conversations.seekerId').as('seekerName'),
+      nameOfUser('conversations.providerId').as('providerName'),
+      conversation
+        .exists(
+          conversation
+            .selectFrom('users')
+            .select('users.id')
+            .where(sql<SqlBool>`users.id in (conversations."seekerId", conversations."providerId")`)
+            .where('identifier', 'is', null),
+        )
+        .as('closed'),
+    ])
+    .where((row) => row('seekerId', '=', userId).or('conversations.providerId', '=', userId));
+}
+
+const withFlag = <T extends { closed: SqlBool }>(row: T) => ({ ...row, closed: Boolean(row.closed) });
+
+async function viewConversation(tx: Reader, userId: string, id: string) {
+  const row = await conversationsOf(tx, userId).where('conversations.id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('conversation');
+  return withFlag(row);
+}
+
+export function getConversation({ db, userId }: Caller, id: string): Promise<Conversation> {
+  return viewConversation(db.direct, userId, id);
+}
+
+/** The latest first. A provider hears of a conversation with its first message. */
+export async function listConversations(
+  { db, userId }: Caller,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Conversation>> {
+  const after = readCursor(cursor, z.tuple([cursorText, cursorText]));
+  let threads = conversationsOf(db.direct, userId)
+    .where((row) => row('messageCount', '>', 0).or('seekerId', '=', userId))
+    .orderBy('lastMessageAt', 'desc')
+    .orderBy('conversations.id', 'desc')
+    .limit(limit + 1);
+  if (after) threads = threads.where(pastCursor(['lastMessageAt', 'conversations.id'], 'desc', after));
+  return mapPage(
+    toPage(await threads.execute(), limit, (last) => [last.lastMessageAt, last.id]),
+    withFlag,
+  );
+}
+
+export function openConversation(caller: Caller, listingId: string) {
+  const { db, userId, clock } = caller;
+  return db.write(async (tx) => {
+    await lockUser(tx, userId);
+    const { providerId } = await viewListing(tx, caller, listingId);
+    if (providerId === userId) throw new Refusal('forbidden', 'You cannot message your own listing.');
+    const existing = await tx
+      .selectFrom('conversations')
+      .select('id')
+      .where('listingId', '=', listingId)
+      .where('seekerId', '=', userId)
+      .executeTakeFirst();
+    const id = existing?.id ?? randomUUID();
+    if (!existing) {
+      const lastMessageAt = instantFrom(clock);
+      await tx
+        .insertInto('conversations')
+        .values({ id, listingId, seekerId: userId, providerId, messageCount: 0, lastMessageAt })
+        .execute();
+    }
+    return { conversation: await viewConversation(tx, userId, id), isNew: !existing };
+  });
+}
+
+const messagesIn = (tx: Reader, conversationId: string) =>
+  tx.selectFrom('messages').selectAll().where('conversationId', '=', conversationId);
+
+export function listMessages({ db, userId }: Caller, id: string, query: PageQuery): Promise<Page<Message>> {
+  const before = readCursor(query.cursor, cursorNumber);
+  return db.read(async (tx) => {
+    await viewConversation(tx, userId, id);
+    let messages = messagesIn(tx, id)
+      .orderBy('position', 'desc')
+      .limit(query.limit + 1);
+    if (before !== undefined) messages = messages.where('position', '<', before);
+    return toPage(await messages.execute(), query.limit, (last) => last.position);
+  });
+}
+
+export function sendMessage(caller: Caller, conversationId: string, input: MessageInput) {
+  const { db, userId, clock } = caller;
+  const { id = randomUUID(), body } = input;
+  return db.write(async (tx): Promise<{ message: Message; isNew: boolean }> => {
+    await lockUser(tx, userId);
+    // Both people may write at once, and the row's lock gives each message its own position.
+    await tx
+      .updateTable('conversations')
+      .set((row) => ({ messageCount: row.ref('messageCount') }))
+      .where('id', '=', conversationId)
+      .execute();
+    const { seekerId, providerId, messageCount, closed } = await viewConversation(tx, userId, conversationId);
+
+    const sent = await messagesIn(tx, conversationId).where('id', '=', id).executeTakeFirst();
+    if (sent?.senderId === userId && sent.body === body) return { message: sent, isNew: false };
+    if (sent) throw new Refusal('taken', 'Another message already has this id.');
+    if (closed) throw new Refusal('forbidden', CLOSED_CONVERSATION);
+
+    const position = messageCount + 1;
+    const message = { id, conversationId, position, senderId: userId, body, sentAt: instantFrom(clock) };
+    await tx.insertInto('messages').values(message).execute();
+    await tx
+      .updateTable('conversations')
+      .set({ messageCount: position, lastMessageAt: message.sentAt })
+      .where('id', '=', conversationId)
+      .execute();
+    for (const person of [seekerId, providerId]) {
+      tx.announce({ type: 'user', userId: person, message: { type: 'message', conversationId } });
+    }
+    return { message, isNew: true };
+  });
+}

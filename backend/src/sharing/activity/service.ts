@@ -1,0 +1,103 @@
+import {
+  ENTRY_EVENT_TYPES,
+  type Activity,
+  type AppliedKey,
+  type EntryEvent,
+  type EntryHistory,
+  type FundEvent,
+  type Page,
+  type PageQuery,
+} from '@fundbook/shared';
+import { nameOfUser } from '../../ledger/users';
+import type { Reader } from '../../common/database/database';
+import { cursorNumber, mapPage, readCursor, toPage } from '../../common/paging';
+import type { Caller } from '../../common/services';
+import { fundIdOf, loadMemberFund } from '../../ledger/fund-access';
+import { readEvent } from '../../ledger/events';
+
+function selectEvents(tx: Reader, { cursor, limit }: PageQuery) {
+  const before = readCursor(cursor, cursorNumber);
+  const events = tx
+    .selectFrom('events')
+    .selectAll()
+    .select(nameOfUser('events.actorId').as('actorName'))
+    .orderBy('revision', 'desc')
+    .limit(limit + 1);
+  return before === undefined ? events : events.where('revision', '<', before);
+}
+
+function usersIn(event: FundEvent): string[] {
+  if ('userId' in event) return [event.userId];
+  if (!('snapshot' in event)) return [];
+  return [
+    event.snapshot.memberId,
+    ...('previous' in event && event.previous ? [event.previous.memberId] : []),
+  ];
+}
+
+export function listActivity(
+  { db, userId }: Caller,
+  fundId: string,
+  query: PageQuery,
+): Promise<Page<Activity>> {
+  return db.read(async (tx) => {
+    await loadMemberFund(tx, userId, fundId);
+    const rows = await selectEvents(tx, query).where('fundId', '=', fundId).execute();
+    const page = mapPage(
+      toPage(rows, query.limit, (last) => last.revision),
+      (row) => ({ ...row, event: readEvent(row.detail) }),
+    );
+    const people = await tx
+      .selectFrom('users')
+      .select(['id', nameOfUser('users.id').as('name')])
+      // The caller keeps the list from being empty, which PostgreSQL refuses.
+      .where('id', 'in', [userId, ...page.items.flatMap(({ event }) => usersIn(event))])
+      .execute();
+    const names = new Map(people.map(({ id, name }) => [id, name]));
+    return mapPage(page, ({ revision, event, at, actorId, actorName }) => {
+      const mentioned = Object.fromEntries(usersIn(event).map((id) => [id, names.get(id) ?? '']));
+      return { id: `${fundId}:${revision}`, at, actorId, actorName, event, names: mentioned };
+    });
+  });
+}
+
+export function listEntryHistory(
+  { db, userId }: Caller,
+  entryId: string,
+  query: PageQuery,
+): Promise<Page<EntryHistory>> {
+  return db.read(async (tx) => {
+    await loadMemberFund(tx, userId, await fundIdOf(tx, 'entries', entryId), 'entry');
+    const rows = await selectEvents(tx, query)
+      .where('entryId', '=', entryId)
+      .where('type', 'in', ENTRY_EVENT_TYPES)
+      .execute();
+    return mapPage(
+      toPage(rows, query.limit, (last) => last.revision),
+      (row) => {
+        const event = readEvent(row.detail) as EntryEvent;
+        const { version } = event.snapshot;
+        return {
+          ...event,
+          id: `${entryId}:v${version}`,
+          version,
+          editorId: row.actorId,
+          editorName: row.actorName,
+          changedAt: row.at,
+        };
+      },
+    );
+  });
+}
+
+/** Which of the caller's idempotency keys have taken effect, and at which revision of their fund. */
+export async function listAppliedKeys({ db, userId }: Caller, keys: string[]): Promise<Page<AppliedKey>> {
+  const items = await db.direct
+    .selectFrom('events')
+    .select(['idempotencyKey as key', 'revision'])
+    .where('actorId', '=', userId)
+    .where('idempotencyKey', 'in', keys)
+    .$narrowType<{ key: string }>()
+    .execute();
+  return { items, nextCursor: null };
+}

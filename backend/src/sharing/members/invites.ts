@@ -1,0 +1,149 @@
+import {
+  ARCHIVED_DENIAL,
+  INVITE_CODE_LENGTH,
+  LIMITS,
+  type Fund,
+  type GrantedRole,
+  type Invite,
+  type InvitePreview,
+  type Page,
+  type PageQuery,
+} from '@fundbook/shared';
+import { lockUser } from '../../ledger/users';
+import { readEvent } from '../../ledger/events';
+import { INVITE_GUESSES, limitGuessing } from '../../common/attempts';
+import { DAY_MS, instantFrom } from '../../common/clock';
+import type { Reader } from '../../common/database/database';
+import { Refusal } from '../../common/errors';
+import { cursorNumber, readCursor, toPage } from '../../common/paging';
+import { randomCode } from '../../common/secrets';
+import type { Caller } from '../../common/services';
+import {
+  requirePermission,
+  findMembership,
+  lockFund,
+  lockFundRow,
+  loadMemberFund,
+} from '../../ledger/fund-access';
+import { toFund } from '../../books/funds/service';
+import { requireRoomForMember, startMembership } from './roster';
+
+const invalidInvite = () => new Refusal('invite_invalid', 'Invite invalid or expired');
+
+/** Their role was changed after this revision. */
+async function hadRoleChanged(tx: Reader, fundId: string, userId: string, since: number): Promise<boolean> {
+  const changes = await tx
+    .selectFrom('events')
+    .select('detail')
+    .where('fundId', '=', fundId)
+    .where('revision', '>', since)
+    .where('type', '=', 'role_changed')
+    .execute();
+  return changes
+    .map(({ detail }) => readEvent(detail))
+    .some((event) => 'userId' in event && event.userId === userId);
+}
+
+/** The invite, if it is open to this caller, with their present role in its fund. */
+async function findUsable(tx: Reader, caller: Caller, code: string) {
+  const invite = await tx
+    .selectFrom('invites')
+    .innerJoin('funds', 'funds.id', 'invites.fundId')
+    .selectAll('invites')
+    .select('funds.name as fundName')
+    .where('code', '=', code)
+    .where('expiresAt', '>', instantFrom(caller.clock))
+    .executeTakeFirst();
+  if (!invite) return undefined;
+  const membership = await findMembership(tx, invite.fundId, caller.userId);
+  if (!membership?.leftAt) return { ...invite, ownRole: membership?.role };
+  if (invite.revision < (membership.removedAtRevision ?? 0)) return undefined;
+  // Leaving and coming back by the old code must not undo a demotion.
+  const staysViewer =
+    membership.role === 'viewer' && (await hadRoleChanged(tx, invite.fundId, caller.userId, invite.revision));
+  return { ...invite, role: staysViewer ? 'viewer' : invite.role, ownRole: undefined };
+}
+
+/** Every route that takes a code looks it up here, so that none is a way to guess without limit. */
+async function guessInvite(caller: Caller, code: string, { membersOnly = false } = {}) {
+  const invite = await limitGuessing(caller, INVITE_GUESSES, caller.userId, async () => {
+    const found = await findUsable(caller.db.direct, caller, code);
+    return membersOnly && !found?.ownRole ? undefined : found;
+  });
+  if (!invite) throw invalidInvite();
+  return invite;
+}
+
+export function listInvites(
+  caller: Caller,
+  fundId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Invite>> {
+  const before = readCursor(cursor, cursorNumber);
+  return caller.db.read(async (tx) => {
+    requirePermission('manageInvites', await loadMemberFund(tx, caller.userId, fundId));
+    let open = tx
+      .selectFrom('invites')
+      .selectAll()
+      .where('fundId', '=', fundId)
+      .where('expiresAt', '>', instantFrom(caller.clock))
+      .orderBy('revision', 'desc')
+      .limit(limit + 1);
+    if (before !== undefined) open = open.where('revision', '<', before);
+    return toPage(await open.execute(), limit, (last) => last.revision);
+  });
+}
+
+export function createInvite(caller: Caller, fundId: string, role: GrantedRole): Promise<Invite> {
+  return caller.db.write(async (tx) => {
+    const fund = await lockFund(tx, caller, fundId);
+    requirePermission('invite', fund);
+    await requireRoomForMember(tx, fund, caller.clock);
+    await tx.deleteFrom('invites').where('fundId', '=', fundId).where('expiresAt', '<=', fund.now).execute();
+    const expiresAt = instantFrom(caller.clock, LIMITS.inviteDays * DAY_MS);
+    const invite = {
+      code: randomCode(INVITE_CODE_LENGTH),
+      fundId,
+      role,
+      revision: fund.revision,
+      usedCount: 0,
+      expiresAt,
+    };
+    await tx.insertInto('invites').values(invite).execute();
+    return invite;
+  });
+}
+
+export async function previewInvite(caller: Caller, code: string): Promise<InvitePreview> {
+  const invite = await guessInvite(caller, code);
+  return { ...invite, isMember: invite.ownRole !== undefined };
+}
+
+export async function revokeInvite(caller: Caller, code: string): Promise<void> {
+  const { fundId } = await guessInvite(caller, code, { membersOnly: true });
+  await caller.db.write(async (tx) => {
+    requirePermission('manageInvites', await lockFund(tx, caller, fundId));
+    await tx.deleteFrom('invites').where('code', '=', code).execute();
+  });
+}
+
+export async function joinFund(caller: Caller, code: string): Promise<Fund> {
+  const { fundId } = await guessInvite(caller, code);
+  return caller.db.write(async (tx) => {
+    await lockUser(tx, caller.userId);
+    const fund = await lockFundRow(tx, caller, fundId);
+    const invite = await findUsable(tx, caller, code);
+    if (!fund || !invite) throw invalidInvite();
+    if (invite.ownRole) return toFund({ ...fund, role: invite.ownRole });
+
+    if (fund.status === 'archived') throw new Refusal(ARCHIVED_DENIAL.code, ARCHIVED_DENIAL.message);
+    await requireRoomForMember(tx, fund, caller.clock);
+    await startMembership(tx, fund, caller.userId, invite.role);
+    await tx
+      .updateTable('invites')
+      .set({ usedCount: invite.usedCount + 1 })
+      .where('code', '=', code)
+      .execute();
+    return toFund({ ...fund, role: invite.role });
+  });
+}

@@ -1,0 +1,45 @@
+import { idParams, pageOf, pageQuery } from '../schemas/fields';
+import { conversationInput, conversationSchema, messageInput, messageSchema } from '../schemas/message';
+import { type Routes } from './route';
+
+export const conversationRoutes = {
+  list: {
+    method: 'GET',
+    path: '/conversations',
+    summary: 'List your conversations, the latest first',
+    query: pageQuery,
+    reply: pageOf(conversationSchema),
+  },
+  open: {
+    method: 'POST',
+    path: '/conversations',
+    summary: 'Open your conversation about a listing',
+    body: conversationInput,
+    creates: true,
+    reply: conversationSchema,
+  },
+  read: {
+    method: 'GET',
+    path: '/conversations/:id',
+    summary: 'Read a conversation',
+    params: idParams,
+    reply: conversationSchema,
+  },
+  messages: {
+    method: 'GET',
+    path: '/conversations/:id/messages',
+    summary: 'List messages, the newest first',
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(messageSchema),
+  },
+  send: {
+    method: 'POST',
+    path: '/conversations/:id/messages',
+    summary: 'Send a message',
+    params: idParams,
+    body: messageInput,
+    creates: true,
+    reply: messageSchema,
+  },
+} satisfies Routes;
