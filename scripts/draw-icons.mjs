@@ -1,5 +1,4 @@
-// Draws the app's mark, a ledger with a ribbon and a double-ruled total, into apps/mobile/assets/images.
-import { mkdirSync } from 'node:fs';
+// Draws the app's mark, a ledger with a ribbon and a double-ruled total, for phones and browsers.
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { MOBILE } from './lib/expo.mjs';
@@ -18,15 +17,17 @@ const LEDGER = `
 
 /** `height` is the ledger's share of the image. A tile has the corner `radius`; without one, there is no ground. */
 const IMAGES = [
-  { name: 'icon', size: 1024, height: 0.58, radius: 0 },
+  { name: 'assets/images/icon', size: 1024, height: 0.58, radius: 0 },
   // Android may cut away all but a central circle of 61%.
-  { name: 'adaptive-icon', size: 1024, height: 0.42 },
-  { name: 'splash-icon', size: 512, height: 0.58, radius: 22 },
-  { name: 'favicon', size: 48, height: 0.7, radius: 20 },
+  { name: 'assets/images/adaptive-icon', size: 1024, height: 0.42 },
+  { name: 'assets/images/splash-icon', size: 512, height: 0.58, radius: 22 },
+  { name: 'assets/images/favicon', size: 48, height: 0.7, radius: 20 },
+  { name: 'public/icons/192', size: 192, height: 0.58, radius: 22 },
+  { name: 'public/icons/512', size: 512, height: 0.58, radius: 22 },
+  { name: 'public/icons/maskable', size: 512, height: 0.52, radius: 0 },
+  { name: 'public/icons/apple-touch', size: 180, height: 0.58, radius: 0 },
 ];
 
-const folder = join(MOBILE, 'assets/images');
-mkdirSync(folder, { recursive: true });
 for (const { name, size, height, radius } of IMAGES) {
   const tile = radius === undefined ? '' : `<rect width="100" height="100" rx="${radius}" fill="${BLUE}"/>`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">
@@ -35,5 +36,5 @@ for (const { name, size, height, radius } of IMAGES) {
   </svg>`;
   const image = sharp(Buffer.from(svg));
   // The App Store refuses an icon with an alpha channel.
-  await (radius === 0 ? image.removeAlpha() : image).png().toFile(join(folder, `${name}.png`));
+  await (radius === 0 ? image.removeAlpha() : image).png().toFile(join(MOBILE, `${name}.png`));
 }

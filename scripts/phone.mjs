@@ -21,11 +21,13 @@ const server = spawn(process.execPath, [join(ROOT, 'dist/cli.mjs'), 'serve'], {
 const { port } = (await announcedAddress(server.stdout)) ?? fail('The server did not start.');
 server.stdout.pipe(process.stdout);
 say(`The server is on port ${port}. Put the phone on this computer's network, and scan the code.`);
+say('Expo Go must be for SDK 57, and an iPhone needs `npx expo login` first: see docs/phones.md.');
 
-// The app takes the server's host from the dev server's address, so only the port is passed on.
+// Not in offline mode: Expo Go on an iPhone opens only a dev server that is signed in to its account.
 const expoCli = createRequire(join(MOBILE, 'package.json')).resolve('expo/bin/cli');
 const bundler = spawn(process.execPath, [expoCli, 'start', ...process.argv.slice(2)], {
   cwd: MOBILE,
+  // The app takes the server's host from the dev server's address, so only the port is passed on.
   env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_PORT: port },
   stdio: 'inherit',
 });

@@ -11,6 +11,8 @@ const proxyAddress = z
   .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])
   .refine((range) => !range.endsWith('/0'));
 
+const FINGERPRINT = /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/;
+
 const environment = z.object({
   PORT: wholeNumber(65_535).default(8000).describe('the port to listen on'),
   HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
@@ -29,10 +31,34 @@ const environment = z.object({
     )
     .optional()
     .describe('addresses or ranges of proxies, separated by commas'),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z0-9]{10}\.[\w.-]+$/,
+      'must be the team id and the bundle id, such as ABCDE12345.org.example.funds',
+    )
+    .optional()
+    .describe('the iOS build that opens invite links'),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be a package name, such as org.example.funds')
+    .optional()
+    .describe('the Android build that opens invite links'),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.split(',').map((part) => part.trim().toUpperCase()))
+    .refine((list) => list.every((part) => FINGERPRINT.test(part)), 'must be 32 pairs, such as 14:6D:…:E5')
+    .optional()
+    .describe("that build's signing fingerprints, separated by commas"),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')
     .describe('debug, info, warn, error or silent'),
+});
+
+const wholeEnvironment = environment.refine((env) => !env.ANDROID_PACKAGE === !env.ANDROID_CERT_SHA256, {
+  path: ['ANDROID_CERT_SHA256'],
+  message: 'goes together with ANDROID_PACKAGE: set both or neither',
 });
 
 /** A line for each setting, for the command's help. */
@@ -45,7 +71,7 @@ export function describeSettings(): string[] {
 }
 
 export function readSettings(env: NodeJS.ProcessEnv) {
-  const parsed = environment.safeParse(
+  const parsed = wholeEnvironment.safeParse(
     Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim())),
   );
   if (!parsed.success) {
@@ -61,6 +87,9 @@ export function readSettings(env: NodeJS.ProcessEnv) {
     rateLimitPerMinute: parsed.data.RATE_LIMIT_PER_MINUTE,
     /** Addresses or ranges, separated by commas, whose X-Forwarded-* headers are believed. */
     trustProxy: parsed.data.TRUST_PROXY,
+    iosAppId: parsed.data.IOS_APP_ID,
+    androidPackage: parsed.data.ANDROID_PACKAGE,
+    androidCertificates: parsed.data.ANDROID_CERT_SHA256,
     logLevel: parsed.data.LOG_LEVEL,
   };
 }

@@ -6,12 +6,13 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { registerApi, type ApiOptions } from './api';
 import { notFound, notJson } from '../common/errors';
 import type { Api } from '../common/http/api';
+import { serveAppLinks, type LinkedApps } from '../common/http/app-links';
 import { replyToUnreadableRequest, replyWithError } from '../common/http/error-replies';
 import { serveWebApp } from '../common/http/web-app';
 import type { Services } from '../common/services';
 import { LIVE_SOCKET_SETTINGS, LiveOnlyUpgrade } from '../sync/live/transport';
 
-export interface ServerOptions extends ApiOptions {
+export interface ServerOptions extends ApiOptions, LinkedApps {
   trustProxy?: string | undefined;
   /** The app's web build. Without it only the API is served. */
   webRoot?: string;
@@ -79,6 +80,7 @@ export async function buildServer(services: Services, options: ServerOptions): P
   });
   await app.register(websocket, LIVE_SOCKET_SETTINGS);
   await app.register((api: Api) => registerApi(api, services, options), { prefix: '/api' });
+  serveAppLinks(app, options);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   else app.setNotFoundHandler(() => Promise.reject(notFound('address')));
   return app;
