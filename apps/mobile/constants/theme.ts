@@ -52,7 +52,15 @@ export const SPACE = { hair: 2, tight: 4, tiles: 8, cards: 12, gutter: 16, wide:
 export const RADIUS = { badge: 4, base: 8, hero: 12, sheet: 16, round: 999 } as const;
 /** The least that a thumb can hit. */
 export const TARGET = 44;
-/** On a wide window the content is a centred column. */
+export const WIDTHS = {
+  /** From here a window has the sidebar. */
+  wide: 900,
+  /** From here the sidebar also stays while a panel is open. */
+  roomy: 1180,
+  sidebar: 240,
+  panel: 390,
+} as const;
+/** Forms and text keep to a centred column. */
 export const COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
 export const TYPE = {

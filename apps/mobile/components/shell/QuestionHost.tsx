@@ -1,4 +1,4 @@
-import { caseless, isolated } from '@fundbook/shared';
+import { isolated, searchable } from '@fundbook/shared';
 import { useState } from 'react';
 import { Button, Input, Sheet, Text } from '@/components/ui';
 import { useQuestion, type Question } from '@/context/questions';
@@ -27,7 +27,7 @@ function QuestionSheet({
       <Button
         kind={isDestructive ? 'destructive' : 'primary'}
         label={action}
-        disabled={caseless(typed) !== caseless(typedName ?? '')}
+        disabled={searchable(typed) !== searchable(typedName ?? '')}
         onPress={() => answer(true)}
       />
       <Button kind="secondary" label={cancel} onPress={() => answer(false)} />
