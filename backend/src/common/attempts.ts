@@ -2,10 +2,11 @@ import { normalizeIP } from '@fastify/rate-limit';
 import { sql } from 'kysely';
 import { createHmac } from 'node:crypto';
 import { MINUTE_MS, instantFrom } from './clock';
+import type { Writer } from './database/database';
 import { Refusal } from './errors';
 import type { Visitor } from './services';
 
-interface Allowance {
+export interface Allowance {
   name: string;
   most: number;
   minutes: number;
@@ -19,10 +20,20 @@ export const INVITE_GUESSES = guesses('wrong invite codes');
 export const SIGN_UPS: Allowance = { name: 'sign-ups from this address', most: 200, minutes: 60 };
 
 /** Keyed, so that the table holds no identifier and no address. */
-function keyOf(visitor: Visitor, allowance: Allowance, account: string): string {
+const disguised = ({ signingKey }: Visitor, ...subject: string[]) =>
+  createHmac('sha256', signingKey).update(JSON.stringify(subject)).digest('hex');
+
+function keyOf(visitor: Visitor, { name }: Allowance, account: string): string {
   // One IPv6 customer holds a whole /64, so that counts as one address.
-  const subject = JSON.stringify([allowance.name, account, normalizeIP(visitor.address)]);
-  return createHmac('sha256', visitor.signingKey).update(subject).digest('base64url');
+  return disguised(visitor, name, account) + disguised(visitor, name, account, normalizeIP(visitor.address));
+}
+
+/** Ends an account's lock-out, at every address. */
+export async function forgetAttempts(tx: Writer, visitor: Visitor, { name }: Allowance, account: string) {
+  await tx
+    .deleteFrom('attempts')
+    .where('key', 'like', `${disguised(visitor, name, account)}%`)
+    .execute();
 }
 
 function tooMany({ name, most, minutes }: Allowance, waitMs: number): Refusal {

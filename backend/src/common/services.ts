@@ -12,9 +12,20 @@ export interface Services {
   log: FastifyBaseLogger;
 }
 
+/** A request that came with an Idempotency-Key. */
+export interface KeyedRequest {
+  key: string;
+  /** The user's id, or null before sign-in. */
+  sender: string | null;
+  /** What a repeat must send again: the route, its parameters, and the body or the upload. */
+  content: unknown[];
+  isRepeat?: boolean;
+}
+
 /** A request from an address, signed in or not. */
 export interface Visitor extends Services {
   address: string;
+  keyed?: KeyedRequest;
 }
 
 export interface Caller extends Visitor {

@@ -34,7 +34,9 @@ export type RequestOf<R extends Route> = AnyRequest &
 /** Sends a request and answers its body. */
 export type Send = (config: AxiosRequestConfig) => Promise<unknown>;
 
-const TRANSFER_TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+/** An export waits its turn, and is made whole before its first byte. */
+const DOWNLOAD_TIMEOUT_MS = 600_000;
 
 function configOf(
   { method, path }: Route,
@@ -46,7 +48,7 @@ function configOf(
   if (!file) return { ...config, data: body ?? (method === 'POST' ? {} : undefined) };
   const data = new FormData();
   data.append('file', file);
-  return { ...config, data, timeout: TRANSFER_TIMEOUT_MS };
+  return { ...config, data, timeout: UPLOAD_TIMEOUT_MS };
 }
 
 /** Node answers a Buffer, and a phone's engine an ArrayBuffer of its own. */
@@ -74,7 +76,7 @@ export function createApi(send: Send) {
       const config = configOf(route, request);
       return checked(
         bytesSchema,
-        await send({ ...config, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS }),
+        await send({ ...config, responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS }),
       );
     },
   };

@@ -12,11 +12,20 @@ const refusalSchema = errorBodySchema.extend({
 });
 type Refusal = z.output<typeof refusalSchema>;
 
+type ClientCode =
+  | 'unknown'
+  | 'unreadable'
+  /** No Fundbook server answered, so the request may or may not have arrived. */
+  | 'unreachable'
+  /** A change was sent several times, and never answered. */
+  | 'unconfirmed'
+  /** An unconfirmed change turned out to be done, when it was tried again with other values. */
+  | 'done_before';
+
 /** A request that did not succeed. Its message is fit to show a person. */
 export class RequestFailure extends Error {
   constructor(
-    /** `unreachable` means that no Fundbook server answered, so the request may or may not have arrived. */
-    readonly code: ErrorCode | 'unknown' | 'unreachable' | 'unreadable',
+    readonly code: ErrorCode | ClientCode,
     message: string,
     /** 0 when no Fundbook server answered. */
     readonly status = 0,
@@ -38,6 +47,10 @@ export class RequestFailure extends Error {
 
 export const unreachable = () =>
   new RequestFailure('unreachable', 'Cannot reach the server. Check your connection and try again.');
+
+/** Unlike any other silence, this one says nothing about the connection. */
+export const tooSlow = () =>
+  new RequestFailure('unreachable', 'The file took too long to transfer. Try again.');
 
 export const unreadableReply = () =>
   new RequestFailure(

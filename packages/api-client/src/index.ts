@@ -1,4 +1,5 @@
 export { everyPage, type FilePart, type FundbookApi, type PageRequest } from './calls';
+export { createCarefulApi } from './careful-api';
 export { Connection, type ConnectionOptions, type Tokens } from './connection';
 export { RequestFailure, hasCode } from './failure';
 export { createOpenApi } from './transport';

@@ -1,7 +1,12 @@
 import { SESSION_MODE_HEADER } from '@fundbook/shared';
-import axios, { type AxiosResponse, type CreateAxiosDefaults } from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  type CreateAxiosDefaults,
+} from 'axios';
 import { createApi, type FundbookApi, type Send } from './calls';
-import { failureOf, unreachable } from './failure';
+import { failureOf, tooSlow, unreachable } from './failure';
 
 export interface TransportOptions {
   /** Such as `https://funds.example.org`. */
@@ -16,6 +21,11 @@ export interface TransportOptions {
 const TIMEOUT_MS = 20_000;
 const OUR_TYPES = /^(application\/json|image\/jpeg|text\/csv)/;
 
+const GATEWAY_TIMEOUT = 504;
+
+const carriesFile = ({ responseType, data }: AxiosRequestConfig = {}) =>
+  responseType === 'arraybuffer' || data instanceof FormData;
+
 /** Errors are JSON even where bytes were asked for. */
 function withJsonError(response: AxiosResponse): AxiosResponse {
   if (response.config.responseType !== 'arraybuffer') return response;
@@ -28,6 +38,7 @@ export function createTransport({ origin, usesCookie, onReachable, adapter }: Tr
   const http = axios.create({
     baseURL: `${origin}/api`,
     timeout: TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
     validateStatus: null,
     paramsSerializer: (query) =>
       new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined)).toString(),
@@ -36,13 +47,15 @@ export function createTransport({ origin, usesCookie, onReachable, adapter }: Tr
   });
   http.interceptors.response.use(
     (response) => {
+      if (response.status === GATEWAY_TIMEOUT && carriesFile(response.config)) throw tooSlow();
       const isOurs = response.status === 204 || OUR_TYPES.test(String(response.headers['content-type']));
       const failure = response.status < 300 && isOurs ? undefined : failureOf(withJsonError(response));
       onReachable?.(failure?.code !== 'unreachable');
       if (failure) throw failure;
       return response;
     },
-    () => {
+    (error: AxiosError) => {
+      if (error.code === AxiosError.ETIMEDOUT && carriesFile(error.config)) throw tooSlow();
       onReachable?.(false);
       throw unreachable();
     },

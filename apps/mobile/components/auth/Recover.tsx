@@ -2,18 +2,20 @@ import { authRoutes, recoverInput } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button, Failure, FormInput, Text } from '@/components/ui';
-import { authApi, startSession } from '@/context/session';
+import { startSession } from '@/context/session';
 import { useSubmit } from '@/hooks/screen/actions';
+import { useCarefulAuthApi } from '@/hooks/screen/careful-api';
 import { AuthScreen, IDENTIFIER_INPUT } from './AuthScreen';
 import { PasswordInput } from './PasswordInput';
 
 export function Recover() {
+  const api = useCarefulAuthApi();
   const form = useForm({
     resolver: zodResolver(recoverInput),
     defaultValues: { identifier: '', recoveryCode: '', password: '' },
   });
   const { submit, isBusy, failure } = useSubmit(form, async (input) =>
-    startSession(await authApi().call(authRoutes.recover, { body: input })),
+    startSession(await api.call(authRoutes.recover, { body: input })),
   );
   return (
     <AuthScreen title="Reset password" parent="/sign-in">

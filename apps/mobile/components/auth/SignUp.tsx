@@ -2,18 +2,20 @@ import { authRoutes, signUpInput } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button, Failure, FormInput } from '@/components/ui';
-import { authApi, startSession } from '@/context/session';
+import { startSession } from '@/context/session';
 import { useSubmit } from '@/hooks/screen/actions';
+import { useCarefulAuthApi } from '@/hooks/screen/careful-api';
 import { AuthScreen, IDENTIFIER_INPUT } from './AuthScreen';
 import { PasswordInput } from './PasswordInput';
 
 export function SignUp() {
+  const api = useCarefulAuthApi();
   const form = useForm({
     resolver: zodResolver(signUpInput),
     defaultValues: { identifier: '', password: '' },
   });
   const { submit, isBusy, failure } = useSubmit(form, async (credentials) =>
-    startSession(await authApi().call(authRoutes.signUp, { body: credentials })),
+    startSession(await api.call(authRoutes.signUp, { body: credentials })),
   );
   return (
     <AuthScreen title="Create account" parent="/sign-in">

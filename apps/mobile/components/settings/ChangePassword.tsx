@@ -3,13 +3,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { PasswordInput } from '@/components/auth/PasswordInput';
 import { Button, Failure, OfflineNote, Screen, Text } from '@/components/ui';
-import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
 import { useSubmit } from '@/hooks/screen/actions';
+import { useCarefulApi } from '@/hooks/screen/careful-api';
 import { goBack, useDiscardGuard } from '@/hooks/screen/navigation';
 
 export function ChangePassword() {
-  const { api } = useAccount().sync;
+  const api = useCarefulApi();
   const form = useForm({
     resolver: zodResolver(passwordChangeInput),
     defaultValues: { currentPassword: '', password: '' },

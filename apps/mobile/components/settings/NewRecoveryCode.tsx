@@ -5,14 +5,14 @@ import { useForm } from 'react-hook-form';
 import { PasswordInput } from '@/components/auth/PasswordInput';
 import { RecoveryCodeCard } from '@/components/auth/RecoveryCodeCard';
 import { Button, Failure, OfflineNote, Screen, Text } from '@/components/ui';
-import { useAccount } from '@/context/account';
 import { useSubmit } from '@/hooks/screen/actions';
+import { useCarefulApi } from '@/hooks/screen/careful-api';
 import { goBack } from '@/hooks/screen/navigation';
 
 const SCREEN = { kind: 'form', title: 'New recovery code', parent: '/settings' } as const;
 
 export function NewRecoveryCode() {
-  const { api } = useAccount().sync;
+  const api = useCarefulApi();
   const [code, setCode] = useState<string>();
   const form = useForm({ resolver: zodResolver(passwordCheckInput), defaultValues: { currentPassword: '' } });
   const { submit, isBusy, failure } = useSubmit(form, async (input) =>

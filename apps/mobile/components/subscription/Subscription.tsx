@@ -12,20 +12,23 @@ import { Tiers } from './Tiers';
 
 function purchaseFailure(error: unknown): string {
   // Without the server's answer there is no knowing whether it took the purchase.
-  if (hasCode(error, 'unreachable', 'internal', 'unavailable')) {
+  if (hasCode(error, 'unconfirmed', 'unreachable', 'internal', 'unavailable')) {
     return 'The purchase could not be confirmed. Tap Restore purchases to check your plan.';
   }
   return `The purchase was refused, and your plan has not changed. ${messageOf(error)}`;
 }
 
-/** Opens over the screen that met a limit, and goes back to it.  */
+/** Opens over the screen that met a limit, and goes back to it. */
 export function Subscription() {
-  const reason = usePlanLimit();
+  const limit = usePlanLimit();
   useEffect(() => () => usePlanLimit.setState(null, true), []);
   const { offers, purchase, restore } = useBilling();
   const [chosenId, setChosenId] = useState<string>();
   const [failure, setFailure] = useState<string | null>(null);
-  const back = useLeaveWhenDone(() => goBack('/settings'));
+  const back = useLeaveWhenDone(() => {
+    goBack('/settings');
+    limit?.resume?.();
+  });
   const offerId = chosenId ?? offers.data?.items[0]?.id;
   const isPremium = offers.data?.plan === 'premium';
 
@@ -76,7 +79,7 @@ export function Subscription() {
   return (
     <Screen title="Subscription" parent="/settings" footer={footer}>
       <OfflineNote />
-      {reason && !isPremium && <Banner icon="info-circle" message={reason} />}
+      {limit && !isPremium && <Banner icon="info-circle" message={limit.message} />}
       <Loaded read={offers} heights={[140, 180]}>
         {({ plan, premiumUntil }) => (
           <>

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/context/account';
 import { ask } from '@/context/questions';
+import { useCarefulApi } from '@/hooks/screen/careful-api';
 import { createSandboxBilling } from '@/lib/billing/billing-service';
 import { ACCOUNT_KEY } from '@/lib/sync/queries';
 
@@ -13,7 +14,7 @@ const confirmInSandbox = () =>
 
 export function useBilling() {
   const { sync } = useAccount();
-  const billing = createSandboxBilling(sync.api, confirmInSandbox);
+  const billing = createSandboxBilling(useCarefulApi(), confirmInSandbox);
   const offers = useQuery({ queryKey: [...ACCOUNT_KEY, 'offers'], queryFn: billing.getOffers });
 
   const shownEverywhere = <T>(request: Promise<T>): Promise<T> =>

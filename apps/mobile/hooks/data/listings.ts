@@ -3,6 +3,7 @@ import { listingRoutes, type ListingFilter } from '@fundbook/shared';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/context/account';
 import { jpegUri } from '@/lib/platform/jpeg-uri';
+import { useCarefulApi } from '@/hooks/screen/careful-api';
 import { useReadOnReturn } from '@/hooks/screen/focus';
 import { usePaged } from './paged';
 
@@ -37,7 +38,8 @@ export function useListingImage(listingId: string, imageKey: string) {
 
 /** Resolves when every open list shows the change. A request that fails may have made part of it. */
 export function useListingChange() {
-  const { api, refresher } = useAccount().sync;
+  const { refresher } = useAccount().sync;
+  const api = useCarefulApi();
   return <T>(request: (api: FundbookApi) => Promise<T>): Promise<T> =>
     request(api).finally(() => refresher.refresh({ queryKey: LISTINGS_KEY }, { atOnce: true }));
 }

@@ -1,41 +1,48 @@
 import { RequestFailure, hasCode } from '@fundbook/api-client';
+import { QueryClient, useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useId } from 'react';
+import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { usePlanLimit } from '@/context/plan-limit';
 import { toast } from '@/context/toasts';
 import { messageOf } from '@/lib/i18n/format';
 
-/** Going over a plan limit opens Subscription on top of the screen, which keeps its input. */
-function openedSubscription(error: unknown): boolean {
-  if (!hasCode(error, 'plan_limit')) return false;
-  usePlanLimit.setState(error.message, true);
-  router.push('/subscription');
-  return true;
+/** Apart from any account's client, because actions also run before sign-in and across a sign-out. */
+const actions = new QueryClient({ defaultOptions: { mutations: { networkMode: 'always', gcTime: 0 } } });
+
+/** A mutation that does the work that it is handed, unless it is at work already. */
+function useWork() {
+  const mutationKey = [useId()];
+  const mutation = useMutation({ mutationKey, mutationFn: async (work: () => unknown) => work() }, actions);
+  async function start(work: () => unknown): Promise<void> {
+    // `isPending` is a render behind, which is too slow for a second tap in the same frame.
+    if (!actions.isMutating({ mutationKey })) await mutation.mutateAsync(work);
+  }
+  return { start, isBusy: mutation.isPending, error: mutation.error };
 }
 
-/** Runs something that a button starts: never twice at once, and with its failure shown in a toast. */
+/** Going over a plan limit opens Subscription on top of the screen, which keeps its input. */
+function openSubscription({ message }: RequestFailure, resume?: () => unknown): void {
+  usePlanLimit.setState({ message, resume }, true);
+  router.push('/subscription');
+}
+
+/**
+ * Runs something that a button starts: never twice at once, and with its failure shown in a toast. If it meets a plan
+ * limit, it runs again once the user has subscribed.
+ */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => unknown,
-  onFailure: (error: unknown, retry: () => Promise<void>) => void = (error) => toast(messageOf(error)),
+  onFailure: (error: unknown, retry: () => Promise<void>) => void = (error, retry) =>
+    toast(messageOf(error), hasCode(error, 'unconfirmed') ? { label: 'Retry', run: retry } : undefined),
 ) {
-  const [isBusy, setIsBusy] = useState(false);
-  // State is too slow to stop a second tap in the same frame.
-  const isRunning = useRef(false);
-
-  async function run(...args: Args): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setIsBusy(true);
-    try {
-      await action(...args);
-    } catch (error) {
-      if (!openedSubscription(error)) onFailure(error, () => run(...args));
-    } finally {
-      isRunning.current = false;
-      setIsBusy(false);
-    }
-  }
+  const { start, isBusy } = useWork();
+  const run = (...args: Args): Promise<void> =>
+    start(() => action(...args)).catch((error: unknown) => {
+      const retry = () => run(...args);
+      if (hasCode(error, 'plan_limit')) openSubscription(error, retry);
+      else onFailure(error, retry);
+    });
   return { run, isBusy };
 }
 
@@ -44,19 +51,19 @@ export function useSubmit<Values extends FieldValues, Output, Args extends unkno
   form: UseFormReturn<Values, unknown, Output>,
   save: (values: Output, ...args: Args) => unknown,
 ) {
-  const [failure, setFailure] = useState<string | null>(null);
-  const { run, isBusy } = useAction(
-    (...args: Args) => {
-      setFailure(null);
-      return form.handleSubmit((values) => save(values, ...args))();
-    },
-    (error) => {
-      const fields = Object.entries(error instanceof RequestFailure ? error.fields : {});
-      const own = fields.filter(([name]) => form.getValues(name as Path<Values>) !== undefined);
-      for (const [name, message] of own)
-        form.setError(name as Path<Values>, { message }, { shouldFocus: true });
-      if (own.length === 0) setFailure(messageOf(error));
-    },
-  );
-  return { submit: run, isBusy, failure };
+  const { start, isBusy, error } = useWork();
+  const isField = (name: string): name is Path<Values> => get(form.getValues(), name) !== undefined;
+  const fieldErrorsIn = (failure: unknown) =>
+    Object.entries(failure instanceof RequestFailure ? failure.fields : {}).flatMap(([name, message]) =>
+      isField(name) ? [{ name, message }] : [],
+    );
+
+  const submit = (...args: Args) =>
+    start(form.handleSubmit((values) => save(values, ...args))).catch((failure: unknown) => {
+      if (hasCode(failure, 'plan_limit')) openSubscription(failure);
+      for (const { name, message } of fieldErrorsIn(failure))
+        form.setError(name, { message }, { shouldFocus: true });
+    });
+  const isShownElsewhere = fieldErrorsIn(error).length > 0 || hasCode(error, 'plan_limit');
+  return { submit, isBusy, failure: error && !isShownElsewhere ? messageOf(error) : null };
 }

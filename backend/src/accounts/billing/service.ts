@@ -3,6 +3,7 @@ import { getAccount } from '../profile/service';
 import { lockUser } from '../../ledger/users';
 import { DAY_MS } from '../../common/clock';
 import { invalidField } from '../../common/errors';
+import { changeOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 
 /** A sandbox: the prices are shown, and nothing is charged. */
@@ -22,10 +23,11 @@ export async function listOffers(caller: Caller): Promise<Offers> {
 }
 
 /** Adds the offer's days to whatever Premium is left. */
-export async function purchase({ db, userId, clock }: Caller, offerId: string): Promise<PlanState> {
+export async function purchase(caller: Caller, offerId: string): Promise<PlanState> {
+  const { userId, clock } = caller;
   const offer = OFFERS.find(({ id }) => id === offerId);
   if (!offer) throw invalidField('offerId', 'This offer is not on sale');
-  return db.write(async (tx) => {
+  await changeOnce(caller, async (tx) => {
     const user = await lockUser(tx, userId);
     const now = clock().getTime();
     const end = Math.max(now, user.premiumUntil ? Date.parse(user.premiumUntil) : 0) + offer.days * DAY_MS;
@@ -35,6 +37,6 @@ export async function purchase({ db, userId, clock }: Caller, offerId: string): 
     const premiumUntil = new Date(end).toISOString();
     await tx.updateTable('users').set({ premiumUntil }).where('id', '=', userId).execute();
     tx.announce({ type: 'user', userId, message: { type: 'account' } });
-    return { plan: 'premium', premiumUntil };
   });
+  return getPlan(caller);
 }

@@ -1,141 +1,153 @@
 import {
-  bareCode,
   caseless,
   type Credentials,
   type PasswordChangeInput,
+  type PasswordCheckInput,
   type RecoverInput,
+  type SignUpInput,
   type SignedIn,
   type SignedUp,
 } from '@fundbook/shared';
-import { hash, verify } from '@node-rs/argon2';
 import { randomUUID } from 'node:crypto';
 import {
   PASSWORD_GUESSES,
   RECOVERY_GUESSES,
   SIGN_UPS,
+  forgetAttempts,
   limitGuessing,
   spendAttempt,
+  type Allowance,
 } from '../../common/attempts';
 import { instantFrom } from '../../common/clock';
 import type { Writer } from '../../common/database/database';
+import type { UserRow } from '../../common/database/tables';
 import { Refusal, invalidField } from '../../common/errors';
-import { fingerprint, randomCode } from '../../common/secrets';
+import { changeOnce, hasTakenEffect, keyInUse } from '../../common/request-keys';
 import type { Caller, Visitor } from '../../common/services';
-import { endSessions, startSession } from './sessions';
 import { loadUser, lockUser } from '../../ledger/users';
+import { hasPassword, hashPassword } from './passwords';
+import { issueRecoveryCode, recoveryHashOf } from './recovery-codes';
+import { endSessions, startSession } from './sessions';
 
-/** Keyboards differ in how they compose accented letters. */
-const hashPassword = (password: string) => hash(password.normalize('NFKC'));
+type Proof = (user: UserRow | undefined) => Promise<boolean>;
 
-function newRecovery() {
-  const code = randomCode(20);
-  return { recoveryCode: code.replace(/(.{4})(?=.)/g, '$1-'), recoveryHash: fingerprint(code) };
-}
-
-function findByIdentifier({ db }: Visitor, identifier: string) {
-  return db.direct.selectFrom('users').selectAll().where('identifier', '=', identifier).executeTakeFirst();
-}
-
-function userWithPassword(visitor: Visitor, identifier: string, password: string) {
-  return limitGuessing(visitor, PASSWORD_GUESSES, identifier, async () => {
-    const user = await findByIdentifier(visitor, identifier);
-    if (user?.passwordHash)
-      return (await verify(user.passwordHash, password.normalize('NFKC'))) ? user : undefined;
-    // The same work for an unknown identifier, so that timing does not tell which ones exist.
-    await hashPassword(password);
-    return undefined;
+/** The account with this identifier, if the proof holds for it. One that does not is a wrong guess. */
+function provenUser(visitor: Visitor, allowance: Allowance, identifier: string, proof: Proof) {
+  return limitGuessing(visitor, allowance, identifier, async () => {
+    const user = await visitor.db.direct
+      .selectFrom('users')
+      .selectAll()
+      .where('identifier', '=', identifier)
+      .executeTakeFirst();
+    return (await proof(user)) ? user : undefined;
   });
 }
 
-export async function signUp(visitor: Visitor, { identifier, password }: Credentials): Promise<SignedUp> {
+/** A request that has set a password has used up its own proof. Sent again, that password is its proof. */
+function orRepeatSetting(visitor: Visitor, password: string, proof: Proof): Proof {
+  return async (user) =>
+    (await proof(user)) || ((await hasTakenEffect(visitor)) && hasPassword(user, password));
+}
+
+/** Refuses with `changed` if the password is no longer the one that was checked. */
+async function lockProvenUser(tx: Writer, proven: UserRow, changed: () => Error): Promise<UserRow> {
+  const user = await lockUser(tx, proven.id, changed);
+  if (user.passwordHash !== proven.passwordHash) throw changed();
+  return user;
+}
+
+function signInProven(visitor: Visitor, proven: UserRow, changed: () => Error): Promise<SignedIn> {
+  return visitor.db.write(async (tx) => startSession(tx, visitor, await lockProvenUser(tx, proven, changed)));
+}
+
+const userWithPassword = (visitor: Visitor, { identifier, password }: Credentials) =>
+  provenUser(visitor, PASSWORD_GUESSES, caseless(identifier), (user) => hasPassword(user, password));
+
+export async function signUp(visitor: Visitor, input: SignUpInput): Promise<SignedUp> {
   await spendAttempt(visitor, SIGN_UPS);
-  const passwordHash = await hashPassword(password);
-  const { recoveryCode, recoveryHash } = newRecovery();
+  const identifier = caseless(input.identifier);
+  const passwordHash = await hashPassword(input.password);
   const message = 'This username or email already has an account';
-  return visitor.db.write(async (tx) => {
-    const user = await tx
+  const { user, recoveryCode } = await issueRecoveryCode(visitor, { ...input, identifier }, (tx, code) =>
+    tx
       .insertInto('users')
       .values({
         id: randomUUID(),
-        identifier: caseless(identifier),
+        identifier,
         passwordHash,
-        recoveryHash,
+        ...code,
         defaultCurrency: 'USD',
         createdAt: instantFrom(visitor.clock),
       })
       .onConflict((conflict) => conflict.column('identifier').doNothing())
-      .returningAll()
-      .executeTakeFirstOrThrow(() => new Refusal('taken', message, { fields: { identifier: message } }));
-    return { ...(await startSession(tx, visitor, user)), recoveryCode };
-  });
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Refusal('taken', message, { fields: { identifier: message } })),
+  );
+  if (visitor.keyed?.isRepeat && !(await userWithPassword(visitor, input))) throw keyInUse();
+  return { ...(await signInProven(visitor, user, keyInUse)), recoveryCode };
 }
 
-export async function signIn(visitor: Visitor, { identifier, password }: Credentials): Promise<SignedIn> {
+export async function signIn(visitor: Visitor, credentials: Credentials): Promise<SignedIn> {
   const wrong = () => new Refusal('unauthenticated', 'Wrong username, email or password.');
-  const checked = await userWithPassword(visitor, caseless(identifier), password);
-  if (!checked) throw wrong();
-  return visitor.db.write(async (tx) => {
-    const user = await lockUser(tx, checked.id, wrong);
-    if (user.passwordHash !== checked.passwordHash) throw wrong();
-    return startSession(tx, visitor, user);
-  });
+  const proven = await userWithPassword(visitor, credentials);
+  if (!proven) throw wrong();
+  return signInProven(visitor, proven, wrong);
 }
+
+/** A repeat that fails its proof has another password than the first request had. */
+const refusalOf = async (visitor: Visitor, wrong: () => Refusal) =>
+  (await hasTakenEffect(visitor)) ? keyInUse() : wrong();
 
 export async function recoverAccount(visitor: Visitor, input: RecoverInput): Promise<SignedUp> {
   const wrong = () => new Refusal('unauthenticated', 'Wrong username, email or recovery code.');
   const identifier = caseless(input.identifier);
-  const usedHash = fingerprint(bareCode(input.recoveryCode));
-  const checked = await limitGuessing(visitor, RECOVERY_GUESSES, identifier, async () => {
-    const user = await findByIdentifier(visitor, identifier);
-    return user?.recoveryHash === usedHash ? user : undefined;
-  });
-  if (!checked) throw wrong();
+  const usedHash = recoveryHashOf(input.recoveryCode);
+  const proof = orRepeatSetting(visitor, input.password, async (user) => user?.recoveryHash === usedHash);
+  const proven = await provenUser(visitor, RECOVERY_GUESSES, identifier, proof);
+  if (!proven) throw await refusalOf(visitor, wrong);
 
   const passwordHash = await hashPassword(input.password);
-  const { recoveryCode, recoveryHash } = newRecovery();
-  return visitor.db.write(async (tx) => {
-    const user = await tx
+  const issued = await issueRecoveryCode(visitor, { ...input, identifier }, async (tx, code) => {
+    await tx
       .updateTable('users')
-      .set({ passwordHash, recoveryHash })
-      .where('id', '=', checked.id)
+      .set({ passwordHash, ...code })
+      .where('id', '=', proven.id)
       .where('recoveryHash', '=', usedHash)
-      .returningAll()
+      .returning('id')
       .executeTakeFirstOrThrow(wrong);
-    await endSessions(tx, user.id);
-    return { ...(await startSession(tx, visitor, user)), recoveryCode };
+    await endSessions(tx, proven.id);
+    await forgetAttempts(tx, visitor, PASSWORD_GUESSES, identifier);
   });
+  return { ...(await signInProven(visitor, issued.user, wrong)), recoveryCode: issued.recoveryCode };
 }
 
-/**
- * Checks the caller's password, and answers the function that takes their row for a change that depends on
- * it. Wrong is a 400 and not a 401, which would have the app refresh its token and send the guess again.
- */
-async function confirmPassword(caller: Caller, password: string) {
-  const wrong = () => invalidField('currentPassword', 'This is not your current password');
-  const { identifier } = await loadUser(caller.db.direct, caller.userId);
-  const checked = await userWithPassword(caller, identifier ?? '', password);
-  if (!checked) throw wrong();
-  return async (tx: Writer) => {
-    if ((await lockUser(tx, caller.userId)).passwordHash !== checked.passwordHash) throw wrong();
-  };
+/** A 400 and not a 401, which would have the app refresh its token and send the guess again. */
+const wrongPassword = () => invalidField('currentPassword', 'This is not your current password');
+
+async function proveCaller(caller: Caller, proof: Proof) {
+  const identifier = (await loadUser(caller.db.direct, caller.userId)).identifier ?? '';
+  const proven = await provenUser(caller, PASSWORD_GUESSES, identifier, proof);
+  if (!proven) throw await refusalOf(caller, wrongPassword);
+  return { ...proven, identifier };
 }
 
 export async function changePassword(caller: Caller, input: PasswordChangeInput): Promise<void> {
-  const lockConfirmedUser = await confirmPassword(caller, input.currentPassword);
+  const proof = orRepeatSetting(caller, input.password, (user) => hasPassword(user, input.currentPassword));
+  const proven = await proveCaller(caller, proof);
   const passwordHash = await hashPassword(input.password);
-  await caller.db.write(async (tx) => {
-    await lockConfirmedUser(tx);
+  await changeOnce(caller, async (tx) => {
+    await lockProvenUser(tx, proven, wrongPassword);
     await tx.updateTable('users').set({ passwordHash }).where('id', '=', caller.userId).execute();
     await endSessions(tx, caller.userId, { except: caller.sessionId });
   });
 }
 
-export async function replaceRecoveryCode(caller: Caller, currentPassword: string) {
-  const lockConfirmedUser = await confirmPassword(caller, currentPassword);
-  const { recoveryCode, recoveryHash } = newRecovery();
-  await caller.db.write(async (tx) => {
-    await lockConfirmedUser(tx);
-    await tx.updateTable('users').set({ recoveryHash }).where('id', '=', caller.userId).execute();
+export async function replaceRecoveryCode(caller: Caller, input: PasswordCheckInput) {
+  const proven = await proveCaller(caller, (user) => hasPassword(user, input.currentPassword));
+  const { identifier } = proven;
+  const { recoveryCode } = await issueRecoveryCode(caller, { ...input, identifier }, async (tx, code) => {
+    await lockProvenUser(tx, proven, wrongPassword);
+    await tx.updateTable('users').set(code).where('id', '=', caller.userId).execute();
   });
   return { recoveryCode };
 }

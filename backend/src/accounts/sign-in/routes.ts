@@ -24,7 +24,5 @@ export function serveSignIn(api: Api): void {
     withRefreshCookie(reply, await recoverAccount(visitor, body)),
   );
   on(accountRoutes.changePassword, ({ caller, body }) => changePassword(caller, body));
-  on(accountRoutes.replaceRecoveryCode, ({ caller, body }) =>
-    replaceRecoveryCode(caller, body.currentPassword),
-  );
+  on(accountRoutes.replaceRecoveryCode, ({ caller, body }) => replaceRecoveryCode(caller, body));
 }

@@ -3,11 +3,15 @@ import { SetupError } from '../errors';
 import type { Database, Engine } from './database';
 import { createLedger } from './migrations/0001-ledger';
 import { createMarket } from './migrations/0002-market';
+import { addRequestKeys } from './migrations/0003-request-keys';
+import { addReviewsAndUnread } from './migrations/0004-reviews-and-unread';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
   '0001-ledger': createLedger,
   '0002-market': createMarket,
+  '0003-request-keys': addRequestKeys,
+  '0004-reviews-and-unread': addReviewsAndUnread,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

@@ -9,6 +9,8 @@ export interface UserRow {
   identifier: string | null;
   passwordHash: string | null;
   recoveryHash: string | null;
+  /** When the recovery code was made, until its owner says that they have saved it. */
+  unconfirmedCodeAt: string | null;
   displayName: string | null;
   defaultCurrency: string;
   premiumUntil: string | null;
@@ -35,6 +37,16 @@ interface AttemptRow {
   key: string;
   count: number;
   endsAt: string;
+}
+
+/** An Idempotency-Key that has taken effect. Those of entries and receipts are in their fund's log. */
+interface RequestKeyRow {
+  /** A hash of the key and its sender. */
+  key: string;
+  requestHash: string;
+  /** What the request made. Null only inside its own transaction. */
+  resultId: string | null;
+  expiresAt: string;
 }
 
 export interface FundRow {
@@ -150,7 +162,7 @@ export interface ReceiptRow {
   sizeBytes: number;
 }
 
-/** A deleted account's listings keep their rows, emptied, so that their threads stay. */
+/** A deleted listing keeps its row, emptied, so that its threads stay. */
 export interface ListingRow {
   id: string;
   providerId: string;
@@ -163,7 +175,19 @@ export interface ListingRow {
   searchText: string;
   status: Listing['status'];
   review: Listing['review'];
+  /** When its provider unpublished it while it was held. */
+  withdrawnAt: string | null;
+  deletedAt: string | null;
   createdAt: string;
+}
+
+/** A listing as one reporter saw it, kept until the report is dismissed. */
+export interface ReportedVersionRow extends Pick<
+  ListingRow,
+  'title' | 'category' | 'description' | 'contactMethod' | 'area' | 'imageKey'
+> {
+  listingId: string;
+  reporterId: string;
 }
 
 /** Past ones are kept, so that the market's order can be told for any moment. */
@@ -186,6 +210,9 @@ export interface ConversationRow {
   seekerId: string;
   providerId: string;
   messageCount: number;
+  /** The position of the last message that each has read or written. */
+  seekerReadTo: number;
+  providerReadTo: number;
   lastMessageAt: string;
 }
 
@@ -204,6 +231,7 @@ export interface Tables {
   sessions: SessionRow;
   refreshTokens: RefreshTokenRow;
   attempts: AttemptRow;
+  requestKeys: RequestKeyRow;
   funds: FundRow;
   memberships: MembershipRow;
   invites: InviteRow;
@@ -215,6 +243,7 @@ export interface Tables {
   listings: ListingRow;
   promotions: PromotionRow;
   listingReports: ListingReportRow;
+  reportedVersions: ReportedVersionRow;
   conversations: ConversationRow;
   messages: MessageRow;
 }

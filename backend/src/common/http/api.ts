@@ -1,7 +1,7 @@
-import { NO_JSON, errorBodySchema, idempotencyHeaders, type Route } from '@fundbook/shared';
+import { NO_JSON, errorBodySchema, idempotencyHeaders, takesKey, type Route } from '@fundbook/shared';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
-import type { Caller, Visitor } from '../services';
+import type { Caller, KeyedRequest, Visitor } from '../services';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -42,7 +42,7 @@ function responsesOf({ reply, creates, produces }: Route) {
 }
 
 function schemaOf(route: Route, tag: string): FastifySchema {
-  const { summary, description, params, query, body, keyed, upload, produces } = route;
+  const { summary, description, params, query, body, upload, produces } = route;
   const response = responsesOf(route);
   return {
     tags: [tag],
@@ -51,10 +51,23 @@ function schemaOf(route: Route, tag: string): FastifySchema {
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    ...(keyed && { headers: idempotencyHeaders }),
+    ...(takesKey(route) && { headers: idempotencyHeaders }),
     ...(upload && { consumes: ['multipart/form-data'] }),
     ...(response ? { response } : { produces }),
   };
+}
+
+/** Hands the request's Idempotency-Key to the services, where `createOnce` finds it. */
+function noteKey<R extends Route>(route: R, request: FastifyRequest<Checked<R>>): KeyedRequest | undefined {
+  const key = request.headers['idempotency-key'];
+  if (!key || !takesKey(route)) return undefined;
+  const keyed = {
+    key,
+    sender: route.open ? null : request.caller.userId,
+    content: [route.method, route.path, request.params, request.query, request.body],
+  };
+  (route.open ? request.visitor : request.caller).keyed = keyed;
+  return keyed;
 }
 
 /** Answers the function that gives a route of the contract its handler, under this heading of the OpenAPI page. */
@@ -70,7 +83,9 @@ export function routesTagged(api: Api, tag: string) {
       ...(route.produces && { exposeHeadRoute: false }),
       schema: schemaOf(route, tag),
       async handler(request, reply: FastifyReply) {
+        const keyed = noteKey(route, request);
         const body = await handle(request, reply.code(status));
+        if (route.creates && keyed) markingRepeat(reply, keyed);
         return isEmpty ? reply.send() : body;
       },
     });

@@ -1,6 +1,7 @@
 import { LIMITS } from '@fundbook/shared';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal, invalidField } from '../errors';
+import { fingerprint } from '../secrets';
 
 /** Room for the boundaries, headers and small fields around the file. */
 const WRAPPING_BYTES = 64 * 1024;
@@ -16,6 +17,7 @@ export async function readUpload(request: FastifyRequest): Promise<Buffer> {
     const bytes = await part.toBuffer();
     // toBuffer can return a cut file without an error.
     if (part.file.truncated) throw tooLarge();
+    request.caller.keyed?.content.push(fingerprint(bytes));
     return bytes;
   } catch (error) {
     if (error instanceof Refusal) throw error;

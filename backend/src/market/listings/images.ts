@@ -1,29 +1,34 @@
 import { lockUser } from '../../ledger/users';
+import type { Reader } from '../../common/database/database';
 import { notFound } from '../../common/errors';
 import { loadImage, storeImage } from '../../common/media/images';
 import { discardImages } from '../../common/media/store';
+import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { getListing } from './reads';
-import { requireProvider, lockVisibleListing, updateListing } from './rows';
+import { requireProvider, lockVisibleListing, updateListing, viewListing } from './rows';
 
 async function replaceImage(caller: Caller, id: string, imageKey: string | null) {
-  const before = await caller.db.write(async (tx) => {
-    await lockUser(tx, caller.userId);
-    const listing = requireProvider(caller, await lockVisibleListing(tx, caller, id));
-    await updateListing(tx, id, { imageKey });
-    return listing;
+  const unused: string[] = [];
+  const read = async (tx: Reader, storageKey: string) => ({
+    ...(await viewListing(tx, caller, id)),
+    storageKey,
   });
-  if (before.imageKey) await discardImages(caller, [before.imageKey]);
-  return { ...before, imageKey };
+  const listing = await createOnce(caller, read, async (tx) => {
+    await lockUser(tx, caller.userId);
+    const before = requireProvider(caller, await lockVisibleListing(tx, caller, id));
+    await updateListing(tx, id, { imageKey });
+    if (before.imageKey) unused.push(before.imageKey);
+    return imageKey ?? '';
+  });
+  await discardImages(caller, unused);
+  return listing;
 }
 
 /** `readUpload` runs only for the provider, so that nobody else costs a conversion. */
 export async function setListingImage(caller: Caller, id: string, readUpload: () => Promise<Buffer>) {
   requireProvider(caller, await getListing(caller, id));
-  return storeImage(caller, await readUpload(), async ({ storageKey }) => ({
-    ...(await replaceImage(caller, id, storageKey)),
-    storageKey,
-  }));
+  return storeImage(caller, await readUpload(), ({ storageKey }) => replaceImage(caller, id, storageKey));
 }
 
 export async function removeListingImage(caller: Caller, id: string): Promise<void> {

@@ -11,9 +11,10 @@ import {
 import { randomUUID } from 'node:crypto';
 import { isPremium, lockUser } from '../../ledger/users';
 import { DAY_MS, instantFrom, type Clock } from '../../common/clock';
-import type { Writer } from '../../common/database/database';
+import type { Reader, Writer } from '../../common/database/database';
 import type { UserRow } from '../../common/database/tables';
 import { Refusal, invalidField } from '../../common/errors';
+import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { requireProvider, lockVisibleListing, updateListing, viewListing } from './rows';
 
@@ -42,8 +43,9 @@ function requireNoHold({ review }: Listing): void {
 }
 
 export function createListing(caller: Caller, input: ListingInput): Promise<Listing> {
-  const { db, userId, clock } = caller;
-  return db.write(async (tx) => {
+  const { userId, clock } = caller;
+  const read = (tx: Reader, id: string) => viewListing(tx, caller, id);
+  return createOnce(caller, read, async (tx) => {
     const provider = await lockUser(tx, userId);
     const { status = 'draft' } = input;
     if (status === 'published') await requireRoomToPublish(tx, clock, provider);
@@ -59,7 +61,7 @@ export function createListing(caller: Caller, input: ListingInput): Promise<List
         createdAt: instantFrom(clock),
       })
       .execute();
-    return viewListing(tx, caller, id);
+    return id;
   });
 }
 

@@ -15,6 +15,7 @@ import type { Reader } from '../../common/database/database';
 import { pastCursor } from '../../common/database/expressions';
 import { Refusal, notFound } from '../../common/errors';
 import { cursorNumber, cursorText, mapPage, readCursor, toPage } from '../../common/paging';
+import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { viewListing } from '../listings/rows';
 
@@ -76,8 +77,13 @@ export async function listConversations(
 }
 
 export function openConversation(caller: Caller, listingId: string) {
-  const { db, userId, clock } = caller;
-  return db.write(async (tx) => {
+  const { userId, clock } = caller;
+  const newId = randomUUID();
+  const read = async (tx: Reader, id: string) => ({
+    conversation: await viewConversation(tx, userId, id),
+    isNew: id === newId,
+  });
+  return createOnce(caller, read, async (tx) => {
     await lockUser(tx, userId);
     const { providerId } = await viewListing(tx, caller, listingId);
     if (providerId === userId) throw new Refusal('forbidden', 'You cannot message your own listing.');
@@ -87,15 +93,13 @@ export function openConversation(caller: Caller, listingId: string) {
       .where('listingId', '=', listingId)
       .where('seekerId', '=', userId)
       .executeTakeFirst();
-    const id = existing?.id ?? randomUUID();
-    if (!existing) {
-      const lastMessageAt = instantFrom(clock);
-      await tx
-        .insertInto('conversations')
-        .values({ id, listingId, seekerId: userId, providerId, messageCount: 0, lastMessageAt })
-        .execute();
-    }
-    return { conversation: await viewConversation(tx, userId, id), isNew: !existing };
+    if (existing) return existing.id;
+    const empty = { messageCount: 0, seekerReadTo: 0, providerReadTo: 0, lastMessageAt: instantFrom(clock) };
+    await tx
+      .insertInto('conversations')
+      .values({ id: newId, listingId, seekerId: userId, providerId, ...empty })
+      .execute();
+    return newId;
   });
 }
 
@@ -115,9 +119,14 @@ export function listMessages({ db, userId }: Caller, id: string, query: PageQuer
 }
 
 export function sendMessage(caller: Caller, conversationId: string, input: MessageInput) {
-  const { db, userId, clock } = caller;
+  const { userId, clock } = caller;
   const { id = randomUUID(), body } = input;
-  return db.write(async (tx): Promise<{ message: Message; isNew: boolean }> => {
+  let isNew = false;
+  const read = async (tx: Reader, sentId: string) => ({
+    message: await messagesIn(tx, conversationId).where('id', '=', sentId).executeTakeFirstOrThrow(),
+    isNew,
+  });
+  return createOnce(caller, read, async (tx) => {
     await lockUser(tx, userId);
     // Both people may write at once, and the row's lock gives each message its own position.
     await tx
@@ -128,7 +137,7 @@ export function sendMessage(caller: Caller, conversationId: string, input: Messa
     const { seekerId, providerId, messageCount, closed } = await viewConversation(tx, userId, conversationId);
 
     const sent = await messagesIn(tx, conversationId).where('id', '=', id).executeTakeFirst();
-    if (sent?.senderId === userId && sent.body === body) return { message: sent, isNew: false };
+    if (sent?.senderId === userId && sent.body === body) return id;
     if (sent) throw new Refusal('taken', 'Another message already has this id.');
     if (closed) throw new Refusal('forbidden', CLOSED_CONVERSATION);
 
@@ -143,6 +152,7 @@ export function sendMessage(caller: Caller, conversationId: string, input: Messa
     for (const person of [seekerId, providerId]) {
       tx.announce({ type: 'user', userId: person, message: { type: 'message', conversationId } });
     }
-    return { message, isNew: true };
+    isNew = true;
+    return id;
   });
 }

@@ -54,6 +54,7 @@ export const authRoutes = {
     summary: 'Reset a password with the recovery code',
     open: true,
     body: recoverInput,
+    keyed: true,
     reply: signedUpSchema,
   },
   signInToDemo: {
@@ -80,6 +81,7 @@ export const accountRoutes = {
     path: '/account/password',
     summary: 'Change your password',
     body: passwordChangeInput,
+    keyed: true,
     reply: NO_JSON,
   },
   replaceRecoveryCode: {
@@ -87,6 +89,7 @@ export const accountRoutes = {
     path: '/account/recovery-code',
     summary: 'Replace your recovery code',
     body: passwordCheckInput,
+    keyed: true,
     reply: recoveryCodeSchema,
   },
 } satisfies Routes;
@@ -103,6 +106,7 @@ export const billingRoutes = {
     path: '/billing/purchase',
     summary: 'Buy Premium in the sandbox, at no charge',
     body: purchaseInput,
+    keyed: true,
     reply: planStateSchema,
   },
   restore: {

@@ -10,11 +10,11 @@ export interface Route {
   query?: z.ZodType;
   body?: z.ZodType;
   reply: z.ZodType;
-  /** Answers 201, or 200 for a repeat. */
+  /** Takes an Idempotency-Key, and answers 201, or 200 for a repeat. */
   creates?: true;
   /** Needs no sign-in. */
   open?: true;
-  /** Takes an Idempotency-Key. */
+  /** Takes an Idempotency-Key though it is no create. Any other change must be harmless to send twice. */
   keyed?: true;
   /** Takes the multipart field `file`. */
   upload?: true;
@@ -23,6 +23,8 @@ export interface Route {
 }
 
 export type Routes = Record<string, Route>;
+
+export const takesKey = ({ creates, keyed }: Route): boolean => Boolean(creates ?? keyed);
 
 /** The reply of a route that answers 204, or only files. */
 export const NO_JSON = z.void();

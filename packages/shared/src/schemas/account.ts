@@ -16,22 +16,29 @@ export type User = z.infer<typeof userSchema>;
 const anyIdentifier = textField(1, 254);
 const newPassword = exactTextField(8, 128);
 const knownPassword = exactTextField(1, 128);
+const willConfirm = z.boolean().optional().meta({
+  description:
+    'The new recovery code counts as unconfirmed until it is sent to /account/recovery-code/confirm.',
+});
 
-export const signUpInput = z.object({ identifier: anyIdentifier, password: newPassword });
+export const signUpInput = z.object({ identifier: anyIdentifier, password: newPassword, willConfirm });
 export const signInInput = z.object({ identifier: anyIdentifier, password: knownPassword });
 export const recoverInput = z.object({
   identifier: anyIdentifier,
   recoveryCode: textField(1, 64),
   password: newPassword,
+  willConfirm,
 });
 export const passwordChangeInput = z.object({ currentPassword: knownPassword, password: newPassword });
-export const passwordCheckInput = z.object({ currentPassword: knownPassword });
+export const passwordCheckInput = z.object({ currentPassword: knownPassword, willConfirm });
 /** A browser sends no token here: its cookie holds it. */
 export const refreshInput = z.object({ refreshToken: textField(1, 200).optional() }).nullish();
 export const profileInput = z.object({ displayName: textField(2, 40), defaultCurrency: currencyField });
 export const profilePatch = profileInput.partial();
 
 export type Credentials = z.output<typeof signInInput>;
+export type SignUpInput = z.output<typeof signUpInput>;
+export type PasswordCheckInput = z.output<typeof passwordCheckInput>;
 export type RecoverInput = z.output<typeof recoverInput>;
 export type PasswordChangeInput = z.output<typeof passwordChangeInput>;
 export type ProfilePatch = z.output<typeof profilePatch>;
