@@ -1,14 +1,36 @@
 import { codeInLink } from '@fundbook/shared';
 import * as Linking from 'expo-linking';
+import { create } from 'zustand';
+import { serverInLink } from '@/lib/platform/app-link';
 import { storedValue } from '@/lib/platform/stored-value';
 import { stageOf, useSession } from './session';
 import { toast } from './toasts';
 
 const heldInvite = storedValue<string>('held-invite');
 
+interface OpenedInvite {
+  code: string;
+  server: string | undefined;
+  isServerSettled?: true;
+}
+
+/** The last invite link that the app was opened with. */
+export const useOpenedInvite = create<OpenedInvite | null>(() => null);
+
+/** The opened invite's server, where this phone has another. Only the user may switch to it. */
+export function useInviteServer() {
+  const { server, isServerSettled } = useOpenedInvite() ?? {};
+  const origin = useSession((session) => session.origin);
+  return {
+    offered: isServerSettled || server === origin ? undefined : server,
+    settle: () => useOpenedInvite.setState((invite) => invite && { ...invite, isServerSettled: true }, true),
+  };
+}
+
 function holdUnlessSignedIn(url: string | null): void {
-  const code = codeInLink(url ?? '');
+  const code = url && codeInLink(url);
   if (!code) return;
+  useOpenedInvite.setState({ code, server: serverInLink(url) }, true);
   const stage = stageOf(useSession.getState());
   if (stage === 'starting') {
     const unsubscribe = useSession.subscribe(() => {

@@ -7,7 +7,9 @@ export async function pickedPhoto({ width = 4000, height = 3000, format = 'jpeg'
   const image = sharp({ create: { width, height, channels: 3, background: '#e8e2d0' } });
   const file = new File(Paths.cache, 'ImagePicker', `${randomUUID()}.${format}`);
   file.create({ intermediates: true });
-  file.write(new Uint8Array(await image.withMetadata({ orientation }).toFormat(format).toBuffer()));
+  // sharp has no HEVC codec, so a HEIC here is the same container around AV1. The server refuses both.
+  const encoded = format === 'heic' ? image.heif({ compression: 'av1' }) : image.toFormat(format);
+  file.write(new Uint8Array(await encoded.withMetadata({ orientation }).toBuffer()));
   return { uri: file.uri, width, height, mimeType: `image/${format}`, fileName: file.name };
 }
 

@@ -5,6 +5,7 @@ import { AccountProvider } from '@/components/shell/AccountProvider';
 import { takeHeldInvite } from '@/context/invite-link';
 import { useAccountUpdates } from '@/hooks/data/account';
 import { useDashboardUpdates } from '@/hooks/data/funds';
+import { useReturnToPicking } from '@/hooks/screen/photo-recovery';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -17,6 +18,7 @@ function optionsFor({ route }: { route: { name: string } }): NativeStackNavigati
 function Screens() {
   useAccountUpdates();
   useDashboardUpdates();
+  useReturnToPicking();
   useEffect(() => {
     void takeHeldInvite().then((code) => code && router.navigate(`/join/${code}`));
   }, []);

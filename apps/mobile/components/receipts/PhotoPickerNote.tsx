@@ -2,20 +2,19 @@ import { Linking } from 'react-native';
 import { Banner, Button, Failure } from '@/components/ui';
 import type { usePhotoPicker } from '@/hooks/screen/photos';
 
-/** A browser grants both permissions, so only phones reach the settings button. */
+/** A browser needs no permission, so only phones reach the settings button. */
 export function PhotoPickerNote({
   picker: { problem, isShrinking },
 }: {
   picker: ReturnType<typeof usePhotoPicker>;
 }) {
   if (isShrinking) return <Banner icon="hourglass-half" message="Preparing the photo…" />;
-  if (!problem || 'message' in problem) return <Failure message={problem?.message ?? null} />;
-  const what = problem.denied === 'camera' ? 'the camera' : 'your photos';
+  if (problem !== 'denied') return <Failure message={problem?.message ?? null} />;
   return (
     <Banner
       tone="warning"
       icon="lock"
-      message={`Fundbook is not allowed to use ${what}. You can allow it in the system settings.`}
+      message="Fundbook is not allowed to use the camera. You can allow it in the system settings."
     >
       <Button kind="secondary" label="Open settings" onPress={() => Linking.openSettings()} />
     </Banner>

@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 import { dropPhotoCopy } from '@/lib/platform/photo-copies';
-import { pickPhotos, shrinkPhoto, type PhotoSource } from '@/lib/platform/photos';
+import { withWayBack } from '@/lib/platform/photo-recovery';
+import { pickPhotos, shrinkPhoto, type Photo, type PhotoSource } from '@/lib/platform/photos';
 import { useAction } from './actions';
+import { usePickingScreen } from './photo-recovery';
 
-type PhotoProblem = { denied: PhotoSource } | { message: string };
+type PhotoProblem = 'denied' | { message: string };
 
 /**
  * Picks up to `room` photos and resizes them. One that fails is reported, and the others are kept.
@@ -15,12 +17,13 @@ export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unkno
   const [copies] = useState(() => new Set<string>());
   useEffect(() => () => copies.forEach(dropPhotoCopy), [copies]);
 
-  const { run, isBusy } = useAction(async (source: PhotoSource) => {
+  const { run, isBusy } = useAction(async (choose: () => Promise<Photo[] | 'denied'>) => {
     setProblem(null);
-    const photos = await pickPhotos(source, room);
-    if (photos === 'denied') return setProblem({ denied: source });
+    const photos = await choose();
+    if (photos === 'denied') return setProblem(photos);
     if (photos.length > room)
       setProblem({ message: `There is room for ${room} more, so the rest were left out.` });
+    for (const { uri } of photos.slice(room)) dropPhotoCopy(uri);
     const uris: string[] = [];
     setIsShrinking(true);
     for (const photo of photos.slice(0, room)) {
@@ -36,5 +39,9 @@ export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unkno
     for (const uri of uris) copies.add(uri);
     if (uris.length > 0) await onPicked(uris);
   });
-  return { pick: run, isBusy, isShrinking, problem };
+  /** For photos that are already chosen, such as dropped ones. */
+  const add = (photos: Photo[]) => run(async () => photos);
+  const screen = usePickingScreen(add);
+  const pick = (source: PhotoSource) => run(() => withWayBack(screen, () => pickPhotos(source, room)));
+  return { pick, add, isBusy, isShrinking, problem };
 }

@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 /** Where an image is decrypted for as long as it is being sent. */
 export const UPLOADS_FOLDER = 'uploads';
 
-/** With the folders that expo-image-picker and expo-image-manipulator write to. */
-const FOLDERS = [UPLOADS_FOLDER, 'ImagePicker', 'ImageManipulator'];
+/** With the folder that expo-image-manipulator writes to. */
+const FOLDERS = [UPLOADS_FOLDER, 'ImageManipulator'];
 
 /** Deletes a plain copy of a photo. Only the cache holds copies, so the user's own file is never touched. */
 export function dropPhotoCopy(uri: string): void {
@@ -18,5 +18,13 @@ export function dropLeftPhotoCopies(): void {
   for (const name of FOLDERS) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
+  }
+}
+
+/** Apart from the others, because the camera may have written here while the app was not running. */
+export function dropPickerCopies({ except }: { except: string[] }): void {
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  for (const file of folder.exists ? folder.list() : []) {
+    if (!except.some((uri) => uri.endsWith(`/${file.name}`))) file.delete();
   }
 }

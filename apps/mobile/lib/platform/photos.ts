@@ -5,34 +5,37 @@ import { Platform } from 'react-native';
 import { dropPhotoCopy } from './photo-copies';
 
 export type PhotoSource = 'camera' | 'gallery';
+export type Photo = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'mimeType' | 'fileName'>;
 
 const JPEG = { format: SaveFormat.JPEG, compress: 0.7 };
 
-/** Asks for the permission on first need. Answers no photos if the user backs out. */
-export async function pickPhotos(
-  source: PhotoSource,
-  most: number,
-): Promise<ImagePicker.ImagePickerAsset[] | 'denied'> {
-  const isCamera = source === 'camera';
-  const { granted } = await (isCamera
-    ? ImagePicker.requestCameraPermissionsAsync()
-    : ImagePicker.requestMediaLibraryPermissionsAsync());
-  if (!granted) return 'denied';
-  const { assets } = await (isCamera
-    ? ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
-    : ImagePicker.launchImageLibraryAsync({
-        mediaTypes: 'images',
-        allowsMultipleSelection: most > 1,
-        selectionLimit: most,
-      }));
+/** Android 9 and older also ask for storage as the camera opens, and a refusal there is an error. */
+const isRefusal = (error: unknown) =>
+  error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
+
+async function takePhoto(): Promise<Photo[] | 'denied'> {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
+  try {
+    return (await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })).assets ?? [];
+  } catch (error) {
+    if (isRefusal(error)) return 'denied';
+    throw error;
+  }
+}
+
+/** Answers no photos if the user backs out. The gallery is the system's own picker, which needs no permission. */
+export async function pickPhotos(source: PhotoSource, most: number): Promise<Photo[] | 'denied'> {
+  if (source === 'camera') return takePhoto();
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: most > 1,
+    selectionLimit: most,
+  });
   return assets ?? [];
 }
 
 /** Answers the URI of a JPEG whose longest side is at most 1600 px. It takes the picked copy's place. */
-export async function shrinkPhoto({
-  uri,
-  mimeType,
-}: Pick<ImagePicker.ImagePickerAsset, 'uri' | 'mimeType'>): Promise<string> {
+export async function shrinkPhoto({ uri, mimeType }: Photo): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // A decoded photo takes some 50 MB that the garbage collector does not see.
   const held: { release(): void }[] = [context];

@@ -1,0 +1,1 @@
+export const IS_PHONE_BROWSER: boolean = false;
