@@ -32,9 +32,12 @@ test('acceptance 11: a message to a provider shows in a new thread of theirs', a
   await expect(messages(seekerPage)).toHaveText([/^HiYou/]);
   await expect(field(seekerPage, 'Message')).toBeEmpty();
 
-  await expect(threads(providerPage)).toHaveText([/Bilal.*Boiler repairs.*Hi/]);
+  await expect(threads(providerPage)).toHaveText([/Bilal.*Boiler repairs.*Hi.*1 unread/]);
   await expectAccessible(providerPage);
+  const laptop = await open(provider, '/messages');
+  await expect(threads(laptop)).toContainText('1 unread');
   await threads(providerPage).click();
+  await expect(threads(laptop)).not.toContainText('unread');
   await expect(messages(providerPage)).toHaveText([/^HiBilal/]);
   await send(providerPage, 'How can I help?');
   await expect(messages(seekerPage)).toHaveText([/^How can I help\?Amina/, /^HiYou/]);
@@ -51,7 +54,7 @@ test('typed text outlasts a lost reply, the length limit and a step back', async
   };
   await page.route(`**/api${path}`, loseReply);
   await send(page, 'Is Friday free?');
-  await expect(shown(page).getByRole('alert')).toContainText('Cannot reach the server');
+  await expect(shown(page).getByRole('alert')).toContainText('it may or may not be done');
   await expect(field(page, 'Message')).toHaveValue('Is Friday free?');
   await page.unroute(`**/api${path}`, loseReply);
   await button(page, 'Send').click();

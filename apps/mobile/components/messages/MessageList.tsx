@@ -4,7 +4,7 @@ import { FlatList, View } from 'react-native';
 import { Empty, Loaded, Loading, ReadFailure, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useAccount } from '@/context/account';
-import { useMessages, useOtherName } from '@/hooks/data/messages';
+import { useMessages, useOtherName, useReadMark } from '@/hooks/data/messages';
 import { themedStyles } from '@/hooks/screen/theme';
 import { dotted, instantText } from '@/lib/i18n/format';
 
@@ -34,6 +34,7 @@ export function MessageList({ conversation, ref }: MessageListProps) {
   const read = useMessages(conversation.id);
   const otherName = useOtherName()(conversation);
   const { data, error, hasNextPage, isFetching, fetchNextPage } = read;
+  useReadMark(conversation, data?.[0]?.id);
   // Asking for a page cancels a read under way, which may be bringing a new message. So it waits its turn.
   const [oldestSeen, setOldestSeen] = useState<string>();
   const oldest = data?.at(-1)?.id;

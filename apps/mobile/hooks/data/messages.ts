@@ -1,10 +1,12 @@
 import { conversationRoutes, type Conversation } from '@fundbook/shared';
-import { useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useAccount } from '@/context/account';
-import { newId } from '@/lib/platform/ids';
 import { CONVERSATIONS_KEY } from '@/lib/sync/queries';
+import { useCarefulApi } from '@/hooks/screen/careful-api';
 import { useReadOnReturn } from '@/hooks/screen/focus';
+import { useIsOnline } from '@/hooks/screen/online';
 import { usePaged } from './paged';
 
 export function useConversations() {
@@ -34,17 +36,40 @@ export function useOtherName(): (conversation: Conversation) => string {
   return ({ seekerId, seekerName, providerName }) => (seekerId === user.id ? providerName : seekerName);
 }
 
-/** The same text tried again keeps its id, so it arrives once even if only the reply was lost. */
-export function useSendMessage(conversationId: string) {
-  const { api, refresher } = useAccount().sync;
-  const unconfirmed = useRef<{ id: string; body: string }>(null);
-  return async (body: string): Promise<void> => {
-    if (unconfirmed.current?.body !== body) unconfirmed.current = { id: newId(), body };
-    try {
-      await api.call(conversationRoutes.send, { params: { id: conversationId }, body: unconfirmed.current });
-      unconfirmed.current = null;
-    } finally {
-      void refresher.refresh({ queryKey: CONVERSATIONS_KEY }, { atOnce: true });
-    }
-  };
+export function useSendMessage(id: string) {
+  const { refresher } = useAccount().sync;
+  const api = useCarefulApi();
+  return (body: string) =>
+    api
+      .call(conversationRoutes.send, { params: { id }, body: { body } })
+      .finally(() => void refresher.refresh({ queryKey: CONVERSATIONS_KEY }, { atOnce: true }));
+}
+
+/** How many messages the user has not read, on any device. */
+export function useUnreadCount(): number {
+  const { api } = useAccount().sync;
+  const { data } = useQuery({
+    queryKey: [...CONVERSATIONS_KEY, 'unread'],
+    queryFn: () => api.call(conversationRoutes.unread, {}),
+    staleTime: Infinity,
+  });
+  return data?.count ?? 0;
+}
+
+const watchForeground = (notify: () => void) => focusManager.subscribe(notify);
+
+/** Marks a thread as read up to the newest message that it shows, while the user is looking at it. */
+export function useReadMark({ id, unreadCount }: Conversation, messageId: string | undefined): void {
+  const { refresher } = useAccount().sync;
+  const api = useCarefulApi();
+  const isInFront = useSyncExternalStore(watchForeground, () => focusManager.isFocused());
+  const canMark = [useIsFocused(), useIsOnline(), isInFront].every(Boolean);
+  const { mutate } = useMutation({
+    mutationFn: (messageId: string) =>
+      api.call(conversationRoutes.markRead, { params: { id }, body: { messageId } }),
+    onSuccess: () => refresher.refresh({ queryKey: CONVERSATIONS_KEY }),
+  });
+  useEffect(() => {
+    if (canMark && messageId && unreadCount > 0) mutate(messageId);
+  }, [canMark, messageId, unreadCount, mutate]);
 }

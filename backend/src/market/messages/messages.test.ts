@@ -112,3 +112,21 @@ test('a thread goes on after its listing is unpublished, and closes when an acco
   expect((await seeker.post(path, { body: 'Hello?' })).status).toBe(403);
   expect(bodies(await seeker.listAll(path))).toEqual(['Still on?', 'Hi']);
 });
+
+test('messages are unread until marked or answered, and a mark never moves back', async () => {
+  const [provider, seeker, other] = [await server.signUp(), await server.signUp(), await server.signUp()];
+  const listing = await publishListing(provider);
+  const unread = async (person) => (await person.ok('GET', '/unread-messages')).count;
+  expect(await unread(provider)).toBe(0);
+  await startThread(other, listing);
+  const path = await startThread(seeker, listing);
+  for (const body of ['Friday?', 'Or Monday?']) await seeker.ok('POST', path, { body });
+  expect([await unread(provider), await unread(seeker)]).toEqual([4, 0]);
+
+  const [, second, first] = await provider.listAll(path);
+  const thread = `/conversations/${first.conversationId}`;
+  for (const { id } of [second, first]) await provider.ok('POST', `${thread}/read`, { messageId: id });
+  expect(await provider.ok('GET', thread)).toMatchObject({ unreadCount: 1 });
+  await provider.ok('POST', path, { body: 'Monday' });
+  expect([await unread(provider), await unread(seeker)]).toEqual([1, 1]);
+});

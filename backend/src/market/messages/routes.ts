@@ -1,6 +1,14 @@
 import { conversationRoutes } from '@fundbook/shared';
 import { markingRepeat, routesTagged, type Api } from '../../common/http/api';
-import { getConversation, listConversations, listMessages, openConversation, sendMessage } from './service';
+import {
+  countUnread,
+  getConversation,
+  listConversations,
+  listMessages,
+  markRead,
+  openConversation,
+  sendMessage,
+} from './service';
 
 export function serveMessages(api: Api): void {
   const on = routesTagged(api, 'Messages');
@@ -11,6 +19,8 @@ export function serveMessages(api: Api): void {
   });
   on(conversationRoutes.read, ({ caller, params }) => getConversation(caller, params.id));
   on(conversationRoutes.messages, ({ caller, params, query }) => listMessages(caller, params.id, query));
+  on(conversationRoutes.markRead, ({ caller, params, body }) => markRead(caller, params.id, body.messageId));
+  on(conversationRoutes.unread, ({ caller }) => countUnread(caller));
   on(conversationRoutes.send, async ({ caller, params, body }, reply) => {
     const { message, isNew } = await sendMessage(caller, params.id, body);
     return markingRepeat(reply, { ...message, isRepeat: !isNew });

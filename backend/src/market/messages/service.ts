@@ -6,7 +6,7 @@ import {
   type Page,
   type PageQuery,
 } from '@fundbook/shared';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type InferResult, type SqlBool } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { nameOfUser, lockUser } from '../../ledger/users';
@@ -30,6 +30,7 @@ function conversationsOf(tx: Reader, userId: string) {
     .selectAll('conversations')
     .select((conversation) => [
       'listings.title as listingTitle',
+      'listings.deletedAt as listingDeletedAt',
       'last.body as lastMessageBody',
       nameOfUser('conversations.seekerId').as('seekerName'),
       nameOfUser('conversations.providerId').as('providerName'),
@@ -46,12 +47,22 @@ function conversationsOf(tx: Reader, userId: string) {
     .where((row) => row('seekerId', '=', userId).or('conversations.providerId', '=', userId));
 }
 
-const withFlag = <T extends { closed: SqlBool }>(row: T) => ({ ...row, closed: Boolean(row.closed) });
+type ConversationWithNames = InferResult<ReturnType<typeof conversationsOf>>[number];
+
+const readMarkOf = (userId: string, { seekerId }: { seekerId: string }) =>
+  userId === seekerId ? 'seekerReadTo' : 'providerReadTo';
+
+const seenBy = (userId: string, row: ConversationWithNames) => ({
+  ...row,
+  listingTitle: row.listingDeletedAt ? 'Deleted listing' : row.listingTitle,
+  closed: Boolean(row.closed),
+  unreadCount: row.messageCount - row[readMarkOf(userId, row)],
+});
 
 async function viewConversation(tx: Reader, userId: string, id: string) {
   const row = await conversationsOf(tx, userId).where('conversations.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('conversation');
-  return withFlag(row);
+  return seenBy(userId, row);
 }
 
 export function getConversation({ db, userId }: Caller, id: string): Promise<Conversation> {
@@ -72,7 +83,7 @@ export async function listConversations(
   if (after) threads = threads.where(pastCursor(['lastMessageAt', 'conversations.id'], 'desc', after));
   return mapPage(
     toPage(await threads.execute(), limit, (last) => [last.lastMessageAt, last.id]),
-    withFlag,
+    (row) => seenBy(userId, row),
   );
 }
 
@@ -146,7 +157,11 @@ export function sendMessage(caller: Caller, conversationId: string, input: Messa
     await tx.insertInto('messages').values(message).execute();
     await tx
       .updateTable('conversations')
-      .set({ messageCount: position, lastMessageAt: message.sentAt })
+      .set({
+        messageCount: position,
+        [readMarkOf(userId, { seekerId })]: position,
+        lastMessageAt: message.sentAt,
+      })
       .where('id', '=', conversationId)
       .execute();
     for (const person of [seekerId, providerId]) {
@@ -155,4 +170,31 @@ export function sendMessage(caller: Caller, conversationId: string, input: Messa
     isNew = true;
     return id;
   });
+}
+
+/** Marks a message as read, with all before it. A mark never moves back. */
+export function markRead({ db, userId }: Caller, conversationId: string, messageId: string): Promise<void> {
+  return db.write(async (tx) => {
+    const readMark = readMarkOf(userId, await viewConversation(tx, userId, conversationId));
+    const { position } = await messagesIn(tx, conversationId)
+      .where('id', '=', messageId)
+      .executeTakeFirstOrThrow(() => notFound('message'));
+    await tx
+      .updateTable('conversations')
+      .set(readMark, position)
+      .where('id', '=', conversationId)
+      .where(readMark, '<', position)
+      .execute();
+    tx.announce({ type: 'user', userId, message: { type: 'message', conversationId } });
+  });
+}
+
+export async function countUnread({ db, userId }: Caller): Promise<{ count: number }> {
+  const unread = sql`"messageCount" - case when "seekerId" = ${userId} then "seekerReadTo" else "providerReadTo" end`;
+  const { total } = await db.direct
+    .selectFrom('conversations')
+    .select(({ fn }) => fn.sum(unread).as('total'))
+    .where((row) => row('seekerId', '=', userId).or('providerId', '=', userId))
+    .executeTakeFirstOrThrow();
+  return { count: Number(total) };
 }

@@ -22,6 +22,12 @@ const newcomer = () => ({ identifier: randomUUID(), password: PASSWORD, recovery
 const ownersEntry = { about: "the owner's entry", id: (scene) => scene.ownersEntry.id };
 const draft = { about: 'a draft', id: async (scene) => (await scene.newDraft()).id };
 
+const KNOWN_MESSAGE = { id: randomUUID(), body: 'Hello' };
+async function threadWithKnownMessage({ editor, newListing }) {
+  const { id } = await editor.ok('POST', '/conversations', { listingId: (await newListing()).id });
+  return (await editor.ok('POST', `/conversations/${id}/messages`, KNOWN_MESSAGE)).conversationId;
+}
+
 const MEMBERS_READ = '200 200 200 404 404 401';
 const SIGNED_IN = '200 200 200 200 200 401';
 
@@ -124,6 +130,8 @@ export const TABLE = [
   ['GET /conversations/:id',             '200 200 404 404 404 401', 'same'],
   ['GET /conversations/:id/messages',    '200 200 404 404 404 401', 'same'],
   ['POST /conversations/:id/messages',   '201 201 404 404 404 401', 'same', { body: { body: 'Hello' } }],
+  ['POST /conversations/:id/read',       '204 204 404 404 404 401', 'same', { id: threadWithKnownMessage, body: { messageId: KNOWN_MESSAGE.id } }],
+  ['GET /unread-messages',               SIGNED_IN,                 'same'],
 
   ['GET /billing/offers',                SIGNED_IN,                 'same'],
   ['POST /billing/purchase',             SIGNED_IN,                 'same', { body: { offerId: 'premium-month' } }],

@@ -1,6 +1,13 @@
 import { idParams, pageOf, pageQuery } from '../schemas/fields';
-import { conversationInput, conversationSchema, messageInput, messageSchema } from '../schemas/message';
-import { type Routes } from './route';
+import {
+  conversationInput,
+  conversationSchema,
+  messageInput,
+  messageSchema,
+  readMarkInput,
+  unreadSchema,
+} from '../schemas/message';
+import { NO_JSON, type Routes } from './route';
 
 export const conversationRoutes = {
   list: {
@@ -41,5 +48,19 @@ export const conversationRoutes = {
     body: messageInput,
     creates: true,
     reply: messageSchema,
+  },
+  markRead: {
+    method: 'POST',
+    path: '/conversations/:id/read',
+    summary: 'Mark a message as read, with all before it',
+    params: idParams,
+    body: readMarkInput,
+    reply: NO_JSON,
+  },
+  unread: {
+    method: 'GET',
+    path: '/unread-messages',
+    summary: 'Count your unread messages',
+    reply: unreadSchema,
   },
 } satisfies Routes;

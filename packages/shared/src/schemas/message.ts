@@ -12,6 +12,8 @@ export const conversationSchema = z.object({
   providerName: z.string(),
   /** One of the two has deleted their account. It can still be read. */
   closed: z.boolean(),
+  /** The other person's messages that the caller has not read. */
+  unreadCount: z.int(),
   lastMessageBody: z.string().nullable(),
   /** Until there is a message, when the conversation was opened. */
   lastMessageAt: instantSchema,
@@ -30,6 +32,8 @@ export const messageInput = z.object({
   id: z.uuid('Use a UUID').optional(),
   body: textField(1, LIMITS.message),
 });
+export const readMarkInput = z.object({ messageId: idField });
+export const unreadSchema = z.object({ count: z.int() });
 
 export type Conversation = z.infer<typeof conversationSchema>;
 export type Message = z.infer<typeof messageSchema>;
