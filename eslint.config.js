@@ -37,6 +37,7 @@ export default defineConfig(
     '**/expo-env.d.ts',
     'data',
     'test-results',
+    'packages/shared/locales/compiled',
     'apps/mobile/{android,ios}',
   ]),
   {

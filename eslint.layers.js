@@ -17,7 +17,7 @@ const LAYERS = {
     'shell settings auth dashboard funds entries entry-form activity members reports ledger sync fund-gate entry-facts receipts charts ui',
   'apps/mobile/hooks': 'data screen',
   'apps/mobile/lib': 'billing sync i18n platform',
-  'packages/shared/src': 'contract schemas',
+  'packages/shared/src': 'contract schemas language',
 };
 
 function zonesIn([parent, line]) {

@@ -13,6 +13,10 @@ const tool = (args, options) => run('npx', args, { stdio: 'inherit', ...options 
 const CHECKS = {
   format: { title: 'Checking the format', check: () => tool(['prettier', '--check', '.']) },
   lint: { title: 'Linting', check: () => tool(['eslint', '--max-warnings', '0', '.']) },
+  translations: {
+    title: 'Checking the translations',
+    check: async () => (await import('./translations/check.mjs')).checkTranslations(),
+  },
   types: {
     title: 'Checking types',
     check() {

@@ -4,7 +4,7 @@ import { ROOT } from './shell.mjs';
 import { whenStale } from './stamps.mjs';
 
 export function ensureServerBuilt() {
-  const inputs = ['backend/src', 'packages/shared/src', 'package.json', 'scripts/lib/build-server.mjs'];
+  const inputs = ['backend/src', 'packages/shared', 'package.json', 'scripts/lib/build-server.mjs'];
   return whenStale({ stamp: 'dist/.server', inputs }, async () => {
     const { build } = await import('esbuild');
     const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));

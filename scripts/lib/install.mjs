@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { ensureCataloguesCompiled } from '../translations/compile.mjs';
 import { ROOT, fail, run, say } from './shell.mjs';
 import { whenStale } from './stamps.mjs';
 
@@ -17,6 +18,7 @@ function isSqliteBuilt() {
 /** After an install that the user ran, so that the next command does not repeat it if it was whole. */
 export async function noteInstalled() {
   if (isSqliteBuilt()) await whenStale(RECIPE, () => {});
+  await ensureCataloguesCompiled();
 }
 
 export async function ensureInstalled() {
@@ -32,4 +34,5 @@ export async function ensureInstalled() {
       );
     }
   });
+  await ensureCataloguesCompiled();
 }

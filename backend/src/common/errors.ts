@@ -1,7 +1,11 @@
-import type { ErrorCode } from '@fundbook/shared';
+import { ENGLISH, inLanguage, msg, type Denial, type ErrorCode, type Phrase } from '@fundbook/shared';
+
+type Wording = Phrase | string;
+
+export const inWords = (wording: Wording): string => (typeof wording === 'string' ? wording : wording());
 
 interface Particulars {
-  fields?: Record<string, string>;
+  fields?: Record<string, Wording>;
   /** Sent beside `error` in the body. */
   extra?: Record<string, unknown>;
   retryAfterSeconds?: number;
@@ -12,22 +16,44 @@ interface Particulars {
 export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
-    message: string,
+    /** Put into words when the reply is sent, since one transaction may refuse readers of several languages. */
+    readonly wording: Wording,
     readonly particulars: Particulars = {},
   ) {
-    super(message, { cause: particulars.cause });
+    super(
+      inLanguage(ENGLISH, () => inWords(wording)),
+      { cause: particulars.cause },
+    );
   }
 }
 
-export const notFound = (thing: string) => new Refusal('not_found', `This ${thing} was not found.`);
+const NOT_FOUND: Record<string, Phrase> = {
+  address: msg('This address was not found.'),
+  category: msg('This category was not found.'),
+  conversation: msg('This conversation was not found.'),
+  entry: msg('This entry was not found.'),
+  fund: msg('This fund was not found.'),
+  image: msg('This image was not found.'),
+  invite: msg('This invite was not found.'),
+  listing: msg('This listing was not found.'),
+  member: msg('This member was not found.'),
+  person: msg('This person was not found.'),
+  receipt: msg('This receipt was not found.'),
+  route: msg('This route was not found.'),
+};
 
-export function invalidField(field: string, message: string): Refusal {
+export const notFound = (thing: string) =>
+  new Refusal('not_found', NOT_FOUND[thing] ?? `This ${thing} was not found.`);
+
+export const denied = (denial: Denial) => new Refusal(denial.code, () => denial.message);
+
+export function invalidField(field: string, message: Wording): Refusal {
   return new Refusal('invalid', message, { fields: { [field]: message } });
 }
 
-export const notJson = () => new Refusal('unsupported_type', 'Send the body as application/json.');
+export const notJson = () => new Refusal('unsupported_type', msg('Send the body as application/json.'));
 
-export const signedOut = () => new Refusal('unauthenticated', 'Sign in to continue.');
+export const signedOut = () => new Refusal('unauthenticated', msg('Sign in to continue.'));
 
 /** A problem that the operator can fix. The command prints its message and no stack. */
 export class SetupError extends Error {}

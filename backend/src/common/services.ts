@@ -1,3 +1,4 @@
+import type { Language } from '@fundbook/shared';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
@@ -25,6 +26,8 @@ export interface KeyedRequest {
 /** A request from an address, signed in or not. */
 export interface Visitor extends Services {
   address: string;
+  /** For `inLanguage`. Work that no request began has none, and is in English. */
+  language?: Language;
   keyed?: KeyedRequest;
 }
 

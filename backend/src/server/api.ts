@@ -1,7 +1,7 @@
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import { authRoutes, serverRoutes, type SignedIn } from '@fundbook/shared';
+import { authRoutes, msg, serverRoutes, type SignedIn } from '@fundbook/shared';
 import { createAuthenticator } from '../accounts/sign-in/access-tokens';
 import { withRefreshCookie } from '../accounts/sign-in/refresh-cookie';
 import { serveSignIn } from '../accounts/sign-in/routes';
@@ -11,6 +11,7 @@ import { serveBilling } from '../accounts/billing/routes';
 import { serveCategories } from '../books/categories/routes';
 import { Refusal, notFound } from '../common/errors';
 import { OPEN, routesTagged, type Api } from '../common/http/api';
+import { languageOf } from '../common/http/language';
 import { publishOpenApi } from '../common/http/openapi';
 import type { Services } from '../common/services';
 import { serveDashboard } from '../insight/dashboard/routes';
@@ -47,7 +48,7 @@ function requireSignIn(api: Api, services: Services): void {
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    request.visitor = { ...services, address: request.ip };
+    request.visitor = { ...services, address: request.ip, language: languageOf(request) };
     if (request.routeOptions.config.open) return;
     const [, token = ''] = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '') ?? [];
     request.caller = { ...request.visitor, ...(await authenticate(token)) };
@@ -69,10 +70,13 @@ function limitRequests(api: Api, perMinute: number) {
     timeWindow: '1 minute',
     keyGenerator: (request) =>
       request.routeOptions.config.open ? normalizeIP(request.ip) : request.caller.userId,
-    errorResponseBuilder: (_request, { after }) =>
+    errorResponseBuilder: (_request, { ttl }) =>
       new Refusal(
         'rate_limited',
-        `Too many requests: the limit is ${perMinute} a minute. Try again in ${after}.`,
+        msg(
+          'Too many requests: the limit is {perMinute} a minute. Try again in {seconds, plural, =60 {1 minute} one {# second} other {# seconds}}.',
+          { perMinute, seconds: Math.ceil(ttl / 1000) },
+        ),
       ),
   });
 }

@@ -1,13 +1,14 @@
 import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
-import { LIMITS } from '@fundbook/shared';
+import { LANGUAGE_NAMES, LIMITS, loadCatalogue } from '@fundbook/shared';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import { registerApi, type ApiOptions } from './api';
 import { notFound, notJson } from '../common/errors';
 import type { Api } from '../common/http/api';
 import { serveAppLinks, type LinkedApps } from '../common/http/app-links';
 import { replyToUnreadableRequest, replyWithError } from '../common/http/error-replies';
+import { validatorCompiler } from '../common/http/validation';
 import { serveWebApp } from '../common/http/web-app';
 import type { Services } from '../common/services';
 import { LIVE_SOCKET_SETTINGS, LiveOnlyUpgrade } from '../sync/live/transport';
@@ -55,6 +56,7 @@ function logRequests(app: FastifyInstance): void {
 }
 
 export async function buildServer(services: Services, options: ServerOptions): Promise<FastifyInstance> {
+  await Promise.all([...LANGUAGE_NAMES.keys()].map(loadCatalogue));
   const app = Fastify({
     loggerInstance: services.log,
     logController: new LogController({ disableRequestLogging: true }),

@@ -1,4 +1,4 @@
-import { authRoutes, type SignedIn } from '@fundbook/shared';
+import { authRoutes, t, type SignedIn } from '@fundbook/shared';
 import type { AxiosRequestConfig } from 'axios';
 import { createApi, type Send } from './calls';
 import { RequestFailure, hasCode } from './failure';
@@ -18,7 +18,7 @@ export interface ConnectionOptions extends TransportOptions {
   onEnded(): void;
 }
 
-const ended = () => new RequestFailure('unauthenticated', 'Sign in to continue.');
+const ended = () => new RequestFailure('unauthenticated', t('Sign in to continue.'));
 
 /** One account's way to the server. It never sends as anyone else, and sends nothing once closed. */
 export class Connection {

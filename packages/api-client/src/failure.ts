@@ -1,4 +1,4 @@
-import { errorBodySchema, type ErrorCode } from '@fundbook/shared';
+import { errorBodySchema, t, type ErrorCode } from '@fundbook/shared';
 import type { AxiosResponse } from 'axios';
 import * as z from 'zod';
 
@@ -46,16 +46,16 @@ export class RequestFailure extends Error {
 }
 
 export const unreachable = () =>
-  new RequestFailure('unreachable', 'Cannot reach the server. Check your connection and try again.');
+  new RequestFailure('unreachable', t('Cannot reach the server. Check your connection and try again.'));
 
 /** Unlike any other silence, this one says nothing about the connection. */
 export const tooSlow = () =>
-  new RequestFailure('unreachable', 'The file took too long to transfer. Try again.');
+  new RequestFailure('unreachable', t('The file took too long to transfer. Try again.'));
 
 export const unreadableReply = () =>
   new RequestFailure(
     'unreadable',
-    "This app cannot read the server's answer. One of the two needs updating.",
+    t("This app cannot read the server's answer. One of the two needs updating."),
     200,
   );
 
@@ -71,6 +71,6 @@ export function failureOf({ status, data, headers }: AxiosResponse): RequestFail
     return new RequestFailure(code, message, status, body, Number(headers['retry-after']) || undefined);
   }
   return status === 413
-    ? new RequestFailure('too_large', 'This is too large for the server.', status)
+    ? new RequestFailure('too_large', t('This is too large for the server.'), status)
     : unreachable();
 }

@@ -1,4 +1,4 @@
-import { SESSION_MODE_HEADER } from '@fundbook/shared';
+import { SESSION_MODE_HEADER, currentLanguage } from '@fundbook/shared';
 import axios, {
   AxiosError,
   type AxiosRequestConfig,
@@ -44,6 +44,11 @@ export function createTransport({ origin, usesCookie, onReachable, adapter }: Tr
       new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined)).toString(),
     headers: usesCookie ? { [SESSION_MODE_HEADER]: 'cookie' } : {},
     ...(adapter && { adapter }),
+  });
+  http.interceptors.request.use((config) => {
+    const { code, digits } = currentLanguage();
+    config.headers.set('Accept-Language', `${code}-u-nu-${digits}`);
+    return config;
   });
   http.interceptors.response.use(
     (response) => {

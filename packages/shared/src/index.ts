@@ -4,6 +4,7 @@ export * from './dashboard';
 export * from './dates';
 export * from './decimal';
 export * from './entry-content';
+export * from './language';
 export * from './limits';
 export * from './money';
 export * from './money-display';

@@ -1,6 +1,6 @@
 import { magnitude } from './decimal';
+import { leftToRight } from './language';
 import type { Hundredths } from './money';
-import { leftToRight } from './text';
 
 export interface MoneyStyle {
   locale: string;

@@ -1,3 +1,4 @@
+import { msg, t, type Phrase } from './language';
 import type { FundStatus, Role } from './schemas/fund';
 
 /** Where someone stands in a fund. A Fund from the API is one. */
@@ -6,41 +7,51 @@ export interface FundAccess {
   status: FundStatus;
 }
 
-interface Rule {
-  least: Role;
-  /** Completes "Only the owner can …". */
-  doing: string;
-  whenArchived?: true;
-}
+/** `only` tells someone of a lower role who may. */
+type Rule = { whenArchived?: true } & ({ least: 'viewer' } | { least: 'editor' | 'owner'; only: Phrase });
 
 const RULES = {
-  read: { least: 'viewer', doing: 'see this fund', whenArchived: true },
-  leave: { least: 'viewer', doing: 'leave this fund', whenArchived: true },
-  addEntry: { least: 'editor', doing: 'add entries' },
-  changeOwnEntry: { least: 'editor', doing: 'change entries' },
-  changeOthersEntry: { least: 'owner', doing: 'change an entry that someone else recorded' },
-  addCategory: { least: 'editor', doing: 'add categories' },
-  changeCategory: { least: 'owner', doing: 'rename or delete categories' },
-  editFund: { least: 'owner', doing: 'edit this fund' },
-  unarchive: { least: 'owner', doing: 'edit or unarchive this fund', whenArchived: true },
-  deleteFund: { least: 'owner', doing: 'delete this fund', whenArchived: true },
-  invite: { least: 'owner', doing: 'add or invite members' },
-  manageInvites: { least: 'owner', doing: 'see or revoke invites', whenArchived: true },
-  changeRole: { least: 'owner', doing: 'change roles' },
-  removeMember: { least: 'owner', doing: 'remove members', whenArchived: true },
-  transfer: { least: 'owner', doing: 'transfer ownership', whenArchived: true },
+  read: { least: 'viewer', whenArchived: true },
+  leave: { least: 'viewer', whenArchived: true },
+  addEntry: { least: 'editor', only: msg('Only the owner and editors can add entries.') },
+  changeOwnEntry: { least: 'editor', only: msg('Only the owner and editors can change entries.') },
+  changeOthersEntry: {
+    least: 'owner',
+    only: msg('Only the owner can change an entry that someone else recorded.'),
+  },
+  addCategory: { least: 'editor', only: msg('Only the owner and editors can add categories.') },
+  changeCategory: { least: 'owner', only: msg('Only the owner can rename or delete categories.') },
+  editFund: { least: 'owner', only: msg('Only the owner can edit this fund.') },
+  unarchive: {
+    least: 'owner',
+    only: msg('Only the owner can edit or unarchive this fund.'),
+    whenArchived: true,
+  },
+  deleteFund: { least: 'owner', only: msg('Only the owner can delete this fund.'), whenArchived: true },
+  invite: { least: 'owner', only: msg('Only the owner can add or invite members.') },
+  manageInvites: {
+    least: 'owner',
+    only: msg('Only the owner can see or revoke invites.'),
+    whenArchived: true,
+  },
+  changeRole: { least: 'owner', only: msg('Only the owner can change roles.') },
+  removeMember: { least: 'owner', only: msg('Only the owner can remove members.'), whenArchived: true },
+  transfer: { least: 'owner', only: msg('Only the owner can transfer ownership.'), whenArchived: true },
 } satisfies Record<string, Rule>;
 
 export type FundAction = keyof typeof RULES;
 
 export interface Denial {
   code: 'forbidden' | 'fund_archived';
-  message: string;
+  /** In the language of the moment at which it is read. */
+  readonly message: string;
 }
 
 export const ARCHIVED_DENIAL: Denial = {
   code: 'fund_archived',
-  message: 'This fund is archived, so it is read-only.',
+  get message() {
+    return t('This fund is archived, so it is read-only.');
+  },
 };
 
 const RANK: Record<Role, number> = { viewer: 0, editor: 1, owner: 2 };
@@ -48,10 +59,15 @@ const RANK: Record<Role, number> = { viewer: 0, editor: 1, owner: 2 };
 /** Why a member may not do this, or null. It decides both the server's 403 and the app's hidden button. */
 export function denialOf(action: FundAction, { role, status }: FundAccess): Denial | null {
   const rule: Rule = RULES[action];
-  if (RANK[role] < RANK[rule.least]) {
-    const who = rule.least === 'owner' ? 'the owner' : 'the owner and editors';
-    const you = role === 'editor' ? 'an editor' : 'a viewer';
-    return { code: 'forbidden', message: `Only ${who} can ${rule.doing}. You are ${you} in this fund.` };
+  if (rule.least !== 'viewer' && RANK[role] < RANK[rule.least]) {
+    const you =
+      role === 'editor' ? msg('You are an editor in this fund.') : msg('You are a viewer in this fund.');
+    return {
+      code: 'forbidden',
+      get message() {
+        return `${rule.only()} ${you()}`;
+      },
+    };
   }
   return status === 'archived' && !rule.whenArchived ? ARCHIVED_DENIAL : null;
 }

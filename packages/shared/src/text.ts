@@ -23,19 +23,6 @@ export function searchableFields(fields: (string | null)[]): string {
   return fields.flatMap((field) => (field ? searchable(field) : [])).join('\u001f');
 }
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufefc]/;
-
-/**
- * Keeps a user's right-to-left text from reordering the words and figures around it. The leading mark is for
- * browsers, which take a line's direction from its first letter even when that is isolated.
- */
-export const isolated = (text: string): string =>
-  RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text;
-
-/** Keeps a sign in front of its digits beside a right-to-left currency symbol. */
-export const leftToRight = (text: string): string =>
-  RIGHT_TO_LEFT.test(text) ? `\u200e\u2066${text}\u2069` : text;
-
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 }

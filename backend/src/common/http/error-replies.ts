@@ -1,9 +1,10 @@
-import { ERROR_STATUS, LIMITS, type ErrorCode } from '@fundbook/shared';
+import { ERROR_STATUS, LIMITS, inLanguage, msg, type ErrorBody, type ErrorCode } from '@fundbook/shared';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
-import { Refusal, notJson } from '../errors';
+import { Refusal, inWords, notJson } from '../errors';
+import { languageOf } from './language';
+import { InvalidInput } from './validation';
 
 /** Network errors, SQLite's for a busy or full disk, and PostgreSQL's classes for a server that is away. */
 const DATABASE_AWAY_CODE =
@@ -11,40 +12,49 @@ const DATABASE_AWAY_CODE =
 /** pg gives these no code. */
 const DATABASE_AWAY_MESSAGE = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
-function refusalFor(error: FastifyError): Refusal {
+function refusalFor(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
-  if (hasZodFastifySchemaValidationErrors(error)) {
-    const fields: Record<string, string> = {};
-    for (const { instancePath, message = 'Not valid' } of error.validation) {
-      fields[instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'body')] ??= message;
-    }
-    const [field, message] = Object.entries(fields)[0] ?? [];
-    return new Refusal('invalid', `${field}: ${message}`, { fields });
-  }
   const { statusCode = 500, code = '', message } = error;
   if (statusCode === 413) {
-    return new Refusal('too_large', `A request can be at most ${LIMITS.jsonBytes / 1024} KiB.`);
+    return new Refusal(
+      'too_large',
+      msg('A request can be at most {size} KiB.', { size: LIMITS.jsonBytes / 1024 }),
+    );
   }
   if (statusCode === 415) return notJson();
   if (statusCode < 500) {
-    const fields = { [code.includes('URL') || code.includes('PARAM') ? 'url' : 'body']: 'Could not be read' };
-    return new Refusal('invalid', 'The request could not be read.', { fields });
+    const fields = {
+      [code.includes('URL') || code.includes('PARAM') ? 'url' : 'body']: msg('Could not be read'),
+    };
+    return new Refusal('invalid', msg('The request could not be read.'), { fields });
   }
   if (DATABASE_AWAY_CODE.test(code) || DATABASE_AWAY_MESSAGE.test(message)) {
-    return new Refusal('unavailable', 'The server cannot use its database just now. Try again shortly.');
+    return new Refusal('unavailable', msg('The server cannot use its database just now. Try again shortly.'));
   }
-  return new Refusal('internal', 'Something went wrong on the server. Try again.');
+  return new Refusal('internal', msg('Something went wrong on the server. Try again.'));
+}
+
+function errorBodyOf(error: Refusal | InvalidInput): ErrorBody {
+  if (error instanceof InvalidInput) {
+    const fields = error.problems();
+    const [field, message] = Object.entries(fields)[0] ?? [];
+    return { error: { code: 'invalid', message: `${field}: ${message}`, fields } };
+  }
+  const { code, wording, particulars } = error;
+  const fields =
+    particulars.fields &&
+    Object.fromEntries(Object.entries(particulars.fields).map(([field, why]) => [field, inWords(why)]));
+  return { error: { code, message: inWords(wording), fields }, ...particulars.extra };
 }
 
 export function replyWithError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
-  const { code, message, particulars } = refusalFor(error as FastifyError);
-  const status = ERROR_STATUS[code];
+  const refusal = error instanceof InvalidInput ? error : refusalFor(error);
+  const body = inLanguage(languageOf(request), () => errorBodyOf(refusal));
+  const status = ERROR_STATUS[body.error.code];
   if (status >= 500) request.log.error({ err: error }, 'request failed');
-  if (particulars.retryAfterSeconds) reply.header('retry-after', particulars.retryAfterSeconds);
-  return reply
-    .code(status)
-    .type('application/json')
-    .send({ error: { code, message, fields: particulars.fields }, ...particulars.extra });
+  if (refusal instanceof Refusal && refusal.particulars.retryAfterSeconds)
+    reply.header('retry-after', refusal.particulars.retryAfterSeconds);
+  return reply.code(status).type('application/json').send(body);
 }
 
 const UNREADABLE: Record<string, [status: number, code: ErrorCode, message: string]> = {

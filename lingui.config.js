@@ -1,0 +1,21 @@
+import { defineConfig } from '@lingui/conf';
+import { formatter } from '@lingui/format-po';
+import { CATALOGUE_FOLDER, catalogueCodes } from './scripts/translations/compile.mjs';
+import { extractor } from './scripts/translations/extractor.mjs';
+
+export default defineConfig({
+  locales: catalogueCodes(),
+  catalogs: [
+    {
+      path: `<rootDir>/${CATALOGUE_FOLDER}/{locale}`,
+      include: [
+        '<rootDir>/apps/mobile/{app,components,constants,context,hooks,lib}/**',
+        '<rootDir>/{backend,packages/*}/src/**',
+      ],
+      exclude: ['**/*.test.*', '**/testing/**', '**/language/translate.ts'],
+    },
+  ],
+  extractors: [extractor],
+  format: formatter({ origins: false, explicitIdAsDefault: true }),
+  orderBy: 'messageId',
+});
