@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { QuestionHost } from '@/components/shell/QuestionHost';
 import { ToastHost } from '@/components/shell/ToastHost';
+import { TapShield } from '@/components/ui';
 import { watchInviteLinks } from '@/context/invite-link';
 import { restoreSession, stageOf, useSession } from '@/context/session';
 import { useColors, useScheme } from '@/hooks/screen/theme';
@@ -43,6 +44,7 @@ export default function Root() {
           <Stack.Screen name="welcome" />
         </Stack.Protected>
       </Stack>
+      <TapShield />
       <QuestionHost />
       <ToastHost />
     </ThemeProvider>

@@ -19,12 +19,14 @@ interface ChipProps extends Omit<TapProps, 'children'> {
   icon?: IconName;
   /** It opens a list. */
   opens?: boolean;
+  /** It does something, where other chips choose. */
+  acts?: boolean;
   numberOfLines?: number;
 }
 
-export function Chip({ label, chosen, icon, opens, numberOfLines, ...props }: ChipProps) {
+export function Chip({ label, chosen, icon, opens, acts, numberOfLines, ...props }: ChipProps) {
   const styles = useStyles();
-  const tone = chosen ? 'onFill' : 'text';
+  const tone = chosen ? 'onFill' : acts ? 'link' : 'text';
   return (
     <Tap aria-label={label} {...props} style={styles.chipTarget}>
       <View style={[styles.chip, chosen && styles.chosen]}>

@@ -3,8 +3,9 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE, TARGET, TYPE } from '@/constants/theme';
 import { themedStyles, useColors } from '@/hooks/screen/theme';
+import { useErrorInView } from './errors-in-view';
 import { Icon } from './Icon';
-import { Column } from './Layout';
+import { Inline } from './Layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -27,11 +28,11 @@ export function FieldError({ message }: { message: string | undefined }) {
 /** A label above any control, with its hint or error below. */
 export function Field({ label, hideLabel, hint, error, children }: FieldProps & { children: ReactNode }) {
   return (
-    <Column gap="tight">
+    <View ref={useErrorInView(Boolean(error))} collapsable={false} style={{ gap: SPACE.tight }}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error ? <FieldError message={error} /> : hint && <Text variant="meta">{hint}</Text>}
-    </Column>
+    </View>
   );
 }
 
@@ -40,41 +41,52 @@ type InputProps = FieldProps &
     ref?: Ref<TextInput>;
     /** A small button or label inside the box's end. */
     end?: ReactNode;
+    /** A button after the box, and as tall as it. */
+    beside?: ReactNode;
   };
 
-export function Input({ label, hideLabel, hint, error, end, style, ...props }: InputProps) {
+export function Input({ label, hideLabel, hint, error, end, beside, style, ...props }: InputProps) {
   const styles = useFieldStyles();
   return (
     <Field {...{ label, hideLabel, hint, error }}>
-      <View>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          placeholderTextColor={useColors().muted}
-          {...props}
-          style={[
-            styles.box,
-            styles.text,
-            props.multiline && styles.tall,
-            props.readOnly && styles.locked,
-            error && styles.wrong,
-            Boolean(end) && styles.beforeEnd,
-            style,
-          ]}
-        />
-        {end && <View style={styles.end}>{end}</View>}
-      </View>
+      <Inline align="stretch">
+        <View style={styles.grown}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            placeholderTextColor={useColors().muted}
+            {...props}
+            style={[
+              styles.box,
+              styles.text,
+              props.multiline && styles.tall,
+              props.readOnly && styles.locked,
+              error && styles.wrong,
+              Boolean(end) && styles.beforeEnd,
+              style,
+            ]}
+          />
+          {end && <View style={styles.end}>{end}</View>}
+        </View>
+        {beside}
+      </Inline>
     </Field>
   );
 }
+
+export type FormInputProps<Values extends FieldValues, Output> = InputProps & {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+};
 
 /** An Input that is a field of a react-hook-form form. */
 export function FormInput<Values extends FieldValues, Output>({
   control,
   name,
+  onChangeText,
   onBlur,
   ...props
-}: InputProps & { control: Control<Values, unknown, Output>; name: Path<Values> }) {
+}: FormInputProps<Values, Output>) {
   const {
     field: { ref, value, onChange, onBlur: markTouched },
     fieldState: { error },
@@ -84,8 +96,11 @@ export function FormInput<Values extends FieldValues, Output>({
       {...props}
       ref={ref}
       value={value ?? ''}
-      error={error?.message}
-      onChangeText={onChange}
+      error={error?.message ?? props.error}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
       onBlur={(event) => {
         markTouched();
         onBlur?.(event);
@@ -110,7 +125,7 @@ export function SelectField({
         disabled={disabled}
         style={[styles.box, styles.select, field.error && styles.wrong]}
       >
-        <Text variant="input" numberOfLines={1} style={styles.selected}>
+        <Text variant="input" numberOfLines={1} style={styles.grown}>
           {value}
         </Text>
         <Icon name="angle-down" size={18} tone="secondary" />
@@ -135,7 +150,7 @@ const useFieldStyles = themedStyles((colors) => ({
   locked: { backgroundColor: colors.divider },
   wrong: { borderColor: colors.expense, outlineColor: colors.expense },
   select: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tiles },
-  selected: { flex: 1 },
+  grown: { flex: 1 },
   beforeEnd: { paddingEnd: TARGET + SPACE.cards },
   end: {
     position: 'absolute',

@@ -11,6 +11,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { RevealContext, useReveal } from './errors-in-view';
 
 /** Ends where the keyboard begins. `bottomInset` is the content's own room for the home bar, which it covers. */
 export function AboveKeyboard({ bottomInset, ...props }: ViewProps & { bottomInset: number }) {
@@ -22,7 +23,7 @@ export function AboveKeyboard({ bottomInset, ...props }: ViewProps & { bottomIns
   return <KeyboardAvoidingView {...props} behavior="padding" keyboardVerticalOffset={-bottomInset} />;
 }
 
-/** Keeps the focused field in view when the keyboard takes its room. Android and browsers do that themselves. */
+/** Brings errors into view, and on iOS the focused field when the keyboard takes its room. */
 export function FieldScroller(props: ScrollViewProps) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null!);
@@ -39,15 +40,18 @@ export function FieldScroller(props: ScrollViewProps) {
 
   const forIos: ScrollViewProps = {
     innerViewRef: content,
-    onScroll: ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y),
     onLayout: ({ nativeEvent }) => revealField(nativeEvent.layout.height),
   };
   return (
-    <ScrollView
-      ref={scroller}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-      {...(Platform.OS === 'ios' && forIos)}
-    />
+    <RevealContext value={useReveal(scroller, offset)}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+        {...props}
+        {...(Platform.OS === 'ios' && forIos)}
+      />
+    </RevealContext>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, type Notice } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/screen/online';
 import { useColors } from '@/hooks/screen/theme';
+import { useErrorInView } from './errors-in-view';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
@@ -44,7 +45,12 @@ export function Banner({ message, tone = 'info', icon, children }: BannerProps) 
 }
 
 export function Failure({ message }: { message: string | null }) {
-  return message ? <Banner tone="error" message={message} /> : null;
+  const view = useErrorInView(Boolean(message));
+  return message ? (
+    <View ref={view} collapsable={false}>
+      <Banner tone="error" message={message} />
+    </View>
+  ) : null;
 }
 
 /** Says why a form's button is disabled. */

@@ -4,8 +4,10 @@ import { router } from 'expo-router';
 import { useId } from 'react';
 import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { usePlanLimit } from '@/context/plan-limit';
+import { countRefusal } from '@/context/refusals';
 import { toast } from '@/context/toasts';
 import { messageOf } from '@/lib/i18n/format';
+import { FROM_SERVER, useErrorsClearing } from './form-errors';
 
 /** Apart from any account's client, because actions also run before sign-in and across a sign-out. */
 const actions = new QueryClient({ defaultOptions: { mutations: { networkMode: 'always', gcTime: 0 } } });
@@ -18,7 +20,7 @@ function useWork() {
     // `isPending` is a render behind, which is too slow for a second tap in the same frame.
     if (!actions.isMutating({ mutationKey })) await mutation.mutateAsync(work);
   }
-  return { start, isBusy: mutation.isPending, error: mutation.error };
+  return { start, isBusy: mutation.isPending, error: mutation.error, forget: mutation.reset };
 }
 
 /** Going over a plan limit opens Subscription on top of the screen, which keeps its input. */
@@ -51,7 +53,8 @@ export function useSubmit<Values extends FieldValues, Output, Args extends unkno
   form: UseFormReturn<Values, unknown, Output>,
   save: (values: Output, ...args: Args) => unknown,
 ) {
-  const { start, isBusy, error } = useWork();
+  const { start, isBusy, error, forget } = useWork();
+  useErrorsClearing(form, () => error && forget());
   const isField = (name: string): name is Path<Values> => get(form.getValues(), name) !== undefined;
   const fieldErrorsIn = (failure: unknown) =>
     Object.entries(failure instanceof RequestFailure ? failure.fields : {}).flatMap(([name, message]) =>
@@ -59,10 +62,10 @@ export function useSubmit<Values extends FieldValues, Output, Args extends unkno
     );
 
   const submit = (...args: Args) =>
-    start(form.handleSubmit((values) => save(values, ...args))).catch((failure: unknown) => {
+    start(form.handleSubmit((values) => save(values, ...args), countRefusal)).catch((failure: unknown) => {
       if (hasCode(failure, 'plan_limit')) openSubscription(failure);
       for (const { name, message } of fieldErrorsIn(failure))
-        form.setError(name, { message }, { shouldFocus: true });
+        form.setError(name, { type: FROM_SERVER, message }, { shouldFocus: true });
     });
   const isShownElsewhere = fieldErrorsIn(error).length > 0 || hasCode(error, 'plan_limit');
   return { submit, isBusy, failure: error && !isShownElsewhere ? messageOf(error) : null };

@@ -14,28 +14,34 @@ export function goBack(otherwise: Href = '/'): void {
 /** The `[id]` in this screen's address. */
 export const useRouteId = () => useLocalSearchParams<{ id: string }>().id;
 
+const askToDiscard = () =>
+  ask({
+    title: 'Discard what you typed?',
+    message: 'It has not been saved.',
+    action: 'Discard',
+    cancel: 'Keep editing',
+    isDestructive: true,
+  });
+
 /**
  * Asks before typed input is thrown away, by any way back. Answers a function that runs a navigation
  * without the question, for after a save.
  */
-export function useDiscardGuard(hasUnsavedInput: boolean): (leave: () => void) => void {
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  onDiscard?: () => void,
+): (leave: () => void) => void {
   const navigation = useNavigation();
   const isAllowed = useRef(false);
   const isFocused = useIsFocused();
   useBrowserBack(() => goBack(), hasUnsavedInput && isFocused);
   useUnloadGuard(hasUnsavedInput);
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const mayLeave =
-      isAllowed.current ||
-      !useSession.getState().account ||
-      (await ask({
-        title: 'Discard what you typed?',
-        message: 'It has not been saved.',
-        action: 'Discard',
-        cancel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (!isAllowed.current && useSession.getState().account) {
+      if (!(await askToDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return (leave) => {
     isAllowed.current = true;

@@ -1,14 +1,13 @@
-import { router, useLocalSearchParams, usePathname, useSegments, type Href } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
 import { recoverPick, type PickingScreen, type RecoveredPick } from '@/lib/platform/photo-recovery';
 import type { Photo } from '@/lib/platform/photos';
+import { isInApp, useAddress } from './address';
 
 const useRecoveredPick = create<RecoveredPick | null>(() => null);
-
-const isInApp = (address: string): address is Extract<Href, string> => /^\/\w/.test(address);
 
 /** At start: reopens the screen whose photo arrived after Android had ended the app. */
 export function useReturnToPicking(): void {
@@ -27,10 +26,6 @@ export function useReturnToPicking(): void {
 /** Answers the way back to this screen, and hands it any photos that it was reopened for. */
 export function usePickingScreen(onRecovered: (photos: Photo[]) => unknown): PickingScreen {
   const path = usePathname();
-  const segments: string[] = useSegments();
-  const query = Object.entries(useLocalSearchParams<Record<string, string>>()).filter(
-    ([name]) => !segments.includes(`[${name}]`),
-  );
   const pick = useRecoveredPick();
   const take = useEffectEvent(onRecovered);
   useEffect(() => {
@@ -38,5 +33,5 @@ export function usePickingScreen(onRecovered: (photos: Photo[]) => unknown): Pic
     useRecoveredPick.setState(null, true);
     take(pick.photos);
   }, [pick, path]);
-  return { userId: useAccount().user.id, address: `${path}?${new URLSearchParams(query)}` };
+  return { userId: useAccount().user.id, address: useAddress() };
 }

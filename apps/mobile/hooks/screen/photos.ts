@@ -1,4 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { watchDroppedFiles } from '@/lib/platform/dropped-files';
 import { dropPhotoCopy } from '@/lib/platform/photo-copies';
 import { withWayBack } from '@/lib/platform/photo-recovery';
 import { pickPhotos, shrinkPhoto, type Photo, type PhotoSource } from '@/lib/platform/photos';
@@ -8,8 +10,8 @@ import { usePickingScreen } from './photo-recovery';
 type PhotoProblem = 'denied' | { message: string };
 
 /**
- * Picks up to `room` photos and resizes them. One that fails is reported, and the others are kept.
- * The files are not encrypted, so they last only as long as the screen.
+ * Takes up to `room` photos that are picked, dropped or pasted, and resizes them. One that fails is reported,
+ * and the others are kept. The files are not encrypted, so they last only as long as the screen.
  */
 export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unknown) {
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
@@ -39,9 +41,11 @@ export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unkno
     for (const uri of uris) copies.add(uri);
     if (uris.length > 0) await onPicked(uris);
   });
-  /** For photos that are already chosen, such as dropped ones. */
   const add = (photos: Photo[]) => run(async () => photos);
+  const isFocused = useIsFocused();
+  const addDropped = useEffectEvent(add);
+  useEffect(() => (isFocused ? watchDroppedFiles((files) => addDropped(files)) : undefined), [isFocused]);
   const screen = usePickingScreen(add);
   const pick = (source: PhotoSource) => run(() => withWayBack(screen, () => pickPhotos(source, room)));
-  return { pick, add, isBusy, isShrinking, problem };
+  return { pick, isBusy, isShrinking, problem };
 }

@@ -30,6 +30,15 @@ async function unseal(id: string): Promise<Uint8Array> {
   return aesDecryptAsync(AESSealedData.fromCombined(await sealedFile(id).bytes()), await vaultKey());
 }
 
+/** Answers the URI of a decrypted copy. Drop it after use. */
+export async function plainCopyOf(id: string): Promise<string> {
+  const bytes = await unseal(id);
+  const plain = new File(Paths.cache, UPLOADS_FOLDER, `${id}.jpg`);
+  plain.create({ intermediates: true, overwrite: true });
+  plain.write(bytes);
+  return plain.uri;
+}
+
 export const imageVault: ImageVault = {
   async keep(id, uri) {
     const sealed = await aesEncryptAsync(await new File(uri).bytes(), await vaultKey());
@@ -40,14 +49,11 @@ export const imageVault: ImageVault = {
 
   async upload(id, send) {
     // React Native uploads only from a file, so a plain copy lasts as long as the request.
-    const bytes = await unseal(id);
-    const plain = new File(Paths.cache, UPLOADS_FOLDER, `${id}.jpg`);
-    plain.create({ intermediates: true, overwrite: true });
+    const uri = await plainCopyOf(id);
     try {
-      plain.write(bytes);
-      return await send({ uri: plain.uri, name: 'receipt.jpg', type: 'image/jpeg' });
+      return await send({ uri, name: 'receipt.jpg', type: 'image/jpeg' });
     } finally {
-      dropPhotoCopy(plain.uri);
+      dropPhotoCopy(uri);
     }
   },
 

@@ -10,10 +10,14 @@ async function load(id: string): Promise<ArrayBuffer> {
   return bytes;
 }
 
+const blobOf = async (id: string) => new Blob([await load(id)], { type: 'image/jpeg' });
+
+export const plainCopyOf = async (id: string): Promise<string> => URL.createObjectURL(await blobOf(id));
+
 export const imageVault: ImageVault = {
   // Bytes and not a Blob, which Safari cannot store in a private window.
   keep: async (id, uri) => set(id, await (await fetch(uri)).arrayBuffer(), store),
-  upload: async (id, send) => send(new Blob([await load(id)], { type: 'image/jpeg' })),
+  upload: async (id, send) => send(await blobOf(id)),
   preview: async (id) => jpegUri(await load(id)),
   discard: (id) => del(id, store),
 };
