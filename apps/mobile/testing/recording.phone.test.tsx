@@ -1,10 +1,11 @@
 import { RequestFailure } from '@fundbook/api-client';
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { useSession } from '@/context/session';
-import { SERVER, openFund, press, type } from './app';
+import { SERVER, expectBalance, openFund, press, type } from './app';
 import { requestedUrls } from './stand-ins/networking';
+import { pressBack } from './stand-ins/system';
 
 async function record(kind, amount) {
   await press('Add entry');
@@ -12,9 +13,6 @@ async function record(kind, amount) {
   await type('Amount', amount);
   await press('Save');
 }
-
-const expectBalance = (text) =>
-  waitFor(() => expect(within(screen.getByLabelText('Balance')).getByText(text)).toBeOnTheScreen());
 
 test('records 500 in and 120.50 out, shows 379.50, and follows another device live', async () => {
   const { person, fund } = await openFund();
@@ -34,7 +32,8 @@ test("going back, by Android's button too, asks before typed input is thrown awa
   await openFund();
   await press('Add entry');
   await type('Amount', '12');
-  act(() => void (Platform.OS === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : router.back()));
+  if (Platform.OS === 'android') pressBack();
+  else act(() => router.back());
   await press('Keep editing');
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
 

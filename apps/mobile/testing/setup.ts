@@ -1,10 +1,11 @@
 // Replaces the native side of a phone. Files need no stand-in: expo-file-system brings one.
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { AppState, Linking, NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { dateDialog } from './stand-ins/date-dialog';
 import { netInfo } from './stand-ins/net-info';
+import { PhoneSocket, launch, listenToAppState, listenToLinks } from './stand-ins/system';
 
 const NATIVE_MODULES = {
   RNCNetInfo: netInfo,
@@ -15,6 +16,14 @@ const NATIVE_MODULES = {
 };
 for (const [name, value] of Object.entries(NATIVE_MODULES))
   Object.defineProperty(NativeModules, name, { value, configurable: true });
+
+AppState.addEventListener.mockImplementation(listenToAppState);
+Linking.addEventListener.mockImplementation(listenToLinks);
+Linking.getInitialURL.mockImplementation(async () => launch.link);
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: () => require('./stand-ins/system').launch.link,
+}));
 
 jest.mock('expo-crypto', () => require('./stand-ins/crypto'));
 jest.mock('expo-secure-store', () => require('./stand-ins/secure-store'));
@@ -48,7 +57,7 @@ Object.assign(globalThis, {
   FormData: jest
     .requireActual('expo/src/winter/FormData')
     .installFormDataPatch(require('react-native/Libraries/Network/FormData').default),
-  WebSocket: require('ws'),
+  WebSocket: PhoneSocket,
 });
 
 // React Query keeps unused data for minutes, which must not keep Jest waiting.
