@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { Image, Modal, ScrollView, View, useWindowDimensions } from 'react-native';
+import { useRef, useState } from 'react';
+import { Image, Modal, ScrollView, View, useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Inline, Text } from '@/components/ui';
 import { PALETTES, SPACE } from '@/constants/theme';
@@ -8,6 +8,17 @@ import { useBrowserBack } from '@/hooks/screen/browser-exits';
 const ZOOM = 2.5;
 const BAR_HEIGHT = 56;
 
+/** Scrolls to the middle whenever its content changes size: a photo of another shape leaves the corners empty. */
+function FromMiddle({ room, ...props }: ScrollViewProps & { room: { width: number; height: number } }) {
+  const scroller = useRef<ScrollView>(null);
+  const centre = (width: number, height: number) =>
+    scroller.current?.scrollTo({
+      ...(props.horizontal ? { x: (width - room.width) / 2 } : { y: (height - room.height) / 2 }),
+      animated: false,
+    });
+  return <ScrollView ref={scroller} tabIndex={0} onContentSizeChange={centre} {...props} />;
+}
+
 /** Fills the screen. Zooming is by a button, since only iOS pinches a scroll view. */
 export function ImageViewer({ uri, label, onClose }: { uri: string; label: string; onClose(): void }) {
   const [isZoomed, setIsZoomed] = useState(false);
@@ -15,7 +26,8 @@ export function ImageViewer({ uri, label, onClose }: { uri: string; label: strin
   useBrowserBack(onClose);
   const { width, height } = useWindowDimensions();
   const scale = isZoomed ? ZOOM : 1;
-  const size = { width: width * scale, height: (height - insets.top - insets.bottom - BAR_HEIGHT) * scale };
+  const room = { width, height: height - insets.top - insets.bottom - BAR_HEIGHT };
+  const size = { width: room.width * scale, height: room.height * scale };
 
   return (
     <Modal
@@ -45,11 +57,11 @@ export function ImageViewer({ uri, label, onClose }: { uri: string; label: strin
           />
           <IconButton label="Close" icon="close" tone="onFill" onPress={onClose} />
         </Inline>
-        <ScrollView tabIndex={0} maximumZoomScale={ZOOM}>
-          <ScrollView tabIndex={0} horizontal>
+        <FromMiddle room={room} maximumZoomScale={ZOOM}>
+          <FromMiddle room={room} horizontal>
             <Image source={{ uri }} accessibilityLabel={label} resizeMode="contain" style={size} />
-          </ScrollView>
-        </ScrollView>
+          </FromMiddle>
+        </FromMiddle>
       </View>
     </Modal>
   );
