@@ -14,7 +14,6 @@ import { prepareOfflineStart } from '@/lib/platform/start-up';
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
-watchInviteLinks();
 prepareOfflineStart();
 
 export default function Root() {
@@ -24,6 +23,7 @@ export default function Root() {
   const colors = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
+  useEffect(() => watchInviteLinks(), []);
   useEffect(() => {
     restoreSession().catch(setFailure).finally(SplashScreen.hideAsync);
   }, []);

@@ -1,4 +1,4 @@
-import { codeInLink } from '@fundbook/shared';
+import { codeInLink, t } from '@fundbook/shared';
 import * as Linking from 'expo-linking';
 import { create } from 'zustand';
 import { serverInLink } from '@/lib/platform/app-link';
@@ -39,14 +39,18 @@ function holdUnlessSignedIn(url: string | null): void {
     });
   } else if (stage !== 'signedIn') {
     void heldInvite.save(code);
-    if (stage === 'signedOut') toast('Sign in or create an account to open your invite.');
+    if (stage === 'signedOut') toast(t('Sign in or create an account to open your invite.'));
   }
 }
 
-/** Keeps the code of an invite link through sign-up and Profile setup, and a restart between them. */
-export function watchInviteLinks(): void {
+/**
+ * Keeps the code of an invite link through sign-up and Profile setup, and a restart between them. It is an effect,
+ * because Android can start the app by a link while its JavaScript is still loaded.
+ */
+export function watchInviteLinks(): () => void {
   holdUnlessSignedIn(Linking.getLinkingURL());
-  Linking.addEventListener('url', ({ url }) => holdUnlessSignedIn(url));
+  const links = Linking.addEventListener('url', ({ url }) => holdUnlessSignedIn(url));
+  return () => links.remove();
 }
 
 export async function takeHeldInvite(): Promise<string | null> {

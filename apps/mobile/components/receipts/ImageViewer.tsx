@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { useRef, useState } from 'react';
 import { Image, Modal, ScrollView, View, useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,12 +51,12 @@ export function ImageViewer({ uri, label, onClose }: { uri: string; label: strin
             {label}
           </Text>
           <IconButton
-            label={isZoomed ? 'Zoom out' : 'Zoom in'}
+            label={isZoomed ? t('Zoom out') : t('Zoom in')}
             icon={isZoomed ? 'search-minus' : 'search-plus'}
             tone="onFill"
             onPress={() => setIsZoomed(!isZoomed)}
           />
-          <IconButton label="Close" icon="close" tone="onFill" onPress={onClose} />
+          <IconButton label={t('Close')} icon="close" tone="onFill" onPress={onClose} />
         </Inline>
         <FromMiddle room={room} maximumZoomScale={ZOOM}>
           <FromMiddle room={room} horizontal>

@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
@@ -18,7 +19,7 @@ export function useReturnToPicking(): void {
         useRecoveredPick.setState(pick, true);
         if (pick && isInApp(pick.address)) router.navigate(pick.address);
       },
-      () => toast('The photo was lost when the system closed Fundbook. Please add it again.'),
+      () => toast(t('The photo was lost when the system closed Fundbook. Please add it again.')),
     );
   }, [userId]);
 }

@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { watchDroppedFiles } from '@/lib/platform/dropped-files';
@@ -8,6 +9,11 @@ import { useAction } from './actions';
 import { usePickingScreen } from './photo-recovery';
 
 type PhotoProblem = 'denied' | { message: string };
+
+const unreadable = ({ fileName }: Photo) =>
+  fileName
+    ? t('{fileName} could not be read as an image. Try a JPEG or PNG.', { fileName })
+    : t('That file could not be read as an image. Try a JPEG or PNG.');
 
 /**
  * Takes up to `room` photos that are picked, dropped or pasted, and resizes them. One that fails is reported,
@@ -24,7 +30,9 @@ export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unkno
     const photos = await choose();
     if (photos === 'denied') return setProblem(photos);
     if (photos.length > room)
-      setProblem({ message: `There is room for ${room} more, so the rest were left out.` });
+      setProblem({
+        message: t('There is room for {room, number} more, so the rest were left out.', { room }),
+      });
     for (const { uri } of photos.slice(room)) dropPhotoCopy(uri);
     const uris: string[] = [];
     setIsShrinking(true);
@@ -32,9 +40,7 @@ export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unkno
       try {
         uris.push(await shrinkPhoto(photo));
       } catch {
-        setProblem({
-          message: `${photo.fileName ?? 'That file'} could not be read as an image. Try a JPEG or PNG.`,
-        });
+        setProblem({ message: unreadable(photo) });
       }
     }
     setIsShrinking(false);
