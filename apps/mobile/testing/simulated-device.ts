@@ -1,5 +1,4 @@
 import { Connection } from '@fundbook/api-client';
-import { QueryObserver } from '@tanstack/react-query';
 import { getAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
@@ -9,7 +8,17 @@ import { viewDashboard } from '@/lib/sync/dashboard-view';
 import { viewLedger } from '@/lib/sync/ledger';
 import { isUnsent } from '@/lib/sync/pending-change';
 
-vi.stubGlobal('WebSocket', WebSocket);
+/** Counts the connections that the server has greeted. */
+const greetings = { count: 0 };
+vi.stubGlobal(
+  'WebSocket',
+  class extends WebSocket {
+    constructor(url) {
+      super(url);
+      this.once('message', () => greetings.count++);
+    }
+  },
+);
 const realAdapter = getAdapter('http');
 
 export const eventually = (check) => vi.waitFor(check, { timeout: 60_000, interval: 10 });
@@ -26,20 +35,20 @@ export function cannedError(config, status, code, headers = {}) {
 
 /**
  * The app's real syncing on storage in memory, talking to a real server. Set `network` to meddle with each
- * request; it is given the request and the function that sends it.
+ * request; it is given the request and the function that sends it. A `scripted` one has its own transport and ids.
  */
 export async function simulatedDevice(
   origin,
   person,
   fund,
-  { stored = new Map(), images = new Map(), onChange = () => {} } = {},
+  { stored = new Map(), images = new Map(), onChange = () => {}, scripted = undefined } = {},
 ) {
   let tokens = person;
-  let kill;
+  const greetedBefore = greetings.count;
   const device = {
     stored,
     images,
-    isStorageFull: false,
+    storageLimit: Infinity,
     network: (_config, send) => send(),
     goOffline: () => (device.network = () => Promise.reject(new Error('Network Error'))),
     goOnline() {
@@ -48,12 +57,16 @@ export async function simulatedDevice(
     },
     changes: () => device.sync.changes.getState(),
     unsent: () => device.changes().filter(isUnsent),
-    dashboard: () => device.sync.client.getQueryData(['dashboard']),
-    ledger: () => device.sync.client.getQueryData(device.sync.queries.ledger(fund.id).queryKey),
-    view: (today = '2027-01-06') => viewDashboard(device.dashboard(), device.changes(), today, 'USD'),
+    fundView: () => device.sync.views.of(fund.id),
+    view: (today = '2027-01-06') => viewDashboard(device.sync.views.all(), today, 'USD'),
     balance: () => device.view().funds.find(({ id }) => id === fund.id)?.balance,
-    lines: () => viewLedger(device.ledger(), device.changes(), fund.id, {}),
-    entry: (id) => device.lines().find(({ entry }) => entry.id === id).entry,
+    lines: () => viewLedger(device.fundView(), {}),
+    entry: (id) => device.fundView().entries.find((entry) => entry.id === id),
+    isFundStored: () => stored.has(`fundbook.cache.${person.id}.${fund.id}`),
+    async untilLive() {
+      await vi.waitUntil(() => greetings.count > greetedBefore, { timeout: 60_000 });
+      await device.sync.feed.read();
+    },
     add(fields, receipts) {
       const blank = {
         kind: 'expense',
@@ -84,7 +97,7 @@ export async function simulatedDevice(
     remove: (id) => device.sync.outbox.deleteEntry(fund, device.entry(id)),
     /** Kills the app: whatever it was doing reaches storage no more. */
     async restart() {
-      kill();
+      device.kill();
       await start();
     },
   };
@@ -97,7 +110,8 @@ export async function simulatedDevice(
       multiGet: async (keys) => keys.map((key) => [key, stored.get(key) ?? null]),
       multiRemove: whileAlive((keys) => keys.forEach((key) => stored.delete(key))),
       multiSet: whileAlive((pairs) => {
-        if (device.isStorageFull) throw new Error('Full');
+        if ([...new Map([...stored, ...pairs]).values()].join('').length > device.storageLimit)
+          throw new Error('Full');
         for (const [key, value] of pairs) stored.set(key, value);
       }),
     };
@@ -110,12 +124,18 @@ export async function simulatedDevice(
       origin,
       userId: person.id,
       tokens,
-      adapter: (config) => device.network(config, () => realAdapter(config)),
+      adapter: (config) => device.network(config, () => (scripted?.adapter ?? realAdapter)(config)),
       onRenewed: async (renewed) => void (tokens = renewed),
       onEnded: () => {},
     });
     const openTabChannel = () => ({ tell() {}, close() {} });
-    const parts = { storage, images: vault, newId: randomUUID, openTabChannel, pace: 0.005 };
+    const parts = {
+      storage,
+      images: vault,
+      newId: scripted?.newId ?? randomUUID,
+      openTabChannel,
+      pace: scripted ? 1 : 0.005,
+    };
     const sync = await startAccountSync({
       userId: person.id,
       origin,
@@ -125,15 +145,11 @@ export async function simulatedDevice(
     });
     device.sync = sync;
 
-    // As on Fund detail, with the Dashboard behind it.
     const stops = [
       sync.changes.subscribe(() => onChange(device)),
       sync.client.getQueryCache().subscribe(() => onChange(device)),
-      ...[sync.queries.dashboard, sync.queries.ledger(fund.id)].map((query) =>
-        new QueryObserver(sync.client, query).subscribe(() => {}),
-      ),
     ];
-    kill = () => {
+    device.kill = () => {
       isAlive = false;
       stops.forEach((stop) => stop());
       sync.stop();
@@ -142,7 +158,7 @@ export async function simulatedDevice(
   }
 
   await start();
-  onTestFinished(() => kill());
-  await eventually(() => [device.lines(), device.balance()]);
+  onTestFinished(() => device.kill());
+  if (!scripted) await eventually(() => [device.lines(), device.balance()]);
   return device;
 }

@@ -8,6 +8,7 @@ import { SetupError } from '../common/errors';
 import { directoryMediaStore } from '../common/media/directory-store';
 import { memoryMediaStore } from '../common/media/store';
 import type { Services } from '../common/services';
+import { RECOUNT_ID, recountJob } from '../ledger/totals/recount';
 import { SIGNING_KEY_BYTES, dataPaths, requireSqliteFile, loadSigningKey, prepareDataDir } from './data-dir';
 import { shareDataDir } from './data-lock';
 import { isFromOlderRelease } from './release';
@@ -50,6 +51,12 @@ async function connect({ dataDir, databaseUrl }: Settings, log: Services['log'])
   return { ...db, close: () => db.close().finally(release) };
 }
 
+/** Nobody is served until the totals are whole again. A kill loses only the step under way. */
+async function finishUpgrade(services: Services): Promise<void> {
+  while (!(await recountJob.advance(services, RECOUNT_ID)))
+    services.log.info('upgrading: adding up the entries');
+}
+
 /** Makes the data folder and the database if there are none, and brings the database up to date. */
 export async function openServices(settings: Settings): Promise<Services> {
   const { dataDir, logLevel } = settings;
@@ -59,7 +66,9 @@ export async function openServices(settings: Settings): Promise<Services> {
   return closingOnFailure(db, async () => {
     await migrate(db);
     const media = directoryMediaStore(dataPaths(dataDir).media);
-    return { db, media, clock: systemClock, signingKey: loadSigningKey(dataDir), log };
+    const services = { db, media, clock: systemClock, signingKey: loadSigningKey(dataDir), log };
+    await finishUpgrade(services);
+    return services;
   });
 }
 
@@ -68,7 +77,8 @@ export async function openExistingDatabase(settings: Settings): Promise<Database
   if (!settings.databaseUrl) requireSqliteFile(settings.dataDir);
   const db = await connect(settings, createLog(settings.logLevel));
   return closingOnFailure(db, async () => {
-    if (await isFromOlderRelease(db.direct)) {
+    const recount = db.direct.selectFrom('jobs').select('id').where('id', '=', RECOUNT_ID);
+    if ((await isFromOlderRelease(db.direct)) || (await recount.executeTakeFirst())) {
       throw new SetupError('This database is from an older release. Start the server once to upgrade it.');
     }
     return db;

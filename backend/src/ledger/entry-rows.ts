@@ -1,41 +1,44 @@
 import {
   entrySearchText,
+  linesSchema,
+  nameKeyOf,
   numberedLines,
   toAmount,
   toHundredths,
   type Entry,
   type EntryContent,
-  type Line,
   type Receipt,
 } from '@fundbook/shared';
-import { nameOfUser } from './users';
-import type { Reader } from '../common/database/database';
+import { sql } from 'kysely';
+import { readByEach, statementChunks } from '../common/database/chunks';
+import type { Reader, Writer } from '../common/database/database';
 import type { EntryRow, ReceiptRow } from '../common/database/tables';
 import { notFound } from '../common/errors';
+import { nameOfUser } from './users';
+
+/** How a folded name stands in an entry's `nameKeys`. No text can hold these two characters. */
+export const nameKeyMark = (dimension: 'beneficiary' | 'product', key: string) =>
+  `\u001e${dimension[0]}${key}\u001f`;
 
 export function contentColumns(content: EntryContent) {
+  const products = content.lineItems.length > 0 ? content.lineItems.map(({ product }) => product) : [''];
   return {
     ...content,
     amount: toHundredths(content.amount),
     lineItems: JSON.stringify(content.lineItems),
     searchText: entrySearchText(content),
+    nameKeys: [
+      nameKeyMark('beneficiary', nameKeyOf(content.beneficiary ?? '')),
+      ...products.map((name) => nameKeyMark('product', nameKeyOf(name))),
+    ].join(''),
   };
 }
 
-export function contentOfRow(row: EntryRow): EntryContent {
-  const { kind, date, categoryId, memberId, beneficiary, invoiceNo, note } = row;
-  const lineItems = JSON.parse(row.lineItems) as Line[];
-  return {
-    kind,
-    amount: toAmount(row.amount),
-    date,
-    categoryId,
-    memberId,
-    beneficiary,
-    invoiceNo,
-    note,
-    lineItems,
-  };
+/** A row with its values as code uses them. This is what the kept totals count. */
+export function decodeRow<Row extends EntryRow>(row: Row) {
+  const lineItems = row.lineItems === '[]' ? [] : linesSchema.parse(JSON.parse(row.lineItems));
+  const rest: Omit<Row, 'amount' | 'lineItems' | 'deleted'> = row;
+  return { ...rest, amount: toAmount(row.amount), lineItems, deleted: row.deleted === 1 };
 }
 
 export function selectEntries(tx: Reader) {
@@ -49,46 +52,64 @@ export function selectEntries(tx: Reader) {
         .selectFrom('categories')
         .select('name')
         .whereRef('categories.id', '=', 'entries.categoryId')
+        .where('categories.nameKey', 'is not', null)
         .as('categoryName'),
     ]);
 }
 
 export type NamedEntryRow = EntryRow & Pick<Entry, 'authorName' | 'memberName' | 'categoryName'>;
 
-export function toReceipt({ id, entryId, storageKey, width, height, sizeBytes }: ReceiptRow): Receipt {
+export function toReceipt({
+  id,
+  entryId,
+  storageKey,
+  width,
+  height,
+  sizeBytes,
+}: Omit<ReceiptRow, 'revision'>): Receipt {
   return { id, entryId, storageKey, width, height, sizeBytes, status: 'uploaded' };
 }
 
 export function toEntry(row: NamedEntryRow, receipts: Receipt[]): Entry {
-  const content = contentOfRow(row);
-  return {
-    ...row,
-    ...content,
-    lineItems: numberedLines(row.id, content.lineItems),
-    deleted: row.deleted === 1,
-    receipts,
-  };
+  const entry = decodeRow(row);
+  // A deleted category stays in its entries' rows until a job has cleared them.
+  const categoryId = row.categoryName === null ? null : row.categoryId;
+  return { ...entry, categoryId, lineItems: numberedLines(row.id, entry.lineItems), receipts };
+}
+
+/** Answers the function that gives each of these entries' receipts. */
+export async function loadReceipts(tx: Reader, entries: { id: string }[]) {
+  const rows = await readByEach(
+    entries.map(({ id }) => id),
+    (ids) => tx.selectFrom('receipts').selectAll().where('entryId', 'in', ids).orderBy('revision').execute(),
+  );
+  const byEntry = new Map<string, Receipt[]>();
+  for (const row of rows) byEntry.set(row.entryId, [...(byEntry.get(row.entryId) ?? []), toReceipt(row)]);
+  return (entryId: string) => byEntry.get(entryId) ?? [];
 }
 
 export async function withReceipts(tx: Reader, rows: NamedEntryRow[]): Promise<Entry[]> {
-  if (rows.length === 0) return [];
-  const found = await tx
-    .selectFrom('receipts')
-    .selectAll()
-    .where(
-      'entryId',
-      'in',
-      rows.map((row) => row.id),
-    )
-    .orderBy('revision')
-    .execute();
-  return rows.map((row) =>
-    toEntry(row, found.filter((receipt) => receipt.entryId === row.id).map(toReceipt)),
-  );
+  const receiptsOf = await loadReceipts(tx, rows);
+  return rows.map((row) => toEntry(row, receiptsOf(row.id)));
 }
 
+export const entryRowsById = (tx: Reader, ids: (string | null | undefined)[]): Promise<NamedEntryRow[]> =>
+  readByEach(ids, (some) => selectEntries(tx).where('entries.id', 'in', some).execute());
+
 export async function loadEntry(tx: Reader, entryId: string): Promise<Entry> {
-  const [entry] = await withReceipts(tx, await selectEntries(tx).where('entries.id', '=', entryId).execute());
+  const [entry] = await withReceipts(tx, await entryRowsById(tx, [entryId]));
   if (!entry) throw notFound('entry');
   return entry;
+}
+
+/** Writes these columns of rows that exist, in one statement for many. */
+export async function rewriteEntries(tx: Writer, entries: EntryRow[], columns: string[]): Promise<void> {
+  const values = Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
+  for (const rows of statementChunks(entries)) {
+    await tx
+      .insertInto('entries')
+      .values(rows)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
+      .execute();
+  }
 }

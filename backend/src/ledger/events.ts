@@ -1,68 +1,92 @@
-import type { FundEvent } from '@fundbook/shared';
+import { fundEventSchema, type FundEvent } from '@fundbook/shared';
+import { readByEach, statementChunks } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
+import type { EventRow, LoggedEvent } from '../common/database/tables';
 import { Refusal } from '../common/errors';
 import type { LockedFund } from './fund-access';
 
-/** Adds the one event of this change to the fund's log. */
+/** A new field needs only a default in its schema. For any other change, raise this and convert in `readEvent`. */
+const EVENT_FORMAT = 1;
+
+/** An Idempotency-Key, with a hash of what was asked under it. */
+export interface RequestKey {
+  key: string;
+  hash: string;
+}
+
+export const keyInUse = () =>
+  new Refusal('taken', 'This Idempotency-Key was already used for another change.');
+
+export function eventRow(
+  fund: Pick<LockedFund, 'id' | 'revision' | 'actorId' | 'now'>,
+  event: LoggedEvent,
+  request?: RequestKey,
+): EventRow {
+  return {
+    fundId: fund.id,
+    revision: fund.revision,
+    type: event.type,
+    actorId: fund.actorId,
+    entryId: 'entryId' in event ? event.entryId : null,
+    idempotencyKey: request?.key ?? null,
+    requestHash: request?.hash ?? null,
+    format: EVENT_FORMAT,
+    detail: JSON.stringify(event),
+    at: fund.now,
+  };
+}
+
+/** Members' devices hear of the events after the commit. */
+export async function insertEvents(tx: Writer, events: EventRow[]): Promise<void> {
+  for (const rows of statementChunks(events)) {
+    const { numInsertedOrUpdatedRows } = await tx
+      .insertInto('events')
+      .values(rows)
+      // The same key, sent to another fund at the same moment.
+      .onConflict((conflict) =>
+        conflict.columns(['actorId', 'idempotencyKey']).where('idempotencyKey', 'is not', null).doNothing(),
+      )
+      .executeTakeFirstOrThrow();
+    if (Number(numInsertedOrUpdatedRows) < rows.length) throw keyInUse();
+  }
+  for (const fundId of new Set(events.map((event) => event.fundId))) tx.announce({ type: 'fund', fundId });
+}
+
+/** Every change to a fund is an event, and each event is one revision. Answers that revision. */
 export async function recordEvent(
   tx: Writer,
   fund: LockedFund,
-  event: FundEvent,
-  idempotencyKey?: string,
-): Promise<void> {
-  const { numInsertedOrUpdatedRows } = await tx
-    .insertInto('events')
-    .values({
-      fundId: fund.id,
-      revision: fund.revision,
-      type: event.type,
-      actorId: fund.actorId,
-      entryId: 'entryId' in event ? event.entryId : null,
-      idempotencyKey: idempotencyKey ?? null,
-      detail: JSON.stringify(event),
-      at: fund.now,
-    })
-    // The same key, sent to another fund at the same moment.
-    .onConflict((conflict) =>
-      conflict.columns(['actorId', 'idempotencyKey']).where('idempotencyKey', 'is not', null).doNothing(),
-    )
+  event: LoggedEvent,
+  request?: RequestKey,
+): Promise<number> {
+  // Raised in SQL, because the writer may have moved the fund on since it was locked.
+  const { revision } = await tx
+    .updateTable('funds')
+    .set((row) => ({ revision: row('revision', '+', 1) }))
+    .where('id', '=', fund.id)
+    .returning('revision')
     .executeTakeFirstOrThrow();
-  if (!numInsertedOrUpdatedRows) throw keyInUse();
+  fund.revision = revision;
+  await insertEvents(tx, [eventRow(fund, event, request)]);
+  return revision;
 }
 
-const keyInUse = () => new Refusal('taken', 'This Idempotency-Key was already used for another change.');
+/** The schema gives the fields that are newer than the event their defaults. */
+export const readEvent = ({ detail }: Pick<EventRow, 'format' | 'detail'>): FundEvent =>
+  fundEventSchema.parse(JSON.parse(detail));
 
-export const readEvent = (detail: string) => JSON.parse(detail) as FundEvent;
-
-interface RequestSubject {
-  type: FundEvent['type'];
-  fundId?: string;
-  entryId?: string | undefined;
-  receiptId?: string;
-}
-
-/**
- * The event that an earlier request with this key made, if any. A key used for something else is refused:
- * answering success would drop the new change.
- */
-export async function findRepeated(
+/** The events that these users' earlier requests made under these keys. */
+export function eventsByKey(
   tx: Reader,
-  userId: string,
-  key: string | undefined,
-  request: RequestSubject,
-) {
-  if (!key) return undefined;
-  const row = await tx
-    .selectFrom('events')
-    .select(['fundId', 'revision', 'detail'])
-    .where('actorId', '=', userId)
-    .where('idempotencyKey', '=', key)
-    .executeTakeFirst();
-  if (!row) return undefined;
-  // Only entry and receipt writes store a key.
-  const event = readEvent(row.detail) as Extract<FundEvent, { entryId: string }>;
-  const receiptId = 'receipt' in event ? event.receipt.id : undefined;
-  const earlier: Record<string, unknown> = { ...event, fundId: row.fundId, receiptId };
-  if (Object.entries(request).some(([part, value]) => value && value !== earlier[part])) throw keyInUse();
-  return { event, revision: row.revision };
+  actorIds: string[],
+  keys: (string | undefined)[],
+): Promise<EventRow[]> {
+  return readByEach(keys, (some) =>
+    tx
+      .selectFrom('events')
+      .selectAll()
+      .where('actorId', 'in', actorIds)
+      .where('idempotencyKey', 'in', some)
+      .execute(),
+  );
 }

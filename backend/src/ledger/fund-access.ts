@@ -1,6 +1,6 @@
 import { denialOf, type FundAction, type Role, type FundAccess } from '@fundbook/shared';
-import { sql } from 'kysely';
 import { instantFrom } from '../common/clock';
+import { readByEach } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
 import type { FundRow } from '../common/database/tables';
 import { Refusal, notFound } from '../common/errors';
@@ -8,7 +8,7 @@ import type { Caller } from '../common/services';
 
 export type MemberFund = FundRow & { role: Role };
 
-/** A fund whose row this transaction holds. `revision` is that of the change being made. */
+/** A fund whose row this transaction holds. */
 export type LockedFund = FundRow & { actorId: string; now: string };
 
 export function requirePermission(action: FundAction, access: FundAccess): void {
@@ -48,23 +48,20 @@ export function findMembership(tx: Reader, fundId: string, userId: string) {
 }
 
 /**
- * Every change to a fund starts here. Raising the revision locks the row, so changes happen one after another
- * and what is read next, such as a role, holds until the commit. Members' devices hear of it afterwards.
+ * Every change to a fund starts here, so changes happen one after another and what is read next, such as a
+ * role, holds until the commit. Lock all of a transaction's funds in one call: the fixed order prevents deadlock.
  */
-export async function lockFundRow(
-  tx: Writer,
-  caller: Caller,
-  fundId: string,
-): Promise<LockedFund | undefined> {
-  const fund = await tx
-    .updateTable('funds')
-    .set({ revision: sql`revision + 1` })
-    .where('id', '=', fundId)
-    .returningAll()
-    .executeTakeFirst();
-  if (!fund) return undefined;
-  tx.announce({ type: 'fund', fundId });
-  return { ...fund, actorId: caller.userId, now: instantFrom(caller.clock) };
+export function lockFundRows(tx: Writer, fundIds: string[]): Promise<FundRow[]> {
+  return readByEach(fundIds.toSorted(), (ids) => {
+    const funds = tx.selectFrom('funds').selectAll().where('id', 'in', ids).orderBy('id');
+    // On SQLite the transaction holds the whole database.
+    return (tx.engine === 'postgres' ? funds.forNoKeyUpdate() : funds).execute();
+  });
+}
+
+export async function lockFundsFor(tx: Writer, caller: Caller, fundIds: string[]): Promise<LockedFund[]> {
+  const funds = await lockFundRows(tx, fundIds);
+  return funds.map((fund) => ({ ...fund, actorId: caller.userId, now: instantFrom(caller.clock) }));
 }
 
 /** Locks a fund that the caller is a member of. Follow it with `requirePermission`. */
@@ -74,7 +71,7 @@ export async function lockFund(
   fundId: string,
   thing = 'fund',
 ): Promise<LockedFund & MemberFund> {
-  const fund = await lockFundRow(tx, caller, fundId);
+  const [fund] = await lockFundsFor(tx, caller, [fundId]);
   const membership = await findMembership(tx, fundId, caller.userId);
   if (!fund || !membership || membership.leftAt) throw notFound(thing);
   return { ...fund, role: membership.role };

@@ -18,6 +18,7 @@ import { serveDashboard } from '../insight/dashboard/routes';
 import { serveEntries } from '../books/entries/routes';
 import { serveFunds } from '../books/funds/routes';
 import { serveListings } from '../market/listings/routes';
+import { serveFeeds } from '../sync/feed/routes';
 import { serveLive } from '../sync/live/routes';
 import { serveInvites, serveMembers } from '../sharing/members/routes';
 import { serveMessages } from '../market/messages/routes';
@@ -39,6 +40,7 @@ const DOMAINS: ((api: Api, services: Services) => void)[] = [
   serveListings,
   serveMessages,
   serveBilling,
+  serveFeeds,
   serveLive,
 ];
 

@@ -10,8 +10,10 @@ import { serveAppLinks, type LinkedApps } from '../common/http/app-links';
 import { replyToUnreadableRequest, replyWithError } from '../common/http/error-replies';
 import { validatorCompiler } from '../common/http/validation';
 import { serveWebApp } from '../common/http/web-app';
+import { runJobs } from '../common/jobs/runner';
 import type { Services } from '../common/services';
 import { LIVE_SOCKET_SETTINGS, LiveOnlyUpgrade } from '../sync/live/transport';
+import { BACKGROUND_JOBS } from './jobs';
 
 export interface ServerOptions extends ApiOptions, LinkedApps {
   trustProxy?: string | undefined;
@@ -85,5 +87,6 @@ export async function buildServer(services: Services, options: ServerOptions): P
   serveAppLinks(app, options);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   else app.setNotFoundHandler(() => Promise.reject(notFound('address')));
+  app.addHook('onClose', runJobs(services, BACKGROUND_JOBS));
   return app;
 }

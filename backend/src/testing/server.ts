@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { openServices } from '../config/open-services';
 import { readSettings } from '../config/settings';
+import { writeEntries } from '../ledger/writer/shared-commits';
 import { buildServer } from '../server/server';
 import { httpClient, signUpPerson } from './client';
 import { emptyStorage } from './storage';
@@ -46,4 +47,16 @@ export function serverForTests(env = {}) {
     await storage.remove();
   });
   return server;
+}
+
+export const callerFor = ({ services }, person) => ({ ...services, userId: person.id, language: 'en' });
+
+/** Adds many entries through the writer, much faster than a request each. */
+export function addInBulk(server, person, fund, entries) {
+  const changes = entries.map((fields) => ({
+    type: 'entry_added',
+    fundId: fund.id,
+    input: { kind: 'expense', amount: '10.00', date: '2027-01-05', ...fields },
+  }));
+  return writeEntries(callerFor(server, person), changes);
 }

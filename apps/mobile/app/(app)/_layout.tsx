@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { takeHeldInvite } from '@/context/invite-link';
 import { useAccountUpdates } from '@/hooks/data/account';
-import { useDashboardUpdates } from '@/hooks/data/funds';
 import { useReturnToPicking } from '@/hooks/screen/photo-recovery';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -17,7 +16,6 @@ function optionsFor({ route }: { route: { name: string } }): NativeStackNavigati
 
 function Screens() {
   useAccountUpdates();
-  useDashboardUpdates();
   useReturnToPicking();
   useEffect(() => {
     void takeHeldInvite().then((code) => code && router.navigate(`/join/${code}`));

@@ -1,7 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { useAccount } from '@/context/account';
+import { viewCategories } from '@/lib/sync/parts-view';
+import { useFromFund } from './fund-view';
 
-/** All of a fund's categories. Kept for offline. */
-export function useFundCategories(fundId: string) {
-  return useQuery(useAccount().sync.queries.categories(fundId));
-}
+/** All of a fund's categories. */
+export const useFundCategories = (fundId: string) => useFromFund(fundId, viewCategories);

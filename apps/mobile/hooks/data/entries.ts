@@ -1,108 +1,74 @@
-import { hasCode } from '@fundbook/api-client';
 import {
+  LIMITS,
   activityRoutes,
-  addFlows,
   entryRoutes,
-  flowFromAmounts,
-  matchesFilter,
+  isUnfiltered,
   searchable,
-  type Dashboard,
-  type Entry,
   type EntryFilter,
+  type FundChanges,
 } from '@fundbook/shared';
-import { keepPreviousData, useQuery, type QueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount } from '@/context/account';
-import { viewLedger, type Ledger } from '@/lib/sync/ledger';
-import { missingFrom, overlayEntries, shiftOf } from '@/lib/sync/overlay';
+import { hasMoreOnServer, viewLedger, viewTotals } from '@/lib/sync/ledger';
 import { isStuck, unsentChangesTo } from '@/lib/sync/pending-change';
-import { DASHBOARD_KEY, fundKey } from '@/lib/sync/queries';
+import { fundKey } from '@/lib/sync/queries';
+import { useFeedState, useFundView, useServerFigures } from './fund-view';
 import { usePaged } from './paged';
 import { usePendingChanges } from './pending';
 import { useSettled } from '@/hooks/screen/settled';
 
+/** For queries whose answers go into the replica. Only a regrouping drops some of those. */
+const KEPT_IN_REPLICA = { changedBy: ({ totals }: FundChanges) => totals !== undefined };
+
 /** A fund's entries with unsent changes laid over them. Keep `filter` the same object between renders. */
 export function useLedger(fundId: string, filter: EntryFilter) {
-  const { sync } = useAccount();
-  const options = sync.queries.ledger(fundId, filter);
-  const { data: read, error } = useQuery(options);
-  // With no connection, a filter narrows the entries that the device holds.
-  const isStandIn = !read && !filter.deleted && hasCode(error, 'unreachable');
-  const held = isStandIn ? sync.client.getQueryData(sync.queries.ledger(fundId).queryKey) : undefined;
-  const ledger = useMemo(
-    () => (held ? { ...held, entries: held.entries.filter((entry) => matchesFilter(entry, filter)) } : read),
-    [held, read, filter],
-  );
-  const changes = usePendingChanges();
-  const data = useMemo(
-    () => ledger && viewLedger(ledger, changes, fundId, filter),
-    [ledger, changes, fundId, filter],
-  );
+  const { reader, refresher } = useAccount().sync;
+  const view = useFundView(fundId);
+  const lines = useMemo(() => view && viewLedger(view, filter), [view, filter]);
+  const hasNextPage = view !== undefined && hasMoreOnServer(view.replica, filter);
+  // Pages go into the replica. The query holds only how the last read went.
+  const paging = useQuery({
+    queryKey: fundKey(fundId, 'paging', filter),
+    queryFn: () => reader.readNextPage(fundId, filter, 2 * LIMITS.pageSize).then(() => null),
+    enabled: hasNextPage && (lines?.length ?? 0) < (isUnfiltered(filter) ? 1 : LIMITS.pageSize),
+    meta: KEPT_IN_REPLICA,
+  });
+  const feed = useFeedState();
   return {
-    data,
-    error,
-    hasNextPage: Boolean(ledger?.end),
-    refetch: () => sync.refresher.fundChanged(fundId, { atOnce: true }),
-    fetchNextPage() {
-      if (sync.queries.wantMoreOf(fundId, filter))
-        void sync.refresher.refresh({ queryKey: options.queryKey, exact: true }, { atOnce: true });
-    },
+    data: lines?.length === 0 && hasNextPage ? undefined : lines,
+    error: view ? (hasNextPage ? paging.error : null) : feed.error,
+    hasNextPage: hasNextPage && lines?.length !== 0,
+    refetch: () => refresher.fundChanged(fundId, { atOnce: true }),
+    fetchNextPage: () => void paging.refetch({ cancelRefetch: false }),
   };
 }
 
+/** What the matching entries add up to. If the server cannot say, it is `isPartial`: only the entries held. */
 export function useFilteredTotals(fundId: string, filter: EntryFilter) {
-  const { sync } = useAccount();
-  const read = useQuery({
-    queryKey: fundKey(fundId, 'totals', filter),
-    queryFn: () =>
-      sync.readExactly(() => sync.api.call(entryRoutes.totals, { params: { id: fundId }, query: filter })),
-  });
-  const changes = usePendingChanges();
-  if (!read.data) return undefined;
-  const shift = shiftOf(missingFrom(changes, fundId, read.data.revision), filter);
-  return { ...addFlows(flowFromAmounts(read.data), shift), count: read.data.count + shift.count };
+  const { api } = useAccount().sync;
+  const view = useFundView(fundId);
+  const request = () => api.call(entryRoutes.totals, { params: { id: fundId }, query: filter });
+  const isOnServer = view !== undefined && hasMoreOnServer(view.replica, filter);
+  const { data, error } = useServerFigures(fundId, ['totals', filter], request, isOnServer);
+  const totals = useMemo(() => view && viewTotals(view, filter, data), [view, filter, data]);
+  return totals?.isPartial && !error ? undefined : totals;
 }
 
-/** The entry in each list that the device holds, with that list's revision. */
-function copiesInLists(client: QueryClient, fundId: string, entryId: string) {
-  const dashboard = client.getQueryData<Dashboard>(DASHBOARD_KEY);
-  const lists = [
-    ...client
-      .getQueriesData<Ledger>({ queryKey: fundKey(fundId, 'ledger') })
-      .flatMap(([, ledger]) => ledger ?? []),
-    {
-      entries: dashboard?.latest ?? [],
-      revision: dashboard?.funds.find(({ id }) => id === fundId)?.revision ?? 0,
-    },
-  ];
-  return lists.flatMap(({ entries, revision }) =>
-    entries.filter(({ id }) => id === entryId).map((entry) => ({ entry, revision })),
-  );
-}
-
-/** One entry as the user should see it. It opens at once, and offline, from any list that holds it. */
+/** One entry as the user should see it. It opens at once, and offline, if any list has shown it. */
 export function useEntry(fundId: string, entryId: string) {
-  const { sync } = useAccount();
+  const { reader } = useAccount().sync;
+  const view = useFundView(fundId);
   const changes = usePendingChanges();
   const unsent = unsentChangesTo(entryId, changes);
   const isOnServer = unsent[0]?.op !== 'insert';
-  const {
-    data: read,
-    error,
-    refetch,
-  } = useQuery({
+  const shown = view?.entries.find(({ id }) => id === entryId);
+  const { error, refetch } = useQuery({
     queryKey: fundKey(fundId, 'entry', entryId),
-    queryFn: () => sync.readExactly(() => sync.api.call(entryRoutes.read, { params: { id: entryId } })),
-    enabled: isOnServer,
+    queryFn: () => reader.readEntry(fundId, entryId).then(() => null),
+    enabled: isOnServer && !shown,
+    meta: KEPT_IN_REPLICA,
   });
-
-  const copies: { entry: Entry; revision: number }[] = copiesInLists(sync.client, fundId, entryId);
-  if (read) copies.push({ entry: read, revision: read.revision });
-  const newest = copies.sort((a, b) => b.revision - a.revision)[0];
-  const missing = missingFrom(changes, fundId, newest?.revision ?? -1).filter(
-    ({ payload }) => payload.entry.id === entryId,
-  );
-  const shown = overlayEntries(newest ? [newest.entry] : [], missing)[0];
   return {
     data: shown ?? unsent.at(-1)?.payload.entry,
     error,
@@ -114,7 +80,7 @@ export function useEntry(fundId: string, entryId: string) {
         change.table === 'receipts' &&
         change.op === 'insert' &&
         change.payload.entry.id === entryId &&
-        (change.status.state !== 'applied' || missing.includes(change)),
+        (change.status.state !== 'applied' || change.status.revision > (view?.fund.revision ?? 0)),
     ),
     /** The changes that wait for the user's decision, if any do. */
     stuck: unsent.some(isStuck) ? unsent : [],
@@ -125,8 +91,10 @@ export type EntryRead = ReturnType<typeof useEntry>;
 
 export function useEntryHistory(fundId: string, entryId: string) {
   const { api } = useAccount().sync;
-  return usePaged(fundKey(fundId, 'history', entryId), (query) =>
-    api.call(activityRoutes.ofEntry, { params: { id: entryId }, query }),
+  return usePaged(
+    fundKey(fundId, 'history', entryId),
+    (query) => api.call(activityRoutes.ofEntry, { params: { id: entryId }, query }),
+    { meta: { changedBy: ({ items }) => items.some(({ id }) => id === entryId) } },
   );
 }
 
@@ -144,8 +112,10 @@ export function useBeneficiaries(fundId: string, typed: string): string[] {
         query: { q, limit: SUGGESTIONS + 1 },
       }),
     placeholderData: keepPreviousData,
+    // It is read anew as the user types.
+    meta: { changedBy: () => false },
   });
-  const recent = sync.client.getQueryData(sync.queries.ledger(fundId).queryKey)?.entries.slice(0, 200) ?? [];
+  const recent = sync.views.of(fundId)?.entries.slice(0, 200) ?? [];
   const names = data
     ? data.items.map(({ name }) => name)
     : recent.flatMap(({ beneficiary }) => beneficiary ?? []);

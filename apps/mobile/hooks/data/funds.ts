@@ -1,33 +1,20 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
 import type { FundbookApi } from '@fundbook/api-client';
+import { useStore } from 'zustand';
 import { useAccount } from '@/context/account';
-import { viewDashboard } from '@/lib/sync/dashboard-view';
-import { usePendingChanges } from './pending';
 import { useToday } from '@/hooks/screen/today';
+import { viewDashboard } from '@/lib/sync/dashboard-view';
+import { useFeedState, useSynced } from './fund-view';
 
 /** The user's funds and totals, with unsent changes counted. Every screen takes its funds from here. */
 export function useDashboard() {
   const { user, sync } = useAccount();
-  const { data, error, isFetching, refetch } = useQuery(sync.queries.dashboard);
-  const changes = usePendingChanges();
+  const views = useSynced(sync.views.all);
   const today = useToday();
-  const view = useMemo(
-    () => data && viewDashboard(data, changes, today, user.defaultCurrency),
-    [data, changes, today, user.defaultCurrency],
-  );
-  return { data: view, error, isFetching, refetch };
-}
-
-/** Keeps the dashboard current on every screen, and reads it again when the day turns. */
-export function useDashboardUpdates(): void {
-  const { sync } = useAccount();
-  const today = useToday();
-  const { data: readOn } = useQuery({ ...sync.queries.dashboard, select: (dashboard) => dashboard.today });
-  useEffect(() => {
-    if (readOn && readOn !== today)
-      void sync.refresher.refresh({ queryKey: sync.queries.dashboard.queryKey });
-  }, [readOn, today, sync]);
+  return {
+    data: views && viewDashboard(views, today, user.defaultCurrency),
+    isFetching: useStore(sync.feed.status, ({ isReading }) => isReading),
+    ...useFeedState(),
+  };
 }
 
 /** Makes a request that changes a fund, and resolves once the screens show its result. */

@@ -2,7 +2,7 @@ import { everyPage, hasCode, type FundbookApi } from '@fundbook/api-client';
 import { inviteRoutes, memberRoutes } from '@fundbook/shared';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/context/account';
-import { fundKey } from '@/lib/sync/queries';
+import { changedByEvents, fundKey } from '@/lib/sync/queries';
 
 export const readInvites = (api: FundbookApi, id: string) =>
   everyPage((query) => api.call(inviteRoutes.list, { params: { id }, query }));
@@ -10,7 +10,11 @@ export const readInvites = (api: FundbookApi, id: string) =>
 /** For the owner alone. Codes are never stored on the device. */
 export function useInvites(fundId: string) {
   const { api } = useAccount().sync;
-  return useQuery({ queryKey: fundKey(fundId, 'invites'), queryFn: () => readInvites(api, fundId) });
+  return useQuery({
+    queryKey: fundKey(fundId, 'invites'),
+    meta: changedByEvents(/^(invite|member|ownership)_/),
+    queryFn: () => readInvites(api, fundId),
+  });
 }
 
 /** The people whom the owner can add without a code. */
@@ -18,6 +22,7 @@ export function useCandidates(fundId: string) {
   const { api } = useAccount().sync;
   return useQuery({
     queryKey: fundKey(fundId, 'candidates'),
+    meta: changedByEvents(/^member_/),
     queryFn: () => everyPage((query) => api.call(memberRoutes.candidates, { params: { id: fundId }, query })),
   });
 }

@@ -1,20 +1,19 @@
 import { OWN_NAME, distinctNames } from '@fundbook/shared';
-import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useAccount } from '@/context/account';
+import { viewMembers } from '@/lib/sync/parts-view';
+import { useFromFund, useSynced } from './fund-view';
 
-/** A fund's members, then its former members, who have `leftAt`. Kept for offline. */
-export function usePeople(fundId: string) {
-  return useQuery(useAccount().sync.queries.people(fundId));
-}
+/** A fund's members, then its former members, who have `leftAt`. */
+export const usePeople = (fundId: string) => useFromFund(fundId, viewMembers);
 
 export type NameOf = (userId: string, otherwise?: string) => string;
 
 /** What to call someone in a fund: "You", or a name that tells namesakes apart. */
 export function useNameOf(fundId: string): NameOf {
-  const { user } = useAccount();
-  const { data } = usePeople(fundId);
-  const names = useMemo(() => distinctNames(data ?? []), [data]);
+  const { user, sync } = useAccount();
+  const members = useSynced(() => sync.views.of(fundId)?.replica.parts.members);
+  const names = useMemo(() => distinctNames(members ?? []), [members]);
   return useCallback(
     (userId, otherwise = '') => (userId === user.id ? OWN_NAME : (names.get(userId) ?? otherwise)),
     [names, user.id],

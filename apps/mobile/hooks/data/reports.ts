@@ -1,25 +1,32 @@
 import { csvFileName, reportRoutes, type ReportQuery } from '@fundbook/shared';
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
 import { useAccount } from '@/context/account';
 import { monthText } from '@/lib/i18n/format';
 import { saveCsv } from '@/lib/platform/save-file';
+import { hasMoreOnServer } from '@/lib/sync/ledger';
 import type { FundLabel } from '@/lib/sync/pending-change';
-import { fundKey } from '@/lib/sync/queries';
+import { viewReport } from '@/lib/sync/report-view';
+import { useFeedState, useFundView, useServerFigures } from './fund-view';
 
-export function useReport(fundId: string, query: ReportQuery) {
-  const { api } = useAccount().sync;
-  return useQuery({
-    queryKey: fundKey(fundId, 'report', query),
-    async queryFn() {
-      const report = await api.call(reportRoutes.ofFund, { params: { id: fundId }, query });
-      if (query.group !== 'month') return report;
-      return { ...report, rows: report.rows.map((row) => ({ ...row, label: monthText(row.label) })) };
-    },
-    // A tab stays mounted behind the others, and need not follow every change from there.
-    enabled: useIsFocused(),
-    structuralSharing: false,
-  });
+/** A report that follows every change to the fund, unsent ones too. */
+export function useReport(fundId: string, { group, from, to }: ReportQuery) {
+  const { api, refresher } = useAccount().sync;
+  const query = useMemo(() => ({ group, from, to }), [group, from, to]);
+  const view = useFundView(fundId);
+  const isOnServer = view !== undefined && hasMoreOnServer(view.replica, { from, to });
+  const request = () => api.call(reportRoutes.ofFund, { params: { id: fundId }, query });
+  const read = useServerFigures(fundId, ['report', query], request, isOnServer);
+  const data = useMemo(() => {
+    const report = view && viewReport(view, query, read.data);
+    if (!report || query.group !== 'month') return report;
+    return { ...report, rows: report.rows.map((row) => ({ ...row, label: monthText(row.label) })) };
+  }, [view, query, read.data]);
+  const feed = useFeedState();
+  return {
+    data,
+    error: read.error ?? feed.error,
+    refetch: () => refresher.fundChanged(fundId, { atOnce: true }),
+  };
 }
 
 /** Hands the report, or the entries behind it, to the share sheet. */

@@ -3,13 +3,18 @@ import type { Entry, Fund, LiveMessage } from '@fundbook/shared';
 import { QueryClient } from '@tanstack/react-query';
 import { ChangeStore } from './change-store';
 import type { Device } from '@/lib/platform/device';
+import { FeedReader } from './feed-reader';
+import { FundReader } from './fund-reader';
+import { createFundViews } from './fund-views';
 import { LiveConnection } from './live-connection';
 import { Outbox } from './outbox';
+import { markOutdatedChanges } from './outcomes';
 import { isUnsent } from './pending-change';
-import { ACCOUNT_KEY, CONVERSATIONS_KEY, DASHBOARD_KEY, createQueries } from './queries';
+import { ACCOUNT_KEY, CONVERSATIONS_KEY, fundKey } from './queries';
 import { Refresher } from './refresher';
+import { ReplicaStorage } from './replica-storage';
+import { Replicas } from './replicas';
 import { Sender } from './sender';
-import { StoredCache } from './stored-cache';
 
 interface SyncOptions {
   userId: string;
@@ -40,16 +45,28 @@ export async function startAccountSync({ userId, origin, connection, device, onF
   const { api } = connection;
   const client = createQueryClient();
   const store = new ChangeStore(device, userId);
-  const sender = new Sender(store, api, device);
-  const queries = createQueries(api, sender);
-  const cache = new StoredCache(client, store, device, userId);
-  const refresher = new Refresher(client, queries, device, onFundLost);
-  const outbox = new Outbox(store, sender, device, () => cache.erase());
+  const replicas = new Replicas(client);
+  const storage = new ReplicaStorage(replicas, store, device, userId);
+  const views = createFundViews(replicas, store);
+  const refresher = new Refresher(client, device, () => feed.read());
+  const feed: FeedReader = new FeedReader(api, replicas, store, device, {
+    onFundChanged: (replica, changes) => refresher.follow(replica, changes),
+    onChangesSettled: () => sender.wake(),
+    onFundLost(fund) {
+      client.removeQueries({ queryKey: fundKey(fund.id) });
+      onFundLost(fund);
+    },
+  });
+  const reader = new FundReader(api, replicas, feed);
+  const sender = new Sender(store, api, feed, replicas, device);
+  const outbox = new Outbox(store, sender, feed, device, () => storage.makeRoom());
 
   function hear(message: LiveMessage): void {
-    if (message.type === 'ready') catchUp();
-    else if (message.type === 'fund') void refresher.fundChanged(message.fundId);
-    else if (message.type === 'removed') void refresher.refresh({ queryKey: DASHBOARD_KEY });
+    if (message.type === 'ready') {
+      feed.connected();
+      catchUp();
+    } else if (message.type === 'fund') feed.hear(message.fundId, message.revision, message.changes);
+    else if (message.type === 'removed') feed.readSoon();
     else if (message.type === 'message')
       void refresher.refresh({ queryKey: CONVERSATIONS_KEY }, { atOnce: true });
     else if (message.type === 'account') void refresher.refresh({ queryKey: ACCOUNT_KEY });
@@ -57,7 +74,10 @@ export async function startAccountSync({ userId, origin, connection, device, onF
 
   function catchUp(): void {
     sender.wake();
-    void refresher.catchUp();
+    // What belongs to a fund follows the feed.
+    void refresher.refresh({
+      predicate: ({ queryKey, state }) => queryKey[0] !== 'fund' || state.error !== null,
+    });
   }
 
   let resuming: ReturnType<typeof setTimeout> | undefined;
@@ -69,70 +89,66 @@ export async function startAccountSync({ userId, origin, connection, device, onF
       () => {
         resumedAt = Date.now();
         live.restart();
+        feed.readSoon();
         catchUp();
       },
       Math.max(0, resumedAt + RESUME_GAP_MS * device.pace - Date.now()),
     );
   }
 
-  // With no live connection, each try at one also reads the dashboard. That tells whether the server is away,
+  // With no live connection, each try at one also reads the feed. That tells whether the server is away,
   // and keeps the figures moving behind a proxy that passes no WebSockets.
-  const live = new LiveConnection(
-    origin,
-    connection,
-    hear,
-    () => void refresher.refresh({ queryKey: DASHBOARD_KEY }),
-  );
+  const live = new LiveConnection(origin, connection, hear, () => feed.readSoon());
 
-  await Promise.all([store.load(), cache.load().catch(() => {})]);
-  const stored = client.getQueryData(queries.dashboard.queryKey);
-  if (stored) refresher.noteDashboard(stored, { isFromServer: false });
-
+  await Promise.all([store.load(), storage.load()]);
   const unsubscribes = [
     client.getQueryCache().subscribe((event) => {
-      if (event.type !== 'updated') return;
-      if (event.action.type === 'error' && isPassing(event.action.error))
-        void refresher.retryLater(event.query);
-      if (event.action.type !== 'success') return;
-      if (event.query.queryKey[0] === DASHBOARD_KEY[0])
-        refresher.noteDashboard(event.query.state.data, { isFromServer: true });
-      cache.saveSoon();
+      const hasFailed =
+        event.type === 'updated' && event.action.type === 'error' && isPassing(event.action.error);
+      if (hasFailed) void refresher.retryLater(event.query);
     }),
-    // Whatever the server's answer to a change, the fund is not as the device last read it.
+    replicas.subscribe(() => storage.saveSoon()),
     store.state.subscribe((changes, before) => {
-      const wasWaiting = new Set(
-        before.filter(({ status }) => status.state === 'waiting').map(({ id }) => id),
-      );
-      const answered = changes.filter(({ id, status }) => status.state !== 'waiting' && wasWaiting.has(id));
-      for (const fundId of new Set(answered.map(({ fund }) => fund.id))) void refresher.fundChanged(fundId);
+      storage.saveSoon();
+      // A form may have been opened before someone else's change to its entry arrived.
+      const fundId = changes.length > before.length && changes.at(-1)?.fund.id;
+      if (fundId) markOutdatedChanges(store, replicas.of(fundId)?.entries ?? []);
+    }),
+    feed.status.subscribe(({ isReading, error }) => {
+      if (!isReading && !error) void reader.fill(() => storage.fundWithRoom());
     }),
   ];
+  void feed.read();
   live.wake();
   sender.wake();
 
   return {
     api,
     client,
-    queries,
+    views,
+    feed,
+    reader,
     refresher,
     outbox,
     changes: store.state,
-    readExactly: <T>(read: () => Promise<T>) => sender.readExactly(read),
-    noteOvertaken: (entry: Entry) => sender.noteOvertaken([entry]),
+    noteOvertaken: (entry: Entry) => markOutdatedChanges(store, [entry]),
+    unreadable: store.unreadable,
+    discardUnreadable: (key: string) => store.discardUnreadable([key]),
     unsentCount: () => store.all.filter(isUnsent).length,
     /** On reconnecting, and on returning to the app. */
     resume,
     stop(): void {
       clearTimeout(resuming);
       for (const unsubscribe of unsubscribes) unsubscribe();
-      for (const part of [live, sender, refresher, cache]) part.stop();
+      for (const part of [live, sender, feed, refresher, storage, views]) part.stop();
       connection.close();
       store.close();
       client.clear();
     },
     /** The queue stays, to be sent at the next sign-in, unless the account itself has gone. */
     async erase({ queueToo }: { queueToo: boolean }): Promise<void> {
-      await cache.erase();
+      await storage.erase();
+      if (queueToo) await store.discardUnreadable(store.unreadable.getState().map(({ key }) => key));
       await store.remove(queueToo ? store.all : store.all.filter((change) => !isUnsent(change)));
     },
   };

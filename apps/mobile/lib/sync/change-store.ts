@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Device, TabChannel } from '@/lib/platform/device';
-import { QUEUE_FORMAT, isUnsent, type PendingChange } from './pending-change';
+import { readChange, writeChange } from './change-format';
+import { isUnsent, type PendingChange } from './pending-change';
 
 interface Update {
   put?: PendingChange[];
@@ -10,6 +11,8 @@ interface Update {
 /** One account's queue: each change under its own key in storage, and all of them in order in memory. */
 export class ChangeStore {
   readonly state = createStore<PendingChange[]>(() => []);
+  /** Records that are damaged, or from a newer release. They stay in storage until the user discards them. */
+  readonly unreadable = createStore<{ key: string; text: string }[]>(() => []);
   private readonly prefix: string;
   private readonly tabs: TabChannel<Update>;
 
@@ -28,11 +31,25 @@ export class ChangeStore {
   async load(): Promise<void> {
     const { storage } = this.device;
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
-    const stored: PendingChange[] = (await storage.multiGet(keys)).flatMap(([, json]) =>
-      json ? JSON.parse(json) : [],
+    const records = (await storage.multiGet(keys)).flatMap(([key, text]) =>
+      text === null ? [] : { key, text, change: readChange(text) },
     );
-    // A record from a newer release is left in storage for that release to send.
-    this.apply({ put: stored.filter((change) => change.format === QUEUE_FORMAT) });
+    this.unreadable.setState(
+      records.flatMap(({ change, ...record }) => (change ? [] : record)),
+      true,
+    );
+    this.apply({ put: records.flatMap(({ change }) => change ?? []) });
+    const outdated = records.flatMap(({ change, text }) =>
+      change && writeChange(change).length !== text.length ? change : [],
+    );
+    if (outdated.length > 0) await this.write(outdated).catch(() => {});
+  }
+
+  async discardUnreadable(keys: string[]): Promise<void> {
+    if (keys.length === 0) return;
+    await this.device.storage.multiRemove(keys);
+    await Promise.allSettled(keys.map((key) => this.device.images.discard(key.slice(this.prefix.length))));
+    this.unreadable.setState((records) => records.filter(({ key }) => !keys.includes(key)), true);
   }
 
   /** Stores all the changes or none, and shows them only once they are stored. */
@@ -75,7 +92,7 @@ export class ChangeStore {
 
   private write(changes: PendingChange[]): Promise<void> {
     return this.device.storage.multiSet(
-      changes.map((change) => [this.prefix + change.id, JSON.stringify(change)]),
+      changes.map((change) => [this.prefix + change.id, writeChange(change)]),
     );
   }
 

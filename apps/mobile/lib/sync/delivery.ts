@@ -1,12 +1,5 @@
 import { hasCode, type FundbookApi } from '@fundbook/api-client';
-import {
-  activityRoutes,
-  contentOf,
-  editsBetween,
-  entryRoutes,
-  receiptRoutes,
-  type EntryWrite,
-} from '@fundbook/shared';
+import { contentOf, editsBetween, entryRoutes, receiptRoutes, type EntryWrite } from '@fundbook/shared';
 import type { ImageVault } from '@/lib/platform/device';
 import type { EntryChange, PendingChange } from './pending-change';
 
@@ -25,8 +18,12 @@ function writeEntry(
   return call(entryRoutes.edit, { ...request, body: { ...editsBetween(before, entry), version } });
 }
 
-/** Sends a change, and answers the fund's revision at which it took effect. */
-export async function deliver(api: FundbookApi, images: ImageVault, change: PendingChange): Promise<number> {
+/** Sends a change, and answers the fund's revision at which it took effect, if the server names it. */
+export async function deliver(
+  api: FundbookApi,
+  images: ImageVault,
+  change: PendingChange,
+): Promise<number | undefined> {
   const key = change.id;
   if (change.table === 'entries') return (await writeEntry(api, change)).revision;
   if (change.op === 'insert') {
@@ -42,5 +39,5 @@ export async function deliver(api: FundbookApi, images: ImageVault, change: Pend
       // Someone else removed it first, which comes to the same.
       if (!hasCode(error, 'not_found')) throw error;
     });
-  return (await api.call(activityRoutes.appliedKeys, { query: { keys: [key] } })).items[0]?.revision ?? 0;
+  return undefined;
 }

@@ -1,122 +1,68 @@
-import type { FundbookApi } from '@fundbook/api-client';
 import {
-  LIMITS,
+  NO_FLOW,
+  addFlows,
   entryNet,
-  entryRoutes,
-  matchesFilter,
-  netOf,
-  newestFirst,
+  flowFromAmounts,
+  flowOf,
+  isUnfiltered,
+  matcherOf,
   toHundredths,
-  type Entry,
+  type CountedEntry,
   type EntryFilter,
-  type EntryPage,
+  type EntryTotals,
+  type Flow,
   type Hundredths,
+  type Step,
 } from '@fundbook/shared';
-import { missingFrom, overlayEntries, shiftOf, type ShownEntry } from './overlay';
-import type { PendingChange } from './pending-change';
-
-/** A fund's newest entries that match a filter, with no gap, all as of one revision. */
-export interface Ledger {
-  revision: number;
-  balance: string;
-  entries: Entry[];
-  /** Where the loaded part ends, or null when it is the whole list. A stored ledger has no cursor. */
-  end: { date: string; position: number; cursor: string | null } | null;
-}
-
-function endOf({ items, nextCursor }: EntryPage): Ledger['end'] {
-  const last = items.at(-1);
-  return last && nextCursor ? { date: last.date, position: last.position, cursor: nextCursor } : null;
-}
-
-function within(ledger: Ledger, filter: EntryFilter) {
-  return (entry: Entry) =>
-    matchesFilter(entry, filter) && (!ledger.end || newestFirst(entry, ledger.end) <= 0);
-}
-
-function withChanged(ledger: Ledger, changed: Entry[], filter: EntryFilter): Entry[] {
-  const ids = new Set(changed.map(({ id }) => id));
-  return [...ledger.entries.filter(({ id }) => !ids.has(id)), ...changed.filter(within(ledger, filter))].sort(
-    newestFirst,
-  );
-}
-
-interface LedgerRequest {
-  fundId: string;
-  filter: EntryFilter;
-  loaded: Ledger | undefined;
-  wantsMore: boolean;
-  /** Collects every entry that the server sends, in the list or not. */
-  seen: Entry[];
-}
-
-/** Brings a ledger up to date by reading only what has changed, however many pages are loaded. */
-export async function readLedger(
-  { call }: FundbookApi,
-  { fundId, filter, loaded, wantsMore, seen }: LedgerRequest,
-): Promise<Ledger> {
-  async function fromTheTop(): Promise<Ledger> {
-    const wanted = (loaded?.entries.length ?? 0) + (wantsMore ? LIMITS.pageSize : 0);
-    const limit = Math.min(Math.max(wanted, LIMITS.pageSize), LIMITS.largestPage);
-    const page = await call(entryRoutes.list, { params: { id: fundId }, query: { ...filter, limit } });
-    seen.push(...page.items);
-    return { revision: page.revision, balance: page.balance, entries: page.items, end: endOf(page) };
-  }
-  if (!loaded || loaded.end?.cursor === null) return fromTheTop();
-
-  let ledger = loaded;
-  if (wantsMore && loaded.end) {
-    const page = await call(entryRoutes.list, {
-      params: { id: fundId },
-      query: {
-        ...filter,
-        cursor: loaded.end.cursor,
-        limit: 2 * LIMITS.pageSize,
-      },
-    });
-    ledger = { ...loaded, entries: [...loaded.entries, ...page.items], end: endOf(page) };
-    if (page.revision === loaded.revision) return ledger;
-  }
-  const { items, revision, balance } = await call(entryRoutes.changes, {
-    params: { id: fundId },
-    query: { since: loaded.revision },
-  });
-  seen.push(...(items ?? []));
-  return items ? { ...ledger, revision, balance, entries: withChanged(ledger, items, filter) } : fromTheTop();
-}
-
-/** The part that is kept for starting offline. */
-export function firstPageOf(ledger: Ledger): Ledger {
-  const entries = ledger.entries.slice(0, LIMITS.pageSize);
-  const last = entries.at(-1);
-  if (!last || entries.length === ledger.entries.length) return ledger;
-  return { ...ledger, entries, end: { date: last.date, position: last.position, cursor: null } };
-}
+import { stepsAfter, type FundView, type ShownEntry } from './overlay';
+import { endOfList, isUpTo, type Replica } from './replica';
 
 export interface LedgerLine {
   entry: ShownEntry;
-  /** The fund's balance after this entry. Filtered lists have none. */
+  /** The fund's balance after this entry. A filtered list has none, nor has an unsent entry past those held. */
   runningBalance: Hundredths | null;
 }
 
-export function viewLedger(
-  ledger: Ledger,
-  changes: PendingChange[],
-  fundId: string,
-  filter: EntryFilter,
-): LedgerLine[] {
-  const missing = missingFrom(changes, fundId, ledger.revision);
-  const touched = new Set(missing.map(({ payload }) => payload.entry.id));
-  const changed = overlayEntries(
-    ledger.entries.filter(({ id }) => touched.has(id)),
-    missing,
-  );
-  const isWhole = Object.values(filter).every((value) => !value);
-  let balance = toHundredths(ledger.balance) + netOf(shiftOf(missing));
-  return withChanged(ledger, changed, filter).map((entry) => {
-    if (!isWhole) return { entry, runningBalance: null };
-    const line = { entry, runningBalance: balance };
-    balance -= entryNet(entry);
-    return line;
-  });
+/** Whether the server may have entries that match and that the replica lacks. */
+export function hasMoreOnServer(replica: Replica, filter: EntryFilter): boolean {
+  const end = endOfList(replica, filter);
+  return end !== null && !(end && filter.from && end.date < filter.from);
+}
+
+/** The entries that match, as far as they are held with no gap, and then any unsent ones from further back. */
+export function viewLedger({ replica, fund, entries }: FundView, filter: EntryFilter): LedgerLine[] {
+  const end = endOfList(replica, filter);
+  const matches = matcherOf(filter);
+  const hasBalances = isUnfiltered(filter);
+  let balance = toHundredths(fund.balance);
+  const lines: LedgerLine[] = [];
+  for (const entry of entries) {
+    const isHeld = end !== undefined && isUpTo(end, entry);
+    if (!(isHeld || entry.isWaiting) || !matches(entry)) continue;
+    lines.push({ entry, runningBalance: hasBalances && isHeld ? balance : null });
+    if (hasBalances) balance -= entryNet(entry);
+  }
+  return lines;
+}
+
+/** The entries of a list as steps from nothing. */
+export const stepsOfLedger = (view: FundView, filter: EntryFilter): Step[] =>
+  viewLedger(view, filter).map(({ entry }) => ({ before: null, after: entry }));
+
+/** The server's totals brought up to date, or without them those of the entries that are held. */
+export function viewTotals(view: FundView, filter: EntryFilter, read: EntryTotals | undefined) {
+  const lacked = read && stepsAfter(view, read.revision);
+  const matches = matcherOf(filter);
+  let flow: Flow = lacked ? flowFromAmounts(read) : NO_FLOW;
+  let count = lacked ? read.count : 0;
+  function add(entry: CountedEntry | null, sign: 1 | -1) {
+    if (!entry || !matches(entry)) return;
+    flow = addFlows(flow, flowOf(entry.kind, toHundredths(entry.amount) * BigInt(sign)));
+    count += sign;
+  }
+  for (const { before, after } of lacked ?? stepsOfLedger(view, filter)) {
+    add(before, -1);
+    add(after, 1);
+  }
+  return { ...flow, count, isPartial: !lacked && hasMoreOnServer(view.replica, filter) };
 }

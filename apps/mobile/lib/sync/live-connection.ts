@@ -1,5 +1,5 @@
 import type { Connection } from '@fundbook/api-client';
-import { LIVE_BEAT_MS, LIVE_UNAUTHENTICATED, type LiveMessage } from '@fundbook/shared';
+import { LIVE_BEAT_MS, LIVE_UNAUTHENTICATED, liveMessageSchema, type LiveMessage } from '@fundbook/shared';
 
 const LONGEST_WAIT_MS = 10_000;
 const OPENING_DEADLINE_MS = 10_000;
@@ -46,12 +46,13 @@ export class LiveConnection {
     const socket = new WebSocket(`${this.origin.replace(/^http/, 'ws')}/api/live`);
     this.socket = socket;
     this.giveUpAfter(OPENING_DEADLINE_MS);
-    socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token }));
+    socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token, withChanges: true }));
     socket.onmessage = ({ data }) => {
       this.state = 'ready';
       this.failures = 0;
       this.giveUpAfter(2 * LIVE_BEAT_MS + OPENING_DEADLINE_MS);
-      this.hear(JSON.parse(data));
+      // What a newer server says in other words is caught up with as after a new connection.
+      this.hear(liveMessageSchema.catch({ type: 'ready' }).parse(JSON.parse(data)));
     };
     // A close event always follows.
     socket.onerror = () => {};

@@ -1,8 +1,9 @@
 import type { Entry } from '@fundbook/shared';
+import { QUEUE_FORMAT } from './change-format';
 import type { ChangeStore } from './change-store';
 import type { Device } from '@/lib/platform/device';
+import type { FeedReader } from './feed-reader';
 import {
-  QUEUE_FORMAT,
   isStuck,
   unsentChangesTo,
   withDependents,
@@ -27,8 +28,9 @@ export class Outbox {
   constructor(
     private readonly store: ChangeStore,
     private readonly sender: Sender,
+    private readonly feed: FeedReader,
     private readonly device: Device,
-    /** Frees storage, because the cache must never crowd out the queue. */
+    /** Frees storage, because the replicas must never crowd out the queue. */
     private readonly makeRoom: () => Promise<void>,
   ) {}
 
@@ -97,7 +99,7 @@ export class Outbox {
     content: NamedContent,
     receipts = NO_RECEIPT_EDITS,
   ): Promise<void> {
-    const serverAnswers = await this.sender.settleDoubts().then(
+    const serverAnswers = await this.feed.read().then(
       () => true,
       () => false,
     );

@@ -1,28 +1,27 @@
-import type { Dashboard, Fund } from '@fundbook/shared';
+import type { FundChanges } from '@fundbook/shared';
 import type { Query, QueryClient, QueryFilters } from '@tanstack/react-query';
+import * as z from 'zod';
 import type { Device } from '@/lib/platform/device';
-import { DASHBOARD_KEY, fundKey, isKeptOffline, revisionIn, type Queries } from './queries';
+import { fundKey } from './queries';
+import { canFollow, type Replica } from './replica';
 
 /** The least time between two reads of one thing, so that a burst of changes stays within the request limit. */
-const GAP_MS = { figures: 400, other: 1500, afterFailure: 4000, betweenFunds: 200 };
+const GAP_MS = 1500;
+const RETRY_MS = 4000;
 
-/** Keeps what the device shows, and what it keeps for offline, level with the server. */
+const asOfSchema = z.object({ revision: z.int() });
+
+/** Reads again what screens show beside the replicas, such as Activity and messages. */
 export class Refresher {
   private readonly due = new Map<Query, Promise<void>>();
   private readonly lastRead = new WeakMap<Query, number>();
-  /** Each fund as the dashboard last showed it. */
-  private known = new Map<string, Fund>();
-  /** The revision of each fund that its offline copies were last read for. */
-  private readonly stocked = new Map<string, number>();
-  private stocking = Promise.resolve();
   private readonly pauses = new Set<ReturnType<typeof setTimeout>>();
   private isStopped = false;
 
   constructor(
     private readonly client: QueryClient,
-    private readonly queries: Queries,
     private readonly device: Device,
-    private readonly onFundLost: (fund: Fund) => void,
+    private readonly readFeed: () => Promise<void>,
   ) {}
 
   /** Reads again what is on screen, and marks the rest to be read when it is next shown. */
@@ -35,40 +34,26 @@ export class Refresher {
     );
   }
 
-  /** Resolves when the dashboard and the fund's open screens show the change. */
+  /** Resolves when the fund's replica and its open screens show what the server has now. */
   async fundChanged(fundId: string, options?: { atOnce: boolean }): Promise<void> {
-    const queryKey = fundKey(fundId);
-    this.dropUnusedFigures({ queryKey });
-    await Promise.all([
-      this.refresh({ queryKey: DASHBOARD_KEY }, options),
-      this.refresh({ queryKey }, options),
-    ]);
+    await this.readFeed().catch(() => {});
+    await this.refresh({ queryKey: fundKey(fundId) }, options);
   }
 
-  /** After a time without live changes. */
-  catchUp(): Promise<void> {
-    this.dropUnusedFigures({ queryKey: ['fund'] });
-    return this.refresh({});
+  /** Reads again only what the replica's steps cannot bring up to date. */
+  follow(replica: Replica, changes: FundChanges | undefined): void {
+    function isOutdated({ state, meta }: Query): boolean {
+      if (!changes) return true;
+      const revision = asOfSchema.safeParse(state.data).data?.revision;
+      return revision === undefined ? (meta?.changedBy?.(changes) ?? true) : !canFollow(replica, revision);
+    }
+    void this.refresh({ queryKey: fundKey(replica.fund.id), predicate: isOutdated });
   }
 
   /** Nothing else would read it again, and its old figures would pass for current. */
   async retryLater({ queryKey }: Query): Promise<void> {
-    await this.pause(GAP_MS.afterFailure);
+    await this.pause(RETRY_MS);
     if (!this.isStopped) await this.refresh({ queryKey, exact: true });
-  }
-
-  /** Drops the funds that have gone from the dashboard, and stocks the others for offline use. */
-  noteDashboard({ funds }: Dashboard, { isFromServer }: { isFromServer: boolean }): void {
-    const current = new Map(funds.map((fund) => [fund.id, fund]));
-    for (const [id, fund] of this.known) {
-      if (current.has(id)) continue;
-      this.stocked.delete(id);
-      this.client.removeQueries({ queryKey: fundKey(id) });
-      this.onFundLost(fund);
-    }
-    this.known = current;
-    if (isFromServer) this.stocking = this.stocking.then(() => this.stockFunds());
-    else for (const { id } of funds) this.noteStored(id);
   }
 
   stop(): void {
@@ -76,53 +61,9 @@ export class Refresher {
     this.pauses.forEach(clearTimeout);
   }
 
-  private noteStored(fundId: string): void {
-    const ledger = this.client.getQueryData(this.queries.ledger(fundId).queryKey);
-    if (ledger) this.stocked.set(fundId, ledger.revision);
-  }
-
-  /** Old figures that no screen shows would keep applied changes from being forgotten. */
-  private dropUnusedFigures(filters: QueryFilters): void {
-    this.client.removeQueries({
-      ...filters,
-      predicate: (query) =>
-        query.getObserversCount() === 0 &&
-        !isKeptOffline(query) &&
-        revisionIn(query.state.data) !== undefined,
-    });
-  }
-
-  private async stockFunds(): Promise<void> {
-    const behind = [...this.known.values()].filter(({ id, revision }) => this.stocked.get(id) !== revision);
-    for (const { id, revision } of behind) {
-      if (this.isStopped || !this.known.has(id)) continue;
-      const { ledger, categories, people } = this.queries;
-      const isBehind = (this.client.getQueryData(ledger(id).queryKey)?.revision ?? -1) < revision;
-      try {
-        await Promise.all([
-          isBehind && this.client.fetchQuery({ ...ledger(id), staleTime: 0 }),
-          this.client.fetchQuery({ ...categories(id), staleTime: 0 }),
-          this.client.fetchQuery({ ...people(id), staleTime: 0 }),
-        ]);
-        this.stocked.set(
-          id,
-          Math.min(revision, this.client.getQueryData(ledger(id).queryKey)?.revision ?? -1),
-        );
-      } catch {
-        continue;
-      }
-      await this.pause(GAP_MS.betweenFunds);
-    }
-    if (behind.length > 0) await this.pause(GAP_MS.other);
-  }
-
   private refreshOne(query: Query, atOnce: boolean): Promise<void> {
     const read = async () => {
-      const isFigures = query.queryKey[0] === DASHBOARD_KEY[0] || revisionIn(query.state.data) !== undefined;
-      if (!atOnce)
-        await this.pause(
-          (this.lastRead.get(query) ?? 0) + GAP_MS[isFigures ? 'figures' : 'other'] - Date.now(),
-        );
+      if (!atOnce) await this.pause((this.lastRead.get(query) ?? 0) + GAP_MS - Date.now());
       // A read under way may predate the change. Cancelling it instead would starve the screen in a burst.
       await query.promise?.catch(() => {});
       this.due.delete(query);

@@ -1,11 +1,10 @@
 import type { ProfilePatch, User } from '@fundbook/shared';
 import type { Writer } from '../../common/database/database';
-import { emptyWriteAheadLog } from '../../common/database/write-ahead-log';
 import { Refusal } from '../../common/errors';
-import { discardImages } from '../../common/media/store';
 import type { Caller } from '../../common/services';
-import { lockFundRow, type LockedFund } from '../../ledger/fund-access';
-import { eraseFund } from '../../books/funds/service';
+import { recordEvent } from '../../ledger/events';
+import { lockFundsFor, type LockedFund } from '../../ledger/fund-access';
+import { deleteFunds, eraseFundsJob } from '../../books/funds/erasing';
 import { eraseListingsOf } from '../../market/listings/writes';
 import { endMembership } from '../../sharing/members/roster';
 import { endSessions } from '../sign-in/sessions';
@@ -15,24 +14,28 @@ export async function getAccount({ db, userId, clock }: Caller): Promise<User> {
   return toUser(await loadUser(db.direct, userId), clock);
 }
 
-/** Takes every fund that shows this user's name, so that their members' devices read it again. */
+/** Locks every fund that shows this user's name. */
 async function lockFundsNaming(tx: Writer, caller: Caller): Promise<LockedFund[]> {
   const memberships = await tx
     .selectFrom('memberships')
     .select('fundId')
     .where('userId', '=', caller.userId)
-    .orderBy('fundId')
     .execute();
-  const funds = [];
-  for (const { fundId } of memberships) funds.push(await lockFundRow(tx, caller, fundId));
-  return funds.filter((fund) => fund !== undefined);
+  return lockFundsFor(
+    tx,
+    caller,
+    memberships.map(({ fundId }) => fundId),
+  );
 }
 
 export function editProfile(caller: Caller, patch: ProfilePatch): Promise<User> {
   return caller.db.write(async (tx) => {
     const before = await lockUser(tx, caller.userId);
     const { displayName = before.displayName, defaultCurrency = before.defaultCurrency } = patch;
-    if (displayName !== before.displayName) await lockFundsNaming(tx, caller);
+    if (displayName !== before.displayName) {
+      for (const fund of await lockFundsNaming(tx, caller))
+        await recordEvent(tx, fund, { type: 'member_renamed' });
+    }
     await tx
       .updateTable('users')
       .set({ displayName, defaultCurrency })
@@ -45,7 +48,7 @@ export function editProfile(caller: Caller, patch: ProfilePatch): Promise<User> 
 
 export async function deleteAccount(caller: Caller): Promise<void> {
   const { db, userId } = caller;
-  const imageKeys = await db.write(async (tx) => {
+  const jobId = await db.write(async (tx) => {
     await lockUser(tx, userId);
     const funds = await lockFundsNaming(tx, caller);
     const shared = funds.filter((fund) => fund.ownerId === userId && fund.memberCount > 1);
@@ -55,12 +58,9 @@ export async function deleteAccount(caller: Caller): Promise<void> {
         extra: { funds: shared.map(({ id, name }) => ({ id, name })) },
       });
     }
-    const keys: string[][] = [];
-    for (const fund of funds) {
-      if (fund.ownerId === userId) keys.push(await eraseFund(tx, fund));
-      else await endMembership(tx, fund, userId);
+    for (const fund of funds.filter(({ ownerId }) => ownerId !== userId)) {
+      if (!(await endMembership(tx, fund, userId))) await recordEvent(tx, fund, { type: 'member_renamed' });
     }
-    keys.push(await eraseListingsOf(tx, userId));
     await endSessions(tx, userId);
     await tx
       .updateTable('users')
@@ -73,8 +73,8 @@ export async function deleteAccount(caller: Caller): Promise<void> {
       })
       .where('id', '=', userId)
       .execute();
-    return keys.flat();
+    const own = funds.flatMap(({ id, ownerId }) => (ownerId === userId ? id : []));
+    return deleteFunds(tx, userId, own, await eraseListingsOf(tx, userId));
   });
-  await discardImages(caller, imageKeys);
-  await emptyWriteAheadLog(caller);
+  await eraseFundsJob.advance(caller, jobId);
 }

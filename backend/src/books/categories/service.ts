@@ -1,11 +1,13 @@
 import {
   LIMITS,
   caseless,
+  countOf,
   type Category,
   type CategoryInput,
   type CategoryPatch,
   type Page,
   type PageQuery,
+  type Sums,
 } from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
 import { recordEvent } from '../../ledger/events';
@@ -15,7 +17,8 @@ import { Refusal, invalidField, notFound } from '../../common/errors';
 import { cursorNumber, mapPage, readCursor, toPage } from '../../common/paging';
 import type { Caller } from '../../common/services';
 import { requirePermission, fundIdOf, lockFund, loadMemberFund } from '../../ledger/fund-access';
-import { moveTotalsToUncategorised, sumsByKey, type Sums } from '../../ledger/totals/kept-totals';
+import { sumsByKey } from '../../ledger/totals/kept-totals';
+import { clearCategoryJob } from './clearing-job';
 
 const SEEDS: CategoryInput[] = [
   { name: 'Food', kind: 'expense' },
@@ -32,12 +35,12 @@ function newRow(fundId: string, { name, kind }: CategoryInput, position: number)
 }
 
 function toCategory(row: CategoryRow, sums?: Sums): Category {
-  return { ...row, entryCount: sums ? sums.incomeCount + sums.expenseCount : 0 };
+  return { ...row, entryCount: sums ? countOf(sums) : 0 };
 }
 
 const describe = ({ name, kind }: CategoryRow) => ({ name, kind });
 
-function categoriesOf(tx: Reader, fundId: string) {
+export function categoriesOf(tx: Reader, fundId: string) {
   return tx
     .selectFrom('categories')
     .selectAll()
@@ -88,7 +91,7 @@ export function addCategory(caller: Caller, fundId: string, input: CategoryInput
     if (others.length >= LIMITS.categories) {
       throw invalidField('name', `A fund can have at most ${LIMITS.categories} categories`);
     }
-    const row = newRow(fundId, input, fund.revision);
+    const row = newRow(fundId, input, fund.revision + 1);
     await tx.insertInto('categories').values(row).execute();
     await recordEvent(tx, fund, { type: 'category_added', category: describe(row), previous: null });
     return toCategory(row);
@@ -125,19 +128,12 @@ export function editCategory(caller: Caller, id: string, patch: CategoryPatch): 
   });
 }
 
-/** Its entries become uncategorised and keep their versions, or queued edits would conflict. */
-export function removeCategory(caller: Caller, id: string): Promise<void> {
-  return caller.db.write(async (tx) => {
+export async function removeCategory(caller: Caller, id: string): Promise<void> {
+  const jobId = await caller.db.write(async (tx) => {
     const { fund, category } = await lockCategory(tx, caller, id);
     await tx.updateTable('categories').set({ nameKey: null }).where('id', '=', id).execute();
-    await tx
-      .updateTable('entries')
-      .set({ categoryId: null })
-      .where('fundId', '=', fund.id)
-      .where('deleted', 'in', [0, 1])
-      .where('categoryId', '=', id)
-      .execute();
-    await moveTotalsToUncategorised(tx, fund.id, id);
     await recordEvent(tx, fund, { type: 'category_deleted', category: describe(category), previous: null });
+    return clearCategoryJob.add(tx, { fundId: fund.id, categoryId: id });
   });
+  await clearCategoryJob.advance(caller, jobId);
 }

@@ -127,8 +127,11 @@ describe('sending twice', () => {
         await owner.send(method, path, body, headers),
       ];
       expect(second).toMatchObject({ status: 200, body: first.body });
-      const applied = await owner.ok('GET', `/applied-keys?keys=${headers['idempotency-key']},unsent`);
-      expect(applied.items).toEqual([{ key: headers['idempotency-key'], revision: first.body.revision }]);
+      const { applied } = await owner.ok('POST', '/feeds', {
+        today: '2027-01-06',
+        keys: [headers['idempotency-key'], 'unsent'],
+      });
+      expect(applied).toEqual([{ key: headers['idempotency-key'], revision: first.body.revision }]);
       return second.body;
     };
     const { entry } = await twice('POST', entries, EXPENSE);

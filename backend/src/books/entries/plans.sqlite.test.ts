@@ -1,7 +1,7 @@
 import { CompiledQuery } from 'kysely';
 import { expect, test } from 'vitest';
 import { serverForTests } from '../../testing/server';
-import { matching } from './reads';
+import { matching } from '../../ledger/entry-filter';
 
 const server = serverForTests();
 const dates = { from: '2024-01-01', to: '2026-12-31' };
@@ -13,7 +13,10 @@ async function planOf(query) {
   );
   return rows.map(({ detail }) => detail);
 }
-const entries = (filter) => server.services.db.direct.selectFrom('entries').where(matching('fund', filter));
+async function entries(filter) {
+  const { direct } = server.services.db;
+  return direct.selectFrom('entries').where(await matching(direct, 'fund', filter));
+}
 
 test.each([
   [{}, 'PRIMARY KEY'],
@@ -26,11 +29,15 @@ test.each([
   [{ memberId: 'amina', ...dates }, 'INDEX entries_by_member'],
   [{ memberId: 'amina', categoryId: 'food' }, 'INDEX entries_by_member'],
 ])('a page filtered by %j is read in order from the %s', async (filter, index) => {
-  const page = entries(filter).selectAll().orderBy('date', 'desc').orderBy('position', 'desc').limit(51);
+  const page = (await entries(filter))
+    .selectAll()
+    .orderBy('date', 'desc')
+    .orderBy('position', 'desc')
+    .limit(51);
   expect(await planOf(page)).toEqual([expect.stringContaining(`SEARCH entries USING ${index} (`)]);
 });
 
 test("a member's amounts in a category are read from the index alone", async () => {
-  const amounts = entries({ memberId: 'amina', categoryId: 'food' }).select(['kind', 'amount']);
+  const amounts = (await entries({ memberId: 'amina', categoryId: 'food' })).select(['kind', 'amount']);
   expect(await planOf(amounts)).toEqual([expect.stringContaining('COVERING INDEX entries_by_member')]);
 });

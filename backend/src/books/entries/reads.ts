@@ -1,11 +1,11 @@
 import {
-  LIMITS,
-  NO_CATEGORY,
+  countOf,
   flowOf,
   flowToAmounts,
+  keysOfFilter,
   toAmount,
+  type Entry,
   type EntryAsOf,
-  type EntryChanges,
   type EntryFilter,
   type EntryListQuery,
   type EntryPage,
@@ -13,35 +13,31 @@ import {
   type Page,
   type PageQuery,
 } from '@fundbook/shared';
-import { expressionBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Reader } from '../../common/database/database';
 import { containsText, pastCursor } from '../../common/database/expressions';
-import type { FundRow, Tables } from '../../common/database/tables';
 import { cursorNumber, cursorText, readCursor, toPage } from '../../common/paging';
 import type { Caller } from '../../common/services';
-import { fundIdOf, loadMemberFund } from '../../ledger/fund-access';
-import { SUMS, sumOfFund, totalsWithin, type Sums } from '../../ledger/totals/kept-totals';
+import { categoriesBeingCleared, matching, mayVisitManyRows } from '../../ledger/entry-filter';
 import { loadEntry, selectEntries, withReceipts } from '../../ledger/entry-rows';
+import { fundIdOf, loadMemberFund } from '../../ledger/fund-access';
+import { SUMS, sumsOf, totalsWithin } from '../../ledger/totals/kept-totals';
 
-const asOf = (fund: FundRow) => ({ balance: toAmount(fund.balance), revision: fund.revision });
-
-/** The SQL twin of `matchesFilter`, which the app applies to its own unsent entries. */
-export function matching(fundId: string, { kind, categoryId, memberId, from, to, q, deleted }: EntryFilter) {
-  const entry = expressionBuilder<Tables, 'entries'>();
-  const conditions = [
-    entry('entries.fundId', '=', fundId),
-    entry('entries.deleted', '=', deleted ? 1 : 0),
-    kind && entry('entries.kind', '=', kind),
-    categoryId === NO_CATEGORY
-      ? entry('entries.categoryId', 'is', null)
-      : categoryId && entry('entries.categoryId', '=', categoryId),
-    memberId && entry('entries.memberId', '=', memberId),
-    from && entry('entries.date', '>=', from),
-    to && entry('entries.date', '<=', to),
-    q && containsText('entries.searchText', q),
-  ];
-  return entry.and(conditions.filter((condition) => typeof condition === 'object'));
+export async function pageOfEntries(
+  tx: Reader,
+  fundId: string,
+  { cursor, limit, ...filter }: EntryListQuery,
+): Promise<Page<Entry>> {
+  const after = readCursor(cursor, z.tuple([cursorText, cursorNumber]));
+  let entries = selectEntries(tx)
+    .where(await matching(tx, fundId, filter))
+    .orderBy('entries.date', 'desc')
+    .orderBy('entries.position', 'desc')
+    .limit(limit + 1);
+  if (after) entries = entries.where(pastCursor(['entries.date', 'entries.position'], 'desc', after));
+  const { items, nextCursor } = toPage(await entries.execute(), limit, (last) => [last.date, last.position]);
+  return { items: await withReceipts(tx, items), nextCursor };
 }
 
 export function listEntries(
@@ -49,22 +45,9 @@ export function listEntries(
   fundId: string,
   query: EntryListQuery,
 ): Promise<EntryPage> {
-  const { cursor, limit, ...filter } = query;
-  const after = readCursor(cursor, z.tuple([cursorText, cursorNumber]));
-  const mayVisitManyRows = filter.q || filter.kind || (filter.categoryId && filter.memberId);
-  return (mayVisitManyRows ? db.scan : db.read)(async (tx) => {
-    const fund = await loadMemberFund(tx, userId, fundId);
-    let entries = selectEntries(tx)
-      .where(matching(fundId, filter))
-      .orderBy('entries.date', 'desc')
-      .orderBy('entries.position', 'desc')
-      .limit(limit + 1);
-    if (after) entries = entries.where(pastCursor(['entries.date', 'entries.position'], 'desc', after));
-    const { items, nextCursor } = toPage(await entries.execute(), limit, (last) => [
-      last.date,
-      last.position,
-    ]);
-    return { items: await withReceipts(tx, items), nextCursor, ...asOf(fund) };
+  return (mayVisitManyRows(query) ? db.scan : db.read)(async (tx) => {
+    const { balance, revision } = await loadMemberFund(tx, userId, fundId);
+    return { ...(await pageOfEntries(tx, fundId, query)), balance: toAmount(balance), revision };
   });
 }
 
@@ -75,43 +58,18 @@ export function getEntry({ db, userId }: Caller, entryId: string): Promise<Entry
   });
 }
 
-/** The entries touched since a revision, so that a device can mend its list without reading it again. */
-export function listEntryChanges(
-  { db, userId }: Caller,
-  fundId: string,
-  since: number,
-): Promise<EntryChanges> {
-  return db.read(async (tx) => {
-    const fund = await loadMemberFund(tx, userId, fundId);
-    const readAgain = { items: null, ...asOf(fund) };
-    // A revision from the future means that the server was restored from a backup.
-    if (since > fund.revision || fund.revision - since > LIMITS.largestPage) return readAgain;
-    const events = await tx
-      .selectFrom('events')
-      .select(['type', 'entryId'])
-      .where('fundId', '=', fundId)
-      .where('revision', '>', since)
-      .execute();
-    if (events.some(({ type }) => type === 'category_changed' || type === 'category_deleted'))
-      return readAgain;
-    const ids = events.flatMap(({ entryId }) => entryId ?? []);
-    const rows = ids.length > 0 ? await selectEntries(tx).where('entries.id', 'in', ids).execute() : [];
-    return { items: await withReceipts(tx, rows), ...asOf(fund) };
-  });
-}
-
-function sumKeptTotals(tx: Reader, fundId: string, filter: EntryFilter): Promise<Sums> {
-  const key = filter.categoryId ?? filter.memberId;
-  if (!key) return sumOfFund(tx, fundId, filter);
-  return totalsWithin(tx, fundId, filter.categoryId ? 'category' : 'member', filter)
+async function sumKeptTotals(tx: Reader, fundId: string, filter: EntryFilter) {
+  const [{ dimension, key } = { dimension: 'fund' as const, key: '' }] = keysOfFilter(filter);
+  const alike = dimension === 'category' && !key ? await categoriesBeingCleared(tx, fundId) : [];
+  return totalsWithin(tx, fundId, dimension, filter)
     .select(SUMS)
-    .where('key', '=', filter.categoryId === NO_CATEGORY ? '' : key)
+    .where('key', 'in', [key, ...alike])
     .executeTakeFirstOrThrow();
 }
 
-function sumEntries(tx: Reader, fundId: string, filter: EntryFilter): Promise<Sums> {
+async function sumEntries(tx: Reader, fundId: string, filter: EntryFilter) {
   const sumFor = (kind: string) => sql<bigint>`coalesce(sum(amount) filter (where kind = ${kind}), 0)`;
-  const countFor = (kind: string) => sql<number>`count(*) filter (where kind = ${kind})`;
+  const countFor = (kind: string) => sql<bigint>`count(*) filter (where kind = ${kind})`;
   return tx
     .selectFrom('entries')
     .select([
@@ -120,7 +78,7 @@ function sumEntries(tx: Reader, fundId: string, filter: EntryFilter): Promise<Su
       countFor('income').as('incomeCount'),
       countFor('expense').as('expenseCount'),
     ])
-    .where(matching(fundId, filter))
+    .where(await matching(tx, fundId, filter))
     .executeTakeFirstOrThrow();
 }
 
@@ -130,13 +88,13 @@ export function totalEntries(
   filter: EntryFilter,
 ): Promise<EntryTotals> {
   const { kind } = filter;
-  const isKept = !filter.q && !filter.deleted && !(filter.categoryId && filter.memberId);
+  // A product's kept total is its share of each entry, and these sums are of whole entries.
+  const isKept = !filter.q && !filter.deleted && !filter.product && keysOfFilter(filter).length <= 1;
   return (isKept ? db.read : db.scan)(async (tx) => {
     const { revision } = await loadMemberFund(tx, userId, fundId);
-    const sums = await (isKept ? sumKeptTotals : sumEntries)(tx, fundId, filter);
+    const sums = sumsOf(await (isKept ? sumKeptTotals : sumEntries)(tx, fundId, filter));
     const flow = kind ? flowOf(kind, sums[kind]) : sums;
-    const count = kind ? sums[`${kind}Count`] : sums.incomeCount + sums.expenseCount;
-    return { ...flowToAmounts(flow), count, revision };
+    return { ...flowToAmounts(flow), count: kind ? sums[`${kind}Count`] : countOf(sums), revision };
   });
 }
 

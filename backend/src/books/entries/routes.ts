@@ -1,12 +1,11 @@
 import { entryRoutes } from '@fundbook/shared';
 import { markingRepeat, routesTagged, type Api } from '../../common/http/api';
-import { getEntry, listBeneficiaries, listEntries, listEntryChanges, totalEntries } from './reads';
+import { getEntry, listBeneficiaries, listEntries, totalEntries } from './reads';
 import { createEntry, deleteEntry, editEntry, restoreEntry } from './writes';
 
 export function serveEntries(api: Api): void {
   const on = routesTagged(api, 'Entries');
   on(entryRoutes.list, ({ caller, params, query }) => listEntries(caller, params.id, query));
-  on(entryRoutes.changes, ({ caller, params, query }) => listEntryChanges(caller, params.id, query.since));
   on(entryRoutes.totals, ({ caller, params, query }) => totalEntries(caller, params.id, query));
   on(entryRoutes.beneficiaries, ({ caller, params, query }) => listBeneficiaries(caller, params.id, query));
   on(entryRoutes.read, ({ caller, params }) => getEntry(caller, params.id));

@@ -18,7 +18,6 @@ import type { Writer } from '../../common/database/database';
 import { pastCursor } from '../../common/database/expressions';
 import type { FundRow, UserRow } from '../../common/database/tables';
 import { Refusal, invalidField } from '../../common/errors';
-import { discardImages } from '../../common/media/store';
 import { cursorText, mapPage, readCursor, toPage } from '../../common/paging';
 import type { Caller } from '../../common/services';
 import {
@@ -28,8 +27,8 @@ import {
   updateFund,
   loadMemberFund,
   type MemberFund,
-  type LockedFund,
 } from '../../ledger/fund-access';
+import { deleteFunds, eraseFundsJob } from './erasing';
 
 export function toFund(fund: MemberFund): Fund {
   return { ...fund, currencyFixed: fund.currencyFixed === 1, balance: toAmount(fund.balance) };
@@ -88,6 +87,8 @@ export function createFund(caller: Caller, input: FundInput): Promise<Fund> {
         ownerId: userId,
         currencyFixed: 0,
         status: 'active',
+        income: 0n,
+        expense: 0n,
         balance: 0n,
         revision: 0,
         memberCount: 1,
@@ -124,19 +125,8 @@ export function editFund(caller: Caller, fundId: string, patch: FundPatch): Prom
   });
 }
 
-/** Deletes a fund with all that is in it, and answers the images to discard after the commit. */
-export async function eraseFund(tx: Writer, fund: LockedFund): Promise<string[]> {
-  const receipts = await tx
-    .selectFrom('receipts')
-    .select('storageKey')
-    .where('fundId', '=', fund.id)
-    .execute();
-  await tx.deleteFrom('funds').where('id', '=', fund.id).execute();
-  return receipts.map(({ storageKey }) => storageKey);
-}
-
 export async function deleteFund(caller: Caller, fundId: string): Promise<void> {
-  const imageKeys = await caller.db.write(async (tx) => {
+  const jobId = await caller.db.write(async (tx) => {
     const fund = await lockFund(tx, caller, fundId);
     requirePermission('deleteFund', fund);
     if (fund.memberCount > 1) {
@@ -145,7 +135,7 @@ export async function deleteFund(caller: Caller, fundId: string): Promise<void> 
         'A fund with other members cannot be deleted. Archive it instead.',
       );
     }
-    return eraseFund(tx, fund);
+    return deleteFunds(tx, fund.ownerId, [fund.id]);
   });
-  await discardImages(caller, imageKeys);
+  await eraseFundsJob.advance(caller, jobId);
 }

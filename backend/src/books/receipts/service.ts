@@ -1,6 +1,6 @@
 import { LIMITS, entryChangeBy, snapshotOf, type AddedReceipt, type Entry } from '@fundbook/shared';
-import { randomUUID } from 'node:crypto';
-import { findRepeated, recordEvent } from '../../ledger/events';
+import { createHash, randomUUID } from 'node:crypto';
+import { eventsByKey, keyInUse, readEvent, recordEvent } from '../../ledger/events';
 import type { Reader } from '../../common/database/database';
 import { Refusal, invalidField, notFound } from '../../common/errors';
 import { loadImage, storeImage } from '../../common/media/images';
@@ -26,6 +26,22 @@ function requireRoomForReceipt(userId: string, fund: MemberFund, entry: Entry): 
 const findReceipt = (tx: Reader, id: string) =>
   tx.selectFrom('receipts').selectAll().where('id', '=', id).executeTakeFirst();
 
+/** The receipt event that an earlier request made under this key. A key used for anything else is refused. */
+async function findRepeated(
+  tx: Reader,
+  userId: string,
+  key: string | undefined,
+  type: 'receipt_added' | 'receipt_removed',
+  subjectId: string,
+) {
+  const [row] = await eventsByKey(tx, [userId], [key]);
+  if (!row) return undefined;
+  const event = readEvent(row);
+  if (event.type !== type || !('receipt' in event) || ![event.entryId, event.receipt.id].includes(subjectId))
+    throw keyInUse();
+  return { ...row, receipt: event.receipt };
+}
+
 /** `readUpload` runs only for someone who may add a receipt, so that nobody else costs a conversion. */
 export async function addReceipt(
   caller: Caller,
@@ -36,30 +52,32 @@ export async function addReceipt(
   const { db, userId } = caller;
   const fundId = await db.read(async (tx) => {
     const fund = await loadMemberFund(tx, userId, await fundIdOf(tx, 'entries', entryId), 'entry');
-    const repeated = await findRepeated(tx, userId, key, { type: 'receipt_added', entryId });
+    const repeated = await findRepeated(tx, userId, key, 'receipt_added', entryId);
     if (!repeated) requireRoomForReceipt(userId, fund, await loadEntry(tx, entryId));
     return fund.id;
   });
 
-  return storeImage(caller, await readUpload(), (image) =>
+  const upload = await readUpload();
+  const hash = createHash('sha256').update(upload).digest('base64url');
+  return storeImage(caller, upload, (image) =>
     db.write(async (tx): Promise<AddedReceipt & { isRepeat?: true }> => {
       const fund = await lockFund(tx, caller, fundId, 'entry');
-      const repeated = await findRepeated(tx, userId, key, { type: 'receipt_added', entryId });
-      if (repeated && 'receipt' in repeated.event) {
-        return { ...repeated.event.receipt, revision: repeated.revision, isRepeat: true };
+      const repeated = await findRepeated(tx, userId, key, 'receipt_added', entryId);
+      if (repeated) {
+        if ((repeated.requestHash ?? hash) !== hash) throw keyInUse();
+        return { ...repeated.receipt, revision: repeated.revision, isRepeat: true };
       }
       const entry = await loadEntry(tx, entryId);
       requireRoomForReceipt(userId, fund, entry);
-      const row = { ...image, id: randomUUID(), fundId: fund.id, entryId, revision: fund.revision };
-      await tx.insertInto('receipts').values(row).execute();
+      const row = { ...image, id: randomUUID(), fundId: fund.id, entryId };
       const receipt = toReceipt(row);
-      await recordEvent(
-        tx,
-        fund,
-        { type: 'receipt_added', entryId, receipt, snapshot: snapshotOf(entry) },
-        key,
-      );
-      return { ...receipt, revision: fund.revision };
+      const event = { type: 'receipt_added', entryId, receipt, snapshot: snapshotOf(entry) } as const;
+      const revision = await recordEvent(tx, fund, event, key ? { key, hash } : undefined);
+      await tx
+        .insertInto('receipts')
+        .values({ ...row, revision })
+        .execute();
+      return { ...receipt, revision };
     }),
   );
 }
@@ -76,7 +94,7 @@ export async function removeReceipt(caller: Caller, id: string, key?: string): P
     const fundId = await fundIdOf(tx, 'receipts', id);
     const fund = fundId ? await lockFund(tx, caller, fundId, 'receipt') : undefined;
     const row = await findReceipt(tx, id);
-    if (await findRepeated(tx, caller.userId, key, { type: 'receipt_removed', receiptId: id })) return [];
+    if (await findRepeated(tx, caller.userId, key, 'receipt_removed', id)) return [];
     if (!fund || !row) throw notFound('receipt');
 
     const entry = await loadEntry(tx, row.entryId);
@@ -87,7 +105,7 @@ export async function removeReceipt(caller: Caller, id: string, key?: string): P
       tx,
       fund,
       { type: 'receipt_removed', entryId: entry.id, receipt, snapshot: snapshotOf(entry) },
-      key,
+      key ? { key, hash: id } : undefined,
     );
     return [row.storageKey];
   });

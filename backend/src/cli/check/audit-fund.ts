@@ -1,10 +1,10 @@
-import { counted, linesTotal, toAmount } from '@fundbook/shared';
+import { NO_FLOW, Tally, addFlows, counted, flowOf, linesTotal, netOf, toAmount } from '@fundbook/shared';
 import type { Reader } from '../../common/database/database';
 import { pastCursor } from '../../common/database/expressions';
 import type { EntryRow, FundRow } from '../../common/database/tables';
-import { contentOfRow } from '../../ledger/entry-rows';
-import { Tally } from '../../ledger/totals/tally';
-import { FIGURES, TOTAL_KEY, type Difference, type Figures, type Worksheet } from './worksheet';
+import { decodeRow } from '../../ledger/entry-rows';
+import { TOTAL_KEY } from '../../ledger/totals/kept-totals';
+import { FIGURES, type Difference, type Figures, type Worksheet } from './worksheet';
 
 export interface Audit {
   sheet: Worksheet;
@@ -82,21 +82,26 @@ function describeDifference({
 
 async function auditMoney(tx: Reader, fund: FundRow, { sheet, report, count }: Audit): Promise<void> {
   sheet.wipe();
-  let balance = 0n;
+  let flow = NO_FLOW;
   for await (const rows of entryPages(tx, fund.id)) {
-    const tally = new Tally(fund.id);
+    const tally = new Tally();
     for (const row of rows) {
-      const entry = contentOfRow(row);
+      const entry = decodeRow(row);
       tally.count(entry, 1);
-      balance += row.kind === 'income' ? row.amount : -row.amount;
+      flow = addFlows(flow, flowOf(row.kind, row.amount));
       const ofLines = entry.lineItems.length > 0 ? linesTotal(entry.lineItems) : row.amount;
       if (ofLines !== row.amount) {
         report(`entry ${row.id} is for ${entry.amount}, but its line items add up to ${toAmount(ofLines)}`);
       }
     }
-    sheet.addRecounted(tally.rows);
+    sheet.addRecounted(tally.totals);
     count('entries', rows.length);
   }
+  for (const kind of ['income', 'expense'] as const) {
+    if (flow[kind] !== fund[kind])
+      report(`its lifetime ${kind} is off by ${toAmount(fund[kind] - flow[kind])}`);
+  }
+  const balance = netOf(flow);
   if (balance !== fund.balance) {
     report(`the balance is ${toAmount(fund.balance)}, but the entries add up to ${toAmount(balance)}`);
   }
@@ -126,7 +131,8 @@ async function auditMembers(tx: Reader, fund: FundRow, { report }: Audit): Promi
 /** `tx` must be one snapshot, or a write made meanwhile would look like a fault. */
 export async function auditFund(tx: Reader, fundId: string, audit: Audit): Promise<void> {
   const fund = await tx.selectFrom('funds').selectAll().where('id', '=', fundId).executeTakeFirst();
-  if (!fund) return;
+  // A fund with no member has been deleted, and is being erased.
+  if (!fund || fund.memberCount === 0) return;
   const report = (problem: string) =>
     audit.report(`Fund ${JSON.stringify(fund.name)} (${fund.id}): ${problem}.`);
   await auditMembers(tx, fund, { ...audit, report });

@@ -8,14 +8,18 @@ export type Signal =
   | { type: 'fund'; fundId: string }
   | { type: 'user'; userId: string; message: LiveMessage }
   | { type: 'sessions'; userId: string }
+  | { type: 'job' }
   /** Signals may have been lost, as when the database restarts. */
   | { type: 'missed' };
 
 export type Signals = EventEmitter<{ signal: [Signal] }>;
 export type Engine = 'sqlite' | 'postgres';
+
+/** A column declared `integer` is read as a number. Every other whole number, sums and counts too, is a bigint. */
 export type Reader = Kysely<Tables>;
 
 export type Writer = Reader & {
+  engine: Engine;
   /** Sends the signal if, and after, this transaction commits. */
   announce(signal: Signal): void;
 };
@@ -38,8 +42,8 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export function asWriter(tx: Reader, announced: Signal[]): Writer {
-  return Object.assign(tx, { announce: (signal: Signal) => void announced.push(signal) });
+export function asWriter(tx: Reader, engine: Engine, announced: Signal[]): Writer {
+  return Object.assign(tx, { engine, announce: (signal: Signal) => void announced.push(signal) });
 }
 
 export function readSnapshot(kysely: Reader): Database['read'] {

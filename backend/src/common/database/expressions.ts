@@ -1,10 +1,14 @@
-import { searchable } from '@fundbook/shared';
+import { searchWords } from '@fundbook/shared';
 import { sql, type SqlBool } from 'kysely';
 
-/** Whether a column written by `searchable` holds the query as literal text. */
+export function containsLiteral(column: string, text: string) {
+  return sql<SqlBool>`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+}
+
+/** Whether a column written by `searchable` holds every word of the query. */
 export function containsText(column: string, query: string) {
-  const pattern = `%${searchable(query).replace(/[!%_]/g, '!$&')}%`;
-  return sql<SqlBool>`${sql.ref(column)} like ${pattern} escape '!'`;
+  const conditions = searchWords(query).map((word) => containsLiteral(column, word));
+  return sql<SqlBool>`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 }
 
 /** Rows past a cursor, in the order of these columns. Both databases seek it in an index. */

@@ -5,6 +5,7 @@ import { createLedger } from './migrations/0001-ledger';
 import { createMarket } from './migrations/0002-market';
 import { addRequestKeys } from './migrations/0003-request-keys';
 import { addReviewsAndUnread } from './migrations/0004-reviews-and-unread';
+import { prepareForWriter } from './migrations/0005-writer';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0002-market': createMarket,
   '0003-request-keys': addRequestKeys,
   '0004-reviews-and-unread': addReviewsAndUnread,
+  '0005-writer': prepareForWriter,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

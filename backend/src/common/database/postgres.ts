@@ -3,7 +3,6 @@ import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import { asWriter, readSnapshot, type Database, type Reader, type Signal, type Signals } from './database';
-import { integersPlugin } from './integers';
 import { SIGNAL_CHANNEL, listenForSignals } from './postgres-listener';
 
 const types = new pg.TypeOverrides();
@@ -38,7 +37,7 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
       onCreateConnection: async (connection) =>
         void (await connection.executeQuery(CompiledQuery.raw(tuning))),
     });
-    return new Kysely({ plugins: [integersPlugin], dialect });
+    return new Kysely({ dialect });
   }
   // A machine that vanishes in the middle of a write must not keep its fund locked for the others.
   const main = kyselyOnPool(
@@ -56,9 +55,12 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
     write: (work) =>
       main.transaction().execute(async (tx) => {
         const announced: Signal[] = [];
-        const result = await work(asWriter(tx, announced));
-        for (const signal of announced) {
-          await sql`select pg_notify(${SIGNAL_CHANNEL}, ${JSON.stringify(signal)})`.execute(tx);
+        const result = await work(asWriter(tx, 'postgres', announced));
+        const payloads = announced.map((signal) => JSON.stringify(signal));
+        if (payloads.length > 0) {
+          await sql`select pg_notify(${SIGNAL_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
+            tx,
+          );
         }
         return result;
       }),

@@ -6,6 +6,27 @@ import { LRUCache } from 'lru-cache';
 export const BUSY_TIMEOUT_MS = 10_000;
 
 /**
+ * Integers are read as on PostgreSQL: by the type that their column was declared with.
+ * @param {Sqlite.Database} connection
+ * @param {string} sql
+ * @returns {(parameters: readonly unknown[]) => import('kysely').QueryResult<unknown>}
+ */
+function prepare(connection, sql) {
+  /** @type {Sqlite.Statement<[readonly unknown[]], Record<string, unknown>>} */
+  const statement = connection.prepare(sql);
+  if (!statement.reader)
+    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+  const small = statement.columns().filter(({ type }) => type === 'INTEGER');
+  return (parameters) => {
+    const rows = statement.all(parameters);
+    for (const { name } of small) {
+      for (const row of rows) if (row[name] !== null) row[name] = Number(row[name]);
+    }
+    return { rows };
+  };
+}
+
+/**
  * @param {string} file
  * @param {{ readonly: boolean }} options
  */
@@ -22,13 +43,13 @@ export function connectSqlite(file, { readonly }) {
     // A deleted account's name must not linger in free pages.
     connection.pragma('secure_delete = ON');
   }
-  /** @type {LRUCache<string, Sqlite.Statement>} */
+  /** @type {LRUCache<string, ReturnType<typeof prepare>>} */
   const statements = new LRUCache({
     max: 400,
     // A statement's memory follows its length, and an entry with 200 line items makes a long one.
     maxSize: 200_000,
     sizeCalculation: (_statement, sql) => sql.length,
-    memoMethod: (sql) => connection.prepare(sql),
+    memoMethod: (sql) => prepare(connection, sql),
   });
 
   return {
@@ -40,9 +61,7 @@ export function connectSqlite(file, { readonly }) {
     run(sql, parameters) {
       // After some failures, such as a full disk, SQLite has rolled back by itself.
       if (sql === 'rollback' && !connection.inTransaction) return { rows: [] };
-      const statement = statements.memo(sql);
-      if (statement.reader) return { rows: statement.all(parameters) };
-      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+      return statements.memo(sql)(parameters);
     },
     close: () => void connection.close(),
   };

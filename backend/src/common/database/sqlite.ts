@@ -1,7 +1,6 @@
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { EventEmitter } from 'node:events';
 import { asWriter, readSnapshot, type Database, type Reader, type Signal, type Signals } from './database';
-import { integersPlugin } from './integers';
 import { connectSqlite } from './sqlite-connection.mjs';
 import { sqliteDriver, threadRunner, type SqliteRunner } from './sqlite-driver';
 
@@ -16,7 +15,6 @@ class TransactionalAdapter extends SqliteAdapter {
 
 function kyselyOn(runners: SqliteRunner[]): Reader {
   return new Kysely({
-    plugins: [integersPlugin],
     dialect: {
       createAdapter: () => new TransactionalAdapter(),
       createDriver: () => sqliteDriver(runners),
@@ -40,7 +38,7 @@ export function openSqlite(file: string): Database {
     scan: readSnapshot(scanners),
     async write(work) {
       const announced: Signal[] = [];
-      const result = await main.transaction().execute((tx) => work(asWriter(tx, announced)));
+      const result = await main.transaction().execute((tx) => work(asWriter(tx, 'sqlite', announced)));
       for (const signal of announced) signals.emit('signal', signal);
       return result;
     },

@@ -1,4 +1,13 @@
-import type { Category, EntryKind, FundEvent, FundStatus, FundType, Listing, Role } from '@fundbook/shared';
+import type {
+  Category,
+  EntryContent,
+  FundEvent,
+  FundStatus,
+  FundType,
+  Listing,
+  Role,
+  Total,
+} from '@fundbook/shared';
 
 /** SQLite binds no booleans. */
 export type Flag = 0 | 1;
@@ -58,8 +67,12 @@ export interface FundRow {
   currencyFixed: Flag;
   description: string | null;
   status: FundStatus;
+  /** The sums of all its entries of each kind. */
+  income: bigint;
+  expense: bigint;
   balance: bigint;
   revision: number;
+  /** 0 from its deletion until it has been erased. */
   memberCount: number;
   createdAt: string;
   updatedAt: string;
@@ -95,58 +108,47 @@ export interface CategoryRow {
   position: number;
 }
 
-export interface EntryRow {
+/** A column for each field of an entry's content, and these. */
+export interface EntryRow extends Omit<EntryContent, 'amount' | 'lineItems'> {
   fundId: string;
   deleted: Flag;
-  date: string;
   /** The fund's revision when the entry was added. */
   position: number;
   id: string;
-  kind: EntryKind;
   amount: bigint;
-  categoryId: string | null;
-  memberId: string;
-  searchText: string;
-  authorId: string;
-  beneficiary: string | null;
-  invoiceNo: string | null;
-  note: string | null;
   /** JSON: a list of `{ product, qty, unitPrice }`. */
   lineItems: string;
+  searchText: string;
+  /** Its beneficiary and products, folded, for the filters. */
+  nameKeys: string;
+  authorId: string;
   version: number;
   createdAt: string;
   updatedAt: string;
 }
 
-export type Dimension = 'fund' | 'category' | 'member' | 'beneficiary' | 'product';
-export type Grain = 'year' | 'month' | 'day';
-
-export interface TotalRow {
+export interface TotalRow extends Total {
   fundId: string;
-  dimension: Dimension;
-  grain: Grain;
-  /** `2027`, `2027-01` or `2027-01-06`. */
-  period: string;
-  /** An id, a caseless name, or '' for none. */
-  key: string;
-  /** A beneficiary's or product's name as written, and as searched. */
-  label: string;
+  /** The label, folded for search. */
   searchText: string;
-  income: bigint;
-  expense: bigint;
-  incomeCount: number;
-  expenseCount: number;
 }
+
+/** Activity leaves these out. They only tell devices what to read again. */
+export type LoggedEvent =
+  FundEvent | { type: 'member_renamed' } | { type: 'invite_created' | 'invite_revoked'; role: Role };
 
 /** A fund's log, only ever added to. It is the activity feed, each entry's history and the idempotency record. */
 export interface EventRow {
   fundId: string;
   revision: number;
-  type: FundEvent['type'];
+  type: LoggedEvent['type'];
   actorId: string;
   entryId: string | null;
   idempotencyKey: string | null;
-  /** JSON: a FundEvent. */
+  /** Of what was asked under that key. */
+  requestHash: string | null;
+  format: number;
+  /** JSON: the event. */
   detail: string;
   at: string;
 }
@@ -226,6 +228,13 @@ export interface MessageRow {
   sentAt: string;
 }
 
+interface JobRow {
+  id: string;
+  type: string;
+  /** JSON, in the shape that its type defines. */
+  state: string;
+}
+
 export interface Tables {
   users: UserRow;
   sessions: SessionRow;
@@ -239,6 +248,7 @@ export interface Tables {
   entries: EntryRow;
   totals: TotalRow;
   events: EventRow;
+  jobs: JobRow;
   receipts: ReceiptRow;
   listings: ListingRow;
   promotions: PromotionRow;

@@ -14,7 +14,7 @@ export async function emptyWriteAheadLog({ db, log }: Services): Promise<void> {
     const { rows } = await db.direct.connection().execute(async (connection) => {
       const waitAtMost = (ms: number) => sql`pragma busy_timeout = ${sql.lit(ms)}`.execute(connection);
       await waitAtMost(0);
-      return sql<{ busy: number }>`pragma wal_checkpoint(truncate)`
+      return sql<{ busy: bigint }>`pragma wal_checkpoint(truncate)`
         .execute(connection)
         .finally(() => waitAtMost(BUSY_TIMEOUT_MS));
     });

@@ -31,7 +31,7 @@ interface Checked<R extends Route> {
 type Handler<R extends Route> = (
   request: FastifyRequest<Checked<R>>,
   reply: FastifyReply,
-) => Promise<z.input<R['reply']> | (R extends { produces: string[] } ? void : never)>;
+) => Promise<z.output<R['reply']> | (R extends { produces: string[] } ? void : never)>;
 
 const REFUSED = errorBodySchema.meta({ description: 'Refused; `error.code` says why' });
 const DONE = z.undefined().meta({ description: 'Done' });

@@ -1,10 +1,11 @@
-import { csvFileName, type EntryFilter, type Line } from '@fundbook/shared';
+import { csvFileName, signedHundredths, type EntryFilter, type Line } from '@fundbook/shared';
 import { pastCursor } from '../../common/database/expressions';
 import type { Reader } from '../../common/database/database';
 import type { FundRow } from '../../common/database/tables';
 import { Refusal } from '../../common/errors';
 import type { Caller } from '../../common/services';
-import { matching } from '../../books/entries/reads';
+import { matching } from '../../ledger/entry-filter';
+import { decodeRow } from '../../ledger/entry-rows';
 import { loadMemberFund } from '../../ledger/fund-access';
 import { csvHeading, csvLines, type CsvFile } from './csv';
 import { categoryNames, memberNames } from './names';
@@ -29,8 +30,7 @@ const ENTRIES_PER_PIECE = 100;
 /** Each unfinished export holds a file on disk. */
 export const EXPORTS_PER_USER = 4;
 
-function describeLines(json: string): string {
-  const lines = JSON.parse(json) as Line[];
+function describeLines(lines: Line[]): string {
   return lines.map(({ product, qty, unitPrice }) => `${product}: ${qty} × ${unitPrice}`).join(' | ');
 }
 
@@ -39,37 +39,40 @@ async function writeEntries(tx: Reader, fund: FundRow, filter: EntryFilter, appe
   const people = await memberNames(tx, fund.id);
   const entries = tx
     .selectFrom('entries')
-    .select(['id', 'date', 'position', 'kind', 'amount', 'categoryId', 'memberId', 'authorId'])
-    .select(['beneficiary', 'invoiceNo', 'note', 'lineItems'])
-    .where(matching(fund.id, filter))
+    .selectAll()
+    .where(await matching(tx, fund.id, filter))
     .orderBy('date')
     .orderBy('position')
     .limit(ENTRIES_PER_PIECE);
 
+  // The cursor takes the place of `from`, or the database may seek to `from` again for every piece.
+  const matchingAnyStart = await matching(tx, fund.id, { ...filter, from: undefined });
+
   await append(csvHeading(TITLES));
   for (let piece = entries; ;) {
     const rows = await piece.execute();
-    const cells = rows.map((row) => [
-      row.date,
-      row.kind,
-      row.kind === 'expense' ? -row.amount : row.amount,
-      fund.currency,
-      categories.get(row.categoryId ?? '') ?? null,
-      row.beneficiary,
-      people.get(row.memberId) ?? null,
-      row.invoiceNo,
-      row.note,
-      describeLines(row.lineItems),
-      people.get(row.authorId) ?? null,
-      row.id,
-    ]);
+    const cells = rows
+      .map(decodeRow)
+      .map((row) => [
+        row.date,
+        row.kind,
+        signedHundredths(row),
+        fund.currency,
+        categories.get(row.categoryId ?? '') ?? null,
+        row.beneficiary,
+        people.get(row.memberId) ?? null,
+        row.invoiceNo,
+        row.note,
+        describeLines(row.lineItems),
+        people.get(row.authorId) ?? null,
+        row.id,
+      ]);
     await append(csvLines(cells));
     const last = rows[ENTRIES_PER_PIECE - 1];
     if (!last) return;
-    // The cursor takes the place of `from`, or the database may seek to `from` again for every piece.
     piece = entries
       .clearWhere()
-      .where(matching(fund.id, { ...filter, from: undefined }))
+      .where(matchingAnyStart)
       .where(pastCursor(['date', 'position'], 'asc', [last.date, last.position]));
   }
 }

@@ -6,6 +6,7 @@ export async function categoryNames(tx: Reader, fundId: string): Promise<Map<str
   const rows = await tx
     .selectFrom('categories')
     .select(['id', 'name'])
+    .where('nameKey', 'is not', null)
     .where('fundId', '=', fundId)
     .execute();
   return new Map(rows.map(({ id, name }) => [id, name]));

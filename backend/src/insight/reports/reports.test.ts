@@ -118,6 +118,7 @@ test('rows are named, and ordered by size or by month', async () => {
   expect(await nets({ from: '2026-04-01', to: '2026-04-30' })).toEqual(['Food -30.00']);
   expect(await report(owner, fund, { from: '2026-05-02' })).toEqual({
     rows: [],
+    revision: 6,
     totals: { income: '0.00', expense: '0.00', net: '0.00' },
   });
 });

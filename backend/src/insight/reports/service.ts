@@ -1,14 +1,12 @@
 import {
-  NO_FLOW,
   REPORT_GROUP_NAMES,
-  UNCATEGORISED,
-  addFlows,
+  REPORT_NONE_LABELS,
+  composeReport,
   csvFileName,
-  flowToAmounts,
-  netOf,
-  type Flow,
-  type Report,
+  toHundredths,
+  type ReportAsOf,
   type ReportGroup,
+  type ReportGroupSums,
   type ReportQuery,
 } from '@fundbook/shared';
 import { sql } from 'kysely';
@@ -16,41 +14,37 @@ import { Readable } from 'node:stream';
 import type { Reader } from '../../common/database/database';
 import type { Caller } from '../../common/services';
 import { loadMemberFund } from '../../ledger/fund-access';
-import { FLOW_SUMS, totalsWithin } from '../../ledger/totals/kept-totals';
+import { totalsWithin } from '../../ledger/totals/kept-totals';
 import { csvHeading, csvLines, type CsvFile } from './csv';
 import { categoryNames, memberNames } from './names';
-
-type Group = Flow & { key: string; label: string };
-
-const WITHOUT: Partial<Record<ReportGroup, string>> = {
-  category: UNCATEGORISED,
-  beneficiary: 'None',
-  product: 'No product',
-};
 
 const NAMES: Partial<Record<ReportGroup, typeof memberNames>> = {
   category: categoryNames,
   member: memberNames,
 };
 
-async function groupsOf(tx: Reader, fundId: string, { group, ...range }: ReportQuery): Promise<Group[]> {
-  if (group === 'month') {
-    const month = sql<string>`substr(period, 1, 7)`;
-    return totalsWithin(tx, fundId, 'fund', range, 'month')
-      .select([month.as('key'), month.as('label'), ...FLOW_SUMS])
-      .groupBy(month)
-      .orderBy(month)
-      .execute();
-  }
-  const groups = await totalsWithin(tx, fundId, group, range)
-    .select((total) => ['key', total.fn.min('label').as('label'), ...FLOW_SUMS])
-    .groupBy('key')
-    .orderBy(sql`sum(income) / 2 + sum(expense) / 2`, 'desc')
-    .orderBy('key')
+const GROUP_SUMS = [
+  sql<bigint>`sum(income)`.as('income'),
+  sql<bigint>`sum(expense)`.as('expense'),
+  sql<bigint>`sum("incomeCount" + "expenseCount")`.as('count'),
+];
+
+async function sumsOfGroups(
+  tx: Reader,
+  fundId: string,
+  { group, ...range }: ReportQuery,
+): Promise<ReportGroupSums[]> {
+  const isByMonth = group === 'month';
+  const key = isByMonth ? sql<string>`substr(period, 1, 7)` : sql<string>`key`;
+  const label = isByMonth ? key : sql<string>`min(label)`;
+  const totals = isByMonth
+    ? totalsWithin(tx, fundId, 'fund', range, 'month')
+    : totalsWithin(tx, fundId, group, range);
+  const rows = await totals
+    .select([key.as('key'), label.as('label'), ...GROUP_SUMS])
+    .groupBy(key)
     .execute();
-  const names = await NAMES[group]?.(tx, fundId);
-  for (const row of groups) row.label = names?.get(row.key) ?? (row.label || (WITHOUT[group] ?? ''));
-  return groups;
+  return rows.map((row) => ({ ...row, count: Number(row.count) }));
 }
 
 /** Read from kept totals, so its cost follows the number of groups and not of entries. */
@@ -58,25 +52,25 @@ function addUp({ db, userId }: Caller, fundId: string, query: ReportQuery) {
   const mayHaveManyGroups = query.group === 'beneficiary' || query.group === 'product';
   return (mayHaveManyGroups ? db.scan : db.read)(async (tx) => {
     const fund = await loadMemberFund(tx, userId, fundId);
-    const groups = await groupsOf(tx, fundId, query);
-    return { fund, groups, totals: groups.reduce<Flow>(addFlows, NO_FLOW) };
+    const names = {
+      byId: await NAMES[query.group]?.(tx, fundId),
+      none: REPORT_NONE_LABELS[query.group] ?? '',
+    };
+    return { fund, report: composeReport(await sumsOfGroups(tx, fundId, query), query, names) };
   });
 }
 
-export async function getReport(caller: Caller, fundId: string, query: ReportQuery): Promise<Report> {
-  const { groups, totals } = await addUp(caller, fundId, query);
-  return {
-    rows: groups.map((group) => ({ key: group.key || null, label: group.label, ...flowToAmounts(group) })),
-    totals: flowToAmounts(totals),
-  };
+export async function getReport(caller: Caller, fundId: string, query: ReportQuery): Promise<ReportAsOf> {
+  const { fund, report } = await addUp(caller, fundId, query);
+  return { ...report, revision: fund.revision };
 }
 
 export async function getReportCsv(caller: Caller, fundId: string, query: ReportQuery): Promise<CsvFile> {
-  const { fund, groups, totals } = await addUp(caller, fundId, query);
-  const rows = [...groups, { label: 'Total', ...totals }];
+  const { fund, report } = await addUp(caller, fundId, query);
+  const rows = [...report.rows, { label: 'Total', ...report.totals }];
   const bytes = Buffer.from(
     csvHeading([REPORT_GROUP_NAMES[query.group], 'Income', 'Expense', 'Net']) +
-      csvLines(rows.map((row) => [row.label, row.income, row.expense, netOf(row)])),
+      csvLines(rows.map((row) => [row.label, ...[row.income, row.expense, row.net].map(toHundredths)])),
   );
   return { name: csvFileName(fund.name, query), body: Readable.from(bytes), size: bytes.length };
 }

@@ -1,52 +1,63 @@
-import type { DayRange, Flow } from '@fundbook/shared';
-import { sql } from 'kysely';
+import {
+  searchable,
+  type DayRange,
+  type Dimension,
+  type Sums,
+  type Tally,
+  type Total,
+  type TotalsRange,
+} from '@fundbook/shared';
+import { sql, type Expression } from 'kysely';
+import { statementChunks } from '../../common/database/chunks';
 import type { Reader, Writer } from '../../common/database/database';
-import type { Dimension, TotalRow } from '../../common/database/tables';
 import { spansCovering, type Span } from './spans';
 
-const added = <T>(column: keyof TotalRow) =>
-  sql<T>`${sql.ref(`totals.${column}`)} + ${sql.ref(`excluded.${column}`)}`;
-/** The newest spelling wins. Counting an entry out brings none. */
-const respelt = (column: keyof TotalRow) =>
-  sql<string>`coalesce(nullif(${sql.ref(`excluded.${column}`)}, ''), ${sql.ref(`totals.${column}`)})`;
+export const TOTAL_KEY = ['dimension', 'grain', 'period', 'key', 'label'] as const;
+
+const added = <K extends keyof Sums>(column: K) =>
+  sql<Sums[K]>`${sql.ref(`totals.${column}`)} + ${sql.ref(`excluded.${column}`)}`;
 
 const MERGE = {
-  label: respelt('label'),
-  searchText: respelt('searchText'),
-  income: added<bigint>('income'),
-  expense: added<bigint>('expense'),
-  incomeCount: added<number>('incomeCount'),
-  expenseCount: added<number>('expenseCount'),
+  income: added('income'),
+  expense: added('expense'),
+  incomeCount: added('incomeCount'),
+  expenseCount: added('expenseCount'),
 };
-/** Stays under both databases' limit on parameters. */
-const ROWS_PER_STATEMENT = 1000;
 
-export async function addToTotals(tx: Writer, rows: TotalRow[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+/** Adds each fund's tally to its kept totals. */
+export async function addToTotals(tx: Writer, tallies: Map<string, Tally>): Promise<void> {
+  const moved = [...tallies].flatMap(([fundId, { totals }]) =>
+    totals
+      .filter(
+        ({ income, expense, incomeCount, expenseCount }) => income || expense || incomeCount || expenseCount,
+      )
+      .map((total) => ({ fundId, searchText: total.label && searchable(total.label), ...total })),
+  );
+  for (const rows of statementChunks(moved)) {
     await tx
       .insertInto('totals')
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .onConflict((conflict) =>
-        conflict.columns(['fundId', 'dimension', 'grain', 'period', 'key']).doUpdateSet(MERGE),
-      )
+      .values(rows)
+      .onConflict((conflict) => conflict.columns(['fundId', ...TOTAL_KEY]).doUpdateSet(MERGE))
       .execute();
   }
 }
 
-export interface Sums extends Flow {
-  incomeCount: number;
-  expenseCount: number;
+const summed = <K extends string>(column: K) => sql<bigint>`coalesce(sum(${sql.ref(column)}), 0)`.as(column);
+
+/** Select these from kept totals, and read the row with `sumsOf`. */
+export const SUMS = [
+  summed('income'),
+  summed('expense'),
+  summed('incomeCount'),
+  summed('expenseCount'),
+] as const;
+
+export function sumsOf({ income, expense, incomeCount, expenseCount }: Record<keyof Sums, bigint>): Sums {
+  return { income, expense, incomeCount: Number(incomeCount), expenseCount: Number(expenseCount) };
 }
 
-const summed = <K extends keyof Sums>(column: K) =>
-  sql<Sums[K]>`coalesce(sum(${sql.ref(column)}), 0)`.as(column);
-
-/** Select these from kept totals. */
-export const FLOW_SUMS = [summed('income'), summed('expense')] as const;
-export const SUMS = [...FLOW_SUMS, summed('incomeCount'), summed('expenseCount')] as const;
-
 /** A total whose entries have all gone keeps its row, at zero. */
-export const HAS_ENTRIES = sql<boolean>`"incomeCount" + "expenseCount" > 0`;
+const HAS_ENTRIES = sql<boolean>`"incomeCount" + "expenseCount" > 0`;
 
 /** The kept totals that together cover a range, as a table to sum or group. */
 export function totalsWithin(
@@ -71,37 +82,56 @@ export function totalsWithin(
   return tx.selectFrom(spans.reduce((all, next) => all.unionAll(next)).as('totals'));
 }
 
-export function sumOfFund(tx: Reader, fundId: string, range: DayRange = {}): Promise<Sums> {
-  return totalsWithin(tx, fundId, 'fund', range).select(SUMS).executeTakeFirstOrThrow();
-}
-
-/** All-time sums for each category or member that has entries, by id. */
+/** The sums of each key that has entries in the range. */
 export async function sumsByKey(
   tx: Reader,
   fundId: string,
   dimension: Dimension,
+  range: DayRange = {},
 ): Promise<Map<string, Sums>> {
-  const rows = await totalsWithin(tx, fundId, dimension, {})
+  const rows = await totalsWithin(tx, fundId, dimension, range)
     .select(['key', ...SUMS])
     .groupBy('key')
     .execute();
-  return new Map(rows.map((row) => [row.key, row]));
+  return new Map(rows.map((row) => [row.key, sumsOf(row)]));
 }
 
-export async function moveTotalsToUncategorised(
-  tx: Writer,
-  fundId: string,
-  categoryId: string,
-): Promise<void> {
-  const rows = await tx
-    .deleteFrom('totals')
-    .where('fundId', '=', fundId)
-    .where('dimension', '=', 'category')
-    .where('key', '=', categoryId)
-    .returningAll()
-    .execute();
-  await addToTotals(
-    tx,
-    rows.map((row) => ({ ...row, key: '' })),
+/** Runs of several funds' totals, by fund. With `joinDays`, each run of days comes as one total a key. */
+export async function readTotals(
+  tx: Reader,
+  fundIds: string[] | Expression<{ id: string }>,
+  ranges: TotalsRange[],
+  { joinDays = false } = {},
+): Promise<Map<string, Total[]>> {
+  const funds = Array.isArray(fundIds) ? sql`(${sql.join(fundIds)})` : fundIds;
+  const runs = ranges.map(
+    ({ dimension, grain, from = '', to = '9' }, index) => sql`
+      select ${sql.lit(index)} as run, "fundId", key, min(period) as period, ${sql.join(SUMS)} from totals
+      where "fundId" in ${funds} and dimension = ${dimension} and grain = ${grain}
+        and period >= ${from} and period <= ${to} and ${HAS_ENTRIES}
+      group by "fundId", ${sql.raw(joinDays && grain === 'day' ? 'key' : 'period, key')}`,
   );
+  type Row = Record<keyof Sums, bigint> & {
+    run: number | bigint;
+    fundId: string;
+    key: string;
+    period: string;
+  };
+  const { rows } = await sql<Row>`${sql.join(runs, sql` union all `)}`.execute(tx);
+  const byFund = new Map<string, Total[]>();
+  for (const row of rows) {
+    const range = ranges[Number(row.run)];
+    if (!range) continue;
+    const totals = byFund.get(row.fundId) ?? [];
+    totals.push({
+      dimension: range.dimension,
+      grain: range.grain,
+      period: row.period,
+      key: row.key,
+      label: '',
+      ...sumsOf(row),
+    });
+    byFund.set(row.fundId, totals);
+  }
+  return byFund;
 }

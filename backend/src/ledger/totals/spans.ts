@@ -6,9 +6,9 @@ import {
   shiftDay,
   shiftMonth,
   type DayRange,
+  type Grain,
   type Month,
 } from '@fundbook/shared';
-import type { Grain } from '../../common/database/tables';
 
 export interface Span {
   grain: Grain;

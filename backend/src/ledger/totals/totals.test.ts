@@ -1,4 +1,4 @@
-import { matchesFilter } from '@fundbook/shared';
+import { matcherOf } from '@fundbook/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { anyEntry, anyRange, plainTotals } from '../../testing/arbitraries';
@@ -54,7 +54,7 @@ test('after any writes, concurrent ones too, every kept total is a plain sum of 
         ...['none', ...categories.map(({ id }) => id)].map((categoryId) => ({ categoryId })),
       ].flatMap((filter) => [{}, ...ranges].map((range) => ({ ...filter, ...range })));
       for (const filter of filters) {
-        const matching = entries.filter((entry) => matchesFilter(entry, filter));
+        const matching = entries.filter(matcherOf(filter));
         const totals = await owner.ok('GET', `/funds/${fund.id}/totals?${new URLSearchParams(filter)}`);
         expect(totals).toMatchObject({ ...plainTotals(matching), count: matching.length });
       }

@@ -1,8 +1,7 @@
 import {
   ENTRY_EVENT_TYPES,
+  entryEventSchema,
   type Activity,
-  type AppliedKey,
-  type EntryEvent,
   type EntryHistory,
   type FundEvent,
   type Page,
@@ -42,10 +41,13 @@ export function listActivity(
 ): Promise<Page<Activity>> {
   return db.read(async (tx) => {
     await loadMemberFund(tx, userId, fundId);
-    const rows = await selectEvents(tx, query).where('fundId', '=', fundId).execute();
+    const rows = await selectEvents(tx, query)
+      .where('fundId', '=', fundId)
+      .where('type', 'not in', ['member_renamed', 'invite_created', 'invite_revoked'])
+      .execute();
     const page = mapPage(
       toPage(rows, query.limit, (last) => last.revision),
-      (row) => ({ ...row, event: readEvent(row.detail) }),
+      (row) => ({ ...row, event: readEvent(row) }),
     );
     const people = await tx
       .selectFrom('users')
@@ -75,7 +77,7 @@ export function listEntryHistory(
     return mapPage(
       toPage(rows, query.limit, (last) => last.revision),
       (row) => {
-        const event = readEvent(row.detail) as EntryEvent;
+        const event = entryEventSchema.parse(readEvent(row));
         const { version } = event.snapshot;
         return {
           ...event,
@@ -88,16 +90,4 @@ export function listEntryHistory(
       },
     );
   });
-}
-
-/** Which of the caller's idempotency keys have taken effect, and at which revision of their fund. */
-export async function listAppliedKeys({ db, userId }: Caller, keys: string[]): Promise<Page<AppliedKey>> {
-  const items = await db.direct
-    .selectFrom('events')
-    .select(['idempotencyKey as key', 'revision'])
-    .where('actorId', '=', userId)
-    .where('idempotencyKey', 'in', keys)
-    .$narrowType<{ key: string }>()
-    .execute();
-  return { items, nextCursor: null };
 }

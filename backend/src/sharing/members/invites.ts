@@ -10,7 +10,7 @@ import {
   type PageQuery,
 } from '@fundbook/shared';
 import { lockUser } from '../../ledger/users';
-import { readEvent } from '../../ledger/events';
+import { readEvent, recordEvent } from '../../ledger/events';
 import { INVITE_GUESSES, limitGuessing } from '../../common/attempts';
 import { DAY_MS, instantFrom } from '../../common/clock';
 import type { Reader } from '../../common/database/database';
@@ -22,7 +22,7 @@ import {
   requirePermission,
   findMembership,
   lockFund,
-  lockFundRow,
+  lockFundsFor,
   loadMemberFund,
 } from '../../ledger/fund-access';
 import { toFund } from '../../books/funds/service';
@@ -34,14 +34,12 @@ const invalidInvite = () => new Refusal('invite_invalid', 'Invite invalid or exp
 async function hadRoleChanged(tx: Reader, fundId: string, userId: string, since: number): Promise<boolean> {
   const changes = await tx
     .selectFrom('events')
-    .select('detail')
+    .select(['format', 'detail'])
     .where('fundId', '=', fundId)
     .where('revision', '>', since)
     .where('type', '=', 'role_changed')
     .execute();
-  return changes
-    .map(({ detail }) => readEvent(detail))
-    .some((event) => 'userId' in event && event.userId === userId);
+  return changes.map(readEvent).some((event) => 'userId' in event && event.userId === userId);
 }
 
 /** The invite, if it is open to this caller, with their present role in its fund. */
@@ -105,7 +103,7 @@ export function createInvite(caller: Caller, fundId: string, role: GrantedRole):
       code: randomCode(INVITE_CODE_LENGTH),
       fundId,
       role,
-      revision: fund.revision,
+      revision: await recordEvent(tx, fund, { type: 'invite_created', role }),
       usedCount: 0,
       expiresAt,
     };
@@ -120,9 +118,11 @@ export async function previewInvite(caller: Caller, code: string): Promise<Invit
 }
 
 export async function revokeInvite(caller: Caller, code: string): Promise<void> {
-  const { fundId } = await guessInvite(caller, code, { membersOnly: true });
+  const { fundId, role } = await guessInvite(caller, code, { membersOnly: true });
   await caller.db.write(async (tx) => {
-    requirePermission('manageInvites', await lockFund(tx, caller, fundId));
+    const fund = await lockFund(tx, caller, fundId);
+    requirePermission('manageInvites', fund);
+    await recordEvent(tx, fund, { type: 'invite_revoked', role });
     await tx.deleteFrom('invites').where('code', '=', code).execute();
   });
 }
@@ -131,7 +131,7 @@ export async function joinFund(caller: Caller, code: string): Promise<Fund> {
   const { fundId } = await guessInvite(caller, code);
   return caller.db.write(async (tx) => {
     await lockUser(tx, caller.userId);
-    const fund = await lockFundRow(tx, caller, fundId);
+    const [fund] = await lockFundsFor(tx, caller, [fundId]);
     const invite = await findUsable(tx, caller, code);
     if (!fund || !invite) throw invalidInvite();
     if (invite.ownRole) return toFund({ ...fund, role: invite.ownRole });

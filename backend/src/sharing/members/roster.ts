@@ -56,7 +56,7 @@ export async function endMembership(tx: Writer, fund: LockedFund, userId: string
   const isRemoval = userId !== fund.actorId;
   await updateMembership(tx, fund.id, userId, {
     leftAt: fund.now,
-    ...(isRemoval && { removedAtRevision: fund.revision }),
+    ...(isRemoval && { removedAtRevision: fund.revision + 1 }),
   });
   await updateFund(tx, fund, { memberCount: fund.memberCount - 1 });
   const type = isRemoval ? 'member_removed' : 'member_left';

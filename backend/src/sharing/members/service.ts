@@ -31,7 +31,7 @@ import { toFund } from '../../books/funds/service';
 import { sumsByKey } from '../../ledger/totals/kept-totals';
 import { requireRoomForMember, endMembership, startMembership, updateMembership } from './roster';
 
-function selectMembers(tx: Reader, fundId: string) {
+export function selectMembers(tx: Reader, fundId: string) {
   return tx
     .selectFrom('memberships')
     .selectAll()

@@ -1,11 +1,13 @@
-import { LIVE_UNAUTHENTICATED, toAmount, type LiveMessage } from '@fundbook/shared';
+import { LIVE_UNAUTHENTICATED, type LiveMessage } from '@fundbook/shared';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { SignIn } from '../../accounts/sign-in/access-tokens';
 import type { Signal } from '../../common/database/database';
 import type { Services } from '../../common/services';
 import { fundsOf } from '../../ledger/fund-access';
+import { readFundNews } from './fund-news';
 
 export interface Listener extends SignIn {
+  withChanges: boolean;
   send(message: LiveMessage): void;
   close(code: number): void;
 }
@@ -26,6 +28,8 @@ const RETRY_MS = 500;
 export class LiveHub {
   private readonly users = new Map<string, ConnectedUser>();
   private readonly watchers = new Map<string, Set<string>>();
+  /** The revision of each watched fund's last news, which the next one goes on from. */
+  private readonly published = new Map<string, number>();
   /** By name, so that changes close together become one task. */
   private readonly tasks = new Map<string, () => Promise<void>>();
   private working: Promise<void> | undefined;
@@ -96,8 +100,10 @@ export class LiveHub {
     const present = [...listeners];
     const { direct } = this.services.db;
     const sessions = await direct.selectFrom('sessions').select('id').where('userId', '=', userId).execute();
-    const funds = await fundsOf(direct, userId).clearSelect().select('funds.id').execute();
-    for (const { id } of funds) this.watch(userId, id);
+    const funds = await fundsOf(direct, userId).clearSelect().select(['funds.id', 'revision']).execute();
+    for (const { id, revision } of funds) {
+      if (this.watch(userId, id) && !this.published.has(id)) this.published.set(id, revision);
+    }
     for (const [listener, isReady] of present) {
       if (!sessions.some(({ id }) => id === listener.sessionId)) {
         this.remove(listener);
@@ -117,20 +123,18 @@ export class LiveHub {
   }
 
   private async publish(fundId: string): Promise<void> {
-    const members = await this.services.db.direct
-      .selectFrom('memberships')
-      .innerJoin('funds', 'funds.id', 'memberships.fundId')
-      .select(['userId', 'balance', 'revision'])
-      .where('fundId', '=', fundId)
-      .where('leftAt', 'is', null)
-      .execute();
+    const news = await this.services.db.read((tx) => readFundNews(tx, fundId, this.published.get(fundId)));
     const gone = new Set(this.watchers.get(fundId));
-    for (const { userId, balance, revision } of members) {
-      gone.delete(userId);
-      const heard = this.watch(userId, fundId);
-      if (!heard || heard.get(fundId) === revision) continue;
-      heard.set(fundId, revision);
-      this.tell(userId, { type: 'fund', fundId, balance: toAmount(balance), revision });
+    if (news) {
+      const { members, message, changesFor } = news;
+      for (const { userId, role } of members) {
+        gone.delete(userId);
+        const heard = this.watch(userId, fundId);
+        if (!heard || heard.get(fundId) === message.revision) continue;
+        heard.set(fundId, message.revision);
+        this.published.set(fundId, message.revision);
+        this.tell(userId, message, { ...message, changes: changesFor(userId, role) });
+      }
     }
     for (const userId of gone) {
       this.unwatch(userId, fundId);
@@ -138,9 +142,9 @@ export class LiveHub {
     }
   }
 
-  private tell(userId: string, message: LiveMessage): void {
+  private tell(userId: string, message: LiveMessage, withChanges = message): void {
     for (const [listener, isReady] of this.users.get(userId)?.listeners ?? []) {
-      if (isReady) listener.send(message);
+      if (isReady) listener.send(listener.withChanges ? withChanges : message);
     }
   }
 
@@ -155,6 +159,8 @@ export class LiveHub {
   private unwatch(userId: string, fundId: string): void {
     this.users.get(userId)?.funds.delete(fundId);
     const watchers = this.watchers.get(fundId);
-    if (watchers?.delete(userId) && watchers.size === 0) this.watchers.delete(fundId);
+    if (!watchers?.delete(userId) || watchers.size > 0) return;
+    this.watchers.delete(fundId);
+    this.published.delete(fundId);
   }
 }

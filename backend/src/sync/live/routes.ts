@@ -1,4 +1,10 @@
-import { LIVE_BEAT_MS, LIVE_UNAUTHENTICATED, liveHelloSchema, type LiveMessage } from '@fundbook/shared';
+import {
+  LIVE_BEAT_MS,
+  LIVE_UNAUTHENTICATED,
+  liveHelloSchema,
+  type LiveHello,
+  type LiveMessage,
+} from '@fundbook/shared';
 import type { WebSocket } from 'ws';
 import { createAuthenticator } from '../../accounts/sign-in/access-tokens';
 import { Refusal } from '../../common/errors';
@@ -32,9 +38,9 @@ function keepAlive(socket: WebSocket): void {
   socket.once('close', () => clearInterval(timer));
 }
 
-function tokenIn(message: string): string | undefined {
+function helloIn(message: string): LiveHello | undefined {
   try {
-    return liveHelloSchema.parse(JSON.parse(message)).token;
+    return liveHelloSchema.parse(JSON.parse(message));
   } catch {
     return undefined;
   }
@@ -45,11 +51,12 @@ export function serveLive(api: Api, services: Services): void {
   const authenticate = createAuthenticator(services);
   api.addHook('onClose', () => hub.stop());
 
-  async function admit(socket: WebSocket, token: string): Promise<void> {
+  async function admit(socket: WebSocket, { token, withChanges }: LiveHello): Promise<void> {
     const signIn = await authenticate(token);
     if (socket.readyState !== socket.OPEN) return;
     const listener: Listener = {
       ...signIn,
+      withChanges,
       send: (message) => send(socket, message),
       close: (code) => socket.close(code),
     };
@@ -63,13 +70,13 @@ export function serveLive(api: Api, services: Services): void {
     socket.once('close', () => clearTimeout(deadline));
     // Each ping is answered, and the answers would pile up.
     socket.on('ping', () => dropIfNotReading(socket));
-    socket.once('message', (hello) => {
+    socket.once('message', (message) => {
       clearTimeout(deadline);
       // A client has nothing more to say.
       socket.on('message', () => socket.close(CLOSE.badMessage));
-      const token = tokenIn(String(hello));
-      if (token === undefined) return socket.close(CLOSE.badMessage);
-      admit(socket, token).catch((error) =>
+      const hello = helloIn(String(message));
+      if (!hello) return socket.close(CLOSE.badMessage);
+      admit(socket, hello).catch((error) =>
         socket.close(error instanceof Refusal ? LIVE_UNAUTHENTICATED : CLOSE.tryAgain),
       );
     });

@@ -57,7 +57,7 @@ export const TABLE = [
   ['POST /account/password',             '204 204 204 204 204 401', 'same', { body: { currentPassword: PASSWORD, password: PASSWORD } }],
   ['POST /account/recovery-code',        SIGNED_IN,                 'same', { body: { currentPassword: PASSWORD } }],
   ['GET /dashboard',                     SIGNED_IN,                 'same', { query: 'today=2027-01-06' }],
-  ['GET /applied-keys',                  SIGNED_IN,                 'same', { query: 'keys=a,b' }],
+  ['POST /feeds',                        SIGNED_IN,                 'same', { body: { today: '2027-01-06' } }],
 
   ['GET /funds',                         SIGNED_IN,                 'same'],
   ['POST /funds',                        '201 201 201 201 201 401', 'same', { body: { name: 'New', type: 'shared', currency: 'USD' } }],

@@ -1,5 +1,5 @@
 import { activitySchema } from '../schemas/activity';
-import { appliedKeySchema, appliedKeysQuery, entryHistorySchema } from '../schemas/events';
+import { entryHistorySchema } from '../schemas/events';
 import { idParams, pageOf, pageQuery } from '../schemas/fields';
 import { type Routes } from './route';
 
@@ -19,12 +19,5 @@ export const activityRoutes = {
     params: idParams,
     query: pageQuery,
     reply: pageOf(entryHistorySchema),
-  },
-  appliedKeys: {
-    method: 'GET',
-    path: '/applied-keys',
-    summary: 'Learn which of your idempotency keys took effect',
-    query: appliedKeysQuery,
-    reply: pageOf(appliedKeySchema),
   },
 } satisfies Routes;

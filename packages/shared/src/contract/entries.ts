@@ -2,8 +2,6 @@ import {
   beneficiaryQuery,
   beneficiarySchema,
   entryAsOfSchema,
-  entryChangesQuery,
-  entryChangesSchema,
   entryFilterQuery,
   entryInput,
   entryListQuery,
@@ -25,14 +23,6 @@ export const entryRoutes = {
     params: idParams,
     query: entryListQuery,
     reply: entryPageSchema,
-  },
-  changes: {
-    method: 'GET',
-    path: '/funds/:id/entry-changes',
-    summary: 'List the entries touched since a revision',
-    params: idParams,
-    query: entryChangesQuery,
-    reply: entryChangesSchema,
   },
   totals: {
     method: 'GET',

@@ -3,6 +3,7 @@ export * from './activity';
 export * from './categories';
 export * from './dashboard';
 export * from './entries';
+export * from './feed';
 export * from './funds';
 export * from './listings';
 export * from './members';

@@ -9,7 +9,12 @@ export const dashboardQuery = z.object({
 
 const monthFlowSchema = z.object({ month: z.string(), income: moneySchema, expense: moneySchema });
 
+/** These leave out what is dated after today. */
+const figuresToDate = { balanceToday: moneySchema, monthToDate: flowSchema, upcomingCount: z.int() };
+const spendingSchema = z.object({ name: z.string().nullable(), expense: moneySchema });
+
 const dashboardFundSchema = fundSchema.extend({
+  ...figuresToDate,
   /** The months that have entries, from the chart's first month on, future ones too. */
   months: z.array(monthFlowSchema),
 });
@@ -17,6 +22,8 @@ const dashboardFundSchema = fundSchema.extend({
 const currencySummarySchema = z.object({
   currency: z.string(),
   balance: moneySchema,
+  ...figuresToDate,
+  spendingToDate: z.array(spendingSchema),
   month: flowSchema,
   months: z.array(monthFlowSchema.extend({ balance: moneySchema })),
 });
@@ -34,9 +41,8 @@ export const dashboardSchema = z.object({
   /** What is dated after today in this month, which a comparison with last month leaves out. */
   restOfMonth: flowsByCurrency,
   /** Expense by category name, from this month on. `name` is null for uncategorised entries. */
-  spending: z.array(
-    z.object({ currency: z.string(), month: z.string(), name: z.string().nullable(), expense: moneySchema }),
-  ),
+  spending: z.array(spendingSchema.extend({ currency: z.string(), month: z.string() })),
+  /** Up to today. */
   latest: z.array(entrySchema),
 });
 

@@ -28,17 +28,20 @@ import { receiptSchema } from './receipt';
 const entryKindSchema = choiceField(['income', 'expense']);
 const lineSchema = z.object({ product: z.string(), qty: z.string(), unitPrice: z.string() });
 
-/** What a person records, and so what an edit can change. */
-const entryContentSchema = z.object({
+export const linesSchema = z.array(lineSchema);
+const optionalText = z.string().nullable().default(null);
+
+/** What a person records, and so what an edit can change. A field's default also fills it in all that was stored before it. */
+export const entryContentSchema = z.object({
   kind: entryKindSchema,
   amount: moneySchema,
   date: z.string(),
-  categoryId: z.string().nullable(),
+  categoryId: optionalText,
   memberId: z.string(),
-  beneficiary: z.string().nullable(),
-  invoiceNo: z.string().nullable(),
-  note: z.string().nullable(),
-  lineItems: z.array(lineSchema),
+  beneficiary: optionalText,
+  invoiceNo: optionalText,
+  note: optionalText,
+  lineItems: linesSchema.default([]),
 });
 
 /** One version of an entry. It keeps the category's name of the time, which may since have gone. */
@@ -140,13 +143,16 @@ const filterFields = z.object({
   kind: entryKindSchema.optional(),
   categoryId: idField.optional().meta({ description: `"${NO_CATEGORY}" matches uncategorised entries` }),
   memberId: idField.optional(),
+  beneficiary: textField(1, LIMITS.shortText).optional(),
+  withoutBeneficiary: flagField.optional(),
+  product: textField(1, LIMITS.shortText).optional(),
+  withoutProduct: flagField.optional(),
   ...dayRangeFields,
   q: textField(0, LIMITS.shortText).optional(),
   deleted: flagField.optional(),
 });
 export const entryFilterQuery = filterFields.check(rangeInOrder);
 export const entryListQuery = filterFields.extend(pageQuery.shape).check(rangeInOrder);
-export const entryChangesQuery = z.object({ since: wholeNumberField(0) });
 export const beneficiaryQuery = pageQuery.extend({ q: filterFields.shape.q });
 
 /** The fund's state at the moment of an answer. */
@@ -155,11 +161,6 @@ const asOfFields = { balance: moneySchema, revision: z.int() };
 export const entryAsOfSchema = entrySchema.extend({ revision: asOfFields.revision });
 export const entryWriteSchema = z.object({ entry: entrySchema, ...asOfFields });
 export const entryPageSchema = pageOf(entrySchema).extend(asOfFields);
-export const entryChangesSchema = z.object({
-  /** Null when too much has changed: read the list again. */
-  items: z.array(entrySchema).nullable(),
-  ...asOfFields,
-});
 export const entryTotalsSchema = flowSchema.extend({ count: z.int(), revision: z.int() });
 export const beneficiarySchema = z.object({ name: z.string() });
 
@@ -176,5 +177,4 @@ export type EntryFilter = z.output<typeof entryFilterQuery>;
 export type EntryListQuery = z.output<typeof entryListQuery>;
 export type EntryWrite = z.infer<typeof entryWriteSchema>;
 export type EntryPage = z.infer<typeof entryPageSchema>;
-export type EntryChanges = z.infer<typeof entryChangesSchema>;
 export type EntryTotals = z.infer<typeof entryTotalsSchema>;

@@ -16,7 +16,7 @@ const fundSnapshot = fundSchema.pick({
 
 export const ENTRY_EVENT_TYPES = ['entry_added', 'entry_changed', 'entry_deleted', 'entry_restored'] as const;
 
-const entryEventSchema = z.object({
+export const entryEventSchema = z.object({
   type: z.enum(ENTRY_EVENT_TYPES),
   entryId: z.string(),
   snapshot: entrySnapshotSchema,
@@ -60,6 +60,9 @@ export const fundEventSchema = z.discriminatedUnion('type', [
 export type FundEvent = z.infer<typeof fundEventSchema>;
 export type EntryEvent = z.infer<typeof entryEventSchema>;
 
+export const isEntryEvent = (event: FundEvent): event is EntryEvent =>
+  ENTRY_EVENT_TYPES.some((type) => type === event.type);
+
 export const entryHistorySchema = entryEventSchema.extend({
   id: z.string(),
   version: z.int(),
@@ -70,13 +73,3 @@ export const entryHistorySchema = entryEventSchema.extend({
 export type EntryHistory = z.infer<typeof entryHistorySchema>;
 
 export const idempotencyHeaders = z.looseObject({ 'idempotency-key': idField.optional() });
-
-export const appliedKeysQuery = z.object({
-  keys: z
-    .string('Required')
-    .transform((keys) => keys.split(','))
-    .pipe(z.array(idField).max(50, 'Ask about at most 50 keys'))
-    .meta({ description: 'Idempotency keys, separated by commas' }),
-});
-export const appliedKeySchema = z.object({ key: z.string(), revision: z.int() });
-export type AppliedKey = z.infer<typeof appliedKeySchema>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { DayRange } from '../dates';
+import { UNCATEGORISED } from './category';
 import { choiceField, dayRangeFields, flowSchema, rangeInOrder } from './fields';
 
 export const REPORT_GROUPS = ['category', 'beneficiary', 'member', 'product', 'month'] as const;
@@ -14,14 +15,16 @@ export const reportQuery = z
 
 export const reportSchema = z.object({
   /** `key` is null for the entries that have no category, beneficiary or product. */
-  rows: z.array(flowSchema.extend({ key: z.string().nullable(), label: z.string() })),
+  rows: z.array(flowSchema.extend({ key: z.string().nullable(), label: z.string(), count: z.int() })),
   totals: flowSchema,
+  revision: z.int(),
 });
 
 export type ReportQuery = Omit<z.output<typeof reportQuery>, 'format'>;
 export type ReportGroup = ReportQuery['group'];
-export type Report = z.infer<typeof reportSchema>;
-export type ReportRow = Report['rows'][number];
+export type ReportAsOf = z.infer<typeof reportSchema>;
+export type Report = Omit<ReportAsOf, 'revision'>;
+export type ReportRow = Omit<Report['rows'][number], 'count'>;
 
 export const REPORT_GROUP_NAMES: Record<ReportGroup, string> = {
   category: 'Category',
@@ -29,6 +32,13 @@ export const REPORT_GROUP_NAMES: Record<ReportGroup, string> = {
   member: 'Member',
   product: 'Product',
   month: 'Month',
+};
+
+/** The label of the row for entries that have none. */
+export const REPORT_NONE_LABELS: Partial<Record<ReportGroup, string>> = {
+  category: UNCATEGORISED,
+  beneficiary: 'None',
+  product: 'No product',
 };
 
 /** Keeps a file's name under 255 bytes in any script. */

@@ -1,0 +1,86 @@
+import { Tally } from '@fundbook/shared';
+import { instantFrom } from '../../common/clock';
+import { statementChunks } from '../../common/database/chunks';
+import type { Writer } from '../../common/database/database';
+import { Refusal } from '../../common/errors';
+import { rewriteEntries } from '../entry-rows';
+import { insertEvents } from '../events';
+import { addToTotals } from '../totals/kept-totals';
+import { loadBatch, type Batch } from './batch';
+import type { WriteRequest, Written } from './changes';
+import { decide, idInUse } from './decide';
+
+async function storeEntries(tx: Writer, { accepted }: Batch): Promise<void> {
+  const newIds = new Set(accepted.flatMap(({ before, row }) => (before ? [] : row.id)));
+  const latest = [...new Map(accepted.map(({ row }) => [row.id, row])).values()];
+  const changed = latest.filter(({ id }) => !newIds.has(id));
+  await rewriteEntries(
+    tx,
+    changed,
+    Object.keys(changed[0] ?? {}).filter((column) => column !== 'id'),
+  );
+  for (const rows of statementChunks(latest.filter(({ id }) => newIds.has(id)))) {
+    const { numInsertedOrUpdatedRows } = await tx
+      .insertInto('entries')
+      .values(rows)
+      // The same id, sent to another fund at the same moment.
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .executeTakeFirstOrThrow();
+    if (Number(numInsertedOrUpdatedRows) < rows.length) throw idInUse();
+  }
+}
+
+async function storeFigures(tx: Writer, { accepted, funds }: Batch): Promise<void> {
+  const tallies = new Map<string, Tally>();
+  for (const step of accepted)
+    tallies.set(step.row.fundId, (tallies.get(step.row.fundId) ?? new Tally()).follow([step]));
+  await addToTotals(tx, tallies);
+  for (const rows of statementChunks([...funds.values()].filter(({ id }) => tallies.has(id)))) {
+    await tx
+      .insertInto('funds')
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet(({ ref }) => ({
+          revision: ref('excluded.revision'),
+          income: ref('excluded.income'),
+          expense: ref('excluded.expense'),
+          balance: ref('excluded.balance'),
+          currencyFixed: ref('excluded.currencyFixed'),
+          updatedAt: ref('excluded.updatedAt'),
+        })),
+      )
+      .execute();
+  }
+}
+
+/**
+ * The one way that entries are written. It locks the funds, judges each request in turn, and stores entries,
+ * events and totals with a statement for each table. A request that is refused leaves the others standing.
+ */
+export async function writeBatch(tx: Writer, requests: WriteRequest[]): Promise<(Written[] | Refusal)[]> {
+  const batch = await loadBatch(tx, requests);
+  const outcomes = requests.map(({ caller, changes }) => {
+    const now = instantFrom(caller.clock);
+    try {
+      return batch.allOrNone(() => changes.map((change) => decide(batch, caller.userId, now, change)));
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  });
+  await storeEntries(tx, batch);
+  await insertEvents(
+    tx,
+    batch.accepted.map(({ event }) => event),
+  );
+  await storeFigures(tx, batch);
+  return outcomes;
+}
+
+/** Writes entries as part of a larger transaction, which a refusal undoes. */
+export async function writeWithin(tx: Writer, request: WriteRequest): Promise<Written[]> {
+  if (request.changes.length === 0) return [];
+  const [outcome = []] = await writeBatch(tx, [request]);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

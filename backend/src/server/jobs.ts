@@ -1,0 +1,6 @@
+import { clearCategoryJob } from '../books/categories/clearing-job';
+import { eraseFundsJob } from '../books/funds/erasing';
+import type { JobType } from '../common/jobs/job';
+
+/** The jobs that the server resumes and finishes in the background. */
+export const BACKGROUND_JOBS: JobType[] = [clearCategoryJob, eraseFundsJob];

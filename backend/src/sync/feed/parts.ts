@@ -1,0 +1,42 @@
+import { fundChangesSchema, fundPartsSchema, type FundParts } from '@fundbook/shared';
+import { categoriesOf } from '../../books/categories/service';
+import type { Reader } from '../../common/database/database';
+import { selectMembers } from '../../sharing/members/service';
+
+interface PartSource<T> {
+  /** The types of the events that change it. */
+  changedBy: RegExp;
+  read(tx: Reader, fundId: string): Promise<T>;
+}
+
+const SOURCES: { [Name in keyof FundParts]: PartSource<FundParts[Name]> } = {
+  members: {
+    changedBy: /^(member|role|ownership)_/,
+    read: (tx, fundId) => selectMembers(tx, fundId).orderBy('joinedAt').orderBy('userId').execute(),
+  },
+  categories: {
+    changedBy: /^category_/,
+    read: (tx, fundId) => categoriesOf(tx, fundId).orderBy('position').execute(),
+  },
+};
+
+async function readParts(tx: Reader, fundId: string, isWanted: (changedBy: RegExp) => boolean) {
+  const parts: Record<string, unknown> = {};
+  for (const [name, { changedBy, read }] of Object.entries(SOURCES)) {
+    if (isWanted(changedBy)) parts[name] = await read(tx, fundId);
+  }
+  return parts;
+}
+
+export async function readAllParts(tx: Reader, fundId: string): Promise<FundParts> {
+  return fundPartsSchema.parse(await readParts(tx, fundId, () => true));
+}
+
+export async function readChangedParts(
+  tx: Reader,
+  fundId: string,
+  eventTypes: string[],
+): Promise<Partial<FundParts>> {
+  const parts = await readParts(tx, fundId, (changedBy) => eventTypes.some((type) => changedBy.test(type)));
+  return fundChangesSchema.shape.parts.parse(parts);
+}

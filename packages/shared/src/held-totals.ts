@@ -1,0 +1,79 @@
+import { firstDayOf, monthOf, shiftDay, shiftMonth, type Day } from './dates';
+import type { Dimension, Grain } from './schemas/total';
+import { NO_SUMS, addSums, countOf, type Sums, type Total } from './tally';
+
+/** A run of totals. `from` and `to` are periods of its grain, and are included. */
+export interface TotalsRange {
+  dimension: Dimension;
+  grain: Grain;
+  from?: string;
+  to?: string;
+}
+
+export const CHART_MONTHS = 6;
+/** Travel can set a device's day back by this much. */
+export const DAYS_SET_BACK = 2;
+
+/** The kept totals that a device holds. They give its figures on this day and on every later one. */
+export function heldRanges(today: Day): TotalsRange[] {
+  const day = shiftDay(today, -DAYS_SET_BACK);
+  const month = monthOf(day);
+  /** All time, and the days that may lie ahead, which `sumsUpTo` takes off. */
+  const upToAnyDay = (dimension: Dimension): TotalsRange[] => [
+    { dimension, grain: 'year' },
+    { dimension, grain: 'day', from: shiftDay(day, 1) },
+  ];
+  return [
+    { dimension: 'fund', grain: 'month', from: shiftMonth(month, 1 - CHART_MONTHS) },
+    { dimension: 'fund', grain: 'day', from: firstDayOf(shiftMonth(month, -1)) },
+    { dimension: 'category', grain: 'month', from: month },
+    ...upToAnyDay('category'),
+    ...upToAnyDay('member'),
+  ];
+}
+
+export function isWithin(total: Total, { dimension, grain, from, to }: TotalsRange): boolean {
+  return (
+    total.dimension === dimension &&
+    total.grain === grain &&
+    (!from || total.period >= from) &&
+    (!to || total.period <= to)
+  );
+}
+
+export function isHeldOn(today: Day): (total: Total) => boolean {
+  const ranges = heldRanges(today);
+  return (total) => countOf(total) > 0 && ranges.some((range) => isWithin(total, range));
+}
+
+export function sumWithin(totals: Total[], range: TotalsRange): Sums {
+  return totals.filter((total) => isWithin(total, range)).reduce<Sums>(addSums, NO_SUMS);
+}
+
+export function sumsByKeyWithin(totals: Total[], range: TotalsRange): Map<string, Sums> {
+  const byKey = new Map<string, Sums>();
+  for (const total of totals) {
+    if (isWithin(total, range)) byKey.set(total.key, addSums(byKey.get(total.key) ?? NO_SUMS, total));
+  }
+  return byKey;
+}
+
+/** The sums of each key from the range's start up to today. The range has no end of its own. */
+export function sumsUpTo(totals: Total[], range: Omit<TotalsRange, 'to'>, today: Day): Map<string, Sums> {
+  const byKey = sumsByKeyWithin(totals, range);
+  const ahead = sumsByKeyWithin(totals, {
+    dimension: range.dimension,
+    grain: 'day',
+    from: shiftDay(today, 1),
+  });
+  for (const [key, { income, expense, incomeCount, expenseCount }] of ahead) {
+    const less = {
+      income: -income,
+      expense: -expense,
+      incomeCount: -incomeCount,
+      expenseCount: -expenseCount,
+    };
+    byKey.set(key, addSums(byKey.get(key) ?? NO_SUMS, less));
+  }
+  return byKey;
+}

@@ -1,0 +1,63 @@
+import { nameKeyOf } from './folding';
+import { flowOf, lineShares, netOf, toHundredths, type Hundredths } from './money';
+import type { EntryContent, EntryKind } from './schemas/entry';
+import type { Dimension } from './schemas/total';
+
+export type CountedEntry = EntryContent & { deleted?: boolean };
+
+/** What an entry adds to one total. */
+export interface Posting {
+  dimension: Dimension;
+  /** An id, a folded name, or '' for none. */
+  key: string;
+  /** The name as it was written, where the key is a folded one. */
+  label: string;
+  kind: EntryKind;
+  amount: Hundredths;
+}
+
+/** Every total that an entry counts in. The kept totals, `check` and the device's figures all follow from this. */
+export function postingsOf(entry: CountedEntry): Posting[] {
+  if (entry.deleted) return [];
+  const { kind } = entry;
+  const whole = toHundredths(entry.amount);
+  const byId = (dimension: Dimension, key: string): Posting => ({
+    dimension,
+    key,
+    label: '',
+    kind,
+    amount: whole,
+  });
+  function byName(dimension: Dimension, name: string, amount = whole): Posting {
+    const key = nameKeyOf(name);
+    return { dimension, key, label: key && name.replace(/\s+/g, ' '), kind, amount };
+  }
+  const shares = lineShares(entry.lineItems);
+  const products = entry.lineItems.map((line, index) => byName('product', line.product, shares[index]));
+  return [
+    byId('fund', ''),
+    byId('category', entry.categoryId ?? ''),
+    byId('member', entry.memberId),
+    byName('beneficiary', entry.beneficiary ?? ''),
+    ...(products.length > 0 ? products : [byId('product', '')]),
+  ];
+}
+
+type Signed = Pick<CountedEntry, 'kind' | 'amount' | 'deleted'>;
+
+/** An entry's amount, negative for an expense. */
+export const signedHundredths = ({ kind, amount }: Signed): Hundredths =>
+  netOf(flowOf(kind, toHundredths(amount)));
+
+/** What an entry adds to its fund's balance: nothing once it is deleted. */
+export const entryNet = (entry: Signed | null): Hundredths =>
+  !entry || entry.deleted ? 0n : signedHundredths(entry);
+
+/** One change to an entry, as it moves the figures. A new entry has no `before`. */
+export interface Step<T = CountedEntry> {
+  before: T | null;
+  after: T;
+}
+
+export const netOfSteps = (steps: Step<Signed>[]): Hundredths =>
+  steps.reduce((sum, { before, after }) => sum + entryNet(after) - entryNet(before), 0n);

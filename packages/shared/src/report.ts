@@ -1,0 +1,77 @@
+import { isInRange, monthOf } from './dates';
+import { NO_FLOW, addFlows, flowFromAmounts, flowOf, flowToAmounts, type Flow } from './money';
+import { postingsOf, type CountedEntry, type Step } from './postings';
+import type { Report, ReportQuery } from './schemas/report';
+
+export interface ReportGroupSums extends Flow {
+  /** '' for the entries that have no category, beneficiary or product. */
+  key: string;
+  label: string;
+  count: number;
+}
+
+export interface ReportNames {
+  /** For groups that are keyed by id. An id that is not here has gone, and counts as none. */
+  byId?: Map<string, string> | undefined;
+  /** The label of the group without a key. */
+  none: string;
+}
+
+const byKey = (a: ReportGroupSums, b: ReportGroupSums) => (a.key < b.key ? -1 : 1);
+
+function largestFirst(a: ReportGroupSums, b: ReportGroupSums): number {
+  const [first, second] = [a.income + a.expense, b.income + b.expense];
+  return first === second ? byKey(a, b) : first < second ? 1 : -1;
+}
+
+/** Joins the sums of each key into one row, and names and orders the rows. */
+export function composeReport(
+  sums: ReportGroupSums[],
+  { group }: ReportQuery,
+  { byId, none }: ReportNames,
+): Report {
+  const joined = new Map<string, ReportGroupSums>();
+  for (const part of sums) {
+    const key = !byId || byId.has(part.key) ? part.key : '';
+    const earlier = joined.get(key);
+    const { income, expense } = earlier ? addFlows(earlier, part) : part;
+    const label = earlier?.label ?? (key ? (byId?.get(key) ?? part.label) : none);
+    joined.set(key, { key, label, income, expense, count: part.count + (earlier?.count ?? 0) });
+  }
+  const groups = [...joined.values()]
+    .filter(({ count }) => count > 0)
+    .sort(group === 'month' ? byKey : largestFirst);
+  return {
+    rows: groups.map((row) => ({
+      key: row.key || null,
+      label: row.label,
+      count: row.count,
+      ...flowToAmounts(row),
+    })),
+    totals: flowToAmounts(groups.reduce<Flow>(addFlows, NO_FLOW)),
+  };
+}
+
+/** A report as it is after these changes to its fund's entries. */
+export function reportAfter(
+  rows: Report['rows'],
+  steps: Step[],
+  query: ReportQuery,
+  names: ReportNames,
+): Report {
+  function sumsOf(entry: CountedEntry | null, count: 1 | -1): ReportGroupSums[] {
+    if (!entry || !isInRange(entry.date, query)) return [];
+    const month = query.group === 'month' ? monthOf(entry.date) : undefined;
+    return postingsOf(entry)
+      .filter(({ dimension }) => dimension === (month ? 'fund' : query.group))
+      .map(({ key, label, kind, amount }) => ({
+        key: month ?? key,
+        label: month ?? label,
+        count,
+        ...flowOf(kind, amount * BigInt(count)),
+      }));
+  }
+  const read = rows.map((row) => ({ ...row, key: row.key ?? '', ...flowFromAmounts(row) }));
+  const moved = steps.flatMap(({ before, after }) => [...sumsOf(after, 1), ...sumsOf(before, -1)]);
+  return composeReport([...read, ...moved], query, names);
+}
