@@ -14,7 +14,7 @@ const LAYERS = {
   'backend/src/sync': 'live feed',
   'apps/mobile': 'app components hooks context lib constants',
   'apps/mobile/components':
-    'shell settings auth dashboard funds entries entry-form activity members reports ledger sync fund-gate entry-facts receipts charts ui',
+    'shell settings auth language dashboard funds entries entry-form activity members reports ledger sync fund-gate entry-facts receipts charts ui',
   'apps/mobile/hooks': 'data screen',
   'apps/mobile/lib': 'billing sync i18n platform',
   'packages/shared/src': 'contract schemas language',

@@ -1,7 +1,7 @@
 import { defineConfig } from '@lingui/conf';
 import { formatter } from '@lingui/format-po';
-import { CATALOGUE_FOLDER, catalogueCodes } from './scripts/translations/compile.mjs';
-import { extractor } from './scripts/translations/extractor.mjs';
+import { APP_SETTINGS, CATALOGUE_FOLDER, catalogueCodes } from './scripts/translations/compile.mjs';
+import { callExtractor, promptExtractor } from './scripts/translations/extractor.mjs';
 
 export default defineConfig({
   locales: catalogueCodes(),
@@ -9,13 +9,14 @@ export default defineConfig({
     {
       path: `<rootDir>/${CATALOGUE_FOLDER}/{locale}`,
       include: [
+        `<rootDir>/${APP_SETTINGS}`,
         '<rootDir>/apps/mobile/{app,components,constants,context,hooks,lib}/**',
         '<rootDir>/{backend,packages/*}/src/**',
       ],
       exclude: ['**/*.test.*', '**/testing/**', '**/language/translate.ts'],
     },
   ],
-  extractors: [extractor],
+  extractors: [callExtractor, promptExtractor],
   format: formatter({ origins: false, explicitIdAsDefault: true }),
   orderBy: 'messageId',
 });

@@ -67,7 +67,7 @@ test('one fund: the total, this month against last, the chart and where it went'
   await expect(chart).toContainText('Closing balance in Dec$830.00');
 
   await rows(page).filter({ hasText: 'Grocer' }).click();
-  await expect(group(page, 'Details')).toContainText('5 Jan 2027');
+  await expect(group(page, 'Details')).toContainText('Jan 5, 2027');
 });
 
 test('currencies are never added together, and huge figures fit a 320 pt screen', async ({

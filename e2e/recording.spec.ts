@@ -182,9 +182,9 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     await field(page, 'Amount').fill('1');
     await page.getByLabel('Date').fill('2026-08-01');
     await button(page, 'Save').click();
-    await expect(rows(page)).toContainText('1 Aug');
+    await expect(rows(page)).toContainText('Aug 1');
     await rows(page).click();
-    await expect(group(page, 'Details')).toContainText('1 Aug 2026');
+    await expect(group(page, 'Details')).toContainText('Aug 1, 2026');
     await expect.poll(onServer).toMatchObject([{ date: '2026-08-01' }]);
   });
 }

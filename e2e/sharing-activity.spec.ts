@@ -53,7 +53,7 @@ test('Activity tells a viewer of every kind of change, and opens an entry', asyn
     /Bilal removed a receipt.*Lift service/,
     'Bilal attached a receipt',
     /Bilal changed an expense.*Amount 120\.50 → 125\.00.*Member Deleted user → Bilal/,
-    /Bilal added an expense.*Lift service · 5 Jan 2027 · for Deleted user.*−\$120\.50/,
+    /Bilal added an expense.*Lift service · Jan 5, 2027 · for Deleted user.*−\$120\.50/,
     /Amina made you a viewer.*Role Editor → Viewer/,
     'Deleted user joined as a viewer',
     'Bilal joined as an editor',
@@ -80,6 +80,6 @@ test('a line that starts with an Arabic name still reads from the left', async (
   const { fund, owner, admit } = await cedarCourt(signUp);
   await (await admit('عبد الرحمن')).addEntry(fund, { beneficiary: 'صيانة' });
   const row = activityRows(await open(owner, `/fund/${fund.id}/activity`)).first();
-  for (const words of ['added an expense', '5 Jan 2027'])
+  for (const words of ['added an expense', 'Jan 5, 2027'])
     await expect(row.getByText(words)).toHaveCSS('direction', 'ltr');
 });

@@ -1,7 +1,19 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import locales from '../../packages/shared/locales/compiled/permission-prompts.json';
 
-/** Adds to app.json what depends on the build: one that is made for a server opens its invite links. */
-export default function withInviteLinks({ config }: ConfigContext): Partial<ExpoConfig> {
+type Config = Partial<ExpoConfig>;
+
+/** `supportsRTL` is left out: with either value, each start would undo the direction that the user chose. */
+function withLanguages(config: Config): Config {
+  const options = {
+    supportedLocales: ['en', ...Object.keys(locales)],
+    allowDynamicLocaleChangesAndroid: false,
+  };
+  return { ...config, locales, plugins: [...(config.plugins ?? []), ['expo-localization', options]] };
+}
+
+/** A build that is made for a server opens its invite links. */
+function withInviteLinks(config: Config): Config {
   const server = process.env.EXPO_PUBLIC_SERVER_URL;
   if (!server?.startsWith('https://')) return config;
   const host = new URL(server).hostname;
@@ -17,4 +29,9 @@ export default function withInviteLinks({ config }: ConfigContext): Partial<Expo
     // A free Apple account cannot sign an app that has associated domains.
     ios: { ...config.ios, ...(process.env.IOS_APP_ID && { associatedDomains: [`applinks:${host}`] }) },
   };
+}
+
+/** Adds to app.json what depends on the catalogues and on the build. */
+export default function appConfig({ config }: ConfigContext): Config {
+  return withInviteLinks(withLanguages(config));
 }

@@ -10,7 +10,12 @@ const on = (platform) => ({
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+      {
+        presets: ['babel-preset-expo'],
+        // Jest cannot run the `import()` that loads a language.
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'jest', platform },
+      },
     ],
   },
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],

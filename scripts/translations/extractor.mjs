@@ -1,5 +1,6 @@
 // Lingui's own extractor reads its Babel macros, which the server's tools could not run. This one reads plain calls.
 import ts from 'typescript';
+import { permissionPrompts } from './compile.mjs';
 import { namesOf, placeholdersOf } from './placeholders.mjs';
 
 const CALL = /\b(t|msg)\(/;
@@ -17,7 +18,7 @@ function messageOf(call) {
 }
 
 /** @type {import('@lingui/conf').ExtractorType} */
-export const extractor = {
+export const callExtractor = {
   match: (filename) => /\.tsx?$/.test(filename),
   extract(filename, code, onMessage) {
     /** @param {ts.Node} node */
@@ -27,5 +28,13 @@ export const extractor = {
       ts.forEachChild(node, visit);
     }
     if (CALL.test(code)) visit(ts.createSourceFile(filename, code, ts.ScriptTarget.Latest, true));
+  },
+};
+
+/** @type {import('@lingui/conf').ExtractorType} */
+export const promptExtractor = {
+  match: (filename) => filename.endsWith('app.json'),
+  extract(filename, _code, onMessage) {
+    for (const [, id] of permissionPrompts()) onMessage({ id, origin: [filename, 0] });
   },
 };

@@ -3,10 +3,12 @@ import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { LanguageRoot } from '@/components/language/LanguageRoot';
 import { QuestionHost } from '@/components/shell/QuestionHost';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { TapShield } from '@/components/ui';
 import { watchInviteLinks } from '@/context/invite-link';
+import { restoreLanguage } from '@/context/language';
 import { restoreSession, stageOf, useSession } from '@/context/session';
 import { useColors, useScheme } from '@/hooks/screen/theme';
 import { prepareOfflineStart } from '@/lib/platform/start-up';
@@ -25,7 +27,7 @@ export default function Root() {
 
   useEffect(() => watchInviteLinks(), []);
   useEffect(() => {
-    restoreSession().catch(setFailure).finally(SplashScreen.hideAsync);
+    restoreLanguage().then(restoreSession).catch(setFailure).finally(SplashScreen.hideAsync);
   }, []);
   if (failure) throw failure;
   if (stage === 'starting') return null;
@@ -33,20 +35,22 @@ export default function Root() {
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={stage === 'signedIn'}>
-          <Stack.Screen name="(app)" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'signedOut'}>
-          <Stack.Screen name="(auth)" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'settingUp'}>
-          <Stack.Screen name="welcome" />
-        </Stack.Protected>
-      </Stack>
-      <TapShield />
-      <QuestionHost />
-      <ToastHost />
+      <LanguageRoot>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={stage === 'signedIn'}>
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={stage === 'signedOut'}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+          <Stack.Protected guard={stage === 'settingUp'}>
+            <Stack.Screen name="welcome" />
+          </Stack.Protected>
+        </Stack>
+        <TapShield />
+        <QuestionHost />
+        <ToastHost />
+      </LanguageRoot>
     </ThemeProvider>
   );
 }

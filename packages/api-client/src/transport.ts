@@ -1,4 +1,4 @@
-import { SESSION_MODE_HEADER, currentLanguage } from '@fundbook/shared';
+import { SESSION_MODE_HEADER, figureTag, wordsTag } from '@fundbook/shared';
 import axios, {
   AxiosError,
   type AxiosRequestConfig,
@@ -46,8 +46,7 @@ export function createTransport({ origin, usesCookie, onReachable, adapter }: Tr
     ...(adapter && { adapter }),
   });
   http.interceptors.request.use((config) => {
-    const { code, digits } = currentLanguage();
-    config.headers.set('Accept-Language', `${code}-u-nu-${digits}`);
+    config.headers.set('Accept-Language', figureTag(wordsTag()));
     return config;
   });
   http.interceptors.response.use(

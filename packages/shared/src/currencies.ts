@@ -1,4 +1,5 @@
 import { data } from 'currency-codes';
+import { translatedCurrencyNames } from './language';
 
 export interface Currency {
   code: string;
@@ -18,6 +19,12 @@ export const CURRENCIES: Currency[] = data
   .filter(({ code }) => !NOT_MONEY.includes(code))
   .map(({ code, currency, countries }) => ({ code, name: currency, countries }))
   .concat(NEWER);
+
+/** In the reader's language, which may have no name for a rare unit of account. */
+export function currencyName({ code, name }: Currency): string | undefined {
+  const translated = translatedCurrencyNames();
+  return translated ? translated[code] : name;
+}
 
 const CODES = new Set(CURRENCIES.map(({ code }) => code));
 

@@ -1,4 +1,7 @@
-import { isCurrencyCode } from './currencies';
+import { withoutCurrency } from './currency-marks';
+import { msg, t, withWesternDigits, withoutDirectionMarks } from './language';
+import { toAmount } from './money';
+import { displayMoney, writtenPlaces } from './money-display';
 
 /** How the device writes numbers. It settles only what the text leaves open, such as "3.000". */
 export interface Separators {
@@ -8,63 +11,43 @@ export interface Separators {
 
 export type TypedNumber = { ok: true; value: string } | { ok: false; message: string };
 
-/** The code points of zero in Arabic, Persian, Devanagari, Bengali, Gujarati, Tamil, Thai and Burmese. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xae6, 0xbe6, 0xe50, 0x1040];
+export const NOT_A_NUMBER = msg('Enter a number, such as 12.50');
+
 const ARABIC_DECIMAL = '٫';
-/** No cent sign, which would change the amount. */
-const SYMBOL = '[$£-¥֏৳฿₠-⃀]';
-/** A country's letters may come before a symbol ("US$"), but no others: "10k€" and "2M$" are multiples. */
-const CURRENCY_MARK = new RegExp(
-  `(?:US|CA|AU|NZ|HK|SG|MX|NT|CN|JP|^[A-Z]{1,2})?${SYMBOL}|\\b(?:Rp|Rs|RM|kr)\\.?|zł|[A-Z]{3}`,
-  'gi',
-);
+const ARABIC_GROUP = '٬';
+const SIGNED = /^([-−–+]?)\s*(.*)$/s;
 /** Superscripts and fractions, which normalising would turn into plain digits. */
-const NOT_A_DIGIT = /\p{No}/u;
+const NOT_DIGITS = /\p{No}/gu;
 /** Thousands, or the Indian lakhs and crores, with "_" for the separator. */
 const GROUPED = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
-const NOT_A_NUMBER: TypedNumber = { ok: false, message: 'Enter a number, such as 12.50' };
 
-function westernDigit(character: string): string {
-  const code = character.charCodeAt(0);
-  const zero = ZEROS.find((start) => code >= start && code <= start + 9);
-  return zero === undefined ? character : String(code - zero);
-}
-
-function withoutCurrency(text: string): string {
-  return text.replace(CURRENCY_MARK, (mark, at: number) => {
-    const isWord = /^[a-z]{3}$/i.test(mark) && !isCurrencyCode(mark.toUpperCase());
-    const isBetweenDigits = /\d/.test(text.slice(0, at)) && /\d/.test(text.slice(at + mark.length));
-    return isWord || isBetweenDigits ? mark : '';
-  });
+function plainly(typed: string): string {
+  const text = withoutDirectionMarks(typed).replace(NOT_DIGITS, '?').normalize('NFKC');
+  return withWesternDigits(text)
+    .replace(/[\u200b-\u200d]/g, '')
+    .replaceAll('،', ',')
+    .trim();
 }
 
 /** Where the decimal separator is: -1 for a whole number, undefined when it cannot be told. */
-function decimalPosition(text: string, device: Separators): number | undefined {
+function decimalPosition(text: string, device: Separators, hasThreePlaces: boolean): number | undefined {
   if (text.includes(ARABIC_DECIMAL)) return text.indexOf(ARABIC_DECIMAL);
+  const [, lone] = /^[1-9]\d{0,2}([.,٬])\d{3}$/.exec(text) ?? [];
+  if (lone && lone !== device.decimal)
+    return !hasThreePlaces && [device.group, ARABIC_GROUP].includes(lone) ? -1 : undefined;
   const last = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
-  const mark = text.charAt(last);
-  if (last < 0 || text.indexOf(mark) < last) return -1;
-  const couldBeThousands = /^[1-9]\d{0,2}[.,]\d{3}$/.test(text);
-  if (!couldBeThousands || mark === device.decimal) return last;
-  return mark === device.group ? -1 : undefined;
+  return text.indexOf(text.charAt(last)) < last ? -1 : last;
 }
 
-/** Turns a number as people type it into a plain decimal. Range and places are the schema's to judge. */
-export function readTypedNumber(typed: string, device: Separators): TypedNumber {
-  if (NOT_A_DIGIT.test(typed)) return NOT_A_NUMBER;
-  const plain = [...typed.normalize('NFKC')]
-    .map(westernDigit)
-    .join('')
-    .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace('،', ',');
-  const [, sign = '', text = ''] = /^([-−–+]?)\s*(.*)$/s.exec(withoutCurrency(plain).trim()) ?? [];
-
-  const point = decimalPosition(text, device);
+function readFigure(plain: string, device: Separators, hasThreePlaces: boolean): TypedNumber {
+  const [, sign = '', text = ''] = SIGNED.exec(plain.trim()) ?? [];
+  const point = decimalPosition(text, device, hasThreePlaces);
   if (point === undefined) {
-    const [whole, rest] = text.split(/[.,]/);
+    const [whole = '', rest = ''] = text.split(/\D/);
+    const [large, small] = [whole + rest, whole + device.decimal + rest.replace(/0$/, '')];
     return {
       ok: false,
-      message: `"${text}" could mean two numbers. Write ${whole}${rest} or ${whole}${device.decimal}${rest}`,
+      message: t('"{text}" could mean two numbers. Write {large} or {small}', { text, large, small }),
     };
   }
   const integer = point < 0 ? text : text.slice(0, point);
@@ -73,8 +56,35 @@ export function readTypedNumber(typed: string, device: Separators): TypedNumber 
   const grouped = groupMark ? integer.replaceAll(groupMark, '_') : integer;
   const fraction = point < 0 ? '' : text.slice(point + 1);
   const isWellFormed = /^\d*$/.test(fraction) && (/^\d*$/.test(grouped) || GROUPED.test(grouped));
-  if (!isWellFormed || grouped + fraction === '' || text.includes('_')) return NOT_A_NUMBER;
+  if (!isWellFormed || grouped + fraction === '' || text.includes('_'))
+    return { ok: false, message: NOT_A_NUMBER() };
 
   const whole = grouped.replaceAll('_', '') || '0';
   return { ok: true, value: `${sign && sign !== '+' ? '-' : ''}${whole}${fraction && `.${fraction}`}` };
+}
+
+/** The amount that the app shows as exactly this text, with its currency. */
+function amountShownAs(plain: string, currency: string): bigint | undefined {
+  const digits = /^\d{1,18}$/.exec(plain.replace(/\D/g, ''))?.[0];
+  const candidates = digits ? [BigInt(digits), BigInt(digits) * 100n] : [];
+  return candidates.find((value) => plainly(displayMoney(value, { currency })) === plain);
+}
+
+/** Turns money as people type it into a plain decimal. Range and places are the schema's to judge. */
+export function readTypedNumber(typed: string, device: Separators, currency?: string): TypedNumber {
+  const [, sign = '', plain = ''] = SIGNED.exec(plainly(typed)) ?? [];
+  const shown = currency && amountShownAs(plain, currency);
+  const hasThreePlaces = currency ? writtenPlaces(currency) === 3 : false;
+  const number = readFigure(
+    sign + (shown ? toAmount(shown) : withoutCurrency(plain, currency)),
+    device,
+    hasThreePlaces,
+  );
+  // Dinars are written "12.500", and a last zero loses nothing.
+  return number.ok && hasThreePlaces ? { ok: true, value: number.value.replace(/(\.\d\d)0$/, '$1') } : number;
+}
+
+/** A quantity has no currency and up to three decimals, so "1,250" is never taken for thousands. */
+export function readTypedQuantity(typed: string, device: Separators): TypedNumber {
+  return readFigure(plainly(typed), device, true);
 }

@@ -9,7 +9,7 @@ const onChange = jest.fn();
 function openPicker() {
   onChange.mockClear();
   render(<DateField label="Date" value="2020-03-15" onChange={onChange} />);
-  fireEvent.press(screen.getByRole('button', { name: 'Date: 15 Mar 2020' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Date: Mar 15, 2020' }));
 }
 
 const SHOWN = new Date(2020, 2, 15, 12).getTime();

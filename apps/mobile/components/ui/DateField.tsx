@@ -1,4 +1,4 @@
-import { LIMITS, localDateOf, localDayOf, type Day } from '@fundbook/shared';
+import { LIMITS, currentLanguage, localDateOf, localDayOf, t, wordsTag, type Day } from '@fundbook/shared';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -43,17 +43,18 @@ export function DateField({ value, onChange, ...field }: DateFieldProps) {
 
   return (
     <>
-      <SelectField {...field} value={value ? relativeDayText(value, today) : 'Any'} onPress={open} />
+      <SelectField {...field} value={value ? relativeDayText(value, today) : t('Any|date')} onPress={open} />
       {isOpen && (
         <Sheet title={field.label} onClose={() => setIsOpen(false)}>
           <DateTimePicker
             {...picker}
             display="inline"
+            locale={`${wordsTag()}@calendar=gregorian;numbers=${currentLanguage().digits}`}
             themeVariant={scheme}
             accentColor={colors.link}
             style={{ alignSelf: 'center' }}
           />
-          <Button label="Done" onPress={done} />
+          <Button label={t('Done')} onPress={done} />
         </Sheet>
       )}
     </>

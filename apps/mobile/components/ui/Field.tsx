@@ -1,3 +1,4 @@
+import { isRightToLeft } from '@fundbook/shared';
 import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
@@ -59,6 +60,7 @@ export function Input({ label, hideLabel, hint, error, end, beside, style, ...pr
             style={[
               styles.box,
               styles.text,
+              isRightToLeft() && styles.fromRight,
               props.multiline && styles.tall,
               props.readOnly && styles.locked,
               error && styles.wrong,
@@ -146,6 +148,8 @@ const useFieldStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   text: { ...TYPE.input, color: colors.text, outlineColor: colors.link },
+  // Unlike a Text's, an input's sides are never swapped.
+  fromRight: { textAlign: 'right' },
   tall: { minHeight: 76, textAlignVertical: 'top' },
   locked: { backgroundColor: colors.divider },
   wrong: { borderColor: colors.expense, outlineColor: colors.expense },

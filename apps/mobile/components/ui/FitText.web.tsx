@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
+import { sideOf } from '@/lib/i18n/layout-direction';
 import type { FitTextProps } from './FitText';
 import { Text } from './Text';
 
@@ -29,7 +30,7 @@ export function FitText({ atEnd, style, ...props }: FitTextProps) {
   }, []);
   return (
     <View ref={ref} style={[styles.frame, atEnd && styles.atEnd]}>
-      <Text {...props} style={[style, styles.line, atEnd && styles.fromEnd]} />
+      <Text {...props} style={[style, styles.line, styles[sideOf(atEnd ? 'end' : 'start')]]} />
     </View>
   );
 }
@@ -37,6 +38,7 @@ export function FitText({ atEnd, style, ...props }: FitTextProps) {
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
   atEnd: { justifyContent: 'flex-end' },
-  line: { flexShrink: 0, whiteSpace: 'pre', transformOrigin: 'left' } as TextStyle,
-  fromEnd: { transformOrigin: 'right' },
+  line: { flexShrink: 0, whiteSpace: 'pre' } as TextStyle,
+  left: { transformOrigin: 'left' },
+  right: { transformOrigin: 'right' },
 });

@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, type Notice } from '@/constants/theme';
@@ -56,7 +57,7 @@ export function Failure({ message }: { message: string | null }) {
 /** Says why a form's button is disabled. */
 export function OfflineNote() {
   return useIsOnline() ? null : (
-    <Banner tone="warning" icon="plug" message="You are offline. This needs a connection." />
+    <Banner tone="warning" icon="plug" message={t('You are offline. This needs a connection.')} />
   );
 }
 

@@ -1,4 +1,4 @@
-import { searchable } from '@fundbook/shared';
+import { searchable, t } from '@fundbook/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
@@ -12,8 +12,8 @@ import { Text } from './Text';
 const SEARCH_FROM = 12;
 
 interface PickerProps<T> {
-  /** `keywords` are searched but not shown. */
-  options: (Option<T> & { keywords?: string })[];
+  /** `keywords` are searched but not shown. An option comes first when one of its `names` is typed whole. */
+  options: (Option<T> & { keywords?: string; names?: string[] })[];
   value: T;
   onChange(value: T): void;
 }
@@ -31,11 +31,14 @@ export function PickerSheet<T>({
   const matches = options.filter(({ label, detail = '', keywords = '' }) =>
     searchable(`${label} ${detail} ${keywords}`).includes(query),
   );
+  const rankOf = ({ names = [] }: { names?: string[] }) =>
+    query && names.map(searchable).includes(query) ? 0 : 1;
+  matches.sort((a, b) => rankOf(a) - rankOf(b));
   const search = options.length >= SEARCH_FROM && (
     <Input
-      label="Search"
+      label={t('Search')}
       hideLabel
-      placeholder="Search"
+      placeholder={t('Search')}
       autoCorrect={false}
       value={typed}
       onChangeText={setTyped}
@@ -62,7 +65,7 @@ export function PickerSheet<T>({
       </View>
       {matches.length === 0 && (
         <Text tone="muted" centred style={{ padding: SPACE.wide }}>
-          Nothing matches. Try other words.
+          {t('Nothing matches. Try other words.')}
         </Text>
       )}
     </Sheet>
@@ -79,7 +82,7 @@ export function PickerField<T>({
   const chosen = options.find((option) => option.value === value);
   return (
     <>
-      <SelectField {...field} value={chosen?.label ?? 'Choose'} onPress={() => setIsOpen(true)} />
+      <SelectField {...field} value={chosen?.label ?? t('Choose')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <PickerSheet title={field.label} {...{ options, value, onChange }} onClose={() => setIsOpen(false)} />
       )}

@@ -5,6 +5,7 @@ import {
   monthOf,
   rangeInOrder,
   shiftMonth,
+  t,
   type Day,
   type DayRange,
 } from '@fundbook/shared';
@@ -19,7 +20,7 @@ import { Sheet } from './Sheet';
 
 const rangeSchema = z.object(dayRangeFields).check(rangeInOrder);
 
-function rangePresets(today: Day) {
+function rangePresets(today: Day): Record<string, DayRange> {
   const months = (first: string, last = first): DayRange => ({
     from: firstDayOf(first),
     to: lastDayOf(last),
@@ -27,11 +28,11 @@ function rangePresets(today: Day) {
   const year = (number: number) => months(`${number}-01`, `${number}-12`);
   const thisYear = Number(today.slice(0, 4));
   return {
-    'This month': months(monthOf(today)),
-    'Last month': months(shiftMonth(monthOf(today), -1)),
-    'This year': year(thisYear),
-    'Last year': year(thisYear - 1),
-    'All time': {} as DayRange,
+    [t('This month')]: months(monthOf(today)),
+    [t('Last month')]: months(shiftMonth(monthOf(today), -1)),
+    [t('This year')]: year(thisYear),
+    [t('Last year')]: year(thisYear - 1),
+    [t('All time')]: {},
   };
 }
 
@@ -53,7 +54,7 @@ export function RangeSheet({
   onClose(): void;
 }) {
   const today = useToday();
-  const presets: Record<string, DayRange> = rangePresets(today);
+  const presets = rangePresets(today);
   const [range, setRange] = useState(value);
   const [errors, setErrors] = useState<{ from?: string[]; to?: string[] }>({});
 
@@ -65,26 +66,26 @@ export function RangeSheet({
   }
 
   return (
-    <Sheet title="Dates" onClose={onClose}>
+    <Sheet title={t('Dates')} onClose={onClose}>
       <Chips
-        label="Presets"
+        label={t('Presets')}
         options={Object.keys(presets).map((name) => ({ value: name, label: name }))}
         value={rangeName(value, today)}
         onChange={(name) => choose(presets[name])}
       />
       <DateField
-        label="From"
+        label={t('From')}
         value={range.from ?? ''}
         error={errors.from?.[0]}
         onChange={(day) => setRange({ ...range, from: day || undefined })}
       />
       <DateField
-        label="To"
+        label={t('To')}
         value={range.to ?? ''}
         error={errors.to?.[0]}
         onChange={(day) => setRange({ ...range, to: day || undefined })}
       />
-      <Button label="Apply" onPress={() => choose(range)} />
+      <Button label={t('Apply')} onPress={() => choose(range)} />
     </Sheet>
   );
 }

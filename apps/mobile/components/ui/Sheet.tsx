@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -64,7 +65,7 @@ export function Sheet({ title, onClose, top, flush, children }: SheetProps) {
             <Text variant="sheetTitle" role="heading" aria-level={2} style={styles.title}>
               {title}
             </Text>
-            <IconButton label="Close" icon="close" tone="muted" onPress={onClose} />
+            <IconButton label={t('Close')} icon="close" tone="muted" onPress={onClose} />
           </Inline>
           {top && <View style={styles.top}>{top}</View>}
           <FieldScroller contentContainerStyle={!flush && styles.content}>{children}</FieldScroller>

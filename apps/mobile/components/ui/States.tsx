@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -35,7 +36,7 @@ const ROWS = [56, 56, 56];
 export function Loading({ heights = ROWS }: { heights?: number[] }) {
   const styles = useStyles();
   return (
-    <Column role="progressbar" aria-label="Loading">
+    <Column role="progressbar" aria-label={t('Loading')}>
       {heights.map((height, index) => (
         <View key={index} style={[styles.block, { height }]} />
       ))}
@@ -52,7 +53,7 @@ export interface Read<T> {
 export function ReadFailure({ read }: { read: Read<unknown> }) {
   return (
     <Banner tone="error" message={messageOf(read.error)}>
-      <Button kind="secondary" label="Retry" onPress={read.refetch} />
+      <Button kind="secondary" label={t('Retry')} onPress={read.refetch} />
     </Banner>
   );
 }

@@ -1,6 +1,8 @@
+import { isRightToLeft } from '@fundbook/shared';
 import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
 import { TYPE, type Colors, type Notice } from '@/constants/theme';
 import { useColors } from '@/hooks/screen/theme';
+import { sideOf } from '@/lib/i18n/layout-direction';
 
 export type Tone = 'text' | 'secondary' | 'muted' | 'link' | 'income' | 'expense' | 'onFill' | Notice;
 
@@ -23,10 +25,23 @@ export function Text({ variant = 'body', tone, centred, style, ...props }: TextP
   return (
     <NativeText
       {...props}
-      style={[styles[variant], centred ? styles.centred : styles.start, { color }, style]}
+      style={[
+        styles[variant],
+        centred ? styles.centred : styles[sideOf('start')],
+        isRightToLeft() && styles.joined,
+        { color },
+        style,
+      ]}
     />
   );
 }
 
-// React Native's "left" is the layout's start. Without it, Arabic text would align itself to the far end.
-const styles = StyleSheet.create({ ...TYPE, start: { textAlign: 'left' }, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  // Without a side, text in the other direction would align itself to the far end.
+  left: { textAlign: 'left' },
+  right: { textAlign: 'right' },
+  centred: { textAlign: 'center' },
+  // Spacing would pull Arabic's joined letters apart.
+  joined: { letterSpacing: 0 },
+});

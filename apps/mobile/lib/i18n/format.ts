@@ -1,15 +1,21 @@
 import {
+  calendarText,
+  currentLanguage,
+  dateText,
+  dayText,
   displayMoney,
-  localDateOf,
+  firstDayOf,
+  isolated,
+  localDayOf,
   shiftDay,
+  t,
   toHundredths,
   type Day,
-  type DayRange,
   type Hundredths,
   type Month,
 } from '@fundbook/shared';
-import { format } from 'date-fns/format';
-import { LOCALE } from './locale';
+
+export { dayText, monthText, rangeText } from '@fundbook/shared';
 
 /** A decimal string from the API, or hundredths. */
 export type MoneyValue = string | Hundredths;
@@ -18,29 +24,36 @@ export const hundredthsOf = (value: MoneyValue): Hundredths =>
   typeof value === 'string' ? toHundredths(value) : value;
 
 export function moneyText(value: MoneyValue, currency?: string, { signed = false } = {}): string {
-  return displayMoney(hundredthsOf(value), { locale: LOCALE, currency, signed });
+  return displayMoney(hundredthsOf(value), { currency, signed });
 }
 
-export const dayText = (day: Day) => format(localDateOf(day), 'd MMM yyyy');
-export const shortDayText = (day: Day) => format(localDateOf(day), 'd MMM');
-export const monthText = (month: Month) => format(localDateOf(month), 'MMMM yyyy');
-export const shortMonthText = (month: Month) => format(localDateOf(month), 'MMM');
-export const instantText = (instant: string) => format(new Date(instant), 'd MMM yyyy, HH:mm');
+/** Without the year, unless it is another one. */
+export function shortDayText(day: Day, today: Day = localDayOf(new Date())): string {
+  return day.slice(0, 4) === today.slice(0, 4)
+    ? calendarText(day, { day: 'numeric', month: 'short' })
+    : dayText(day);
+}
+
+export const shortMonthText = (month: Month) => calendarText(firstDayOf(month), { month: 'short' });
+
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+
+export const timeText = (instant: string) => dateText(new Date(instant), TIME);
+export const instantText = (instant: string) =>
+  dateText(new Date(instant), { day: 'numeric', month: 'short', year: 'numeric', ...TIME });
 
 export function relativeDayText(day: Day, today: Day): string {
-  if (day === today) return 'Today';
-  return day === shiftDay(today, -1) ? 'Yesterday' : dayText(day);
+  if (day === today) return t('Today');
+  return day === shiftDay(today, -1) ? t('Yesterday') : dayText(day);
 }
 
-export function rangeText({ from, to }: DayRange): string {
-  if (from && to) return `${dayText(from)} – ${dayText(to)}`;
-  if (from) return `From ${dayText(from)}`;
-  return to ? `Until ${dayText(to)}` : 'All time';
+/** Joins the parts that exist into one grey line. Beside Arabic-Indic digits, a dot would read as their zero. */
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  return parts
+    .flatMap((part) => (part ? isolated(part) : []))
+    .join(currentLanguage().digits === 'arab' ? ' – ' : ' · ');
 }
-
-/** Joins the parts that exist into one grey line. */
-export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');
 
 export function messageOf(error: unknown): string {
-  return error instanceof Error && error.message ? error.message : 'Something went wrong. Try again.';
+  return error instanceof Error && error.message ? error.message : t('Something went wrong. Try again.');
 }

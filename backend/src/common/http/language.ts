@@ -1,4 +1,4 @@
-import { ENGLISH, firstKnownTag, languageCodeOf, type Language } from '@fundbook/shared';
+import { ENGLISH, firstKnownTag, languageCodeOf, tagInRegion, type Language } from '@fundbook/shared';
 import Negotiator from 'negotiator';
 import type { IncomingHttpHeaders } from 'node:http';
 
@@ -7,5 +7,5 @@ export function languageOf(request: { headers: IncomingHttpHeaders }): Language 
   const tag = firstKnownTag(new Negotiator(request).languages());
   if (!tag) return ENGLISH;
   const code = languageCodeOf(tag);
-  return { code, locale: code, digits: /-nu-arab\b/i.test(tag) ? 'arab' : 'latn' };
+  return { code, locale: tagInRegion(code, tag), digits: /-nu-arab\b/i.test(tag) ? 'arab' : 'latn' };
 }

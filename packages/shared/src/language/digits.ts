@@ -12,15 +12,14 @@ export function withWesternDigits(text: string): string {
   });
 }
 
-/** Asks Intl for Western digits. Hermes on iOS ignores that, so its answer still goes through `inChosenDigits`. */
-export const westernTag = (locale: string): string => `${locale.split('-u-')[0]}-u-nu-latn`;
+/** Asks Intl for the reader's digits. Hermes on iOS ignores that, so its answer still goes through `inChosenDigits`. */
+export const figureTag = (locale: string): string =>
+  `${locale.split('-u-')[0]}-u-nu-${currentLanguage().digits}`;
 
 /** Rewrites the figures in a text of our own, never a user's, with the reader's digits. */
 export function inChosenDigits(text: string): string {
-  const western = withWesternDigits(text).replaceAll('٬', ',').replaceAll('٫', '.');
-  if (currentLanguage().digits === 'latn') return western;
-  return western
-    .replace(/(\d),(?=\d)/g, '$1٬')
-    .replace(/(\d)\.(?=\d)/g, '$1٫')
-    .replace(/\d/g, (digit) => ARABIC_INDIC.charAt(Number(digit)));
+  const western = withWesternDigits(text);
+  return currentLanguage().digits === 'latn'
+    ? western.replaceAll('٬', ',').replaceAll('٫', '.')
+    : western.replace(/\d/g, (digit) => ARABIC_INDIC.charAt(Number(digit)));
 }

@@ -19,5 +19,9 @@ export const isolated = (text: string): string => enclosed(text, '\u2068');
 /** For what reads from the left in any language: a signed figure, a code, an address. */
 export const leftToRight = (text: string): string => enclosed(text, '\u2066');
 
+/** Keeps a right-to-left sentence that opens with a Latin word, such as "Fundbook", from running the other way. */
+export const inOwnDirection = (sentence: string): string =>
+  isRightToLeft() && /^\P{L}*[a-z]/iu.test(sentence) ? `\u200f${sentence}` : sentence;
+
 export const withoutDirectionMarks = (text: string): string =>
   text.replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '');

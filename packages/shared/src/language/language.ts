@@ -8,7 +8,7 @@ export type Digits = (typeof DIGIT_STYLES)[number];
 export interface Language {
   /** `en`, or the name of a catalogue. */
   code: string;
-  /** The tag whose conventions numbers follow, such as `ar-KW`. */
+  /** The tag whose conventions numbers and sorting follow, such as `ar-KW`. */
   locale: string;
   digits: Digits;
 }
@@ -28,9 +28,18 @@ export function firstKnownTag(tags: string[]): string | undefined {
   return tags.find((tag) => LANGUAGE_NAMES.has(languageCodeOf(tag)));
 }
 
+/** A language as it is written in another tag's region: `en` and `de-DE` give `en-DE`. */
+export function tagInRegion(code: string, tag: string): string {
+  const [, region] = /^[a-z]+(?:-[a-z]{4})?-([a-z]{2})\b/i.exec(tag) ?? [];
+  return region ? `${code}-${region.toUpperCase()}` : code;
+}
+
 let current = ENGLISH;
 
 export const currentLanguage = (): Language => current;
+
+/** The tag for whatever has words in it, such as a date. The locale itself may be of a language that we lack. */
+export const wordsTag = (): string => tagInRegion(current.code, current.locale);
 
 /** For the app, which has one reader. The server has many, and uses `inLanguage`. */
 export function setLanguage(language: Language): void {

@@ -1,9 +1,9 @@
 import { setupI18n, type Messages } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { CATALOGUES } from '../../locales/compiled';
-import { inChosenDigits, westernTag } from './digits';
-import { isolated } from './direction';
-import { currentLanguage } from './language';
+import { figureTag, inChosenDigits } from './digits';
+import { inOwnDirection, isolated } from './direction';
+import { currentLanguage, wordsTag } from './language';
 
 /** A message that is not in words yet. Calling it answers it in the language of that moment. */
 export type Phrase = () => string;
@@ -11,13 +11,20 @@ export type Phrase = () => string;
 type Values = Record<string, string | number | Phrase>;
 
 const catalogues = new Map<string, Messages>();
+const currencyNames = new Map<string, Record<string, string>>();
 const lingui = setupI18n().setMessagesCompiler(compileMessage);
 
 /** English is in the source, and needs no loading. */
 export async function loadCatalogue(code: string): Promise<void> {
   const catalogue = CATALOGUES.find((known) => known.code === code);
-  if (catalogue) catalogues.set(code, (await catalogue.load()).messages);
+  if (!catalogue) return;
+  const loaded = await catalogue.load();
+  catalogues.set(code, loaded.messages);
+  currencyNames.set(code, loaded.currencyNames);
 }
+
+/** By currency code, unless the language is English. They come with the catalogue, as Hermes has no `Intl.DisplayNames`. */
+export const translatedCurrencyNames = () => currencyNames.get(currentLanguage().code);
 
 /** The catalogue in use, in which a message that has no translation stands for itself. */
 function catalogueWith(message: string): Messages {
@@ -37,20 +44,19 @@ const SLOTS = /[\ue000-\ue0ff]/g;
  * What follows a "|" in it is never shown: it tells two meanings of the same English apart.
  */
 export function t(message: string, values: Values = {}): string {
-  const { code, locale } = currentLanguage();
   const texts: string[] = [];
   const slotted = Object.entries(values).map(([name, value]) => {
     if (typeof value === 'number') return [name, value];
     texts.push(isolated(typeof value === 'string' ? value : value()));
     return [name, String.fromCharCode(FIRST_SLOT + texts.length - 1)];
   });
-  // Lingui takes plural rules from the same tag as figures, so a tag of another language will not do.
-  const locales = westernTag(locale.startsWith(code) ? locale : code);
-  lingui.loadAndActivate({ locale: code, locales, messages: catalogueWith(message) });
-  return inChosenDigits(lingui._(message, Object.fromEntries(slotted))).replace(
-    SLOTS,
-    (slot) => texts[slot.charCodeAt(0) - FIRST_SLOT] ?? slot,
-  );
+  lingui.loadAndActivate({
+    locale: currentLanguage().code,
+    locales: figureTag(wordsTag()),
+    messages: catalogueWith(message),
+  });
+  const worded = inOwnDirection(inChosenDigits(lingui._(message, Object.fromEntries(slotted))));
+  return worded.replace(SLOTS, (slot) => texts[slot.charCodeAt(0) - FIRST_SLOT] ?? slot);
 }
 
 /** `t` for later: in a constant, a schema or a refusal, which are made before their reader is known. */

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import { isCurrencyCode } from '../currencies';
 import { PLAIN_DECIMAL, decimalPlaces, fromScaled, magnitude, toScaled } from '../decimal';
+import { msg, t, type Phrase } from '../language';
 import { LIMITS } from '../limits';
 import { PLACES } from '../money';
 import { displayMoney } from '../money-display';
+import { NOT_A_NUMBER } from '../typed-number';
 
 /** Control characters other than tabs and line breaks, and halves of a surrogate pair. */
 const UNSTORABLE =
@@ -12,23 +14,27 @@ const UNSTORABLE =
 
 const characters = (text: string): number => [...text].length;
 
+const REQUIRED = { error: msg('Required') };
+
 /** Text taken exactly as given, with its length counted in characters. */
-export function exactTextField(least: number, most: number, base = z.string('Required')) {
+export function exactTextField(least: number, most: number, base = z.string(REQUIRED)) {
   return base
     .refine((text) => !UNSTORABLE.test(text), {
-      error: 'Holds a character that cannot be stored',
+      error: msg('Holds a character that cannot be stored'),
       abort: true,
     })
     .refine(
       (text) => characters(text) >= least,
-      least === 1 ? 'Required' : `Use at least ${least} characters`,
+      least === 1 ? REQUIRED : { error: msg('Use at least {least, number} characters', { least }) },
     )
-    .refine((text) => characters(text) <= most, `Use at most ${most.toLocaleString('en')} characters`)
+    .refine((text) => characters(text) <= most, {
+      error: msg('Use at most {most, number} characters', { most }),
+    })
     .meta({ minLength: least, maxLength: most });
 }
 
 export const textField = (least: number, most: number) =>
-  exactTextField(least, most, z.string('Required').trim());
+  exactTextField(least, most, z.string(REQUIRED).trim());
 
 /** Text that may be left out. Blank counts as null, which clears it. */
 export function optionalTextField(most: number) {
@@ -43,23 +49,22 @@ export const idField = textField(1, 64);
 export const idParams = z.object({ id: idField });
 
 export const dayField = z.iso
-  .date({ error: 'Enter a date as YYYY-MM-DD', abort: true })
-  .refine(
-    (day) => day >= LIMITS.firstDay && day <= LIMITS.lastDay,
-    `Choose a date from ${LIMITS.firstDay} to ${LIMITS.lastDay}`,
-  );
+  .date({ error: msg('Enter a date as YYYY-MM-DD'), abort: true })
+  .refine((day) => day >= LIMITS.firstDay && day <= LIMITS.lastDay, {
+    error: msg('Choose a date from {first} to {last}', { first: LIMITS.firstDay, last: LIMITS.lastDay }),
+  });
 
 export const currencyField = z
-  .string('Choose a currency')
+  .string({ error: msg('Choose a currency') })
   .trim()
   .toUpperCase()
-  .refine(isCurrencyCode, 'Choose an ISO 4217 currency, such as USD');
+  .refine(isCurrencyCode, { error: msg('Choose an ISO 4217 currency, such as USD') });
 
 export function choiceField<const T extends readonly string[]>(choices: T) {
-  return z.enum(choices, `Choose one of: ${choices.join(', ')}`);
+  return z.enum(choices, { error: msg('Choose one of: {choices}', { choices: choices.join(', ') }) });
 }
 
-export const flagField = z.stringbool('Use true or false');
+export const flagField = z.stringbool({ error: msg('Use true or false') });
 
 interface DecimalRule {
   places: number;
@@ -69,25 +74,26 @@ interface DecimalRule {
 
 /** A double holds any decimal of this many digits, so a JSON number that short is what was written. */
 const EXACT_DIGITS = 15;
-export const TOO_LARGE = `Must be at most ${displayMoney(LIMITS.amount, { locale: 'en' })}`;
+export const OVER_THE_LIMIT = msg('Must be at most {most}', { most: () => displayMoney(LIMITS.amount) });
+export const TOO_LARGE = OVER_THE_LIMIT();
 
-function decimalProblem(input: string | number, rule: DecimalRule): string | undefined {
+function decimalProblem(input: string | number, rule: DecimalRule): Phrase | undefined {
   const text = String(input);
-  if (!PLAIN_DECIMAL.test(text)) return 'Enter a number, such as 12.50';
-  if (decimalPlaces(text) > rule.places) return `Use at most ${rule.places} decimals`;
-  if (text.length > 64) return TOO_LARGE;
+  if (!PLAIN_DECIMAL.test(text)) return NOT_A_NUMBER;
+  if (decimalPlaces(text) > rule.places) return msg('Use at most {places} decimals', { places: rule.places });
+  if (text.length > 64) return OVER_THE_LIMIT;
   const units = toScaled(text, rule.places);
-  if (units <= 0n && !rule.mayBeNegative) return 'Must be more than 0';
-  if (magnitude(units) / 10n ** BigInt(rule.places - PLACES.amount) > LIMITS.amount) return TOO_LARGE;
+  if (units <= 0n && !rule.mayBeNegative) return msg('Must be more than 0');
+  if (magnitude(units) / 10n ** BigInt(rule.places - PLACES.amount) > LIMITS.amount) return OVER_THE_LIMIT;
   const isRounded = typeof input === 'number' && text.replace(/\D/g, '').length > EXACT_DIGITS;
-  return isRounded ? 'Send a number this long as a string' : undefined;
+  return isRounded ? msg('Send a number this long as a string') : undefined;
 }
 
 function decimalField(rule: DecimalRule) {
-  return z.union([z.string(), z.number()], 'Enter a number, such as 12.50').transform((input, context) => {
+  return z.union([z.string(), z.number()], { error: NOT_A_NUMBER }).transform((input, context) => {
     const problem = decimalProblem(input, rule);
     if (!problem) return fromScaled(toScaled(String(input), rule.places), rule.places, rule.leastPlaces);
-    context.addIssue(problem);
+    context.addIssue(problem());
     return z.NEVER;
   });
 }
@@ -102,7 +108,12 @@ export const flowSchema = z.object({ income: moneySchema, expense: moneySchema, 
 
 /** A whole number in a query string. */
 export function wholeNumberField(least: number, most = Number.MAX_SAFE_INTEGER) {
-  const message = `Enter a whole number from ${least}${most < Number.MAX_SAFE_INTEGER ? ` to ${most}` : ''}`;
+  const message = {
+    error: () =>
+      most < Number.MAX_SAFE_INTEGER
+        ? t('Enter a whole number from {least} to {most}', { least, most })
+        : t('Enter a whole number from {least}', { least }),
+  };
   return z.coerce.number<number>(message).int(message).min(least, message).max(most, message);
 }
 
@@ -128,6 +139,6 @@ export const rangeInOrder = z.refine<{ from?: string; to?: string }>(
   ({ from, to }) => !from || !to || from <= to,
   {
     path: ['to'],
-    error: 'The end date is before the start date',
+    error: msg('The end date is before the start date'),
   },
 );
