@@ -1,3 +1,4 @@
+import { msg, type Phrase } from '@fundbook/shared';
 import { normalizeIP } from '@fastify/rate-limit';
 import { sql } from 'kysely';
 import { createHmac } from 'node:crypto';
@@ -10,14 +11,31 @@ export interface Allowance {
   name: string;
   most: number;
   minutes: number;
+  refusal(limit: Phrase): Phrase;
 }
 
-const guesses = (name: string): Allowance => ({ name, most: 10, minutes: 15 });
+const guesses = (name: string, refusal: Allowance['refusal']): Allowance => ({
+  name,
+  most: 10,
+  minutes: 15,
+  refusal,
+});
 
-export const PASSWORD_GUESSES = guesses('wrong passwords');
-export const RECOVERY_GUESSES = guesses('wrong recovery codes');
-export const INVITE_GUESSES = guesses('wrong invite codes');
-export const SIGN_UPS: Allowance = { name: 'sign-ups from this address', most: 200, minutes: 60 };
+export const PASSWORD_GUESSES = guesses('wrong passwords', (limit) =>
+  msg('Too many wrong passwords: {limit}', { limit }),
+);
+export const RECOVERY_GUESSES = guesses('wrong recovery codes', (limit) =>
+  msg('Too many wrong recovery codes: {limit}', { limit }),
+);
+export const INVITE_GUESSES = guesses('wrong invite codes', (limit) =>
+  msg('Too many wrong invite codes: {limit}', { limit }),
+);
+export const SIGN_UPS: Allowance = {
+  name: 'sign-ups from this address',
+  most: 200,
+  minutes: 60,
+  refusal: (limit) => msg('Too many sign-ups from this address: {limit}', { limit }),
+};
 
 /** Keyed, so that the table holds no identifier and no address. */
 const disguised = ({ signingKey }: Visitor, ...subject: string[]) =>
@@ -36,13 +54,14 @@ export async function forgetAttempts(tx: Writer, visitor: Visitor, { name }: All
     .execute();
 }
 
-function tooMany({ name, most, minutes }: Allowance, waitMs: number): Refusal {
+function tooMany({ most, minutes, refusal }: Allowance, waitMs: number): Refusal {
   const retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
-  return new Refusal(
-    'rate_limited',
-    `Too many ${name}: the limit is ${most} in ${minutes} minutes. Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`,
-    { retryAfterSeconds },
-  );
+  const limit = msg('the limit is {most} in {minutes} minutes. Try again in {wait} min.', {
+    most,
+    minutes,
+    wait: Math.ceil(retryAfterSeconds / 60),
+  });
+  return new Refusal('rate_limited', refusal(limit), { retryAfterSeconds });
 }
 
 /** Counts one attempt in the database, which all processes share, and refuses it past the allowance. */

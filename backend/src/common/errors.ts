@@ -27,7 +27,7 @@ export class Refusal extends Error {
   }
 }
 
-const NOT_FOUND: Record<string, Phrase> = {
+const NOT_FOUND = {
   address: msg('This address was not found.'),
   category: msg('This category was not found.'),
   conversation: msg('This conversation was not found.'),
@@ -37,13 +37,15 @@ const NOT_FOUND: Record<string, Phrase> = {
   invite: msg('This invite was not found.'),
   listing: msg('This listing was not found.'),
   member: msg('This member was not found.'),
+  message: msg('This message was not found.'),
   person: msg('This person was not found.'),
   receipt: msg('This receipt was not found.'),
   route: msg('This route was not found.'),
 };
 
-export const notFound = (thing: string) =>
-  new Refusal('not_found', NOT_FOUND[thing] ?? `This ${thing} was not found.`);
+export type Findable = keyof typeof NOT_FOUND;
+
+export const notFound = (thing: Findable) => new Refusal('not_found', NOT_FOUND[thing]);
 
 export const denied = (denial: Denial) => new Refusal(denial.code, () => denial.message);
 

@@ -1,4 +1,4 @@
-import type { Page } from '@fundbook/shared';
+import { msg, type Page } from '@fundbook/shared';
 import * as z from 'zod';
 import { invalidField } from './errors';
 
@@ -12,7 +12,7 @@ export function readCursor<T>(cursor: string | undefined, shape: z.ZodType<T>): 
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw invalidField('cursor', 'This cursor is not from this list');
+    throw invalidField('cursor', msg('This cursor is not from this list'));
   }
 }
 

@@ -1,3 +1,4 @@
+import { msg } from '@fundbook/shared';
 import { DAY_MS, instantFrom } from './clock';
 import type { Reader, Writer } from './database/database';
 import { Refusal } from './errors';
@@ -7,7 +8,7 @@ import type { KeyedRequest, Visitor } from './services';
 const KEPT_MS = 7 * DAY_MS;
 
 export const keyInUse = () =>
-  new Refusal('taken', 'This Idempotency-Key was already used for another change.', {
+  new Refusal('taken', msg('This Idempotency-Key was already used for another change.'), {
     extra: { keyUsed: true },
   });
 

@@ -1,4 +1,4 @@
-import { fundEventSchema, type FundEvent } from '@fundbook/shared';
+import { fundEventSchema, msg, type FundEvent } from '@fundbook/shared';
 import { readByEach, statementChunks } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
 import type { EventRow, LoggedEvent } from '../common/database/tables';
@@ -15,7 +15,7 @@ export interface RequestKey {
 }
 
 export const keyInUse = () =>
-  new Refusal('taken', 'This Idempotency-Key was already used for another change.');
+  new Refusal('taken', msg('This Idempotency-Key was already used for another change.'));
 
 export function eventRow(
   fund: Pick<LockedFund, 'id' | 'revision' | 'actorId' | 'now'>,

@@ -3,7 +3,7 @@ import { instantFrom } from '../common/clock';
 import { readByEach } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
 import type { FundRow } from '../common/database/tables';
-import { Refusal, notFound } from '../common/errors';
+import { denied, notFound, type Findable } from '../common/errors';
 import type { Caller } from '../common/services';
 
 export type MemberFund = FundRow & { role: Role };
@@ -13,7 +13,7 @@ export type LockedFund = FundRow & { actorId: string; now: string };
 
 export function requirePermission(action: FundAction, access: FundAccess): void {
   const denial = denialOf(action, access);
-  if (denial) throw new Refusal(denial.code, denial.message);
+  if (denial) throw denied(denial);
 }
 
 export function fundsOf(tx: Reader, userId: string) {
@@ -31,7 +31,7 @@ export function loadMemberFund(
   tx: Reader,
   userId: string,
   fundId: string,
-  thing = 'fund',
+  thing: Findable = 'fund',
 ): Promise<MemberFund> {
   return fundsOf(tx, userId)
     .where('memberships.fundId', '=', fundId)
@@ -69,7 +69,7 @@ export async function lockFund(
   tx: Writer,
   caller: Caller,
   fundId: string,
-  thing = 'fund',
+  thing: Findable = 'fund',
 ): Promise<LockedFund & MemberFund> {
   const [fund] = await lockFundsFor(tx, caller, [fundId]);
   const membership = await findMembership(tx, fundId, caller.userId);

@@ -49,7 +49,7 @@ export function serverForTests(env = {}) {
   return server;
 }
 
-export const callerFor = ({ services }, person) => ({ ...services, userId: person.id, language: 'en' });
+export const callerFor = ({ services }, person) => ({ ...services, userId: person.id });
 
 /** Adds many entries through the writer, much faster than a request each. */
 export function addInBulk(server, person, fund, entries) {

@@ -1,4 +1,4 @@
-import { NO_JSON, takesKey, type Route } from '@fundbook/shared';
+import { NO_JSON, t, takesKey, type Route } from '@fundbook/shared';
 import * as z from 'zod';
 import type { FundbookApi, RequestOf } from './calls';
 import { RequestFailure, hasCode } from './failure';
@@ -18,13 +18,15 @@ const leavesDoubt = (error: unknown) => hasCode(error, 'unreachable', 'internal'
 const unconfirmed = () =>
   new RequestFailure(
     'unconfirmed',
-    'The server has not confirmed this, so it may or may not be done. Try again: it will not be done twice.',
+    t(
+      'The server has not confirmed this, so it may or may not be done. Try again: it will not be done twice.',
+    ),
   );
 
 const doneBefore = () =>
   new RequestFailure(
     'done_before',
-    'Your earlier try went through, without what you have changed since. Check it before you try again.',
+    t('Your earlier try went through, without what you have changed since. Check it before you try again.'),
   );
 
 /**

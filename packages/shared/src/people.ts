@@ -1,9 +1,16 @@
 import { caseless } from './text';
+import { t } from './language';
 
 export const DELETED_USER_NAME = 'Deleted user';
 export const UNNAMED_USER_NAME = 'New member';
 /** What the app calls its own user. */
 export const OWN_NAME = 'You';
+
+/** A name as the API gives it, or its stand-in for someone who has none, in the reader's language. */
+export function shownName(name: string): string {
+  if (name === DELETED_USER_NAME) return t('Deleted user');
+  return name === UNNAMED_USER_NAME ? t('New member') : name;
+}
 
 const TAG_LENGTH = 4;
 const SPACES_AND_INVISIBLES = /[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
@@ -26,17 +33,21 @@ function tagLength(ids: string[]): number {
 export function distinctNames(people: { userId: string; displayName: string }[]): Map<string, string> {
   const bearers = new Map<string, typeof people>();
   for (const person of people) {
-    const looks = looksOf(person.displayName);
+    const looks = looksOf(shownName(person.displayName));
     const namesakes = bearers.get(looks) ?? [];
     namesakes.push(person);
     bearers.set(looks, namesakes);
   }
+  const reserved = [OWN_NAME, t('You')].map(looksOf);
   const names = new Map<string, string>();
   for (const [looks, namesakes] of bearers) {
-    const isClear = namesakes.length === 1 && looks !== looksOf(OWN_NAME);
+    const isClear = namesakes.length === 1 && !reserved.includes(looks);
     const length = tagLength(namesakes.map(({ userId }) => userId));
     for (const { userId, displayName } of namesakes)
-      names.set(userId, isClear ? displayName : `${displayName} #${userId.slice(0, length).toUpperCase()}`);
+      names.set(
+        userId,
+        shownName(displayName) + (isClear ? '' : ` #${userId.slice(0, length).toUpperCase()}`),
+      );
   }
   return names;
 }

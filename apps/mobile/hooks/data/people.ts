@@ -1,4 +1,4 @@
-import { OWN_NAME, distinctNames } from '@fundbook/shared';
+import { distinctNames, shownName, t } from '@fundbook/shared';
 import { useCallback, useMemo } from 'react';
 import { useAccount } from '@/context/account';
 import { viewMembers } from '@/lib/sync/parts-view';
@@ -15,7 +15,7 @@ export function useNameOf(fundId: string): NameOf {
   const members = useSynced(() => sync.views.of(fundId)?.replica.parts.members);
   const names = useMemo(() => distinctNames(members ?? []), [members]);
   return useCallback(
-    (userId, otherwise = '') => (userId === user.id ? OWN_NAME : (names.get(userId) ?? otherwise)),
+    (userId, otherwise = '') => (userId === user.id ? t('You') : (names.get(userId) ?? shownName(otherwise))),
     [names, user.id],
   );
 }

@@ -1,5 +1,5 @@
 import type { FundbookApi } from '@fundbook/api-client';
-import { LIMITS, entryRoutes, type EntryFilter } from '@fundbook/shared';
+import { LIMITS, entryRoutes, t, type EntryFilter } from '@fundbook/shared';
 import type { FeedReader } from './feed-reader';
 import { canFollow, endOfList, withEntries, withPage, type Replica } from './replica';
 import type { Replicas } from './replicas';
@@ -40,7 +40,7 @@ export class FundReader {
         this.api
           .call(entryRoutes.read, { params: { id } })
           .then((entry) =>
-            entry.fundId === fundId ? entry : Promise.reject(new Error('This entry was not found.')),
+            entry.fundId === fundId ? entry : Promise.reject(new Error(t('This entry was not found.'))),
           ),
       (replica, { revision: _revision, ...entry }) => withEntries(replica, [entry]),
     );

@@ -1,4 +1,4 @@
-import type { Entry } from '@fundbook/shared';
+import { t, type Entry } from '@fundbook/shared';
 import { QUEUE_FORMAT } from './change-format';
 import type { ChangeStore } from './change-store';
 import type { Device } from '@/lib/platform/device';
@@ -160,7 +160,9 @@ export class Outbox {
       .catch(() => this.makeRoom().then(attempt))
       .catch(async (cause: unknown) => {
         await Promise.allSettled([...images.keys()].map((id) => this.device.images.discard(id)));
-        throw new Error('This could not be stored on your device. Free some space and try again.', { cause });
+        throw new Error(t('This could not be stored on your device. Free some space and try again.'), {
+          cause,
+        });
       });
   }
 

@@ -1,5 +1,5 @@
 import { RequestFailure, hasCode, type FundbookApi } from '@fundbook/api-client';
-import { entrySchema } from '@fundbook/shared';
+import { entrySchema, t } from '@fundbook/shared';
 import type { Device } from '@/lib/platform/device';
 import type { ChangeStore } from './change-store';
 import { deliver } from './delivery';
@@ -107,8 +107,8 @@ export class Sender {
     }
     const isFundLost = hasCode(error, 'not_found') && hasReadFeed && !this.replicas.of(change.fund.id);
     const reason = isFundLost
-      ? `You are no longer a member of ${change.fund.name}.`
-      : (failure?.message ?? 'The image could not be read from this device.');
+      ? t('You are no longer a member of {name}.', { name: change.fund.name })
+      : (failure?.message ?? t('The image could not be read from this device.'));
     await this.store.update(change.id, {
       attempts,
       status: { state: 'failed', reason },

@@ -1,4 +1,4 @@
-import type { ProfilePatch, User } from '@fundbook/shared';
+import { isolated, msg, t, type ProfilePatch, type User } from '@fundbook/shared';
 import type { Writer } from '../../common/database/database';
 import { Refusal } from '../../common/errors';
 import type { Caller } from '../../common/services';
@@ -53,10 +53,14 @@ export async function deleteAccount(caller: Caller): Promise<void> {
     const funds = await lockFundsNaming(tx, caller);
     const shared = funds.filter((fund) => fund.ownerId === userId && fund.memberCount > 1);
     if (shared.length > 0) {
-      const names = shared.map(({ name }) => name).join(', ');
-      throw new Refusal('transfer_required', `Transfer ownership of these funds first: ${names}.`, {
-        extra: { funds: shared.map(({ id, name }) => ({ id, name })) },
-      });
+      const names = () => shared.map(({ name }) => isolated(name)).join(t(', |between the items of a list'));
+      throw new Refusal(
+        'transfer_required',
+        msg('Transfer ownership of these funds first: {names}.', { names }),
+        {
+          extra: { funds: shared.map(({ id, name }) => ({ id, name })) },
+        },
+      );
     }
     for (const fund of funds.filter(({ ownerId }) => ownerId !== userId)) {
       if (!(await endMembership(tx, fund, userId))) await recordEvent(tx, fund, { type: 'member_renamed' });

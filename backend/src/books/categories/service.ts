@@ -2,6 +2,9 @@ import {
   LIMITS,
   caseless,
   countOf,
+  inLanguage,
+  msg,
+  t,
   type Category,
   type CategoryInput,
   type CategoryPatch,
@@ -20,14 +23,14 @@ import { requirePermission, fundIdOf, lockFund, loadMemberFund } from '../../led
 import { sumsByKey } from '../../ledger/totals/kept-totals';
 import { clearCategoryJob } from './clearing-job';
 
-const SEEDS: CategoryInput[] = [
-  { name: 'Food', kind: 'expense' },
-  { name: 'Utilities', kind: 'expense' },
-  { name: 'Maintenance', kind: 'expense' },
-  { name: 'Salaries', kind: 'both' },
-  { name: 'Donations', kind: 'both' },
-  { name: 'Sales', kind: 'income' },
-  { name: 'Other', kind: 'both' },
+const seeds = (): CategoryInput[] => [
+  { name: t('Food'), kind: 'expense' },
+  { name: t('Utilities'), kind: 'expense' },
+  { name: t('Maintenance'), kind: 'expense' },
+  { name: t('Salaries'), kind: 'both' },
+  { name: t('Donations'), kind: 'both' },
+  { name: t('Sales'), kind: 'income' },
+  { name: t('Other'), kind: 'both' },
 ];
 
 function newRow(fundId: string, { name, kind }: CategoryInput, position: number): CategoryRow {
@@ -50,15 +53,17 @@ export function categoriesOf(tx: Reader, fundId: string) {
 
 function requireFreeName(others: CategoryRow[], name: string): void {
   if (!others.some(({ nameKey }) => nameKey === caseless(name))) return;
-  const message = 'This fund already has a category with this name';
+  const message = msg('This fund already has a category with this name');
   throw new Refusal('taken', message, { fields: { name: message } });
 }
 
 /** Seeds take the positions below zero; later categories take the revision that added them. */
-export async function seedCategories(tx: Writer, fundId: string): Promise<void> {
+export async function seedCategories(tx: Writer, { language }: Caller, fundId: string): Promise<void> {
   await tx
     .insertInto('categories')
-    .values(SEEDS.map((seed, index) => newRow(fundId, seed, index - SEEDS.length)))
+    .values(
+      inLanguage(language, seeds).map((seed, index, { length }) => newRow(fundId, seed, index - length)),
+    )
     .execute();
 }
 
@@ -89,7 +94,10 @@ export function addCategory(caller: Caller, fundId: string, input: CategoryInput
     const others = await categoriesOf(tx, fundId).execute();
     requireFreeName(others, input.name);
     if (others.length >= LIMITS.categories) {
-      throw invalidField('name', `A fund can have at most ${LIMITS.categories} categories`);
+      throw invalidField(
+        'name',
+        msg('A fund can have at most {most} categories', { most: LIMITS.categories }),
+      );
     }
     const row = newRow(fundId, input, fund.revision + 1);
     await tx.insertInto('categories').values(row).execute();

@@ -1,5 +1,6 @@
 import {
   FREE_PLAN,
+  msg,
   toAmount,
   type Fund,
   type FundInput,
@@ -52,7 +53,10 @@ async function requireRoomForFund(tx: Writer, caller: Caller, owner: UserRow): P
     .limit(FREE_PLAN.funds)
     .execute();
   if (active.length >= FREE_PLAN.funds) {
-    throw new Refusal('plan_limit', `The free plan has room for ${FREE_PLAN.funds} active funds.`);
+    throw new Refusal(
+      'plan_limit',
+      msg('The free plan has room for {most} active funds.', { most: FREE_PLAN.funds }),
+    );
   }
 }
 
@@ -97,7 +101,7 @@ export function createFund(caller: Caller, input: FundInput): Promise<Fund> {
       })
       .execute();
     await tx.insertInto('memberships').values({ fundId: id, userId, role: 'owner', joinedAt: now }).execute();
-    await seedCategories(tx, id);
+    await seedCategories(tx, caller, id);
     const fund = await lockFund(tx, caller, id);
     await recordEvent(tx, fund, { type: 'fund_created', fund: describe(fund), previous: null });
     return toFund(fund);
@@ -115,7 +119,7 @@ export function editFund(caller: Caller, fundId: string, patch: FundPatch): Prom
     const previous = describe(fund);
     const next = describe({ ...fund, ...patch });
     if (fund.currencyFixed && next.currency !== previous.currency) {
-      throw invalidField('currency', 'The currency is fixed once a fund has had an entry');
+      throw invalidField('currency', msg('The currency is fixed once a fund has had an entry'));
     }
     if (!isDeepStrictEqual(next, previous)) {
       await updateFund(tx, fund, next);
@@ -132,7 +136,7 @@ export async function deleteFund(caller: Caller, fundId: string): Promise<void> 
     if (fund.memberCount > 1) {
       throw new Refusal(
         'fund_has_members',
-        'A fund with other members cannot be deleted. Archive it instead.',
+        msg('A fund with other members cannot be deleted. Archive it instead.'),
       );
     }
     return deleteFunds(tx, fund.ownerId, [fund.id]);

@@ -1,4 +1,4 @@
-import { LIMITS, entryChangeBy, snapshotOf, type AddedReceipt, type Entry } from '@fundbook/shared';
+import { LIMITS, entryChangeBy, msg, snapshotOf, type AddedReceipt, type Entry } from '@fundbook/shared';
 import { createHash, randomUUID } from 'node:crypto';
 import { eventsByKey, keyInUse, readEvent, recordEvent } from '../../ledger/events';
 import type { Reader } from '../../common/database/database';
@@ -17,9 +17,13 @@ import {
 
 function requireRoomForReceipt(userId: string, fund: MemberFund, entry: Entry): void {
   requirePermission(entryChangeBy(userId, entry), fund);
-  if (entry.deleted) throw invalidField('file', 'This entry has been deleted. Restore it to add a receipt');
+  if (entry.deleted)
+    throw invalidField('file', msg('This entry has been deleted. Restore it to add a receipt'));
   if (entry.receipts.length >= LIMITS.receipts) {
-    throw new Refusal('too_many_receipts', `An entry can hold at most ${LIMITS.receipts} receipts.`);
+    throw new Refusal(
+      'too_many_receipts',
+      msg('An entry can hold at most {most} receipts.', { most: LIMITS.receipts }),
+    );
   }
 }
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '@fundbook/shared';
+import { LIMITS, msg } from '@fundbook/shared';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal, invalidField } from '../errors';
 import { fingerprint } from '../secrets';
@@ -6,14 +6,15 @@ import { fingerprint } from '../secrets';
 /** Room for the boundaries, headers and small fields around the file. */
 const WRAPPING_BYTES = 64 * 1024;
 
-const tooLarge = () => new Refusal('too_large', 'An image can be at most 5 MB.');
+const tooLarge = () => new Refusal('too_large', msg('An image can be at most 5 MB.'));
 
 export async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  if (!request.isMultipart()) throw new Refusal('unsupported_type', 'Send the image as multipart/form-data.');
+  if (!request.isMultipart())
+    throw new Refusal('unsupported_type', msg('Send the image as multipart/form-data.'));
   if (Number(request.headers['content-length']) > LIMITS.imageBytes + WRAPPING_BYTES) throw tooLarge();
   try {
     const part = await request.file({ limits: { fileSize: LIMITS.imageBytes, fields: 10, fieldSize: 1024 } });
-    if (part?.fieldname !== 'file') throw invalidField('file', 'Attach the image as the field "file"');
+    if (part?.fieldname !== 'file') throw invalidField('file', msg('Attach the image as the field "file"'));
     const bytes = await part.toBuffer();
     // toBuffer can return a cut file without an error.
     if (part.file.truncated) throw tooLarge();
@@ -22,7 +23,7 @@ export async function readUpload(request: FastifyRequest): Promise<Buffer> {
   } catch (error) {
     if (error instanceof Refusal) throw error;
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
-    throw invalidField('file', 'The upload was incomplete or malformed');
+    throw invalidField('file', msg('The upload was incomplete or malformed'));
   }
 }
 

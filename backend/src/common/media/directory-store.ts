@@ -1,3 +1,4 @@
+import { msg } from '@fundbook/shared';
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Refusal } from '../errors';
@@ -25,7 +26,7 @@ export function directoryMediaStore(root: string): MediaStore {
         if (isNewFolder) await flushFolder(root);
       } catch (cause) {
         await rm(path, { force: true }).catch(() => {});
-        throw new Refusal('unavailable', 'The server cannot store images just now. Try again later.', {
+        throw new Refusal('unavailable', msg('The server cannot store images just now. Try again later.'), {
           cause,
         });
       }
@@ -33,7 +34,7 @@ export function directoryMediaStore(root: string): MediaStore {
     get: (key) =>
       readFile(mediaPath(root, key)).catch((error: NodeJS.ErrnoException) => {
         if (error.code === 'ENOENT') return undefined;
-        throw new Refusal('unavailable', 'The server cannot read images just now. Try again later.', {
+        throw new Refusal('unavailable', msg('The server cannot read images just now. Try again later.'), {
           cause: error,
         });
       }),

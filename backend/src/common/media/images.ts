@@ -1,4 +1,4 @@
-import { LIMITS } from '@fundbook/shared';
+import { LIMITS, msg } from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { Refusal, notFound } from '../errors';
@@ -20,7 +20,9 @@ export interface StoredImage {
 }
 
 function unreadable(cause: unknown): never {
-  throw new Refusal('unsupported_type', 'This file is not a readable JPEG, PNG or WebP image.', { cause });
+  throw new Refusal('unsupported_type', msg('This file is not a readable JPEG, PNG or WebP image.'), {
+    cause,
+  });
 }
 
 async function toUprightJpeg(upload: Buffer) {
@@ -28,7 +30,10 @@ async function toUprightJpeg(upload: Buffer) {
   const image = sharp(upload, { limitInputPixels: false, failOn: 'error' });
   const { width, height } = await image.metadata().catch(unreadable);
   if (width * height > LIMITS.imagePixels) {
-    throw new Refusal('too_large', `An image can have at most ${LIMITS.imagePixels / 1e6} megapixels.`);
+    throw new Refusal(
+      'too_large',
+      msg('An image can have at most {most} megapixels.', { most: LIMITS.imagePixels / 1e6 }),
+    );
   }
   return image
     .autoOrient()

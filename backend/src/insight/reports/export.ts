@@ -1,4 +1,12 @@
-import { csvFileName, signedHundredths, type EntryFilter, type Line } from '@fundbook/shared';
+import {
+  csvFileName,
+  inLanguage,
+  msg,
+  signedHundredths,
+  t,
+  type EntryFilter,
+  type Line,
+} from '@fundbook/shared';
 import { pastCursor } from '../../common/database/expressions';
 import type { Reader } from '../../common/database/database';
 import type { FundRow } from '../../common/database/tables';
@@ -11,19 +19,19 @@ import { csvHeading, csvLines, type CsvFile } from './csv';
 import { categoryNames, memberNames } from './names';
 import { spool, type Append } from './spool';
 
-const TITLES = [
-  'Date',
-  'Kind',
-  'Amount',
-  'Currency',
-  'Category',
-  'Beneficiary',
-  'Member',
-  'Invoice number',
-  'Note',
-  'Line items',
-  'Recorded by',
-  'Entry ID',
+const titles = () => [
+  t('Date'),
+  t('Kind'),
+  t('Amount'),
+  t('Currency'),
+  t('Category'),
+  t('Beneficiary'),
+  t('Member'),
+  t('Invoice number'),
+  t('Note'),
+  t('Line items'),
+  t('Recorded by'),
+  t('Entry ID'),
 ];
 /** Other requests get their turn between pieces. */
 const ENTRIES_PER_PIECE = 100;
@@ -34,9 +42,19 @@ function describeLines(lines: Line[]): string {
   return lines.map(({ product, qty, unitPrice }) => `${product}: ${qty} × ${unitPrice}`).join(' | ');
 }
 
-async function writeEntries(tx: Reader, fund: FundRow, filter: EntryFilter, append: Append): Promise<void> {
+async function writeEntries(
+  tx: Reader,
+  fund: FundRow,
+  filter: EntryFilter,
+  language: Caller['language'],
+  append: Append,
+): Promise<void> {
   const categories = await categoryNames(tx, fund.id);
-  const people = await memberNames(tx, fund.id);
+  const people = await memberNames(tx, fund.id, language);
+  const kinds = inLanguage(language, () => ({
+    income: t('income|a cell in a file'),
+    expense: t('expense|a cell in a file'),
+  }));
   const entries = tx
     .selectFrom('entries')
     .selectAll()
@@ -48,14 +66,14 @@ async function writeEntries(tx: Reader, fund: FundRow, filter: EntryFilter, appe
   // The cursor takes the place of `from`, or the database may seek to `from` again for every piece.
   const matchingAnyStart = await matching(tx, fund.id, { ...filter, from: undefined });
 
-  await append(csvHeading(TITLES));
+  await append(csvHeading(inLanguage(language, titles)));
   for (let piece = entries; ;) {
     const rows = await piece.execute();
     const cells = rows
       .map(decodeRow)
       .map((row) => [
         row.date,
-        row.kind,
+        kinds[row.kind],
         signedHundredths(row),
         fund.currency,
         categories.get(row.categoryId ?? '') ?? null,
@@ -87,7 +105,9 @@ export function createExporter() {
 
   function takeSlot(userId: string): () => void {
     if ([...unfinished].filter((slot) => slot.userId === userId).length >= EXPORTS_PER_USER) {
-      const message = `Too many exports at once: the limit is ${EXPORTS_PER_USER}. Wait for one to finish.`;
+      const message = msg('Too many exports at once: the limit is {most}. Wait for one to finish.', {
+        most: EXPORTS_PER_USER,
+      });
       throw new Refusal('rate_limited', message, { retryAfterSeconds: 10 });
     }
     const slot = { userId };
@@ -96,7 +116,7 @@ export function createExporter() {
   }
 
   return async (
-    { db, userId }: Caller,
+    { db, userId, language }: Caller,
     fundId: string,
     filter: EntryFilter,
     isWanted: () => boolean,
@@ -107,8 +127,8 @@ export function createExporter() {
       spool((append) =>
         db.scan(async (tx) => {
           const fund = await loadMemberFund(tx, userId, fundId);
-          await writeEntries(tx, fund, filter, async (text) => {
-            if (!isWanted()) throw new Refusal('invalid', 'The download was cancelled.');
+          await writeEntries(tx, fund, filter, language, async (text) => {
+            if (!isWanted()) throw new Refusal('invalid', msg('The download was cancelled.'));
             await append(text);
           });
           return csvFileName(fund.name, filter);

@@ -1,4 +1,4 @@
-import { distinctNames } from '@fundbook/shared';
+import { distinctNames, inLanguage, type Language } from '@fundbook/shared';
 import { nameOfUser } from '../../ledger/users';
 import type { Reader } from '../../common/database/database';
 
@@ -13,11 +13,15 @@ export async function categoryNames(tx: Reader, fundId: string): Promise<Map<str
 }
 
 /** Everyone who belongs to the fund or once did. */
-export async function memberNames(tx: Reader, fundId: string): Promise<Map<string, string>> {
+export async function memberNames(
+  tx: Reader,
+  fundId: string,
+  language?: Language,
+): Promise<Map<string, string>> {
   const people = await tx
     .selectFrom('memberships')
     .select(['userId', nameOfUser('memberships.userId').as('displayName')])
     .where('fundId', '=', fundId)
     .execute();
-  return distinctNames(people);
+  return inLanguage(language, () => distinctNames(people));
 }

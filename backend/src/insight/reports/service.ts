@@ -3,6 +3,8 @@ import {
   REPORT_NONE_LABELS,
   composeReport,
   csvFileName,
+  inLanguage,
+  t,
   toHundredths,
   type ReportAsOf,
   type ReportGroup,
@@ -48,13 +50,13 @@ async function sumsOfGroups(
 }
 
 /** Read from kept totals, so its cost follows the number of groups and not of entries. */
-function addUp({ db, userId }: Caller, fundId: string, query: ReportQuery) {
+function addUp({ db, userId, language }: Caller, fundId: string, query: ReportQuery) {
   const mayHaveManyGroups = query.group === 'beneficiary' || query.group === 'product';
   return (mayHaveManyGroups ? db.scan : db.read)(async (tx) => {
     const fund = await loadMemberFund(tx, userId, fundId);
     const names = {
-      byId: await NAMES[query.group]?.(tx, fundId),
-      none: REPORT_NONE_LABELS[query.group] ?? '',
+      byId: await NAMES[query.group]?.(tx, fundId, language),
+      none: inLanguage(language, () => REPORT_NONE_LABELS[query.group] ?? ''),
     };
     return { fund, report: composeReport(await sumsOfGroups(tx, fundId, query), query, names) };
   });
@@ -67,10 +69,13 @@ export async function getReport(caller: Caller, fundId: string, query: ReportQue
 
 export async function getReportCsv(caller: Caller, fundId: string, query: ReportQuery): Promise<CsvFile> {
   const { fund, report } = await addUp(caller, fundId, query);
-  const rows = [...report.rows, { label: 'Total', ...report.totals }];
-  const bytes = Buffer.from(
-    csvHeading([REPORT_GROUP_NAMES[query.group], 'Income', 'Expense', 'Net']) +
-      csvLines(rows.map((row) => [row.label, ...[row.income, row.expense, row.net].map(toHundredths)])),
-  );
+  const text = inLanguage(caller.language, () => {
+    const rows = [...report.rows, { label: t('Total'), ...report.totals }];
+    return (
+      csvHeading([REPORT_GROUP_NAMES[query.group], t('Income'), t('Expense'), t('Net')]) +
+      csvLines(rows.map((row) => [row.label, ...[row.income, row.expense, row.net].map(toHundredths)]))
+    );
+  });
+  const bytes = Buffer.from(text);
   return { name: csvFileName(fund.name, query), body: Readable.from(bytes), size: bytes.length };
 }

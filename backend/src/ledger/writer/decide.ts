@@ -4,6 +4,7 @@ import {
   editedContent,
   entryChangeBy,
   entrySchema,
+  msg,
   netOf,
   newContent,
   snapshotOf,
@@ -35,7 +36,10 @@ function proposeAddition(batch: Batch, fund: ActingFund, { input }: Addition): P
   if (input.currency && input.currency !== fund.currency) {
     throw invalidField(
       'currency',
-      `This fund is now kept in ${fund.currency}, not ${input.currency}. Check the amount.`,
+      msg('This fund is now kept in {currency}, not {sent}. Check the amount.', {
+        currency: fund.currency,
+        sent: input.currency,
+      }),
     );
   }
   const { id = randomUUID() } = input;
@@ -43,7 +47,7 @@ function proposeAddition(batch: Batch, fund: ActingFund, { input }: Addition): P
   return { id, content: newContent(input, fund.actorId) };
 }
 
-export const idInUse = () => new Refusal('taken', 'Another entry already has this id.');
+export const idInUse = () => new Refusal('taken', msg('Another entry already has this id.'));
 
 function proposeAmendment(
   batch: Batch,
@@ -56,8 +60,8 @@ function proposeAmendment(
   requirePermission(entryChangeBy(fund.actorId, entry), fund);
   if (entry.version !== version || entry.deleted !== (type === 'entry_restored')) {
     const message = entry.deleted
-      ? 'This entry has been deleted.'
-      : 'This entry has changed since you opened it.';
+      ? msg('This entry has been deleted.')
+      : msg('This entry has changed since you opened it.');
     throw new Refusal('version_conflict', message, { extra: { entry: entrySchema.parse(entry) } });
   }
   return {
@@ -78,9 +82,12 @@ function fundAfter(fund: FundRow, before: EntryRow | undefined, after: EntryRow)
   if (before && !before.deleted) next[before.kind] -= before.amount;
   if (!after.deleted) next[after.kind] += after.amount;
   if (next[after.kind] > LIMITS.fundTurnover) {
+    const most = toAmount(LIMITS.fundTurnover);
     throw invalidField(
       'amount',
-      `A fund's total ${after.kind} can be at most ${toAmount(LIMITS.fundTurnover)}`,
+      after.kind === 'income'
+        ? msg("A fund's total income can be at most {most}", { most })
+        : msg("A fund's total expense can be at most {most}", { most }),
     );
   }
   next.balance = netOf(next);

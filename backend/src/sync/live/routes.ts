@@ -2,6 +2,7 @@ import {
   LIVE_BEAT_MS,
   LIVE_UNAUTHENTICATED,
   liveHelloSchema,
+  msg,
   type LiveHello,
   type LiveMessage,
 } from '@fundbook/shared';
@@ -90,7 +91,10 @@ export function serveLive(api: Api, services: Services): void {
     schema: { hide: true },
     wsHandler: awaitHello,
     handler() {
-      throw new Refusal('invalid', 'This address is a WebSocket. A proxy must pass on its Upgrade header.');
+      throw new Refusal(
+        'invalid',
+        msg('This address is a WebSocket. A proxy must pass on its Upgrade header.'),
+      );
     },
   });
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { PLAIN_DECIMAL } from '../decimal';
+import { msg, t } from '../language';
 import { LIMITS } from '../limits';
 import { lineShares, sumOf } from '../money';
 import {
@@ -72,14 +73,16 @@ export const lineInput = z.object({
 });
 
 const linesInput = z
-  .array(z.unknown(), 'Send a list of line items')
-  .max(LIMITS.lineItems, `An entry can have at most ${LIMITS.lineItems} line items`)
+  .array(z.unknown(), { error: msg('Send a list of line items') })
+  .max(LIMITS.lineItems, {
+    error: msg('An entry can have at most {most} line items', { most: LIMITS.lineItems }),
+  })
   .pipe(z.array(lineInput))
   .transform((lines, context) => {
     const shares = lineShares(lines);
     if (lines.length > 0 && sumOf(shares) <= 0n)
-      context.addIssue('The line items must add up to more than 0');
-    if (sumOf(shares.filter((share) => share > 0n)) > LIMITS.amount) context.addIssue(TOO_LARGE);
+      context.addIssue(t('The line items must add up to more than 0'));
+    if (sumOf(shares.filter((share) => share > 0n)) > LIMITS.amount) context.addIssue(TOO_LARGE());
     return lines;
   })
   .meta({ description: 'Each has product, qty and unitPrice. They decide the amount.' });
@@ -102,7 +105,7 @@ const entryFields = z.object({
     .optional(),
 });
 
-const versionField = z.int('Send the version that you are changing').min(0);
+const versionField = z.int({ error: msg('Send the version that you are changing') }).min(0);
 
 const overruledAmount = z.looseObject({
   lineItems: z.array(z.unknown()).min(1),
@@ -119,14 +122,17 @@ export const entryInput = z.preprocess(
   withoutOverruledAmount,
   entryFields
     .extend({
-      id: z.guid('Must be a UUID').toLowerCase().optional(),
+      id: z
+        .guid({ error: msg('Must be a UUID') })
+        .toLowerCase()
+        .optional(),
       currency: currencyField
         .optional()
         .meta({ description: "Refuses the entry unless this is the fund's currency" }),
     })
     .refine((entry) => entry.amount !== undefined || entry.lineItems?.length, {
       path: ['amount'],
-      error: 'Enter an amount',
+      error: msg('Enter an amount'),
     }),
 );
 export const entryPatch = z.preprocess(

@@ -74,17 +74,16 @@ interface DecimalRule {
 
 /** A double holds any decimal of this many digits, so a JSON number that short is what was written. */
 const EXACT_DIGITS = 15;
-export const OVER_THE_LIMIT = msg('Must be at most {most}', { most: () => displayMoney(LIMITS.amount) });
-export const TOO_LARGE = OVER_THE_LIMIT();
+export const TOO_LARGE = msg('Must be at most {most}', { most: () => displayMoney(LIMITS.amount) });
 
 function decimalProblem(input: string | number, rule: DecimalRule): Phrase | undefined {
   const text = String(input);
   if (!PLAIN_DECIMAL.test(text)) return NOT_A_NUMBER;
   if (decimalPlaces(text) > rule.places) return msg('Use at most {places} decimals', { places: rule.places });
-  if (text.length > 64) return OVER_THE_LIMIT;
+  if (text.length > 64) return TOO_LARGE;
   const units = toScaled(text, rule.places);
   if (units <= 0n && !rule.mayBeNegative) return msg('Must be more than 0');
-  if (magnitude(units) / 10n ** BigInt(rule.places - PLACES.amount) > LIMITS.amount) return OVER_THE_LIMIT;
+  if (magnitude(units) / 10n ** BigInt(rule.places - PLACES.amount) > LIMITS.amount) return TOO_LARGE;
   const isRounded = typeof input === 'number' && text.replace(/\D/g, '').length > EXACT_DIGITS;
   return isRounded ? msg('Send a number this long as a string') : undefined;
 }

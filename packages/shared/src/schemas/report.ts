@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { DayRange } from '../dates';
-import { UNCATEGORISED } from './category';
+import { labels, msg } from '../language';
 import { choiceField, dayRangeFields, flowSchema, rangeInOrder } from './fields';
 
 export const REPORT_GROUPS = ['category', 'beneficiary', 'member', 'product', 'month'] as const;
@@ -26,20 +26,20 @@ export type ReportAsOf = z.infer<typeof reportSchema>;
 export type Report = Omit<ReportAsOf, 'revision'>;
 export type ReportRow = Omit<Report['rows'][number], 'count'>;
 
-export const REPORT_GROUP_NAMES: Record<ReportGroup, string> = {
-  category: 'Category',
-  beneficiary: 'Beneficiary',
-  member: 'Member',
-  product: 'Product',
-  month: 'Month',
-};
+export const REPORT_GROUP_NAMES: Record<ReportGroup, string> = labels({
+  category: msg('Category'),
+  beneficiary: msg('Beneficiary'),
+  member: msg('Member'),
+  product: msg('Product'),
+  month: msg('Month'),
+});
 
 /** The label of the row for entries that have none. */
-export const REPORT_NONE_LABELS: Partial<Record<ReportGroup, string>> = {
-  category: UNCATEGORISED,
-  beneficiary: 'None',
-  product: 'No product',
-};
+export const REPORT_NONE_LABELS: Partial<Record<ReportGroup, string>> = labels({
+  category: msg('Uncategorised'),
+  beneficiary: msg('None'),
+  product: msg('No product'),
+});
 
 /** Keeps a file's name under 255 bytes in any script. */
 const NAME_LETTERS = 40;
