@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { translatableScreens } from './eslint.language.js';
 import { importLayers } from './eslint.layers.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'backend/tests/**', 'e2e/**'];
@@ -72,6 +73,7 @@ export default defineConfig(
     },
   },
   { ...importLayers, ignores: TESTS },
+  translatableScreens(TESTS),
   mayNotImport(['apps/mobile/**'], ['**/backend/**'], 'The app reaches the server through api-client.'),
   mayNotImport(
     ['packages/shared/**'],

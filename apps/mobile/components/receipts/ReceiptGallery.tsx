@@ -1,4 +1,4 @@
-import type { Entry } from '@fundbook/shared';
+import { t, type Entry } from '@fundbook/shared';
 import { Badge, Button, Card, Inline, SectionLabel } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/context/account';
@@ -8,11 +8,11 @@ import { ReceiptThumbnail } from './ReceiptThumbnail';
 function QueuedStatus({ change }: { change: PendingChange }) {
   const { outbox } = useAccount().sync;
   if (!isStuck(change))
-    return isUnsent(change) ? <Badge tone="warning" label="Pending" /> : <Badge label="Uploaded" />;
+    return isUnsent(change) ? <Badge tone="warning" label={t('Pending')} /> : <Badge label={t('Uploaded')} />;
   return (
     <>
-      <Badge tone="error" label="Failed" />
-      <Button kind="link" label="Retry" onPress={() => outbox.retry(change)} />
+      <Badge tone="error" label={t('Failed')} />
+      <Button kind="link" label={t('Retry')} onPress={() => outbox.retry(change)} />
     </>
   );
 }
@@ -22,16 +22,16 @@ export function ReceiptGallery({ entry, queued }: { entry: Entry; queued: Pendin
   if (receipts.length + queued.length === 0) return null;
   return (
     <Card>
-      <SectionLabel>Receipts</SectionLabel>
+      <SectionLabel>{t('Receipts')}</SectionLabel>
       <Inline wrap style={{ rowGap: SPACE.tiles }}>
         {receipts.map(({ id }, index) => (
           <ReceiptThumbnail
             key={id}
             fundId={fundId}
             source={{ place: 'server', id }}
-            label={`Receipt ${index + 1}`}
+            label={t('Receipt {number}', { number: index + 1 })}
           >
-            <Badge label="Uploaded" />
+            <Badge label={t('Uploaded')} />
           </ReceiptThumbnail>
         ))}
         {queued.map((change, index) => (
@@ -39,7 +39,7 @@ export function ReceiptGallery({ entry, queued }: { entry: Entry; queued: Pendin
             key={change.id}
             fundId={fundId}
             source={{ place: 'queue', id: change.id }}
-            label={`Receipt ${receipts.length + index + 1}`}
+            label={t('Receipt {number}', { number: receipts.length + index + 1 })}
           >
             <QueuedStatus change={change} />
           </ReceiptThumbnail>

@@ -1,4 +1,5 @@
 import { RequestFailure, hasCode } from '@fundbook/api-client';
+import { t } from '@fundbook/shared';
 import { QueryClient, useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useId } from 'react';
@@ -36,7 +37,7 @@ function openSubscription({ message }: RequestFailure, resume?: () => unknown): 
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => unknown,
   onFailure: (error: unknown, retry: () => Promise<void>) => void = (error, retry) =>
-    toast(messageOf(error), hasCode(error, 'unconfirmed') ? { label: 'Retry', run: retry } : undefined),
+    toast(messageOf(error), hasCode(error, 'unconfirmed') ? { label: t('Retry'), run: retry } : undefined),
 ) {
   const { start, isBusy } = useWork();
   const run = (...args: Args): Promise<void> =>

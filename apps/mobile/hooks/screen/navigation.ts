@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { router, useIsFocused, useLocalSearchParams, useNavigation, type Href } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
@@ -16,10 +17,10 @@ export const useRouteId = () => useLocalSearchParams<{ id: string }>().id;
 
 const askToDiscard = () =>
   ask({
-    title: 'Discard what you typed?',
-    message: 'It has not been saved.',
-    action: 'Discard',
-    cancel: 'Keep editing',
+    title: t('Discard what you typed?'),
+    message: t('It has not been saved.'),
+    action: t('Discard'),
+    cancel: t('Keep editing'),
     isDestructive: true,
   });
 

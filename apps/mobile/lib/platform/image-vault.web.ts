@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { createStore, del, get, set } from 'idb-keyval';
 import { jpegUri } from './jpeg-uri';
 import type { ImageVault } from './device';
@@ -6,7 +7,7 @@ const store = createStore('fundbook', 'queued-receipts');
 
 async function load(id: string): Promise<ArrayBuffer> {
   const bytes = await get<ArrayBuffer>(id, store);
-  if (!bytes) throw new Error('The image is no longer on this device.');
+  if (!bytes) throw new Error(t('The image is no longer on this device.'));
   return bytes;
 }
 

@@ -4,6 +4,7 @@ import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 export async function prepareSkia(): Promise<void> {
   // Without WebGL, Skia would draw nothing and report nothing.
   const webgl = document.createElement('canvas').getContext('webgl');
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- never shown
   if (!webgl) throw new Error('This browser has no WebGL');
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   await LoadSkiaWeb({ locateFile: () => wasmUrl });

@@ -1,0 +1,50 @@
+import { readdirSync } from 'node:fs';
+import { sep } from 'node:path';
+import { imageForm } from '../../backend/src/testing/client';
+import { plainPhoto, publishListing, startThread } from '../../backend/src/testing/market';
+import { today } from './fixtures';
+
+/** The app's routes, from its files, so that a new one is never left out. */
+export const ROUTES = readdirSync(new URL('../../apps/mobile/app', import.meta.url), { recursive: true })
+  .filter((file) => file.endsWith('.tsx') && !file.includes('_layout'))
+  .map((file) => ({
+    isSignedOut: file.startsWith('(auth)'),
+    pattern: `/${file.replaceAll(sep, '/')}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/',
+  }));
+
+/** Someone with something to show on every screen, all typed in Arabic, and the address of a route for them. */
+export async function arabicAccount(signUp) {
+  const [owner, member] = [await signUp('أمينة'), await signUp('بلال')];
+  const { body: fund } = await owner.post(
+    '/funds',
+    { name: 'عمارة الأرز', type: 'shared', currency: 'KWD' },
+    { 'accept-language': 'ar' },
+  );
+  await owner.admit(fund, member);
+  await member.addEntry(fund, { kind: 'income', amount: '1500', date: today() });
+  const entry = await owner.addEntry(fund, {
+    date: today(),
+    beneficiary: 'شركة المصاعد',
+    categoryId: await owner.categoryId(fund, 'صيانة'),
+    lineItems: [{ product: 'مصباح', qty: '2', unitPrice: '60.25' }],
+  });
+  await owner.ok('PATCH', `/entries/${entry.id}`, { version: entry.version, note: 'الدفعة الأولى' });
+  await owner.ok('POST', `/entries/${entry.id}/receipts`, imageForm(await plainPhoto()));
+  const mistake = await owner.addEntry(fund);
+  await owner.ok('DELETE', `/entries/${mistake.id}?version=${mistake.version}`);
+  const { code } = await owner.ok('POST', `/funds/${fund.id}/invites`, { role: 'viewer' });
+  const listing = await publishListing(owner, {
+    title: 'إصلاح السخانات',
+    description: 'صيانة السخانات وإصلاحها في اليوم نفسه.',
+  });
+  const thread = (await startThread(member, listing, 'السلام عليكم')).split('/')[2];
+
+  // By the segment before the parameter.
+  const values = { fund: fund.id, entry: entry.id, join: code, service: listing.id, thread };
+  const addressOf = (pattern) =>
+    pattern.replace(/([\w-]+)\/\[\w+\]/g, (_, kind) => {
+      if (!values[kind]) throw new Error(`Make a sample ${kind} for ${pattern}`);
+      return `${kind}/${values[kind]}`;
+    });
+  return { owner, fund, addressOf };
+}
