@@ -5,6 +5,10 @@ import type { Reader, Writer } from '../common/database/database';
 import type { FundRow } from '../common/database/tables';
 import { denied, notFound, type Findable } from '../common/errors';
 import type { Caller } from '../common/services';
+import { requireReleased } from './hold';
+
+/** Whoever makes a change: a request's caller, or the user for whom a job works. */
+export type Actor = Pick<Caller, 'userId' | 'clock'>;
 
 export type MemberFund = FundRow & { role: Role };
 
@@ -26,8 +30,8 @@ export function fundsOf(tx: Reader, userId: string) {
     .where('memberships.leftAt', 'is', null);
 }
 
-/** To anyone but a member a fund does not exist. `thing` is what they asked for, for the 404. */
-export function loadMemberFund(
+/** For what a job that holds the fund leaves alone, such as its own progress. */
+export function loadMemberFundEvenIfHeld(
   tx: Reader,
   userId: string,
   fundId: string,
@@ -36,6 +40,18 @@ export function loadMemberFund(
   return fundsOf(tx, userId)
     .where('memberships.fundId', '=', fundId)
     .executeTakeFirstOrThrow(() => notFound(thing));
+}
+
+/** To anyone but a member a fund does not exist. `thing` is what they asked for, for the 404. */
+export async function loadMemberFund(
+  tx: Reader,
+  userId: string,
+  fundId: string,
+  thing: Findable = 'fund',
+): Promise<MemberFund> {
+  const fund = await loadMemberFundEvenIfHeld(tx, userId, fundId, thing);
+  requireReleased([fund]);
+  return fund;
 }
 
 export function findMembership(tx: Reader, fundId: string, userId: string) {
@@ -50,31 +66,48 @@ export function findMembership(tx: Reader, fundId: string, userId: string) {
 /**
  * Every change to a fund starts here, so changes happen one after another and what is read next, such as a
  * role, holds until the commit. Lock all of a transaction's funds in one call: the fixed order prevents deadlock.
+ * A held fund is refused, or left out if none of `actorIds` may know of it.
  */
-export function lockFundRows(tx: Writer, fundIds: string[]): Promise<FundRow[]> {
-  return readByEach(fundIds.toSorted(), (ids) => {
+export async function lockFundRows(tx: Writer, fundIds: string[], actorIds?: string[]): Promise<FundRow[]> {
+  const locked = await readByEach(fundIds.toSorted(), (ids) => {
     const funds = tx.selectFrom('funds').selectAll().where('id', 'in', ids).orderBy('id');
     // On SQLite the transaction holds the whole database.
     return (tx.engine === 'postgres' ? funds.forNoKeyUpdate() : funds).execute();
   });
+  const known = [];
+  for (const fund of locked) {
+    if (!fund.heldBy || !actorIds || (await hasAnyMember(tx, fund.id, actorIds))) known.push(fund);
+  }
+  return requireReleased(known, tx.jobId);
 }
 
-export async function lockFundsFor(tx: Writer, caller: Caller, fundIds: string[]): Promise<LockedFund[]> {
+async function hasAnyMember(tx: Reader, fundId: string, userIds: string[]): Promise<boolean> {
+  for (const userId of userIds) if ((await findMembership(tx, fundId, userId))?.leftAt === null) return true;
+  return false;
+}
+
+const actedOnBy = ({ userId, clock }: Actor, fund: FundRow): LockedFund => ({
+  ...fund,
+  actorId: userId,
+  now: instantFrom(clock),
+});
+
+export async function lockFundsFor(tx: Writer, caller: Actor, fundIds: string[]): Promise<LockedFund[]> {
   const funds = await lockFundRows(tx, fundIds);
-  return funds.map((fund) => ({ ...fund, actorId: caller.userId, now: instantFrom(caller.clock) }));
+  return funds.map((fund) => actedOnBy(caller, fund));
 }
 
 /** Locks a fund that the caller is a member of. Follow it with `requirePermission`. */
 export async function lockFund(
   tx: Writer,
-  caller: Caller,
+  caller: Actor,
   fundId: string,
   thing: Findable = 'fund',
 ): Promise<LockedFund & MemberFund> {
-  const [fund] = await lockFundsFor(tx, caller, [fundId]);
+  const [fund] = await lockFundRows(tx, [fundId], [caller.userId]);
   const membership = await findMembership(tx, fundId, caller.userId);
   if (!fund || !membership || membership.leftAt) throw notFound(thing);
-  return { ...fund, role: membership.role };
+  return { ...actedOnBy(caller, fund), role: membership.role };
 }
 
 /** The fund that holds an entry, a category or a receipt. It never changes, so it is safe to read before the lock. */

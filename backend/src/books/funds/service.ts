@@ -29,6 +29,7 @@ import {
   loadMemberFund,
   type MemberFund,
 } from '../../ledger/fund-access';
+import { requireReleased } from '../../ledger/hold';
 import { deleteFunds, eraseFundsJob } from './erasing';
 
 export function toFund(fund: MemberFund): Fund {
@@ -68,7 +69,7 @@ export async function listFunds({ db, userId }: Caller, { cursor, limit }: PageQ
     .limit(limit + 1);
   if (after) funds = funds.where(pastCursor(['funds.createdAt', 'funds.id'], 'asc', after));
   return mapPage(
-    toPage(await funds.execute(), limit, (last) => [last.createdAt, last.id]),
+    toPage(requireReleased(await funds.execute()), limit, (last) => [last.createdAt, last.id]),
     toFund,
   );
 }

@@ -10,6 +10,8 @@ export interface Audit {
   sheet: Worksheet;
   report(problem: string): void;
   count(what: 'entries' | 'totals', more: number): void;
+  /** The fund is halfway through a job, so its figures need not add up yet. */
+  skip(): void;
 }
 
 /** An entry can have 200 line items, each in three totals. */
@@ -135,6 +137,11 @@ export async function auditFund(tx: Reader, fundId: string, audit: Audit): Promi
   if (!fund || fund.memberCount === 0) return;
   const report = (problem: string) =>
     audit.report(`Fund ${JSON.stringify(fund.name)} (${fund.id}): ${problem}.`);
+  if (fund.heldBy) {
+    const job = await tx.selectFrom('jobs').select('id').where('id', '=', fund.heldBy).executeTakeFirst();
+    if (job) return audit.skip();
+    report('it is held by a job that does not exist');
+  }
   await auditMembers(tx, fund, { ...audit, report });
   await auditMoney(tx, fund, { ...audit, report });
 }

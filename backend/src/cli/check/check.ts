@@ -19,17 +19,19 @@ type Report = (problem: string) => void;
 async function checkFunds(db: Database, report: Report, progress: Progress): Promise<string> {
   const funds = await db.direct.selectFrom('funds').select('id').execute();
   const seen = { entries: 0, totals: 0 };
+  let skipped = 0;
   const sheet = openWorksheet();
   try {
     for (const [index, { id }] of funds.entries()) {
       const count = (what: keyof typeof seen, more: number) =>
         progress.show(`Fund ${index + 1} of ${funds.length}, ${what} so far`, (seen[what] += more));
-      await db.scan((tx) => auditFund(tx, id, { sheet, report, count }));
+      await db.scan((tx) => auditFund(tx, id, { sheet, report, count, skip: () => skipped++ }));
     }
   } finally {
     sheet.close();
   }
-  return `${counted(funds.length, 'fund')}, ${counted(seen.entries, 'entry', 'entries')}`;
+  const unfinished = skipped > 0 ? ` (and not ${skipped} with a large change under way)` : '';
+  return `${counted(funds.length - skipped, 'fund')}${unfinished}, ${counted(seen.entries, 'entry', 'entries')}`;
 }
 
 async function checkImages(db: Database, mediaRoot: string, report: Report, progress: Progress) {

@@ -20,6 +20,8 @@ export type Reader = Kysely<Tables>;
 
 export type Writer = Reader & {
   engine: Engine;
+  /** The job whose step this transaction is. */
+  jobId?: string;
   /** Sends the signal if, and after, this transaction commits. */
   announce(signal: Signal): void;
 };

@@ -6,6 +6,7 @@ import { createMarket } from './migrations/0002-market';
 import { addRequestKeys } from './migrations/0003-request-keys';
 import { addReviewsAndUnread } from './migrations/0004-reviews-and-unread';
 import { prepareForWriter } from './migrations/0005-writer';
+import { addHolds } from './migrations/0006-holds';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0003-request-keys': addRequestKeys,
   '0004-reviews-and-unread': addReviewsAndUnread,
   '0005-writer': prepareForWriter,
+  '0006-holds': addHolds,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

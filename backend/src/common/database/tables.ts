@@ -74,6 +74,8 @@ export interface FundRow {
   revision: number;
   /** 0 from its deletion until it has been erased. */
   memberCount: number;
+  /** The job that has the fund to itself. */
+  heldBy: string | null;
   createdAt: string;
   updatedAt: string;
 }

@@ -1,6 +1,7 @@
 import { NO_JSON, errorBodySchema, idempotencyHeaders, takesKey, type Route } from '@fundbook/shared';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
+import { patiently } from '../jobs/busy';
 import type { Caller, KeyedRequest, Visitor } from '../services';
 
 declare module 'fastify' {
@@ -84,7 +85,9 @@ export function routesTagged(api: Api, tag: string) {
       schema: schemaOf(route, tag),
       async handler(request, reply: FastifyReply) {
         const keyed = noteKey(route, request);
-        const body = await handle(request, reply.code(status));
+        const answer = () => handle(request, reply.code(status));
+        // The health check is served without the database, and so has no visitor.
+        const body = await (request.visitor ? patiently(request.visitor.db, answer) : answer());
         if (route.creates && keyed) markingRepeat(reply, keyed);
         return isEmpty ? reply.send() : body;
       },

@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { Refusal, inWords, notJson } from '../errors';
+import { Busy } from '../jobs/busy';
 import { languageOf } from './language';
 import { InvalidInput } from './validation';
 
@@ -51,7 +52,7 @@ export function replyWithError(error: FastifyError | Refusal, request: FastifyRe
   const refusal = error instanceof InvalidInput ? error : refusalFor(error);
   const body = inLanguage(languageOf(request), () => errorBodyOf(refusal));
   const status = ERROR_STATUS[body.error.code];
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status >= 500 && !(error instanceof Busy)) request.log.error({ err: error }, 'request failed');
   if (refusal instanceof Refusal && refusal.particulars.retryAfterSeconds)
     reply.header('retry-after', refusal.particulars.retryAfterSeconds);
   return reply.code(status).type('application/json').send(body);

@@ -8,7 +8,7 @@ const WRAPPING_BYTES = 64 * 1024;
 
 const tooLarge = () => new Refusal('too_large', msg('An image can be at most 5 MB.'));
 
-export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+async function receiveUpload(request: FastifyRequest): Promise<Buffer> {
   if (!request.isMultipart())
     throw new Refusal('unsupported_type', msg('Send the image as multipart/form-data.'));
   if (Number(request.headers['content-length']) > LIMITS.imageBytes + WRAPPING_BYTES) throw tooLarge();
@@ -25,6 +25,15 @@ export async function readUpload(request: FastifyRequest): Promise<Buffer> {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
     throw invalidField('file', msg('The upload was incomplete or malformed'));
   }
+}
+
+/** A request that has waited for a job is handled again, and its body can be read only once. */
+const uploads = new WeakMap<FastifyRequest, Promise<Buffer>>();
+
+export function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const upload = uploads.get(request) ?? receiveUpload(request);
+  uploads.set(request, upload);
+  return upload;
 }
 
 export const sendJpeg = (reply: FastifyReply, bytes: Buffer) => reply.type('image/jpeg').send(bytes);

@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import type { Writer } from '../database/database';
 import type { Services } from '../services';
 
-interface JobDefinition<State> {
+export interface JobDefinition<State> {
   /** Stored, as the state is, so a later release must still know both. */
   type: string;
   state: z.ZodType<State>;
@@ -44,6 +44,7 @@ export function defineJob<State>(job: JobDefinition<State>) {
         .where('state', '=', row.state)
         .executeTakeFirstOrThrow();
       if (!numUpdatedRows) return 'more';
+      tx.jobId = id;
       const next = await job.step(tx, state, services);
       if (next) await own.set({ state: JSON.stringify(next) }).execute();
       else await tx.deleteFrom('jobs').where('id', '=', id).execute();

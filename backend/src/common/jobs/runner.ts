@@ -1,5 +1,6 @@
 import type { Signal } from '../database/database';
 import type { Services } from '../services';
+import { Busy } from './busy';
 import type { JobType } from './job';
 
 /** How soon a job is taken up after its step failed, or its process died. */
@@ -19,7 +20,7 @@ export function runJobs(services: Services, types: JobType[]): () => Promise<voi
         const job = types.find((known) => known.type === type);
         if (job && !(await job.advance(services, id, 1))) isDue = true;
       } catch (err) {
-        log.error({ err, type }, 'a job failed, and will be tried again');
+        if (!(err instanceof Busy)) log.error({ err, type }, 'a job failed, and will be tried again');
       }
     }
   }

@@ -15,11 +15,14 @@ import type { Reader } from '../../common/database/database';
 import type { Caller } from '../../common/services';
 import { selectEntries, withReceipts } from '../../ledger/entry-rows';
 import { fundsOf } from '../../ledger/fund-access';
+import { requireReleased } from '../../ledger/hold';
 import { readTotals } from '../../ledger/totals/kept-totals';
 import { loadUser } from '../../ledger/users';
 
 async function readFigures(tx: Reader, userId: string, today: Day): Promise<FundFigures[]> {
-  const funds = await fundsOf(tx, userId).orderBy('funds.createdAt').orderBy('funds.id').execute();
+  const funds = requireReleased(
+    await fundsOf(tx, userId).orderBy('funds.createdAt').orderBy('funds.id').execute(),
+  );
   const fundIds = tx
     .selectFrom('memberships')
     .select('fundId as id')

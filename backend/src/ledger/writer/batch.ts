@@ -70,7 +70,7 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
   const changes = requests.flatMap((request) => request.changes);
   const actorIds = [...new Set(requests.map(({ caller }) => caller.userId))];
   const fundIds = [...new Set(changes.map(({ fundId }) => fundId))];
-  const funds = await lockFundRows(tx, fundIds);
+  const funds = await lockFundRows(tx, fundIds, actorIds);
 
   const events = await eventsByKey(
     tx,

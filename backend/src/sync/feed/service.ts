@@ -18,6 +18,7 @@ import type { Caller } from '../../common/services';
 import { entryRowsById, withReceipts } from '../../ledger/entry-rows';
 import { eventsByKey } from '../../ledger/events';
 import { fundsOf, loadMemberFund, type MemberFund } from '../../ledger/fund-access';
+import { requireReleased } from '../../ledger/hold';
 import { readTotals } from '../../ledger/totals/kept-totals';
 import { readChanges } from './changes';
 import { markerAt, markerOf, readMarker } from './markers';
@@ -75,6 +76,8 @@ export function readFeeds(
       )
       .select('events.at')
       .execute();
+    // A reader keeps its copy of a fund that a job holds. With no copy, it would take the others for all.
+    requireReleased(funds.filter(({ id }) => !held.has(id)));
     const memberOf = new Set(funds.map(({ id }) => id));
     const events = await eventsByKey(tx, [userId], keys);
     const feeds: Feeds = {
@@ -89,7 +92,7 @@ export function readFeeds(
     let room = ENTRIES_PER_ANSWER;
     for (const fund of funds) {
       const [marker, last] = [markerOf(fund.id, fund.revision, fund.at), held.get(fund.id)];
-      if (last?.marker === marker) continue;
+      if (fund.heldBy || last?.marker === marker) continue;
       if (room <= 0) return { ...feeds, hasMore: true };
       const isOurHistory = last && last.marker === (await markerAt(tx, fund.id, last.revision));
       const changes = isOurHistory && (await readChanges(tx, fund, last.revision, LIMITS.largestPage));

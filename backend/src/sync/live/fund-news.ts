@@ -10,6 +10,7 @@ const MOST_CHARACTERS = 64 * 1024;
 export async function readFundNews(tx: Reader, fundId: string, since: number | undefined) {
   const fund = await tx.selectFrom('funds').selectAll().where('id', '=', fundId).executeTakeFirst();
   if (!fund) return undefined;
+  if (fund.heldBy) return 'held';
   const members = await tx
     .selectFrom('memberships')
     .select(['userId', 'role'])

@@ -124,6 +124,8 @@ export class LiveHub {
 
   private async publish(fundId: string): Promise<void> {
     const news = await this.services.db.read((tx) => readFundNews(tx, fundId, this.published.get(fundId)));
+    // Its release is announced too.
+    if (news === 'held') return;
     const gone = new Set(this.watchers.get(fundId));
     if (news) {
       const { members, message, changesFor } = news;
