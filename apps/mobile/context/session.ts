@@ -2,6 +2,7 @@ import { Connection, createOpenApi, type Tokens } from '@fundbook/api-client';
 import { accountRoutes, authRoutes, isolated, type SignedIn, type User } from '@fundbook/shared';
 import { create } from 'zustand';
 import { setReachable, watchConnectivity } from '@/lib/platform/connectivity';
+import { eraseDrafts } from '@/lib/platform/drafts';
 import { device } from '@/lib/platform/this-device';
 import { forgetSavedFiles } from '@/lib/platform/save-file';
 import { CAN_CHOOSE_SERVER, defaultServerOrigin } from '@/lib/platform/server-address';
@@ -166,5 +167,5 @@ export async function deleteAccount(): Promise<void> {
   await closeAccount();
   // The ended live connection may have closed the account first.
   await account?.sync.erase({ queueToo: true });
-  if (account) await lastFundOf(account.user.id).clear();
+  if (account) await Promise.all([lastFundOf(account.user.id).clear(), eraseDrafts(account.user.id)]);
 }

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { takeHeldInvite } from '@/context/invite-link';
 import { useAccountUpdates } from '@/hooks/data/account';
+import { useDraftReminder } from '@/hooks/data/drafts';
 import { useReturnToPicking } from '@/hooks/screen/photo-recovery';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -17,6 +18,7 @@ function optionsFor({ route }: { route: { name: string } }): NativeStackNavigati
 function Screens() {
   useAccountUpdates();
   useReturnToPicking();
+  useDraftReminder();
   useEffect(() => {
     void takeHeldInvite().then((code) => code && router.navigate(`/join/${code}`));
   }, []);

@@ -1,6 +1,7 @@
-import { entryChangeBy, may, type Entry } from '@fundbook/shared';
+import { entryChangeBy, may, t, type Entry } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Button, Inline } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
 import { useAction } from '@/hooks/screen/actions';
@@ -14,27 +15,27 @@ export function EntryActions({ fund, entry }: { fund: ShownFund; entry: Entry })
 
   const restore = useAction(async (deleted: Entry) => {
     await sync.outbox.restoreEntry(fund, deleted);
-    toast('Entry restored');
+    toast(t('Entry restored'));
   });
   const remove = useAction(async () => {
     const deleted = await sync.outbox.deleteEntry(fund, entry);
-    toast('Entry deleted', { label: 'Undo', run: () => restore.run(deleted) });
+    toast(t('Entry deleted'), { label: t('Undo'), run: () => restore.run(deleted) });
     goBack(`/fund/${fund.id}`);
   });
 
   if (entry.deleted)
-    return mayChange && <Button icon="undo" label="Restore" onPress={() => restore.run(entry)} />;
+    return mayChange && <Button icon="undo" label={t('Restore')} onPress={() => restore.run(entry)} />;
   return (
-    <Inline wrap gap="wide">
-      {mayChange && <Button kind="link" icon="pencil" label="Edit" onPress={() => open('edit')} />}
+    <Inline wrap style={{ rowGap: SPACE.tiles }}>
+      {mayChange && <Button kind="secondary" icon="pencil" label={t('Edit')} onPress={() => open('edit')} />}
       {may('addEntry', fund) && (
-        <Button kind="link" icon="clone" label="Duplicate" onPress={() => open('duplicate')} />
+        <Button kind="secondary" icon="clone" label={t('Duplicate')} onPress={() => open('duplicate')} />
       )}
       {mayChange && (
         <Button
           kind="dangerLink"
           icon="trash"
-          label="Delete"
+          label={t('Delete')}
           onPress={remove.run}
           style={{ marginStart: 'auto' }}
         />

@@ -1,14 +1,15 @@
-import { isolated, may, type Entry } from '@fundbook/shared';
+import { may, t, type Entry } from '@fundbook/shared';
 import { FundGate } from '@/components/fund-gate/FundGate';
 import { ReceiptGallery } from '@/components/receipts/ReceiptGallery';
 import { ChangeCard } from '@/components/sync/ChangeCard';
 import { SyncStrip } from '@/components/sync/SyncStrip';
 import { Badge, Banner, Card, Fact, Inline, Money, Screen, Text, Tile } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
+import { useAccount } from '@/context/account';
 import type { EntryRead } from '@/hooks/data/entries';
 import { goBack } from '@/hooks/screen/navigation';
 import { useNameOf } from '@/hooks/data/people';
-import { signedAmount } from '@/components/entry-facts/wording';
+import { entryTitle, signedAmount } from '@/components/entry-facts/wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import type { ShownEntry } from '@/lib/sync/overlay';
 import { EntryActions } from './EntryActions';
@@ -18,27 +19,29 @@ import { LineItemsCard } from './LineItemsCard';
 
 function Details({ fund, entry, read }: { fund: ShownFund; entry: ShownEntry; read: EntryRead }) {
   const nameOf = useNameOf(fund.id);
+  const { user } = useAccount();
+  const hasOthers = fund.memberCount > 1 || entry.memberId !== user.id || entry.authorId !== user.id;
   const [stuck] = read.stuck;
   return (
-    <Screen title="Entry" parent={`/fund/${fund.id}`} strip={<SyncStrip />}>
+    <Screen title={entryTitle(entry)} parent={`/fund/${fund.id}`} strip={<SyncStrip />}>
       {stuck && (
         <ChangeCard change={stuck} onDiscarded={() => stuck.op === 'insert' && goBack(`/fund/${fund.id}`)} />
       )}
       {entry.deleted && (
-        <Banner tone="warning" icon="trash" message="This entry is deleted, and counts in no total." />
+        <Banner tone="warning" icon="trash" message={t('This entry is deleted, and counts in no total.')} />
       )}
       <Tile hero label={KIND_LABELS[entry.kind]}>
         <Money signed variant="hero" value={signedAmount(entry)} currency={fund.currency} />
         <Inline wrap>
-          <Text variant="meta">{`In ${isolated(fund.name)}`}</Text>
-          {entry.isWaiting && <Badge tone="warning" label="Waiting to sync" />}
+          <Text variant="meta">{t('In {fund}', { fund: fund.name })}</Text>
+          {entry.isWaiting && <Badge tone="warning" label={t('Waiting to sync')} />}
         </Inline>
       </Tile>
       {/* A new change would wait behind the stuck one, unseen. */}
       {!stuck && may('addEntry', fund) && <EntryActions fund={fund} entry={entry} />}
-      <Card role="group" aria-label="Details">
-        <EntryFacts entry={entry} nameOf={nameOf} />
-        <Fact label="Recorded by" value={nameOf(entry.authorId, entry.authorName)} />
+      <Card role="group" aria-label={t('Details')}>
+        <EntryFacts entry={entry} nameOf={nameOf} withMember={hasOthers} />
+        {hasOthers && <Fact label={t('Recorded by')} value={nameOf(entry.authorId, entry.authorName)} />}
       </Card>
       <LineItemsCard lines={entry.lineItems} currency={fund.currency} />
       <ReceiptGallery entry={entry} queued={read.queuedReceipts} />
@@ -49,7 +52,7 @@ function Details({ fund, entry, read }: { fund: ShownFund; entry: ShownEntry; re
 
 export function EntryDetail({ entry, read }: { entry: Entry; read: EntryRead }) {
   return (
-    <FundGate fundId={entry.fundId} title="Entry">
+    <FundGate fundId={entry.fundId} title={t('Entry')}>
       {(fund) => <Details fund={fund} entry={entry} read={read} />}
     </FundGate>
   );

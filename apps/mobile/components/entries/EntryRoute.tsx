@@ -1,4 +1,4 @@
-import type { Entry } from '@fundbook/shared';
+import type { Entry, Phrase } from '@fundbook/shared';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType } from 'react';
 import { Loaded, Screen } from '@/components/ui';
@@ -6,7 +6,7 @@ import { useEntry, type EntryRead } from '@/hooks/data/entries';
 
 /** A route under `fund/[id]/entry/[entryId]/` that shows this screen once it has the entry. */
 export function entryRoute(
-  title: string,
+  title: Phrase,
   Content: ComponentType<{ entry: Entry; read: EntryRead }>,
   { isForm = false } = {},
 ) {
@@ -19,7 +19,7 @@ export function entryRoute(
     const entry = read.data ?? first;
     if (entry) return <Content entry={entry} read={read} />;
     return (
-      <Screen title={title} parent={`/fund/${id}`}>
+      <Screen title={title()} parent={`/fund/${id}`}>
         <Loaded read={read} heights={[104, 200]}>
           {() => null}
         </Loaded>

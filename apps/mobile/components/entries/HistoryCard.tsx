@@ -1,25 +1,41 @@
-import { isolated, type Entry } from '@fundbook/shared';
+import { labels, msg, t, type Entry } from '@fundbook/shared';
 import { Button, Card, Column, Loaded, SectionLabel, Text } from '@/components/ui';
+import { useAccount } from '@/context/account';
 import { useEntryHistory } from '@/hooks/data/entries';
 import { useIsOnline } from '@/hooks/screen/online';
-import { ENTRY_VERBS, changeLines } from '@/components/entry-facts/wording';
+import { changeLines } from '@/components/entry-facts/wording';
 import type { NameOf } from '@/hooks/data/people';
 import { instantText } from '@/lib/i18n/format';
 
+const OWN_CHANGES = labels({
+  entry_added: msg('You added it'),
+  entry_changed: msg('You changed it'),
+  entry_deleted: msg('You deleted it'),
+  entry_restored: msg('You restored it'),
+});
+
+const CHANGES_BY: Record<keyof typeof OWN_CHANGES, (name: string) => string> = {
+  entry_added: (name) => t('{name} added it', { name }),
+  entry_changed: (name) => t('{name} changed it', { name }),
+  entry_deleted: (name) => t('{name} deleted it', { name }),
+  entry_restored: (name) => t('{name} restored it', { name }),
+};
+
 export function HistoryCard({ entry, nameOf }: { entry: Entry; nameOf: NameOf }) {
+  const { user } = useAccount();
   const history = useEntryHistory(entry.fundId, entry.id);
   const isOnline = useIsOnline();
   return (
-    <Card role="group" aria-label="History">
-      <SectionLabel>History</SectionLabel>
+    <Card role="group" aria-label={t('History')}>
+      <SectionLabel>{t('History')}</SectionLabel>
       {!isOnline && !history.data ? (
-        <Text tone="muted">The history needs a connection.</Text>
+        <Text tone="muted">{t('The history needs a connection.')}</Text>
       ) : (
         <Loaded read={history} heights={[40]}>
           {(versions) =>
             versions.map(({ id, type, editorId, editorName, changedAt, previous, snapshot }) => (
               <Column key={id} gap="hair">
-                <Text variant="label">{`${isolated(nameOf(editorId, editorName))} ${ENTRY_VERBS[type]} it`}</Text>
+                <Text variant="label">{editorId === user.id ? OWN_CHANGES[type] : CHANGES_BY[type](nameOf(editorId, editorName))}</Text>
                 {previous &&
                   changeLines(previous, snapshot, nameOf).map((line) => (
                     <Text key={line} tone="secondary">
@@ -32,7 +48,7 @@ export function HistoryCard({ entry, nameOf }: { entry: Entry; nameOf: NameOf })
           }
         </Loaded>
       )}
-      {history.hasNextPage && <Button kind="link" label="Show older" onPress={history.fetchNextPage} />}
+      {history.hasNextPage && <Button kind="link" label={t('Show older')} onPress={history.fetchNextPage} />}
     </Card>
   );
 }

@@ -1,21 +1,24 @@
-import type { Entry } from '@fundbook/shared';
+import type { Entry, EntryContent } from '@fundbook/shared';
 import { Fact } from '@/components/ui';
-import { ENTRY_FIELDS } from './wording';
 import type { NameOf } from '@/hooks/data/people';
+import { ENTRY_FIELDS, FIELD_NAMES } from './wording';
 
-const FIELDS = ['date', 'categoryId', 'beneficiary', 'invoiceNo', 'note', 'memberId'] as const;
-
-export function EntryFacts({
-  entry,
-  nameOf,
-  withLines,
-}: {
+interface EntryFactsProps {
   entry: Entry;
   nameOf: NameOf;
   withLines?: boolean;
-}) {
-  const fields = withLines ? [...FIELDS, 'lineItems' as const] : FIELDS;
-  return fields.map((field) => (
+  withMember?: boolean;
+}
+
+/** The fields that an entry has, after the kind and amount that head it. */
+export function EntryFacts({ entry, nameOf, withLines = false, withMember = true }: EntryFactsProps) {
+  const isShown: Partial<Record<keyof EntryContent, boolean>> = {
+    kind: false,
+    amount: false,
+    lineItems: withLines,
+    memberId: withMember,
+  };
+  return FIELD_NAMES.filter((field) => isShown[field] ?? true).map((field) => (
     <Fact key={field} label={ENTRY_FIELDS[field].label} value={ENTRY_FIELDS[field].of(entry, nameOf)} />
   ));
 }

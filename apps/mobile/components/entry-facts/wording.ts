@@ -1,18 +1,19 @@
 import {
-  UNCATEGORISED,
   editsBetween,
   isolated,
+  leftToRight,
+  msg,
+  t,
   type EntryContent,
   type EntrySnapshot,
   type Line,
+  type Phrase,
 } from '@fundbook/shared';
+import { typedDecimal } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
 import type { NameOf } from '@/hooks/data/people';
 import { dayText, moneyText } from '@/lib/i18n/format';
-import { SEPARATORS } from '@/lib/i18n/locale';
-
-/** A plain decimal as it is typed on this device. */
-export const typedDecimal = (decimal: string) => decimal.replace('.', SEPARATORS.decimal);
+import { lineChanges } from './line-changes';
 
 /** The best short name that an entry has. */
 export function entryTitle(entry: EntrySnapshot): string {
@@ -25,44 +26,64 @@ export function entryTitle(entry: EntrySnapshot): string {
 export const signedAmount = ({ kind, amount }: EntryContent) => (kind === 'income' ? amount : `-${amount}`);
 
 export const lineText = ({ qty, unitPrice }: Line) =>
-  `${typedDecimal(qty)} × ${typedDecimal(unitPrice).replace('-', '−')}`;
+  leftToRight(`${typedDecimal(qty)} × ${typedDecimal(unitPrice).replace('-', '−')}`);
 
-export function linesText(lines: Line[], separator = ', '): string | null {
+export function linesText(lines: Line[], separator = '\n'): string | null {
   return lines.map((line) => `${isolated(line.product)} ${lineText(line)}`).join(separator) || null;
 }
 
 interface FieldText {
-  label: string;
+  readonly label: string;
   /** Null for an empty field. */
   of(entry: EntrySnapshot & { memberName?: string }, nameOf: NameOf): string | null;
 }
 
-export const ENTRY_FIELDS: Record<keyof EntryContent, FieldText> = {
-  kind: { label: 'Kind', of: ({ kind }) => KIND_LABELS[kind] },
-  amount: { label: 'Amount', of: ({ amount }) => moneyText(amount) },
-  date: { label: 'Date', of: ({ date }) => dayText(date) },
-  categoryId: { label: 'Category', of: ({ categoryName }) => categoryName ?? UNCATEGORISED },
-  memberId: { label: 'Member', of: ({ memberId, memberName }, nameOf) => nameOf(memberId, memberName) },
-  beneficiary: { label: 'Beneficiary', of: ({ beneficiary }) => beneficiary },
-  invoiceNo: { label: 'Invoice number', of: ({ invoiceNo }) => invoiceNo },
-  note: { label: 'Note', of: ({ note }) => note },
-  lineItems: {
-    label: 'Line items',
-    of: ({ lineItems }) => linesText(lineItems),
+const field = (label: Phrase, of: FieldText['of']): FieldText => ({
+  get label() {
+    return label();
   },
+  of,
+});
+
+/** How each field reads on Entry detail, in History and Activity, and in a conflict, in the order shown. */
+export const ENTRY_FIELDS: Record<keyof EntryContent, FieldText> = {
+  kind: field(msg('Kind'), ({ kind }) => KIND_LABELS[kind]),
+  amount: field(msg('Amount'), ({ amount }) => moneyText(amount)),
+  date: field(msg('Date'), ({ date }) => dayText(date)),
+  categoryId: field(msg('Category'), ({ categoryName }) => categoryName ?? t('Uncategorised')),
+  beneficiary: field(msg('Beneficiary'), ({ beneficiary }) => beneficiary),
+  invoiceNo: field(msg('Invoice number'), ({ invoiceNo }) => invoiceNo),
+  note: field(msg('Note'), ({ note }) => note),
+  lineItems: field(msg('Line items'), ({ lineItems }) => linesText(lineItems)),
+  memberId: field(msg('Member'), ({ memberId, memberName }, nameOf) => nameOf(memberId, memberName)),
 };
 
+const isField = (name: string): name is keyof EntryContent => name in ENTRY_FIELDS;
+
+export const FIELD_NAMES = Object.keys(ENTRY_FIELDS).filter(isField);
+
 export const fieldsChanged = (before: EntryContent, after: EntryContent) =>
-  Object.keys(editsBetween(before, after)) as (keyof EntryContent)[];
+  Object.keys(editsBetween(before, after)).filter(isField);
 
 /** One line if a value changed, or none: "Amount 120.50 → 125.00". */
 export function fromTo(label: string, from: string | null, to: string | null): string[] {
-  return from === to ? [] : [`${label} ${isolated(from ?? '(none)')} → ${isolated(to ?? '(none)')}`];
+  if (from === to) return [];
+  return [t('{label} {from} → {to}', { label, from: from ?? t('(none)'), to: to ?? t('(none)') })];
+}
+
+function lineChangeLines(oldLines: Line[], newLines: Line[]): string[] {
+  const lines = lineChanges(oldLines, newLines).flatMap(({ product, before, after }) => {
+    if (before && after) return fromTo(product, lineText(before), lineText(after));
+    if (after) return t('Added {product} {price}', { product, price: lineText(after) });
+    return before ? t('Removed {product} {price}', { product, price: lineText(before) }) : [];
+  });
+  return lines.length > 0 ? lines : [t('Reordered the line items')];
 }
 
 export function changeLines(before: EntrySnapshot, after: EntrySnapshot, nameOf: NameOf): string[] {
-  return fieldsChanged(before, after).flatMap((field) => {
-    const { label, of } = ENTRY_FIELDS[field];
+  return fieldsChanged(before, after).flatMap((name) => {
+    if (name === 'lineItems') return lineChangeLines(before.lineItems, after.lineItems);
+    const { label, of } = ENTRY_FIELDS[name];
     return fromTo(label, of(before, nameOf), of(after, nameOf));
   });
 }

@@ -1,47 +1,58 @@
-import { useController, useWatch } from 'react-hook-form';
-import { Input, Text } from '@/components/ui';
+import { t, toAmount } from '@fundbook/shared';
+import { useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { CurrencyCode, Input, MoneyInput, typedDecimal } from '@/components/ui';
 import { TYPE } from '@/constants/theme';
-import { amountFromLines } from './form-values';
-import { typedDecimal } from '@/components/entry-facts/wording';
-import type { EntryControl } from './control';
+import type { EntryFieldProps } from './field-props';
+import { isFilled, typedLinesTotal } from './line-values';
 
 /** As many as fit the narrowest phone in large type. */
-const LARGE_DIGITS = 12;
+const LARGE_DIGITS = 9;
+export const AMOUNT_HEIGHT = 56;
 
-interface AmountFieldProps {
-  control: EntryControl;
-  currency: string;
+const lookOf = (text: string) => [
+  text.length > LARGE_DIGITS ? TYPE.sheetTitle : TYPE.hero,
+  { minHeight: AMOUNT_HEIGHT },
+];
+
+interface AmountFieldProps extends EntryFieldProps {
   autoFocus: boolean;
+  beside: ReactNode;
   onSubmit(): void;
 }
 
-export function AmountField({ control, currency, autoFocus, onSubmit }: AmountFieldProps) {
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name: 'amount' });
-  const computed = amountFromLines(useWatch({ control, name: 'lineItems' }));
-  const text = computed === null ? value : typedDecimal(computed);
+export function AmountField({ form: { control }, fund: { currency }, autoFocus, beside, onSubmit }: AmountFieldProps) {
+  const [amount, lines] = useWatch({ control, name: ['amount', 'lineItems'] });
+  const { errors } = useFormState({ control, name: 'amount' });
+  const [hadLines, setHadLines] = useState(false);
+
+  if (lines.some(isFilled)) {
+    if (!hadLines) setHadLines(true);
+    const total = typedLinesTotal(lines, currency);
+    const text = total === null ? '' : typedDecimal(toAmount(total));
+    return (
+      <Input
+        readOnly
+        label={t('Amount')}
+        value={text}
+        hint={t('Worked out from the line items')}
+        error={errors.amount?.message}
+        style={lookOf(text)}
+        end={<CurrencyCode currency={currency} />}
+        beside={beside}
+      />
+    );
+  }
   return (
-    <Input
-      ref={ref}
-      label="Amount"
-      autoFocus={autoFocus}
-      inputMode="decimal"
-      autoComplete="off"
-      placeholder={typedDecimal('0.00')}
-      readOnly={computed !== null}
-      value={text}
-      hint={computed === null ? undefined : 'Worked out from the line items'}
-      error={error?.message}
-      onChangeText={onChange}
+    <MoneyInput
+      {...{ control, currency, beside }}
+      name="amount"
+      label={t('Amount')}
+      // Not when it returns because the only line was emptied.
+      autoFocus={autoFocus && !hadLines}
+      submitBehavior="submit"
       onSubmitEditing={onSubmit}
-      style={[text.length > LARGE_DIGITS ? TYPE.sheetTitle : TYPE.hero, { fontVariant: ['tabular-nums'] }]}
-      end={
-        <Text variant="label" tone="secondary" maxFontSizeMultiplier={1.2}>
-          {currency}
-        </Text>
-      }
+      style={lookOf(amount)}
     />
   );
 }

@@ -1,48 +1,31 @@
-import { useState } from 'react';
-import { useController } from 'react-hook-form';
-import { Chip, Column, FormInput, Inline } from '@/components/ui';
-import { useBeneficiaries } from '@/hooks/data/entries';
-import type { EntryControl } from './control';
+import { t } from '@fundbook/shared';
+import { useRef } from 'react';
+import type { EntryFieldProps } from './field-props';
+import { usualCategoryId } from './habits';
+import { NameField } from './NameField';
 
-function Suggestions({
-  fundId,
-  typed,
-  onPick,
-}: {
-  fundId: string;
-  typed: string;
-  onPick(name: string): void;
-}) {
-  return (
-    <Inline wrap gap="tight">
-      {useBeneficiaries(fundId, typed).map((name) => (
-        <Chip key={name} icon="history" label={name} onPress={() => onPick(name)} />
-      ))}
-    </Inline>
-  );
-}
+/** A known beneficiary brings its usual category, unless the user has chosen one. */
+export function BeneficiaryField({ form, fund }: EntryFieldProps) {
+  const hasBrought = useRef(false);
 
-export function BeneficiaryField({ control, fundId }: { control: EntryControl; fundId: string }) {
-  const { value, onChange } = useController({ control, name: 'beneficiary' }).field;
-  // They stay after the field is left, or they would vanish under the tap that picks one.
-  const [isSuggesting, setIsSuggesting] = useState(false);
-
-  function pick(name: string) {
-    onChange(name);
-    setIsSuggesting(false);
+  function bringCategory(usual: string | undefined) {
+    const { isCategoryChosen, kind, fundId } = form.getValues();
+    if (isCategoryChosen || !(usual || hasBrought.current)) return;
+    hasBrought.current = usual !== undefined;
+    // "Shell" was only on the way to "Shelly": back to any category that was kept from the entry before.
+    const start = form.formState.defaultValues;
+    const kept = start?.kind === kind && start.fundId === fundId ? start.categoryId : null;
+    form.setValue('categoryId', usual ?? kept ?? null, { shouldDirty: true });
   }
 
   return (
-    <Column gap="hair">
-      <FormInput
-        control={control}
-        name="beneficiary"
-        label="Beneficiary"
-        autoComplete="off"
-        onFocus={() => setIsSuggesting(true)}
-        onChange={() => setIsSuggesting(true)}
-      />
-      {isSuggesting && <Suggestions fundId={fundId} typed={value} onPick={pick} />}
-    </Column>
+    <NameField
+      {...{ form, fund }}
+      name="beneficiary"
+      what="beneficiary"
+      label={t('Beneficiary')}
+      recall={usualCategoryId}
+      onRecall={bringCategory}
+    />
   );
 }

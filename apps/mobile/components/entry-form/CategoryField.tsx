@@ -1,48 +1,58 @@
-import { UNCATEGORISED } from '@fundbook/shared';
+import { t } from '@fundbook/shared';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Chip, Field, Inline, PickerSheet } from '@/components/ui';
 import { useFundCategories } from '@/hooks/data/categories';
-import type { EntryControl } from './control';
+import { useHeldEntries } from '@/hooks/data/past-entries';
+import type { EntryFieldProps } from './field-props';
+import { likeliestCategories, suitsKind } from './habits';
 
-const CHIPS = 7;
+const CHIPS = 6;
 
-/** Chips for the categories that suit the entry's kind. Tapping the chosen one clears it. */
-export function CategoryField({ control, fundId }: { control: EntryControl; fundId: string }) {
+/** The likeliest categories as chips, and all of them in a list. Tapping the chosen chip clears it. */
+export function CategoryField({ form, fund }: EntryFieldProps) {
+  const { control } = form;
   const { value, onChange } = useController({ control, name: 'categoryId' }).field;
-  const kind = useWatch({ control, name: 'kind' });
+  const [kind, isChosen] = useWatch({ control, name: ['kind', 'isCategoryChosen'] });
   const [isListOpen, setIsListOpen] = useState(false);
-  const suited = (useFundCategories(fundId).data ?? []).filter(
-    (category) => category.id === value || [kind, 'both'].includes(category.kind),
-  );
-  const mostUsed = [...suited].sort((a, b) => b.entryCount - a.entryCount).slice(0, CHIPS);
-  const chips = suited.filter((category) => category.id === value || mostUsed.includes(category));
-  if (suited.length === 0) return null;
+  const categories = useFundCategories(fund.id).data ?? [];
+  const likeliest = likeliestCategories(categories, useHeldEntries(fund.id), kind).slice(0, CHIPS);
+  const chips = new Set([...likeliest, ...categories.filter(({ id }) => id === value)]);
+  if (categories.length === 0) return null;
+
+  function choose(categoryId: string | null) {
+    form.setValue('isCategoryChosen', true);
+    onChange(categoryId);
+  }
+
+  const refunds = kind === 'income' ? categories.filter((category) => !suitsKind(category, kind)) : [];
+  const options = [
+    { value: null, label: t('Uncategorised') },
+    ...categories.filter((category) => suitsKind(category, kind)).map(({ id, name }) => ({ value: id, label: name })),
+    ...refunds.map(({ id, name }) => ({ value: id, label: name, detail: t('As a refund') })),
+  ];
 
   return (
-    <Field label="Category">
-      <Inline wrap gap="tight" role="group" aria-label="Category">
-        {chips.map(({ id, name }) => (
+    <Field label={t('Category')}>
+      <Inline wrap gap="tight" role="group" aria-label={t('Category')}>
+        {[...chips].map(({ id, name }) => (
           <Chip
             key={id}
             role="checkbox"
             aria-checked={id === value}
             chosen={id === value}
             label={name}
-            onPress={() => onChange(id === value ? null : id)}
+            // A tap on a category that the form put there agrees with it.
+            onPress={() => choose(id === value && isChosen ? null : id)}
           />
         ))}
-        {chips.length < suited.length && <Chip opens label="More" onPress={() => setIsListOpen(true)} />}
+        <Chip opens label={t('All')} aria-label={t('All categories')} onPress={() => setIsListOpen(true)} />
       </Inline>
       {isListOpen && (
-        <PickerSheet<string | null>
-          title="Category"
-          options={[
-            { value: null, label: UNCATEGORISED },
-            ...suited.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={value}
-          onChange={onChange}
+        <PickerSheet
+          title={t('Category')}
+          {...{ options, value }}
+          onChange={choose}
           onClose={() => setIsListOpen(false)}
         />
       )}

@@ -1,15 +1,14 @@
-import { entryChangeBy } from '@fundbook/shared';
+import { entryChangeBy, t } from '@fundbook/shared';
 import { useState } from 'react';
 import { FundGate } from '@/components/fund-gate/FundGate';
 import { useAccount } from '@/context/account';
 import type { EntryRead } from '@/hooks/data/entries';
 import type { ReceiptSource } from '@/hooks/data/receipts';
-import { formValuesOf } from './form-values';
-import type { ReceiptEdits } from '@/lib/sync/outbox';
 import type { ShownEntry } from '@/lib/sync/overlay';
 import type { FundLabel } from '@/lib/sync/pending-change';
-import type { NamedContent } from '@/lib/sync/writes';
 import { EntryForm } from './EntryForm';
+import { formValuesOf } from './form-values';
+import type { SavedEntry } from './saving';
 
 /** Edits an entry, or corrects a change to it that failed. */
 export function EditEntry({ entry, read }: { entry: ShownEntry; read: EntryRead }) {
@@ -24,19 +23,19 @@ export function EditEntry({ entry, read }: { entry: ShownEntry; read: EntryRead 
     ...read.queuedReceipts.map(({ id }) => ({ place: 'queue' as const, id })),
   ];
 
-  async function save(fund: FundLabel, content: NamedContent, receipts: ReceiptEdits) {
+  async function save(fund: FundLabel, { content, receipts, version }: SavedEntry) {
     if (isCorrection) return sync.outbox.revise(fund, seen, content, receipts);
-    await sync.outbox.editEntry(fund, seen, content, receipts);
-    if (entry.version > seen.version && !entry.isWaiting) await sync.noteOvertaken(entry);
+    await sync.outbox.editEntry(fund, { ...seen, version }, content, receipts);
+    if (entry.version > version && !entry.isWaiting) await sync.noteOvertaken(entry);
   }
 
   return (
-    <FundGate keepsOpen fundId={seen.fundId} title="Edit entry" action={entryChangeBy(user.id, seen)}>
+    <FundGate keepsOpen fundId={seen.fundId} title={t('Edit entry')} action={entryChangeBy(user.id, seen)}>
       {(fund, lostBecause) => (
         <EntryForm
           {...{ fund, lostBecause, existingReceipts }}
-          start={formValuesOf(seen)}
-          save={(content, receipts) => save(fund, content, receipts)}
+          start={formValuesOf(seen, fund, seen.version)}
+          save={(saved) => save(fund, saved)}
         />
       )}
     </FundGate>

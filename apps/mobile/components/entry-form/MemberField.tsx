@@ -1,18 +1,27 @@
+import { t } from '@fundbook/shared';
 import { useController } from 'react-hook-form';
 import { PickerField } from '@/components/ui';
 import { useNameOf, usePeople } from '@/hooks/data/people';
-import type { EntryControl } from './control';
+import type { EntryFieldProps } from './field-props';
 
-/** Lets a treasurer record someone else's payment. A fund of one has nothing to ask. */
-export function MemberField({ control, fundId }: { control: EntryControl; fundId: string }) {
-  const { value, onChange } = useController({ control, name: 'memberId' }).field;
-  const nameOf = useNameOf(fundId);
-  const people = (usePeople(fundId).data ?? []).filter(({ userId, leftAt }) => !leftAt || userId === value);
-  if (people.length < 2) return null;
+/** The people whose payment an entry can be: the members, and whoever it began with, if they have left. */
+export function usePayers({ form, fund }: EntryFieldProps) {
+  const first = form.formState.defaultValues?.memberId;
+  return (usePeople(fund.id).data ?? []).filter(({ userId, leftAt }) => !leftAt || userId === first);
+}
+
+/** Lets a treasurer record someone else's payment. */
+export function MemberField({ form, fund }: EntryFieldProps) {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'memberId' });
+  const nameOf = useNameOf(fund.id);
   return (
     <PickerField
-      label="Whose payment"
-      options={people.map(({ userId }) => ({ value: userId, label: nameOf(userId) }))}
+      label={t('Whose payment')}
+      options={usePayers({ form, fund }).map(({ userId }) => ({ value: userId, label: nameOf(userId) }))}
+      error={error?.message}
       {...{ value, onChange }}
     />
   );

@@ -1,86 +1,85 @@
-import { LIMITS } from '@fundbook/shared';
+import { LIMITS, t } from '@fundbook/shared';
+import { useWatch } from 'react-hook-form';
 import { PhotoPickerNote } from '@/components/receipts/PhotoPickerNote';
-import { ReceiptThumbnail, THUMBNAIL_SIZE } from '@/components/receipts/ReceiptThumbnail';
-import { Badge, Button, Icon, Inline, SectionLabel, Tap, Text } from '@/components/ui';
-import { RADIUS, SPACE } from '@/constants/theme';
-import type { usePhotoPicker } from '@/hooks/screen/photos';
+import { ReceiptThumbnail } from '@/components/receipts/ReceiptThumbnail';
+import { Button, Column, Icon, Inline, SectionLabel, Tap } from '@/components/ui';
+import { RADIUS } from '@/constants/theme';
 import type { ReceiptSource } from '@/hooks/data/receipts';
+import { usePhotoPicker } from '@/hooks/screen/photos';
 import { themedStyles } from '@/hooks/screen/theme';
-import type { ReceiptEdits } from '@/lib/sync/outbox';
+import { AMOUNT_HEIGHT } from './AmountField';
+import type { EntryFormApi } from './form-values';
 
-const SOURCES = [
-  { source: 'camera', label: 'Camera', icon: 'camera' },
-  { source: 'gallery', label: 'Gallery', icon: 'image' },
-] as const;
-
-/** The receipts that an entry would have after these edits. */
-export function receiptsAfter(
-  existing: ReceiptSource[],
-  { added, removedIds }: ReceiptEdits,
-): ReceiptSource[] {
-  return [
+/** The receipts that the entry will have once it is saved, and the ways to change them. */
+export function useFormReceipts(form: EntryFormApi, existing: ReceiptSource[]) {
+  const [photos, removedIds] = useWatch({ control: form.control, name: ['photos', 'removedReceiptIds'] });
+  const shown: ReceiptSource[] = [
     ...existing.filter(({ id }) => !removedIds.includes(id)),
-    ...added.map((id) => ({ place: 'picked' as const, id })),
+    ...photos.map((id) => ({ place: 'picked' as const, id })),
   ];
-}
-
-interface ReceiptsFieldProps {
-  fundId: string;
-  shown: ReceiptSource[];
-  picker: ReturnType<typeof usePhotoPicker>;
-  edits: ReceiptEdits;
-  onChange(edits: ReceiptEdits): void;
-}
-
-export function ReceiptsField({ fundId, shown, picker, edits, onChange }: ReceiptsFieldProps) {
-  const styles = useStyles();
+  const room = Math.max(0, LIMITS.receipts - shown.length);
+  const set = (name: 'photos' | 'removedReceiptIds', ids: string[]) => form.setValue(name, ids, { shouldDirty: true });
 
   function remove({ place, id }: ReceiptSource) {
-    if (place === 'picked') onChange({ ...edits, added: edits.added.filter((uri) => uri !== id) });
-    else onChange({ ...edits, removedIds: [...edits.removedIds, id] });
+    if (place === 'picked') set('photos', photos.filter((uri) => uri !== id));
+    else set('removedReceiptIds', [...removedIds, id]);
   }
 
+  const picker = usePhotoPicker(room, (uris) => set('photos', [...form.getValues('photos'), ...uris]));
+  return { shown, hasRoom: room > 0, picker, remove };
+}
+
+export type FormReceipts = ReturnType<typeof useFormReceipts>;
+
+export function CameraButton({ receipts: { picker, hasRoom } }: { receipts: FormReceipts }) {
+  return (
+    <Tap
+      aria-label={t('Camera')}
+      disabled={picker.isBusy || !hasRoom}
+      onPress={() => picker.pick('camera')}
+      style={useStyles().camera}
+    >
+      <Icon name="camera" size={22} />
+    </Tap>
+  );
+}
+
+export function ReceiptsField({ fundId, receipts: { shown, picker, remove } }: { fundId: string; receipts: FormReceipts }) {
+  const [count, most] = [shown.length, LIMITS.receipts];
   return (
     <>
-      <SectionLabel>{`Receipts · ${shown.length} of ${LIMITS.receipts}`}</SectionLabel>
-      <Inline wrap align="flex-start" style={styles.row}>
-        {shown.map((source, index) => (
-          <ReceiptThumbnail key={source.id} fundId={fundId} source={source} label={`Receipt ${index + 1}`}>
-            {source.place === 'queue' ? (
-              <Badge tone="warning" label="Pending" />
-            ) : (
-              <Button
-                kind="dangerLink"
-                label="Remove"
-                aria-label={`Remove receipt ${index + 1}`}
-                onPress={() => remove(source)}
-              />
-            )}
-          </ReceiptThumbnail>
-        ))}
-        {shown.length < LIMITS.receipts &&
-          SOURCES.map(({ source, label, icon }) => (
-            <Tap key={source} disabled={picker.isBusy} onPress={() => picker.pick(source)} style={styles.add}>
-              <Icon name={icon} size={20} />
-              <Text variant="badge" tone="link">
-                {label}
-              </Text>
-            </Tap>
-          ))}
-      </Inline>
+      {count > 0 && (
+        <Column gap="tiles">
+          <SectionLabel>{t('Receipts · {count} of {most}', { count, most })}</SectionLabel>
+          <Inline wrap align="flex-start">
+            {shown.map((source, index) => {
+              const number = index + 1;
+              return (
+                <ReceiptThumbnail key={source.id} fundId={fundId} source={source} label={t('Receipt {number}', { number })}>
+                  <Button
+                    kind="dangerLink"
+                    label={t('Remove')}
+                    aria-label={t('Remove receipt {number}', { number })}
+                    onPress={() => remove(source)}
+                  />
+                </ReceiptThumbnail>
+              );
+            })}
+          </Inline>
+        </Column>
+      )}
       <PhotoPickerNote picker={picker} />
     </>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { rowGap: SPACE.tiles },
-  add: {
-    minWidth: THUMBNAIL_SIZE,
-    minHeight: THUMBNAIL_SIZE,
+  camera: {
+    width: AMOUNT_HEIGHT,
     alignItems: 'center',
-    gap: SPACE.tight,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
     borderRadius: RADIUS.base,
-    backgroundColor: colors.info.fill,
+    backgroundColor: colors.card,
   },
 }));

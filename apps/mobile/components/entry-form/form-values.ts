@@ -1,106 +1,93 @@
-import {
-  entryInput,
-  lineInput,
-  linesTotal,
-  newContent,
-  readTypedNumber,
-  toAmount,
-  type Day,
-  type EntryContent,
-  type EntryKind,
-  type Line,
-} from '@fundbook/shared';
+import { contentOf, entryInput, entryContentSchema, newContent, t, toHundredths, type EntryContent, type Fund, type Hundredths } from '@fundbook/shared';
+import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
-import { typedDecimal } from '@/components/entry-facts/wording';
-import { SEPARATORS } from '@/lib/i18n/locale';
+import { typedAmountField, typedDecimal } from '@/components/ui';
 import type { ReceiptEdits } from '@/lib/sync/outbox';
+import { putsFirst } from './fund-types';
+import { BLANK_LINE, isFilled, lineValuesOf, lineValuesSchema, typedLineSchema, typedLinesTotal } from './line-values';
 
-/** The Entry form's fields, as typed. */
-export interface EntryFormValues {
-  kind: EntryKind;
-  amount: string;
-  date: Day;
-  categoryId: string | null;
-  memberId: string;
-  beneficiary: string;
-  invoiceNo: string;
-  note: string;
-  lineItems: Line[];
-  receipts: ReceiptEdits;
-}
+/** The Entry form's values: an entry's content with its numbers as typed, and what only the form needs. */
+export const formValuesSchema = entryContentSchema.extend({
+  lineItems: z.array(lineValuesSchema),
+  fundId: z.string(),
+  version: z.int(),
+  /** Until the user has chosen a category, a known beneficiary may bring its own. */
+  isCategoryChosen: z.boolean(),
+  photos: z.array(z.string()),
+  removedReceiptIds: z.array(z.string()),
+});
+
+export type EntryFormValues = z.infer<typeof formValuesSchema>;
 
 export interface EntryFormResult {
   content: EntryContent;
   receipts: ReceiptEdits;
+  /** The version on which the edit was begun, which a draft remembers. */
+  version: number;
 }
 
-export const BLANK_LINE: Line = { product: '', qty: '1', unitPrice: '' };
+export type EntryFormApi = UseFormReturn<EntryFormValues, unknown, EntryFormResult>;
 
-export function formValuesOf(
-  entry: Partial<EntryContent> & Pick<EntryContent, 'date' | 'memberId'>,
-): EntryFormValues {
+/** `version` is that of the entry to edit, or 0 for a new one. */
+export function formValuesOf(content: EntryContent, fund: Pick<Fund, 'id' | 'type'>, version = 0): EntryFormValues {
+  const opensWithLine = version === 0 && content.lineItems.length === 0 && putsFirst(fund, 'lineItems');
   return {
-    kind: entry.kind ?? 'expense',
-    amount: typedDecimal(entry.amount ?? ''),
-    date: entry.date,
-    categoryId: entry.categoryId ?? null,
-    memberId: entry.memberId,
-    beneficiary: entry.beneficiary ?? '',
-    invoiceNo: entry.invoiceNo ?? '',
-    note: entry.note ?? '',
-    lineItems: (entry.lineItems ?? []).map(({ product, qty, unitPrice }) => ({
-      product,
-      qty: typedDecimal(qty),
-      unitPrice: typedDecimal(unitPrice),
-    })),
-    receipts: { added: [], removedIds: [] },
+    ...contentOf(content),
+    amount: toHundredths(content.amount) > 0n ? typedDecimal(content.amount) : '',
+    lineItems: opensWithLine ? [BLANK_LINE] : content.lineItems.map(lineValuesOf),
+    fundId: fund.id,
+    version,
+    isCategoryChosen: content.categoryId !== null,
+    photos: [],
+    removedReceiptIds: [],
   };
 }
 
-/** A row that was added and left empty is no line item. */
-const isFilled = (line: Line) => Boolean(line.product.trim() || line.unitPrice.trim());
-
-function plainDecimal(typed: string, onProblem?: (message: string) => void): string {
-  const number = readTypedNumber(typed, SEPARATORS);
-  if (number.ok) return number.value;
-  onProblem?.(typed.trim() ? number.message : 'Required');
-  return '';
+export function typedHundredths(amount: string, currency: string): Hundredths | null {
+  const { data } = typedAmountField(currency).safeParse(amount);
+  return data ? toHundredths(data) : null;
 }
 
-/** The amount that the rows typed so far come to, or null when there are no line items. */
-export function amountFromLines(rows: Line[]): string | null {
-  const lines = rows.filter(isFilled);
-  if (lines.length === 0) return null;
-  const priced = lines.flatMap(
-    ({ qty, unitPrice }) =>
-      lineInput
-        .omit({ product: true })
-        .safeParse({ qty: plainDecimal(qty), unitPrice: plainDecimal(unitPrice) }).data ?? [],
-  );
-  return toAmount(linesTotal(priced));
+/** What Save would store, or null while that cannot be told. */
+export function totalOf(
+  { amount, lineItems }: Pick<EntryFormValues, 'amount' | 'lineItems'>,
+  currency: string,
+): Hundredths | null {
+  if (lineItems.some(isFilled)) return typedLinesTotal(lineItems, currency);
+  return amount.trim() ? typedHundredths(amount, currency) : 0n;
 }
 
 /** Reads the typed numbers, and leaves every rule to the schema that the server uses. */
-export const entryFormSchema = z.custom<EntryFormValues>().transform((values, context): EntryFormResult => {
-  const report = (path: PropertyKey[]) => (message: string) =>
-    context.addIssue({ code: 'custom', path, message });
-  const rows = [...values.lineItems.entries()].filter(([, line]) => isFilled(line));
-  const lineItems = rows.map(([row, { product, qty, unitPrice }]) => ({
-    product,
-    qty: plainDecimal(qty, report(['lineItems', row, 'qty'])),
-    unitPrice: plainDecimal(unitPrice, report(['lineItems', row, 'unitPrice'])),
-  }));
-  const amount =
-    rows.length > 0 || !values.amount.trim() ? undefined : plainDecimal(values.amount, report(['amount']));
-  if (!values.date) report(['date'])('Choose a date');
+export function entryFormSchema(currency: string) {
+  const [lineSchema, amountSchema] = [typedLineSchema(currency), typedAmountField(currency)];
 
-  const parsed = entryInput.safeParse({ ...values, amount, lineItems });
-  if (parsed.success) return { content: newContent(parsed.data, values.memberId), receipts: values.receipts };
-  for (const { path, message } of parsed.error.issues) {
-    const [field, line, part] = path;
-    if (field !== 'lineItems') report(path)(message);
-    // What is wrong with the lines as a whole is shown at the amount that they make.
-    else report(part ? [field, rows[Number(line)]?.[0] ?? 0, part] : ['amount'])(message);
-  }
-  return z.NEVER;
-});
+  return z.custom<EntryFormValues>().transform((values, context): EntryFormResult => {
+    const report = (path: PropertyKey[], message: string) => context.addIssue({ code: 'custom', path, message });
+    function read<T>(schema: z.ZodType<T>, typed: unknown, ...at: PropertyKey[]): T | undefined {
+      const { data, error } = schema.safeParse(typed);
+      for (const { path, message } of error?.issues ?? []) report([...at, ...path], message);
+      return data;
+    }
+
+    const rows = [...values.lineItems.entries()].filter(([, line]) => isFilled(line));
+    const lineItems = rows.map(([row, line]) => read(lineSchema, line, 'lineItems', row) ?? line);
+    const isAmountTyped = rows.length === 0 && values.amount.trim() !== '';
+    const amount = isAmountTyped ? read(amountSchema, values.amount, 'amount') : undefined;
+    if (!values.date) report(['date'], t('Choose a date'));
+    if (!values.memberId) report(['memberId'], t('Choose whose payment this is'));
+
+    const { data, error } = entryInput.safeParse({ ...values, amount, lineItems });
+    for (const { path, message } of error?.issues ?? []) {
+      const [field, line, part] = path;
+      if (field !== 'lineItems') report(path, message);
+      // What is wrong with the lines as a whole is shown at the amount that they make.
+      else report(part ? [field, rows[Number(line)]?.[0] ?? 0, part] : ['amount'], message);
+    }
+    if (!data) return z.NEVER;
+    return {
+      content: newContent(data, values.memberId),
+      receipts: { added: values.photos, removedIds: values.removedReceiptIds },
+      version: values.version,
+    };
+  });
+}

@@ -1,4 +1,4 @@
-import { ARCHIVED_DENIAL, FUND_TYPES, fundInput, fundRoutes, may } from '@fundbook/shared';
+import { ARCHIVED_DENIAL, FUND_TYPES, fundInput, fundRoutes, fundSchema, labels, may, msg, t, type Fund, type FundStatus, type FundType } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { Controller, useForm } from 'react-hook-form';
@@ -7,25 +7,38 @@ import {
   Button,
   Chips,
   CurrencyField,
+  DraftNote,
   Failure,
   Field,
   FormInput,
+  FormKeys,
   OfflineNote,
   Screen,
 } from '@/components/ui';
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
 import { useAccount } from '@/context/account';
-import { useSubmit } from '@/hooks/screen/actions';
+import { absorbSecondTap } from '@/context/tap-shield';
+import { useDraft } from '@/hooks/data/drafts';
 import { useFundChange } from '@/hooks/data/funds';
-import { useDiscardGuard } from '@/hooks/screen/navigation';
+import { useSubmit } from '@/hooks/screen/actions';
+import { useCarefulApi } from '@/hooks/screen/careful-api';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { FundLifecycle } from './FundLifecycle';
 
-const TYPE_OPTIONS = FUND_TYPES.map((value) => ({ value, ...FUND_TYPE_LOOKS[value] }));
+const TYPE_HINTS = labels<FundType>({
+  personal: msg('Your own money, with the shortest entry form.'),
+  household: msg('A home’s money. Entries ask whose payment it was.'),
+  business: msg('Entries start with line items and an invoice number.'),
+  project: msg('Money for one goal. Entries start with an invoice number.'),
+  shared: msg('A group’s money. Entries ask whose payment it was.'),
+});
+
+const draftShape = fundSchema.pick({ name: true, type: true, currency: true, description: true });
 
 /** Creates a fund, or edits the one given. */
 export function FundForm({ fund }: { fund?: ShownFund }) {
   const { user } = useAccount();
+  const api = useCarefulApi();
   const changeFund = useFundChange();
   const form = useForm({
     resolver: zodResolver(fundInput),
@@ -37,71 +50,73 @@ export function FundForm({ fund }: { fund?: ShownFund }) {
     },
   });
   const { control } = form;
-  const leave = useDiscardGuard(form.formState.isDirty);
-  const { submit, isBusy, failure } = useSubmit(form, async (body) => {
+  const { dirtyFields } = form.formState;
+  const draft = useDraft(form, { shape: draftShape });
+
+  const { submit, isBusy, failure } = useSubmit(form, async (values, status?: FundStatus) => {
+    // Another device may have changed the other fields since this form was opened.
+    const changed = Object.fromEntries(Object.entries(values).filter(([name]) => name in dirtyFields));
     const saved = await changeFund(
-      ({ id }: { id: string }) => id,
-      ({ call }) =>
-        fund ? call(fundRoutes.edit, { params: { id: fund.id }, body }) : call(fundRoutes.create, { body }),
+      ({ id }: Fund) => id,
+      () =>
+        fund
+          ? api.call(fundRoutes.edit, { params: { id: fund.id }, body: { ...changed, status } })
+          : api.call(fundRoutes.create, { body: values }),
     );
-    leave(() => router.dismissTo(`/fund/${saved.id}`));
+    absorbSecondTap();
+    draft.leave(() => router.dismissTo(`/fund/${saved.id}`));
   });
   const isEditable = !fund || may('editFund', fund);
 
   return (
+    <FormKeys onSave={submit}>
     <Screen
       kind="form"
-      title={fund ? 'Edit fund' : 'New fund'}
-      footer={isEditable && <Button label="Save" busy={isBusy} needsServer onPress={submit} />}
+      title={fund ? t('Edit fund') : t('New fund')}
+      footer={isEditable && <Button label={t('Save')} busy={isBusy} needsServer onPress={submit} />}
     >
       <OfflineNote />
+      <DraftNote draft={draft} />
       <Failure message={failure} />
       {isEditable ? (
         <>
-          <FormInput
+          <FormInput control={control} name="name" label={t('Name')} autoFocus={!fund} onSubmitEditing={() => submit()} />
+          <Controller
             control={control}
-            name="name"
-            label="Name"
-            autoFocus={!fund}
-            onSubmitEditing={() => submit()}
+            name="type"
+            render={({ field: { value, onChange } }) => (
+              <Field label={t('Type')} hint={TYPE_HINTS[value]}>
+                <Chips
+                  label={t('Type')}
+                  options={FUND_TYPES.map((type) => ({ value: type, ...FUND_TYPE_LOOKS[type] }))}
+                  {...{ value, onChange }}
+                />
+              </Field>
+            )}
           />
-          <Field label="Type">
-            <Controller
-              control={control}
-              name="type"
-              render={({ field: { value, onChange } }) => (
-                <Chips label="Type" options={TYPE_OPTIONS} {...{ value, onChange }} />
-              )}
-            />
-          </Field>
           <Controller
             control={control}
             name="currency"
             render={({ field: { value, onChange }, fieldState }) => (
               <CurrencyField
                 {...{ value, onChange }}
-                disabled={fund?.currencyFixed}
+                disabled={fund?.currencyFixed && value === fund.currency}
                 error={fieldState.error?.message}
                 hint={
                   fund?.currencyFixed
-                    ? 'Fixed, because this fund has had entries.'
-                    : 'It cannot change after the first entry.'
+                    ? t('Fixed, because this fund has had entries.')
+                    : t('It cannot change after the first entry.')
                 }
               />
             )}
           />
-          <FormInput
-            control={control}
-            name="description"
-            label="Description"
-            placeholder="Optional"
-            multiline
-          />
+          <FormInput control={control} name="description" label={t('Description')} placeholder={t('Optional')} multiline />
         </>
       ) : (
         <Banner tone="warning" icon="archive" message={ARCHIVED_DENIAL.message} />
       )}
-      {fund && <FundLifecycle fund={fund} leave={leave} />}
+      {fund && <FundLifecycle fund={fund} isSaving={isBusy} saveAndArchive={() => submit('archived')} leave={draft.leave} />}
     </Screen>
+    </FormKeys>
   );
 }

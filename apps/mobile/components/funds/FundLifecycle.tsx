@@ -1,79 +1,86 @@
-import { counted, fundRoutes, isolated } from '@fundbook/shared';
+import { fundRoutes, t } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Button, Column, SectionLabel } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { ask } from '@/context/questions';
 import { toast } from '@/context/toasts';
-import { useAction } from '@/hooks/screen/actions';
 import { useFundChange } from '@/hooks/data/funds';
+import { useAction } from '@/hooks/screen/actions';
+import { useCarefulApi } from '@/hooks/screen/careful-api';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
-/** The owner's ways to archive, unarchive and delete a fund. */
-export function FundLifecycle({ fund, leave }: { fund: ShownFund; leave(navigate: () => void): void }) {
-  const changeFund = useFundChange();
-  const isArchived = fund.status === 'archived';
-  const params = { id: fund.id };
-  const name = isolated(fund.name);
+interface FundLifecycleProps {
+  fund: ShownFund;
+  isSaving: boolean;
+  /** Archives the fund together with what is typed in its form. */
+  saveAndArchive(): unknown;
+  leave(navigate: () => void): void;
+}
 
-  const toggleArchive = useAction(async () => {
-    const message =
-      'It becomes read-only for every member and leaves the totals. You can unarchive it at any time.';
-    if (!isArchived && !(await ask({ title: `Archive ${name}?`, message, action: 'Archive' }))) return;
-    await changeFund(fund.id, ({ call }) =>
-      call(fundRoutes.edit, { params, body: { status: isArchived ? 'active' : 'archived' } }),
-    );
-    leave(() => router.dismissTo(`/fund/${fund.id}`));
+/** The owner's ways to archive, unarchive and delete a fund. */
+export function FundLifecycle({ fund, isSaving, saveAndArchive, leave }: FundLifecycleProps) {
+  const api = useCarefulApi();
+  const changeFund = useFundChange();
+  const { id, name } = fund;
+  const isArchived = fund.status === 'archived';
+
+  async function archive() {
+    const isSure = await ask({
+      title: t('Archive {name}?', { name }),
+      message: t('It becomes read-only for every member and leaves the totals. You can unarchive it at any time.'),
+      action: t('Archive'),
+    });
+    if (isSure) saveAndArchive();
+  }
+
+  const unarchive = useAction(async () => {
+    await changeFund(id, () => api.call(fundRoutes.edit, { params: { id }, body: { status: 'active' } }));
+    leave(() => router.dismissTo(`/fund/${id}`));
   });
 
   async function offerAlternatives() {
     const wantsMembers = await ask({
-      title: 'A shared fund cannot be deleted',
-      message: `${name} also holds the books of ${counted(fund.memberCount - 1, 'other member')}. Archive it, or transfer it to one of them and leave.`,
-      action: 'Go to Members',
-      cancel: 'Back',
+      title: t('A shared fund cannot be deleted'),
+      message: t(
+        '{name} also holds the books of {count, plural, one {# other member} other {# other members}}. Archive it, or transfer it to one of them and leave.',
+        { name, count: fund.memberCount - 1 },
+      ),
+      action: t('Go to Members'),
+      cancel: t('Back'),
     });
-    if (wantsMembers) router.push(`/fund/${fund.id}/members`);
+    if (wantsMembers) router.push(`/fund/${id}/members`);
   }
 
   const remove = useAction(async () => {
     if (fund.memberCount > 1) return offerAlternatives();
-    const message = 'All its entries and receipts are deleted for good.';
-    if (
-      !(await ask({
-        title: `Delete ${name}?`,
-        message,
-        action: 'Delete for good',
-        isDestructive: true,
-        typedName: fund.name,
-      }))
-    )
-      return;
-    await changeFund(fund.id, async ({ call }) => {
-      await call(fundRoutes.remove, { params });
+    const isSure = await ask({
+      title: t('Delete {name}?', { name }),
+      message: t('All its entries and receipts are deleted for good.'),
+      action: t('Delete for good'),
+      isDestructive: true,
+      typedName: name,
+    });
+    if (!isSure) return;
+    await changeFund(id, async () => {
+      await api.call(fundRoutes.remove, { params: { id } });
       leave(() => router.dismissTo('/'));
     });
-    toast(`${name} was deleted`);
+    toast(t('{name} was deleted', { name }));
   });
 
   return (
     <Column style={{ marginTop: SPACE.cards }}>
-      <SectionLabel>When you are done with it</SectionLabel>
+      <SectionLabel>{t('When you are done with it')}</SectionLabel>
       <Button
         kind="secondary"
         icon="archive"
-        label={isArchived ? 'Unarchive fund' : 'Archive fund'}
+        label={isArchived ? t('Unarchive fund') : t('Archive fund')}
         needsServer
-        busy={toggleArchive.isBusy}
-        onPress={toggleArchive.run}
+        disabled={isSaving}
+        busy={unarchive.isBusy}
+ onPress={isArchived ? unarchive.run : archive}
       />
-      <Button
-        kind="dangerLink"
-        icon="trash"
-        label="Delete fund"
-        needsServer
-        busy={remove.isBusy}
-        onPress={remove.run}
-      />
+      <Button kind="dangerLink" icon="trash" label={t('Delete fund')} needsServer busy={remove.isBusy} onPress={remove.run} />
     </Column>
   );
 }

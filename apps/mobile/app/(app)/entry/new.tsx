@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { NewEntry } from '@/components/entry-form/NewEntry';
+import { prefillFromAddress } from '@/components/entry-form/prefill';
 
 export default function NewEntryRoute() {
-  return <NewEntry fundId={useLocalSearchParams<{ fund: string }>().fund} />;
+  const { fund, ...fields } = useLocalSearchParams<{ fund: string }>();
+  return <NewEntry key={JSON.stringify([fund, fields])} fundId={fund} prefill={prefillFromAddress(fields)} />;
 }

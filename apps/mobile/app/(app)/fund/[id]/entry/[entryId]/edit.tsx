@@ -1,4 +1,5 @@
+import { msg } from '@fundbook/shared';
 import { entryRoute } from '@/components/entries/EntryRoute';
 import { EditEntry } from '@/components/entry-form/EditEntry';
 
-export default entryRoute('Edit entry', EditEntry, { isForm: true });
+export default entryRoute(msg('Edit entry'), EditEntry, { isForm: true });

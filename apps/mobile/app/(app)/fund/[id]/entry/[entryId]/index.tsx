@@ -1,4 +1,5 @@
+import { msg } from '@fundbook/shared';
 import { EntryDetail } from '@/components/entries/EntryDetail';
 import { entryRoute } from '@/components/entries/EntryRoute';
 
-export default entryRoute('Entry', EntryDetail);
+export default entryRoute(msg('Entry'), EntryDetail);

@@ -1,0 +1,68 @@
+import { magnitude, t } from '@fundbook/shared';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Button, Inline, Prompt, Text } from '@/components/ui';
+import { KIND_LABELS } from '@/constants/labels';
+import { moneyText } from '@/lib/i18n/format';
+import type { EntryFieldProps } from './field-props';
+import { totalOf, typedHundredths } from './form-values';
+import { remainderLine, typedLinesTotal } from './line-values';
+import type { LineRows } from './LineItemsField';
+
+/** Line items take the place of the amount that was typed. This shows any difference, and offers it as a line. */
+export function RemainderOffer({ form, fund: { currency }, lines }: EntryFieldProps & { lines: LineRows }) {
+  const [amount, lineItems] = useWatch({ control: form.control, name: ['amount', 'lineItems'] });
+  const start = form.formState.defaultValues;
+  const cameFromLines = amount === start?.amount && Boolean(start.lineItems?.some((line) => line?.unitPrice));
+  const [expected, total] = [typedHundredths(amount, currency), typedLinesTotal(lineItems, currency)];
+  if (cameFromLines || !expected || !total || total === expected) return null;
+
+  const remainder = expected - total;
+  const [difference, entered] = [moneyText(magnitude(remainder), currency), moneyText(expected, currency)];
+  return (
+    <Prompt
+      tone="warning"
+      message={
+        remainder > 0n
+          ? t('The lines are {difference} short of {entered}.', { difference, entered })
+          : t('The lines are {difference} over {entered}.', { difference, entered })
+      }
+      action={remainder > 0n ? t('Add as a line') : t('Add as a discount')}
+      onPress={() => lines.append(remainderLine(remainder), { shouldFocus: false })}
+    />
+  );
+}
+
+interface SaveBarProps extends EntryFieldProps {
+  disabled: boolean;
+  onSave(): void;
+  onSaveAndAdd?(): void;
+}
+
+/** Save, beside the total that it will store. */
+export function SaveBar({ form: { control }, fund: { currency }, disabled, onSave, onSaveAndAdd }: SaveBarProps) {
+  const [kind, amount, lineItems] = useWatch({ control, name: ['kind', 'amount', 'lineItems'] });
+  const total = totalOf({ amount, lineItems }, currency);
+  return (
+    <Inline wrap gap="cards">
+      <View role="group" aria-label={t('Total')} style={styles.total}>
+        <Text variant="meta">{KIND_LABELS[kind]}</Text>
+        <Text variant="name" tone={kind === 'income' ? 'income' : 'text'} style={styles.figure}>
+          {total === null ? '—' : moneyText(total, currency)}
+        </Text>
+      </View>
+      <Inline wrap gap="gutter" style={styles.buttons}>
+        {onSaveAndAdd && (
+          <Button kind="link" label={t('Save and add another')} disabled={disabled} onPress={onSaveAndAdd} />
+        )}
+        <Button label={t('Save')} disabled={disabled} onPress={onSave} style={{ minWidth: onSaveAndAdd ? 88 : 160 }} />
+      </Inline>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, flexShrink: 1 },
+  figure: { fontVariant: ['tabular-nums'] },
+  buttons: { flexShrink: 1, marginStart: 'auto', justifyContent: 'flex-end' },
+});
