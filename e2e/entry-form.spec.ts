@@ -133,13 +133,31 @@ test('offline, a known beneficiary brings its category and a known product its p
   await expect.poll(() => onServer(shop)).toContainEqual(expect.objectContaining({ amount: '1.73', categoryName: 'Food' }));
 });
 
+test('the server knows the names that are older than the entries on the device', async ({ open }) => {
+  await owner.addEntry(fund, {
+    date: '2019-10-01',
+    beneficiary: 'Chimney sweep',
+    categoryId: await owner.categoryId(fund, 'Maintenance'),
+    lineItems: [{ product: 'Flue brush', qty: '1', unitPrice: '18.50' }],
+  });
+  for (let batch = 0; batch < 21; batch++)
+    await Promise.all(Array.from({ length: 25 }, () => owner.addEntry(fund, { date: today() })));
+  const page = await open(owner, newEntry());
+  await field(page, 'Beneficiary').fill('sweep');
+  await button(page, 'Chimney sweep').click();
+  await expect(chip(page, 'Maintenance')).toBeChecked();
+  await button(page, 'Add line items').click();
+  await field(page, 'Product').fill('flue brush');
+  await expect(field(page, 'Unit price')).toHaveValue('18.50');
+});
+
 test('on a laptop the form follows Tab in its visual order, takes dropped and pasted receipts, and saves by key', async ({ open }) => {
   const page = await open(owner, newEntry(), { viewport: { width: 1440, height: 900 } });
   await expect(chip(page, 'Food')).toBeVisible();
   await radio(page, 'Expense').focus();
   const stops = [];
   while (stops.at(-1)?.name !== 'Save' && stops.length < 30) {
-    const focused = page.locator(':focus');
+    const focused = await page.evaluateHandle(() => document.activeElement);
     const { x, y, height } = await focused.boundingBox();
     stops.push({ name: await focused.getAttribute('aria-label'), x, y: Math.round(y + height / 2) });
     await page.keyboard.press('Tab');
@@ -221,6 +239,15 @@ test("an edit's draft can be dropped, and still conflicts with what was saved me
   await expect(balance(page)).toContainText('−$20.00');
   await button(page, 'Re-apply').click();
   await expect.poll(onServer).toMatchObject([{ amount: '11.00', note: 'Theirs' }]);
+});
+
+test('a new fund whose reply is lost is made once', async ({ open }) => {
+  const page = await open(owner, '/fund/new');
+  await field(page, 'Name').fill('Shop');
+  await page.route('**/api/funds', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.keyboard.press('Enter');
+  await expect(balance(page)).toBeVisible();
+  expect(await owner.listAll('/funds')).toHaveLength(2);
 });
 
 test('the Fund form sends only what was changed, also when it archives', async ({ open }) => {

@@ -27,7 +27,7 @@ test('acceptance 3: line items compute the amount and lock it', async ({ open })
     ['LED bulb', '2', '15.25'],
     ['Switch', '1', '10'],
   ].entries()) {
-    await button(page, 'Add item').click();
+    await button(page, index === 0 ? 'Add line items' : 'Add item').click();
     const item = group(page, `Item ${index + 1}`);
     await field(item, 'Product').fill(product);
     await field(item, 'Quantity').fill(qty);
@@ -111,6 +111,7 @@ test('an entry is edited, duplicated, deleted, undone and restored, and its hist
   await button(page, 'Restore').click();
   await button(page, 'Duplicate').click();
   await button(page, 'Save').click();
+  await button(page, 'Back').click();
   await expect(balance(page)).toContainText('−$250.00');
   await expect.poll(onServer).toMatchObject([{ version: 1, beneficiary: 'Water board' }, { version: 6 }]);
 });

@@ -1,4 +1,4 @@
-import { may, t, type Entry } from '@fundbook/shared';
+import { may, signedHundredths, t, type Entry } from '@fundbook/shared';
 import { FundGate } from '@/components/fund-gate/FundGate';
 import { ReceiptGallery } from '@/components/receipts/ReceiptGallery';
 import { ChangeCard } from '@/components/sync/ChangeCard';
@@ -9,7 +9,7 @@ import { useAccount } from '@/context/account';
 import type { EntryRead } from '@/hooks/data/entries';
 import { goBack } from '@/hooks/screen/navigation';
 import { useNameOf } from '@/hooks/data/people';
-import { entryTitle, signedAmount } from '@/components/entry-facts/wording';
+import { entryTitle } from '@/components/entry-facts/wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import type { ShownEntry } from '@/lib/sync/overlay';
 import { EntryActions } from './EntryActions';
@@ -31,7 +31,7 @@ function Details({ fund, entry, read }: { fund: ShownFund; entry: ShownEntry; re
         <Banner tone="warning" icon="trash" message={t('This entry is deleted, and counts in no total.')} />
       )}
       <Tile hero label={KIND_LABELS[entry.kind]}>
-        <Money signed variant="hero" value={signedAmount(entry)} currency={fund.currency} />
+        <Money signed variant="hero" value={signedHundredths(entry)} currency={fund.currency} />
         <Inline wrap>
           <Text variant="meta">{t('In {fund}', { fund: fund.name })}</Text>
           {entry.isWaiting && <Badge tone="warning" label={t('Waiting to sync')} />}

@@ -1,14 +1,4 @@
-import {
-  editsBetween,
-  isolated,
-  leftToRight,
-  msg,
-  t,
-  type EntryContent,
-  type EntrySnapshot,
-  type Line,
-  type Phrase,
-} from '@fundbook/shared';
+import { editsBetween, inChosenDigits, isolated, leftToRight, msg, signedHundredths, t, toAmount, type EntryContent, type EntrySnapshot, type Line, type Phrase } from '@fundbook/shared';
 import { typedDecimal } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
 import type { NameOf } from '@/hooks/data/people';
@@ -23,10 +13,10 @@ export function entryTitle(entry: EntrySnapshot): string {
   );
 }
 
-export const signedAmount = ({ kind, amount }: EntryContent) => (kind === 'income' ? amount : `-${amount}`);
+export const signedAmount = (entry: EntryContent) => toAmount(signedHundredths(entry));
 
 export const lineText = ({ qty, unitPrice }: Line) =>
-  leftToRight(`${typedDecimal(qty)} × ${typedDecimal(unitPrice).replace('-', '−')}`);
+  leftToRight(inChosenDigits(`${typedDecimal(qty)} × ${typedDecimal(unitPrice).replace('-', '−')}`));
 
 export function linesText(lines: Line[], separator = '\n'): string | null {
   return lines.map((line) => `${isolated(line.product)} ${lineText(line)}`).join(separator) || null;

@@ -23,10 +23,9 @@ export function EditEntry({ entry, read }: { entry: ShownEntry; read: EntryRead 
     ...read.queuedReceipts.map(({ id }) => ({ place: 'queue' as const, id })),
   ];
 
-  async function save(fund: FundLabel, { content, receipts, version }: SavedEntry) {
+  function save(fund: FundLabel, { content, receipts, version }: SavedEntry) {
     if (isCorrection) return sync.outbox.revise(fund, seen, content, receipts);
-    await sync.outbox.editEntry(fund, { ...seen, version }, content, receipts);
-    if (entry.version > version && !entry.isWaiting) await sync.noteOvertaken(entry);
+    return sync.outbox.editEntry(fund, { ...seen, version }, content, receipts);
   }
 
   return (

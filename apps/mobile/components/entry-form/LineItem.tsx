@@ -2,12 +2,12 @@ import { searchable, t } from '@fundbook/shared';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Card, Chip, Column, IconButton, Inline, NumberInput, Text } from '@/components/ui';
+import { Card, Chip, Column, IconButton, Inline, NumberInput, Text, typedQuantityField } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { moneyText } from '@/lib/i18n/format';
 import type { EntryFieldProps } from './field-props';
 import { lastPrice } from './habits';
-import { BLANK_LINE, lineValuesOf, typedLinesTotal, typedPriceField, typedQtyField, type LineValues } from './line-values';
+import { BLANK_LINE, lineValuesOf, typedLinesTotal, typedPriceField, type LineValues } from './line-values';
 import { NameField } from './NameField';
 
 export function LineItem({ form, fund, row, onRemove }: EntryFieldProps & { row: number; onRemove(): void }) {
@@ -50,7 +50,7 @@ export function LineItem({ form, fund, row, onRemove }: EntryFieldProps & { row:
       />
       <Inline align="flex-start">
         <Column grow>
-          <NumberInput control={control} name={`${name}.qty`} rule={typedQtyField} label={t('Quantity')} selectTextOnFocus />
+          <NumberInput control={control} name={`${name}.qty`} rule={typedQuantityField} label={t('Quantity')} selectTextOnFocus />
         </Column>
         <Column grow>
           <NumberInput

@@ -1,9 +1,10 @@
 import { LIMITS, t } from '@fundbook/shared';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { PhotoPickerNote } from '@/components/receipts/PhotoPickerNote';
 import { ReceiptThumbnail } from '@/components/receipts/ReceiptThumbnail';
-import { Button, Column, Icon, Inline, SectionLabel, Tap } from '@/components/ui';
-import { RADIUS } from '@/constants/theme';
+import { Column, Icon, Inline, SectionLabel, Tap } from '@/components/ui';
+import { RADIUS, SPACE } from '@/constants/theme';
 import type { ReceiptSource } from '@/hooks/data/receipts';
 import { usePhotoPicker } from '@/hooks/screen/photos';
 import { themedStyles } from '@/hooks/screen/theme';
@@ -45,23 +46,20 @@ export function CameraButton({ receipts: { picker, hasRoom } }: { receipts: Form
 }
 
 export function ReceiptsField({ fundId, receipts: { shown, picker, remove } }: { fundId: string; receipts: FormReceipts }) {
+  const styles = useStyles();
   const [count, most] = [shown.length, LIMITS.receipts];
   return (
     <>
       {count > 0 && (
         <Column gap="tiles">
           <SectionLabel>{t('Receipts · {count} of {most}', { count, most })}</SectionLabel>
-          <Inline wrap align="flex-start">
+          <Inline wrap gap="gutter" style={{ rowGap: SPACE.gutter }}>
             {shown.map((source, index) => {
               const number = index + 1;
               return (
                 <ReceiptThumbnail key={source.id} fundId={fundId} source={source} label={t('Receipt {number}', { number })}>
-                  <Button
-                    kind="dangerLink"
-                    label={t('Remove')}
-                    aria-label={t('Remove receipt {number}', { number })}
-                    onPress={() => remove(source)}
-                  />
+                  <Tap aria-label={t('Remove receipt {number}', { number })} onPress={() => remove(source)} style={styles.remove}>
+<View style={styles.cross}><Icon name="close" size={12} tone="onFill" /></View></Tap>
                 </ReceiptThumbnail>
               );
             })}
@@ -74,6 +72,17 @@ export function ReceiptsField({ fundId, receipts: { shown, picker, remove } }: {
 }
 
 const useStyles = themedStyles((colors) => ({
+  remove: { position: 'absolute', top: -SPACE.gutter, end: -SPACE.gutter, alignItems: 'center' },
+  cross: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.page,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.toast,
+  },
   camera: {
     width: AMOUNT_HEIGHT,
     alignItems: 'center',

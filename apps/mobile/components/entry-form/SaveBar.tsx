@@ -51,12 +51,10 @@ export function SaveBar({ form: { control }, fund: { currency }, disabled, onSav
           {total === null ? '—' : moneyText(total, currency)}
         </Text>
       </View>
-      <Inline wrap gap="gutter" style={styles.buttons}>
         {onSaveAndAdd && (
-          <Button kind="link" label={t('Save and add another')} disabled={disabled} onPress={onSaveAndAdd} />
+          <Button kind="link" label={t('Save and add another')} disabled={disabled} onPress={onSaveAndAdd} style={styles.another} />
         )}
-        <Button label={t('Save')} disabled={disabled} onPress={onSave} style={{ minWidth: onSaveAndAdd ? 88 : 160 }} />
-      </Inline>
+        <Button label={t('Save')} disabled={disabled} onPress={onSave} style={styles.save} />
     </Inline>
   );
 }
@@ -64,5 +62,7 @@ export function SaveBar({ form: { control }, fund: { currency }, disabled, onSav
 const styles = StyleSheet.create({
   total: { flexGrow: 1, flexShrink: 1 },
   figure: { fontVariant: ['tabular-nums'] },
-  buttons: { flexShrink: 1, marginStart: 'auto', justifyContent: 'flex-end' },
+  // On a narrow phone its words take two lines, so that the total stays beside Save.
+  another: { flexGrow: 8, flexBasis: 88 },
+  save: { flexGrow: 1, minWidth: 80 },
 });

@@ -15,7 +15,7 @@ test('the likeliest categories are those used lately for this kind, then those u
   const entries = [...entriesIn(['fuel', 'food', null, 'food']), ...entriesIn(['gifts'], 'income')];
   const ranked = (kind) => likeliestCategories(categories, entries, kind).map(({ id }) => id);
   expect(ranked('expense')).toEqual(['food', 'fuel', 'gifts', 'rent', 'other']);
-  expect(ranked('income')).toEqual(['gifts', 'sales']);
+  expect(ranked('income')).toEqual(['gifts', 'sales', 'other']);
 });
 
 test("a beneficiary's usual category outlasts one exception, and follows a change of habit", () => {

@@ -1,5 +1,5 @@
 // What a fund's past entries, newest first, suggest for its next one.
-import { searchable, type Category, type EntryContent, type EntryKind } from '@fundbook/shared';
+import { nameKeyOf, type Category, type EntryContent, type EntryKind } from '@fundbook/shared';
 
 /** A change of habit shows after a few entries. */
 const RECENT = 10;
@@ -34,5 +34,5 @@ export const usualCategoryId = (entries: EntryContent[]): string | undefined =>
 
 export function lastPrice(entries: EntryContent[], product: string): string | undefined {
   const lines = entries.flatMap(({ lineItems }) => lineItems);
-  return lines.find((line) => searchable(line.product) === searchable(product))?.unitPrice;
+  return lines.find((line) => nameKeyOf(line.product) === nameKeyOf(product))?.unitPrice;
 }

@@ -1,6 +1,6 @@
-import { linesTotal, magnitude, qtyField, t, toAmount, unitPriceField, type Hundredths, type Line } from '@fundbook/shared';
+import { linesTotal, magnitude, t, toAmount, unitPriceField, type Hundredths, type Line } from '@fundbook/shared';
 import * as z from 'zod';
-import { typedDecimal, typedNumberField } from '@/components/ui';
+import { typedAmountField, typedDecimal, typedQuantityField } from '@/components/ui';
 
 /** A line item as typed. A discount is marked, since a phone's number pad has no minus. */
 export const lineValuesSchema = z.object({
@@ -14,8 +14,7 @@ export type LineValues = z.infer<typeof lineValuesSchema>;
 
 export const BLANK_LINE: LineValues = { product: '', qty: '1', unitPrice: '', isDiscount: false };
 
-export const typedQtyField = typedNumberField(qtyField);
-export const typedPriceField = (currency: string) => typedNumberField(unitPriceField, currency);
+export const typedPriceField = (currency: string) => typedAmountField(currency, unitPriceField);
 
 export function lineValuesOf({ product, qty, unitPrice }: Line): LineValues {
   return {
@@ -36,7 +35,7 @@ export function remainderLine(remainder: Hundredths): LineValues {
 /** Reads a line's typed numbers. A minus typed on a discount does not turn it back. */
 export function typedLineSchema(currency: string) {
   return lineValuesSchema
-    .extend({ qty: typedQtyField, unitPrice: typedPriceField(currency) })
+    .extend({ qty: typedQuantityField, unitPrice: typedPriceField(currency) })
     .transform(({ isDiscount, unitPrice, ...line }): Line => ({
       ...line,
       unitPrice: isDiscount ? `-${unitPrice.replace('-', '')}` : unitPrice,

@@ -1,6 +1,5 @@
-import { newContent, t, type EntryContent } from '@fundbook/shared';
+import { newContent, signedHundredths, t, type EntryContent } from '@fundbook/shared';
 import { useRef, useState } from 'react';
-import { signedAmount } from '@/components/entry-facts/wording';
 import { useAccount } from '@/context/account';
 import { absorbSecondTap } from '@/context/tap-shield';
 import { toast } from '@/context/toasts';
@@ -52,7 +51,7 @@ export function useSaving({ form, fund, isNew, draft, save }: SavingOptions) {
     const memberName = payer?.displayName ?? user.displayName ?? '';
     await save({ ...result, content: { ...content, categoryName, memberName } });
 
-    const amount = moneyText(signedAmount(content), fund.currency, { signed: true });
+    const amount = moneyText(signedHundredths(content), fund.currency, { signed: true });
     toast(content.memberId === user.id ? t('Saved {amount}', { amount }) : t('Saved {amount} for {name}', { amount, name: memberName }));
     absorbSecondTap();
     if (andAnother) return startNext(content);

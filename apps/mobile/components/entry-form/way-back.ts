@@ -9,8 +9,8 @@ export function useWayBack(isNew: boolean): (fundId: string) => void {
   return (fundId) => {
     const routes = navigation.getState()?.routes ?? [];
     const listAt = routes.findLastIndex(({ name }) => !name.includes('entry/'));
-    const params = routes[listAt]?.params;
-    const isInFund = params !== undefined && 'id' in params && params.id === fundId;
+    const { name = '', params = {} } = routes[listAt] ?? {};
+    const isInFund = name.startsWith('fund/') && 'id' in params && params.id === fundId;
     const isLinked = listAt < 0 || (routes.length === 2 && !isInFund);
     if (isLinked || (isNew && !isInFund)) router.dismissTo(`/fund/${fundId}`);
     else router.dismiss(routes.length - 1 - listAt);

@@ -1,16 +1,18 @@
-import { amountField, readTypedNumber, t } from '@fundbook/shared';
+import { amountField, qtyField, readTypedNumber, readTypedQuantity, t, type TypedNumber } from '@fundbook/shared';
 import * as z from 'zod';
 import { SEPARATORS } from '@/lib/i18n/locale';
 
 /** A plain decimal as it is typed on this device. */
 export const typedDecimal = (decimal: string) => decimal.replace('.', SEPARATORS.decimal);
 
+type Rule = z.ZodType<string, string | number>;
+
 /** Reads a number as people type it, and leaves its range and places to the rule that the server uses. */
-export function typedNumberField(rule: z.ZodType<string, string | number>, _currency?: string) {
+function typedNumberField(read: (typed: string) => TypedNumber, rule: Rule) {
   return z
     .string()
     .transform((typed, context): string | number => {
-      const number = readTypedNumber(typed, SEPARATORS);
+      const number = read(typed);
       if (number.ok) return number.value;
       context.addIssue(typed.trim() ? number.message : t('Required'));
       return z.NEVER;
@@ -18,7 +20,10 @@ export function typedNumberField(rule: z.ZodType<string, string | number>, _curr
     .pipe(rule);
 }
 
-/** For a form's schema: what a MoneyInput holds, as an amount above 0 such as "1250.00". */
-export const typedAmountField = (currency: string) => typedNumberField(amountField, currency);
+/** For a form's schema: what a MoneyInput holds, as a plain decimal such as "1250.00". By default it is above 0. */
+export const typedAmountField = (currency: string, rule: Rule = amountField) =>
+  typedNumberField((typed) => readTypedNumber(typed, SEPARATORS, currency), rule);
+
+export const typedQuantityField = typedNumberField((typed) => readTypedQuantity(typed, SEPARATORS), qtyField);
 
 export type TypedNumberField = ReturnType<typeof typedNumberField>;

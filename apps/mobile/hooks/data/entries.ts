@@ -1,13 +1,5 @@
-import {
-  LIMITS,
-  activityRoutes,
-  entryRoutes,
-  isUnfiltered,
-  searchable,
-  type EntryFilter,
-  type FundChanges,
-} from '@fundbook/shared';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { LIMITS, activityRoutes, entryRoutes, isUnfiltered, type EntryFilter, type FundChanges } from '@fundbook/shared';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount } from '@/context/account';
 import { hasMoreOnServer, viewLedger, viewTotals } from '@/lib/sync/ledger';
@@ -16,7 +8,6 @@ import { fundKey } from '@/lib/sync/queries';
 import { useFeedState, useFundView, useServerFigures } from './fund-view';
 import { usePaged } from './paged';
 import { usePendingChanges } from './pending';
-import { useSettled } from '@/hooks/screen/settled';
 
 /** For queries whose answers go into the replica. Only a regrouping drops some of those. */
 const KEPT_IN_REPLICA = { changedBy: ({ totals }: FundChanges) => totals !== undefined };
@@ -96,30 +87,4 @@ export function useEntryHistory(fundId: string, entryId: string) {
     (query) => api.call(activityRoutes.ofEntry, { params: { id: entryId }, query }),
     { meta: { changedBy: ({ items }) => items.some(({ id }) => id === entryId) } },
   );
-}
-
-const SUGGESTIONS = 4;
-
-/** Past beneficiaries that hold the typed text. Offline they come from the entries on the device. */
-export function useBeneficiaries(fundId: string, typed: string): string[] {
-  const { sync } = useAccount();
-  const q = useSettled(typed.trim());
-  const { data } = useQuery({
-    queryKey: fundKey(fundId, 'beneficiaries', q),
-    queryFn: () =>
-      sync.api.call(entryRoutes.beneficiaries, {
-        params: { id: fundId },
-        query: { q, limit: SUGGESTIONS + 1 },
-      }),
-    placeholderData: keepPreviousData,
-    // It is read anew as the user types.
-    meta: { changedBy: () => false },
-  });
-  const recent = sync.views.of(fundId)?.entries.slice(0, 200) ?? [];
-  const names = data
-    ? data.items.map(({ name }) => name)
-    : recent.flatMap(({ beneficiary }) => beneficiary ?? []);
-  return [...new Set(names)]
-    .filter((name) => name !== typed && searchable(name).includes(searchable(typed)))
-    .slice(0, SUGGESTIONS);
 }

@@ -1,51 +1,76 @@
-import { entryRoutes, searchable, type Entry, type EntryKind } from '@fundbook/shared';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { entryRoutes, holdsWords, nameKeyOf, searchWords, searchable, type Entry, type EntryKind } from '@fundbook/shared';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount } from '@/context/account';
 import { useSettled } from '@/hooks/screen/settled';
+import type { FundView } from '@/lib/sync/overlay';
 import { fundKey } from '@/lib/sync/queries';
-import { useLedger } from './entries';
+import { useFromFund } from './fund-view';
 
 const SUGGESTIONS = 4;
-const NO_FILTER = {};
+/** Enough to tell what is usual for a name. */
+const ENTRIES_OF_NAME = 10;
+const NO_ENTRIES: Entry[] = [];
+const READ_ANEW_AS_TYPED = { changedBy: () => false };
 
-const NAMES = {
-  beneficiary: { in: ({ beneficiary }: Entry) => (beneficiary ? [beneficiary] : []) },
-  product: { in: ({ lineItems }: Entry) => lineItems.map(({ product }) => product) },
+const NAME_KINDS = {
+  beneficiary: {
+    route: entryRoutes.beneficiaries,
+    namesIn: ({ beneficiary }: Entry) => (beneficiary ? [beneficiary] : []),
+  },
+  product: {
+    route: entryRoutes.products,
+    namesIn: ({ lineItems }: Entry) => lineItems.map(({ product }) => product),
+  },
 };
 
-export type NameKind = keyof typeof NAMES;
+export type NameKind = keyof typeof NAME_KINDS;
 
-/** A fund's newest entries, which the device holds, with those that it has yet to send. */
-export function useHeldEntries(fundId: string): Entry[] {
-  const { data } = useLedger(fundId, NO_FILTER);
-  return useMemo(() => data?.map(({ entry }) => entry) ?? [], [data]);
-}
+const undeletedEntries = ({ entries }: FundView) => entries.filter(({ deleted }) => !deleted);
+
+/** The entries of a fund that the device holds, unsent ones included, newest first. */
+export const useHeldEntries = (fundId: string): Entry[] => useFromFund(fundId, undeletedEntries).data ?? NO_ENTRIES;
+
+const folded = (name: string) => ({ name, key: nameKeyOf(name), text: searchable(name) });
 
 /**
  * What a fund knows of a beneficiary or product that is being typed: the names that it may become and, once it
- * is one of them, its newest entries. The device answers at once, and the server adds what is older.
+ * is one of them, its newest entries. The device answers at once, and the server for what is older.
  */
 export function usePastOfName(fundId: string, what: NameKind, typed: string, kind: EntryKind) {
   const { api } = useAccount().sync;
+  const { route, namesIn } = NAME_KINDS[what];
   const params = { id: fundId };
   const held = useHeldEntries(fundId);
   const uses = useMemo(
-    () => held.flatMap((entry) => NAMES[what].in(entry).map((name) => ({ name, key: searchable(name), entry }))),
-    [held, what],
+    () => held.flatMap((entry) => namesIn(entry).map((name) => ({ ...folded(name), entry }))),
+    [held, namesIn],
   );
+
   const q = useSettled(typed.trim());
-  const found = useQuery({
+  const { data: found = [] } = useQuery({
     queryKey: fundKey(fundId, 'names', what, q),
-    queryFn: what === 'beneficiary' ? () => api.call(entryRoutes.beneficiaries, { params, query: { q, limit: SUGGESTIONS + 1 } }) : skipToken,
+    queryFn: () => api.call(route, { params, query: { q, limit: SUGGESTIONS + 1 } }),
+    select: ({ items }) => items.map(({ name }) => folded(name)),
     placeholderData: keepPreviousData,
-  }).data?.items;
-
-  const wanted = searchable(typed);
+    meta: READ_ANEW_AS_TYPED,
+  });
+  const words = searchWords(typed);
   const names = new Map<string, string>();
-  for (const { name, key } of [...uses, ...(found ?? []).map(({ name }) => ({ name, key: searchable(name) }))])
-    if (key.includes(wanted) && !names.has(key)) names.set(key, name);
-  const entries = uses.flatMap(({ key, entry }) => (key === wanted && entry.kind === kind ? entry : []));
+  for (const { name, key, text } of [...uses, ...found])
+    if (!names.has(key) && holdsWords(text, words)) names.set(key, name);
 
-  return { names: [...names.values()].filter((name) => name !== typed).slice(0, SUGGESTIONS), entries };
+  const typedKey = nameKeyOf(typed);
+  const heldOfName = uses.flatMap(({ key, entry }) => (key === typedKey && entry.kind === kind ? entry : []));
+  const { data: older } = useQuery({
+    queryKey: fundKey(fundId, 'named', what, typedKey, kind),
+    queryFn: () => api.call(entryRoutes.list, { params, query: { [what]: typed, kind, limit: ENTRIES_OF_NAME } }),
+    enabled: names.has(typedKey) && heldOfName.length === 0,
+    meta: READ_ANEW_AS_TYPED,
+  });
+
+  return {
+    names: [...names.values()].filter((name) => name !== typed).slice(0, SUGGESTIONS),
+    entries: heldOfName.length > 0 ? heldOfName : (older?.items ?? NO_ENTRIES),
+  };
 }

@@ -1,5 +1,5 @@
 import { hasCode, type Connection } from '@fundbook/api-client';
-import type { Entry, Fund, LiveMessage } from '@fundbook/shared';
+import type { Fund, LiveMessage } from '@fundbook/shared';
 import { QueryClient } from '@tanstack/react-query';
 import { ChangeStore } from './change-store';
 import type { Device } from '@/lib/platform/device';
@@ -131,7 +131,6 @@ export async function startAccountSync({ userId, origin, connection, device, onF
     refresher,
     outbox,
     changes: store.state,
-    noteOvertaken: (entry: Entry) => markOutdatedChanges(store, [entry]),
     unreadable: store.unreadable,
     discardUnreadable: (key: string) => store.discardUnreadable([key]),
     unsentCount: () => store.all.filter(isUnsent).length,

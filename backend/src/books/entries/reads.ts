@@ -98,12 +98,12 @@ export function totalEntries(
   });
 }
 
-/** Past beneficiaries, the most used first. */
-export function listBeneficiaries({ db, userId }: Caller, fundId: string, query: PageQuery & { q?: string }) {
+/** Past beneficiaries or products, the most used first. */
+export function listPastNames({ db, userId }: Caller, fundId: string, of: 'beneficiary' | 'product', query: PageQuery & { q?: string }) {
   const skipped = readCursor(query.cursor, cursorNumber.min(0)) ?? 0;
   return db.scan(async (tx): Promise<Page<{ name: string }>> => {
     await loadMemberFund(tx, userId, fundId);
-    const rows = await totalsWithin(tx, fundId, 'beneficiary', {})
+    const rows = await totalsWithin(tx, fundId, of, {})
       .select((total) => total.fn.min('label').as('name'))
       .where('key', '!=', '')
       .where(containsText('searchText', query.q ?? ''))

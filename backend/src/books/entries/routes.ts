@@ -1,13 +1,14 @@
 import { entryRoutes } from '@fundbook/shared';
 import { markingRepeat, routesTagged, type Api } from '../../common/http/api';
-import { getEntry, listBeneficiaries, listEntries, totalEntries } from './reads';
+import { getEntry, listEntries, listPastNames, totalEntries } from './reads';
 import { createEntry, deleteEntry, editEntry, restoreEntry } from './writes';
 
 export function serveEntries(api: Api): void {
   const on = routesTagged(api, 'Entries');
   on(entryRoutes.list, ({ caller, params, query }) => listEntries(caller, params.id, query));
   on(entryRoutes.totals, ({ caller, params, query }) => totalEntries(caller, params.id, query));
-  on(entryRoutes.beneficiaries, ({ caller, params, query }) => listBeneficiaries(caller, params.id, query));
+  on(entryRoutes.beneficiaries, ({ caller, params, query }) => listPastNames(caller, params.id, 'beneficiary', query));
+  on(entryRoutes.products, ({ caller, params, query }) => listPastNames(caller, params.id, 'product', query));
   on(entryRoutes.read, ({ caller, params }) => getEntry(caller, params.id));
   on(entryRoutes.create, async ({ caller, params, body, headers }, reply) =>
     markingRepeat(reply, await createEntry(caller, params.id, body, headers['idempotency-key'])),

@@ -76,6 +76,7 @@ export const TABLE = [
   ['GET /funds/:id/entry-changes',       MEMBERS_READ,              'same', { query: 'since=0' }],
   ['GET /funds/:id/totals',              MEMBERS_READ,              'same'],
   ['GET /funds/:id/beneficiaries',       MEMBERS_READ,              'same'],
+  ['GET /funds/:id/products',            MEMBERS_READ,              'same'],
   ['POST /funds/:id/entries',            '201 201 403 404 404 401', 'arc arc 403 404 404 401', { body: ENTRY }],
   ['GET /entries/:id',                   MEMBERS_READ,              'same'],
   ['GET /entries/:id/history',           MEMBERS_READ,              'same'],

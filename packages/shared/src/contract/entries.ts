@@ -1,6 +1,6 @@
 import {
-  beneficiaryQuery,
-  beneficiarySchema,
+  pastNameQuery,
+  pastNameSchema,
   entryAsOfSchema,
   entryFilterQuery,
   entryInput,
@@ -37,8 +37,16 @@ export const entryRoutes = {
     path: '/funds/:id/beneficiaries',
     summary: 'List past beneficiaries',
     params: idParams,
-    query: beneficiaryQuery,
-    reply: pageOf(beneficiarySchema),
+    query: pastNameQuery,
+    reply: pageOf(pastNameSchema),
+  },
+  products: {
+    method: 'GET',
+    path: '/funds/:id/products',
+    summary: 'List past products',
+    params: idParams,
+    query: pastNameQuery,
+    reply: pageOf(pastNameSchema),
   },
   read: {
     method: 'GET',

@@ -159,7 +159,7 @@ const filterFields = z.object({
 });
 export const entryFilterQuery = filterFields.check(rangeInOrder);
 export const entryListQuery = filterFields.extend(pageQuery.shape).check(rangeInOrder);
-export const beneficiaryQuery = pageQuery.extend({ q: filterFields.shape.q });
+export const pastNameQuery = pageQuery.extend({ q: filterFields.shape.q });
 
 /** The fund's state at the moment of an answer. */
 const asOfFields = { balance: moneySchema, revision: z.int() };
@@ -168,7 +168,7 @@ export const entryAsOfSchema = entrySchema.extend({ revision: asOfFields.revisio
 export const entryWriteSchema = z.object({ entry: entrySchema, ...asOfFields });
 export const entryPageSchema = pageOf(entrySchema).extend(asOfFields);
 export const entryTotalsSchema = flowSchema.extend({ count: z.int(), revision: z.int() });
-export const beneficiarySchema = z.object({ name: z.string() });
+export const pastNameSchema = z.object({ name: z.string() });
 
 export type EntryKind = z.infer<typeof entryKindSchema>;
 export type Line = z.infer<typeof lineSchema>;
