@@ -1,7 +1,18 @@
 import sharp from 'sharp';
 import { PASSWORD } from '../backend/src/testing/client';
 import { expect, test, today } from './support/fixtures';
-import { attach, balance, button, expectAccessible, field, group, heading, radio, rows, shown } from './support/screens';
+import {
+  attach,
+  balance,
+  button,
+  expectAccessible,
+  field,
+  group,
+  heading,
+  radio,
+  rows,
+  shown,
+} from './support/screens';
 
 let owner, fund;
 test.beforeEach(async ({ signUp }) => {
@@ -11,11 +22,20 @@ test.beforeEach(async ({ signUp }) => {
 const onServer = ({ id } = fund) => owner.listAll(`/funds/${id}/entries`);
 const chip = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
 const newEntry = ({ id } = fund) => `/entry/new?fund=${id}`;
-const photo = () => sharp({ create: { width: 200, height: 100, channels: 3, background: 'teal' } }).jpeg().toBuffer();
+const photo = () =>
+  sharp({ create: { width: 200, height: 100, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
 const drafts = (page) =>
-  page.evaluate(() => Object.keys(localStorage).flatMap((key) => (key.includes('.draft.') ? JSON.parse(localStorage[key]) : [])));
+  page.evaluate(() =>
+    Object.keys(localStorage).flatMap((key) =>
+      key.includes('.draft.') ? JSON.parse(localStorage[key]) : [],
+    ),
+  );
 
-test('an expense with a category takes 3 taps and the digits, and a double tap on Save opens nothing', async ({ open }) => {
+test('an expense with a category takes 3 taps and the digits, and a double tap on Save opens nothing', async ({
+  open,
+}) => {
   const page = await open(owner);
   await button(page, 'Add entry').click();
   await expect(field(page, 'Amount')).toBeFocused();
@@ -29,7 +49,9 @@ test('an expense with a category takes 3 taps and the digits, and a double tap o
   expect(await drafts(page)).toEqual([]);
 });
 
-test('line items never replace the amount unseen, take discounts, and mark what is no number', async ({ open }) => {
+test('line items never replace the amount unseen, take discounts, and mark what is no number', async ({
+  open,
+}) => {
   const { id } = await owner.addEntry(fund, { amount: '86.40', date: today() });
   const page = await open(owner, `/fund/${fund.id}/entry/${id}/edit`);
   await button(page, 'Add line items').click();
@@ -63,11 +85,19 @@ test('line items never replace the amount unseen, take discounts, and mark what 
   await button(page, 'Save').click();
   await expect
     .poll(onServer)
-    .toMatchObject([{ amount: '86.40', lineItems: ['4.00', '-5.00', '83.40'].map((unitPrice) => ({ unitPrice })) }]);
+    .toMatchObject([
+      { amount: '86.40', lineItems: ['4.00', '-5.00', '83.40'].map((unitPrice) => ({ unitPrice })) },
+    ]);
 });
 
-test('an edit begun on the Dashboard ends there, history names the changed line alone, and equal lines are equal', async ({ open }) => {
-  const lineItems = ['Apples', 'Pears', 'Plums'].map((product) => ({ product, qty: '2.5', unitPrice: '3.99' }));
+test('an edit begun on the Dashboard ends there, history names the changed line alone, and equal lines are equal', async ({
+  open,
+}) => {
+  const lineItems = ['Apples', 'Pears', 'Plums'].map((product) => ({
+    product,
+    qty: '2.5',
+    unitPrice: '3.99',
+  }));
   await owner.addEntry(fund, { date: today(), lineItems });
   const page = await open(owner);
   await rows(page).click();
@@ -82,10 +112,19 @@ test('an edit begun on the Dashboard ends there, history names the changed line 
   await expect(group(page, 'History')).not.toContainText('Pears');
 });
 
-test('an address fills the form, and "Save and add another" asks whose the next payment is', async ({ open, signUp }) => {
+test('an address fills the form, and "Save and add another" asks whose the next payment is', async ({
+  open,
+  signUp,
+}) => {
   const bilal = await owner.admit(fund, await signUp('Bilal'));
   const categoryId = await owner.categoryId(fund, 'Sales');
-  const query = new URLSearchParams({ kind: 'income', memberId: bilal.id, categoryId, amount: '350', date: '2026-05-04' });
+  const query = new URLSearchParams({
+    kind: 'income',
+    memberId: bilal.id,
+    categoryId,
+    amount: '350',
+    date: '2026-05-04',
+  });
   const page = await open(owner, `${newEntry()}&${query}`);
   await expect(chip(page, 'Sales')).toBeChecked();
   await radio(page, 'Expense').click();
@@ -107,7 +146,9 @@ test('an address fills the form, and "Save and add another" asks whose the next 
   ]);
 });
 
-test('offline, a known beneficiary brings its category and a known product its price, but never over a choice', async ({ open }) => {
+test('offline, a known beneficiary brings its category and a known product its price, but never over a choice', async ({
+  open,
+}) => {
   const shop = await owner.createFund({ name: 'Shop', type: 'business' });
   await owner.addEntry(shop, {
     beneficiary: 'Shell',
@@ -130,7 +171,9 @@ test('offline, a known beneficiary brings its category and a known product its p
   await field(page, 'Beneficiary').fill('Shell');
   await button(page, 'Save').click();
   await page.context().setOffline(false);
-  await expect.poll(() => onServer(shop)).toContainEqual(expect.objectContaining({ amount: '1.73', categoryName: 'Food' }));
+  await expect
+    .poll(() => onServer(shop))
+    .toContainEqual(expect.objectContaining({ amount: '1.73', categoryName: 'Food' }));
 });
 
 test('the server knows the names that are older than the entries on the device', async ({ open }) => {
@@ -151,7 +194,9 @@ test('the server knows the names that are older than the entries on the device',
   await expect(field(page, 'Unit price')).toHaveValue('18.50');
 });
 
-test('on a laptop the form follows Tab in its visual order, takes dropped and pasted receipts, and saves by key', async ({ open }) => {
+test('on a laptop the form follows Tab in its visual order, takes dropped and pasted receipts, and saves by key', async ({
+  open,
+}) => {
   const page = await open(owner, newEntry(), { viewport: { width: 1440, height: 900 } });
   await expect(chip(page, 'Food')).toBeVisible();
   await radio(page, 'Expense').focus();
@@ -170,7 +215,9 @@ test('on a laptop the form follows Tab in its visual order, takes dropped and pa
         const data = new DataTransfer();
         data.items.add(new File([new Uint8Array(bytes)], 'till.jpg', { type: 'image/jpeg' }));
         const options = { bubbles: true, cancelable: true, dataTransfer: data, clipboardData: data };
-        input.dispatchEvent(type === 'drop' ? new DragEvent(type, options) : new ClipboardEvent(type, options));
+        input.dispatchEvent(
+          type === 'drop' ? new DragEvent(type, options) : new ClipboardEvent(type, options),
+        );
       },
       [type, [...(await photo())]],
     );
@@ -198,7 +245,8 @@ test('a draft with its photo outlasts the sign-in, for its own account alone', a
     await field(page, 'Password').fill(PASSWORD);
     await button(page, 'Sign in').click();
   }
-  const endSignIn = (person) => person.ok('POST', '/account/password', { currentPassword: PASSWORD, password: PASSWORD });
+  const endSignIn = (person) =>
+    person.ok('POST', '/account/password', { currentPassword: PASSWORD, password: PASSWORD });
   await field(page, 'Amount').fill('86.40');
   await button(page, 'Invoice number').click();
   await page.keyboard.type('A-17');
@@ -221,7 +269,9 @@ test('a draft with its photo outlasts the sign-in, for its own account alone', a
   expect(await drafts(page)).toEqual([]);
 });
 
-test("an edit's draft can be dropped, and still conflicts with what was saved meanwhile", async ({ open }) => {
+test("an edit's draft can be dropped, and still conflicts with what was saved meanwhile", async ({
+  open,
+}) => {
   const { id } = await owner.addEntry(fund, { amount: '10', date: today() });
   const page = await open(owner, `/fund/${fund.id}/entry/${id}/edit`);
   page.on('dialog', (dialog) => dialog.accept());

@@ -12,7 +12,7 @@ const onServer = () => owner.listAll(`/funds/${fund.id}/entries`);
 const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function goOffline(page) {
-  await expect.poll(() => stored(page)).toMatch(/(?=.*ledger)(?=.*categories)(?=.*people)/);
+  await expect.poll(() => stored(page)).toMatch(new RegExp(`cache\\.[\\w-]+\\.${fund.id}`));
   await page.context().setOffline(true);
   await expect(shown(page)).toContainText('Offline');
 }

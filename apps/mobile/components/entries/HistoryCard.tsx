@@ -35,7 +35,9 @@ export function HistoryCard({ entry, nameOf }: { entry: Entry; nameOf: NameOf })
           {(versions) =>
             versions.map(({ id, type, editorId, editorName, changedAt, previous, snapshot }) => (
               <Column key={id} gap="hair">
-                <Text variant="label">{editorId === user.id ? OWN_CHANGES[type] : CHANGES_BY[type](nameOf(editorId, editorName))}</Text>
+                <Text variant="label">
+                  {editorId === user.id ? OWN_CHANGES[type] : CHANGES_BY[type](nameOf(editorId, editorName))}
+                </Text>
                 {previous &&
                   changeLines(previous, snapshot, nameOf).map((line) => (
                     <Text key={line} tone="secondary">

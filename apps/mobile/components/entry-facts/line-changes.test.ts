@@ -9,7 +9,8 @@ const lines = fc.array(
     unitPrice: fc.constantFrom('3.00', '4.50'),
   }),
 );
-const texts = (list) => list.flatMap((line) => (line ? `${line.product} ${line.qty} ${line.unitPrice}` : [])).sort();
+const texts = (list) =>
+  list.flatMap((line) => (line ? `${line.product} ${line.qty} ${line.unitPrice}` : [])).sort();
 
 test('the changes lead from one list of lines to the other, and name no line that stayed', () => {
   fc.assert(

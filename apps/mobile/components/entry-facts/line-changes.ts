@@ -16,7 +16,14 @@ export function lineChanges(before: Line[], after: Line[]): LineChange[] {
     return index < 0 ? undefined : unmatched.splice(index, 1)[0];
   }
   const changed = after
-    .filter(({ product, qty, unitPrice }) => !take((old) => old.product === product && old.qty === qty && old.unitPrice === unitPrice))
-    .map((line) => ({ product: line.product, before: take((old) => old.product === line.product), after: line }));
+    .filter(
+      ({ product, qty, unitPrice }) =>
+        !take((old) => old.product === product && old.qty === qty && old.unitPrice === unitPrice),
+    )
+    .map((line) => ({
+      product: line.product,
+      before: take((old) => old.product === line.product),
+      after: line,
+    }));
   return [...changed, ...unmatched.map((line) => ({ product: line.product, before: line }))];
 }

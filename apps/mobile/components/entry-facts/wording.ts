@@ -1,4 +1,17 @@
-import { editsBetween, inChosenDigits, isolated, leftToRight, msg, signedHundredths, t, toAmount, type EntryContent, type EntrySnapshot, type Line, type Phrase } from '@fundbook/shared';
+import {
+  editsBetween,
+  inChosenDigits,
+  isolated,
+  leftToRight,
+  msg,
+  signedHundredths,
+  t,
+  toAmount,
+  type EntryContent,
+  type EntrySnapshot,
+  type Line,
+  type Phrase,
+} from '@fundbook/shared';
 import { typedDecimal } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
 import type { NameOf } from '@/hooks/data/people';

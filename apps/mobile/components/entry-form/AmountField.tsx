@@ -21,7 +21,13 @@ interface AmountFieldProps extends EntryFieldProps {
   onSubmit(): void;
 }
 
-export function AmountField({ form: { control }, fund: { currency }, autoFocus, beside, onSubmit }: AmountFieldProps) {
+export function AmountField({
+  form: { control },
+  fund: { currency },
+  autoFocus,
+  beside,
+  onSubmit,
+}: AmountFieldProps) {
   const [amount, lines] = useWatch({ control, name: ['amount', 'lineItems'] });
   const { errors } = useFormState({ control, name: 'amount' });
   const [hadLines, setHadLines] = useState(false);

@@ -28,7 +28,9 @@ export function CategoryField({ form, fund }: EntryFieldProps) {
   const refunds = kind === 'income' ? categories.filter((category) => !suitsKind(category, kind)) : [];
   const options = [
     { value: null, label: t('Uncategorised') },
-    ...categories.filter((category) => suitsKind(category, kind)).map(({ id, name }) => ({ value: id, label: name })),
+    ...categories
+      .filter((category) => suitsKind(category, kind))
+      .map(({ id, name }) => ({ value: id, label: name })),
     ...refunds.map(({ id, name }) => ({ value: id, label: name, detail: t('As a refund') })),
   ];
 

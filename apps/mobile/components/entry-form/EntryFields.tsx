@@ -51,7 +51,12 @@ export function EntryFields({ form, fund, isNew, lines, receipts, onSave }: Entr
   return (
     <>
       <KindField key={fund.id} {...field} />
-      <AmountField {...field} autoFocus={isNew} beside={<CameraButton receipts={receipts} />} onSubmit={onSave} />
+      <AmountField
+        {...field}
+        autoFocus={isNew}
+        beside={<CameraButton receipts={receipts} />}
+        onSubmit={onSave}
+      />
       <ReceiptsField fundId={fund.id} receipts={receipts} />
       <CategoryField {...field} />
       {putsFirst(fund, 'memberId') && member}
@@ -74,7 +79,13 @@ export function EntryFields({ form, fund, isNew, lines, receipts, onSave }: Entr
           />
         )}
         {lines.fields.length === 0 && (
-          <Chip acts icon="plus" label={t('Line items')} aria-label={t('Add line items')} onPress={() => lines.append(BLANK_LINE)} />
+          <Chip
+            acts
+            icon="plus"
+            label={t('Line items')}
+            aria-label={t('Add line items')}
+            onPress={() => lines.append(BLANK_LINE)}
+          />
         )}
       </MoreFields>
     </>

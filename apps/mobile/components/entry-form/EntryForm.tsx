@@ -24,7 +24,14 @@ interface EntryFormProps {
   save(entry: SavedEntry): Promise<unknown>;
 }
 
-export function EntryForm({ fund, start, existingReceipts = [], lostBecause, onFundChange, save }: EntryFormProps) {
+export function EntryForm({
+  fund,
+  start,
+  existingReceipts = [],
+  lostBecause,
+  onFundChange,
+  save,
+}: EntryFormProps) {
   const isNew = start.version === 0;
   const resolver = useMemo(() => zodResolver(entryFormSchema(fund.currency)), [fund.currency]);
   const form = useForm({ resolver, defaultValues: start });

@@ -8,7 +8,15 @@ export function FieldRow({ children }: { children: ReactNode }) {
   const minWidth = Math.min(160 * useWindowDimensions().fontScale, 280);
   return (
     <Inline wrap align="flex-start" style={{ rowGap: SPACE.cards }}>
-      {Children.map(children, (child) => child && <Column grow style={{ minWidth }}>{child}</Column>)}
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <Column grow style={{ minWidth }}>
+              {child}
+            </Column>
+          ),
+      )}
     </Inline>
   );
 }

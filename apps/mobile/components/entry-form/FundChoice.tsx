@@ -35,14 +35,26 @@ export function FundChoice({ form, fund, onChange }: EntryFieldProps & { onChang
   return (
     <View style={{ maxWidth: '45%', paddingEnd: SPACE.cards }}>
       {funds.some(({ id }) => id !== fund.id) ? (
-        <Chip opens numberOfLines={1} label={name} aria-label={t('Fund: {name}', { name })} onPress={() => setIsOpen(true)} />
+        <Chip
+          opens
+          numberOfLines={1}
+          label={name}
+          aria-label={t('Fund: {name}', { name })}
+          onPress={() => setIsOpen(true)}
+        />
       ) : (
         <Text variant="badge" tone="muted" numberOfLines={1}>
           {name}
         </Text>
       )}
       {isOpen && (
-        <PickerSheet title={t('Fund')} options={options} value={fund.id} onChange={switchTo} onClose={() => setIsOpen(false)} />
+        <PickerSheet
+          title={t('Fund')}
+          options={options}
+          value={fund.id}
+          onChange={switchTo}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </View>
   );

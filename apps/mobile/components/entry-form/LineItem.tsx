@@ -2,7 +2,16 @@ import { searchable, t } from '@fundbook/shared';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Card, Chip, Column, IconButton, Inline, NumberInput, Text, typedQuantityField } from '@/components/ui';
+import {
+  Card,
+  Chip,
+  Column,
+  IconButton,
+  Inline,
+  NumberInput,
+  Text,
+  typedQuantityField,
+} from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { moneyText } from '@/lib/i18n/format';
 import type { EntryFieldProps } from './field-props';
@@ -29,7 +38,8 @@ export function LineItem({ form, fund, row, onRemove }: EntryFieldProps & { row:
   }
 
   function markIfNamedDiscount() {
-    if (!isPriceOwn.current && searchable(line.product) === searchable(t('Discount'))) change({ isDiscount: true });
+    if (!isPriceOwn.current && searchable(line.product) === searchable(t('Discount')))
+      change({ isDiscount: true });
   }
 
   function toggleDiscount() {
@@ -50,7 +60,13 @@ export function LineItem({ form, fund, row, onRemove }: EntryFieldProps & { row:
       />
       <Inline align="flex-start">
         <Column grow>
-          <NumberInput control={control} name={`${name}.qty`} rule={typedQuantityField} label={t('Quantity')} selectTextOnFocus />
+          <NumberInput
+            control={control}
+            name={`${name}.qty`}
+            rule={typedQuantityField}
+            label={t('Quantity')}
+            selectTextOnFocus
+          />
         </Column>
         <Column grow>
           <NumberInput
@@ -75,7 +91,12 @@ export function LineItem({ form, fund, row, onRemove }: EntryFieldProps & { row:
         <Text variant="label" style={styles.total}>
           {total !== null && moneyText(total, fund.currency)}
         </Text>
-        <IconButton label={t('Remove item {number}', { number })} icon="trash-o" tone="muted" onPress={onRemove} />
+        <IconButton
+          label={t('Remove item {number}', { number })}
+          icon="trash-o"
+          tone="muted"
+          onPress={onRemove}
+        />
       </Inline>
     </Card>
   );

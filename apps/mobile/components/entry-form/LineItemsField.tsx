@@ -8,7 +8,10 @@ import { LineItem } from './LineItem';
 
 export type LineRows = UseFieldArrayReturn<EntryFormValues, 'lineItems'>;
 
-export function LineItemsField({ lines: { fields, append, remove }, ...field }: EntryFieldProps & { lines: LineRows }) {
+export function LineItemsField({
+  lines: { fields, append, remove },
+  ...field
+}: EntryFieldProps & { lines: LineRows }) {
   if (fields.length === 0) return null;
   return (
     <Column gap="tiles">

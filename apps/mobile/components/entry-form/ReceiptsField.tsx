@@ -19,10 +19,15 @@ export function useFormReceipts(form: EntryFormApi, existing: ReceiptSource[]) {
     ...photos.map((id) => ({ place: 'picked' as const, id })),
   ];
   const room = Math.max(0, LIMITS.receipts - shown.length);
-  const set = (name: 'photos' | 'removedReceiptIds', ids: string[]) => form.setValue(name, ids, { shouldDirty: true });
+  const set = (name: 'photos' | 'removedReceiptIds', ids: string[]) =>
+    form.setValue(name, ids, { shouldDirty: true });
 
   function remove({ place, id }: ReceiptSource) {
-    if (place === 'picked') set('photos', photos.filter((uri) => uri !== id));
+    if (place === 'picked')
+      set(
+        'photos',
+        photos.filter((uri) => uri !== id),
+      );
     else set('removedReceiptIds', [...removedIds, id]);
   }
 
@@ -45,7 +50,13 @@ export function CameraButton({ receipts: { picker, hasRoom } }: { receipts: Form
   );
 }
 
-export function ReceiptsField({ fundId, receipts: { shown, picker, remove } }: { fundId: string; receipts: FormReceipts }) {
+export function ReceiptsField({
+  fundId,
+  receipts: { shown, picker, remove },
+}: {
+  fundId: string;
+  receipts: FormReceipts;
+}) {
   const styles = useStyles();
   const [count, most] = [shown.length, LIMITS.receipts];
   return (
@@ -57,9 +68,21 @@ export function ReceiptsField({ fundId, receipts: { shown, picker, remove } }: {
             {shown.map((source, index) => {
               const number = index + 1;
               return (
-                <ReceiptThumbnail key={source.id} fundId={fundId} source={source} label={t('Receipt {number}', { number })}>
-                  <Tap aria-label={t('Remove receipt {number}', { number })} onPress={() => remove(source)} style={styles.remove}>
-<View style={styles.cross}><Icon name="close" size={12} tone="onFill" /></View></Tap>
+                <ReceiptThumbnail
+                  key={source.id}
+                  fundId={fundId}
+                  source={source}
+                  label={t('Receipt {number}', { number })}
+                >
+                  <Tap
+                    aria-label={t('Remove receipt {number}', { number })}
+                    onPress={() => remove(source)}
+                    style={styles.remove}
+                  >
+                    <View style={styles.cross}>
+                      <Icon name="close" size={12} tone="onFill" />
+                    </View>
+                  </Tap>
                 </ReceiptThumbnail>
               );
             })}

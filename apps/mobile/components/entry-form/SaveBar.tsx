@@ -40,7 +40,13 @@ interface SaveBarProps extends EntryFieldProps {
 }
 
 /** Save, beside the total that it will store. */
-export function SaveBar({ form: { control }, fund: { currency }, disabled, onSave, onSaveAndAdd }: SaveBarProps) {
+export function SaveBar({
+  form: { control },
+  fund: { currency },
+  disabled,
+  onSave,
+  onSaveAndAdd,
+}: SaveBarProps) {
   const [kind, amount, lineItems] = useWatch({ control, name: ['kind', 'amount', 'lineItems'] });
   const total = totalOf({ amount, lineItems }, currency);
   return (
@@ -51,10 +57,16 @@ export function SaveBar({ form: { control }, fund: { currency }, disabled, onSav
           {total === null ? '—' : moneyText(total, currency)}
         </Text>
       </View>
-        {onSaveAndAdd && (
-          <Button kind="link" label={t('Save and add another')} disabled={disabled} onPress={onSaveAndAdd} style={styles.another} />
-        )}
-        <Button label={t('Save')} disabled={disabled} onPress={onSave} style={styles.save} />
+      {onSaveAndAdd && (
+        <Button
+          kind="link"
+          label={t('Save and add another')}
+          disabled={disabled}
+          onPress={onSaveAndAdd}
+          style={styles.another}
+        />
+      )}
+      <Button label={t('Save')} disabled={disabled} onPress={onSave} style={styles.save} />
     </Inline>
   );
 }

@@ -1,10 +1,27 @@
-import { contentOf, entryInput, entryContentSchema, newContent, t, toHundredths, type EntryContent, type Fund, type Hundredths } from '@fundbook/shared';
+import {
+  contentOf,
+  entryInput,
+  entryContentSchema,
+  newContent,
+  t,
+  toHundredths,
+  type EntryContent,
+  type Fund,
+  type Hundredths,
+} from '@fundbook/shared';
 import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { typedAmountField, typedDecimal } from '@/components/ui';
 import type { ReceiptEdits } from '@/lib/sync/outbox';
 import { putsFirst } from './fund-types';
-import { BLANK_LINE, isFilled, lineValuesOf, lineValuesSchema, typedLineSchema, typedLinesTotal } from './line-values';
+import {
+  BLANK_LINE,
+  isFilled,
+  lineValuesOf,
+  lineValuesSchema,
+  typedLineSchema,
+  typedLinesTotal,
+} from './line-values';
 
 /** The Entry form's values: an entry's content with its numbers as typed, and what only the form needs. */
 export const formValuesSchema = entryContentSchema.extend({
@@ -29,7 +46,11 @@ export interface EntryFormResult {
 export type EntryFormApi = UseFormReturn<EntryFormValues, unknown, EntryFormResult>;
 
 /** `version` is that of the entry to edit, or 0 for a new one. */
-export function formValuesOf(content: EntryContent, fund: Pick<Fund, 'id' | 'type'>, version = 0): EntryFormValues {
+export function formValuesOf(
+  content: EntryContent,
+  fund: Pick<Fund, 'id' | 'type'>,
+  version = 0,
+): EntryFormValues {
   const opensWithLine = version === 0 && content.lineItems.length === 0 && putsFirst(fund, 'lineItems');
   return {
     ...contentOf(content),
@@ -62,7 +83,8 @@ export function entryFormSchema(currency: string) {
   const [lineSchema, amountSchema] = [typedLineSchema(currency), typedAmountField(currency)];
 
   return z.custom<EntryFormValues>().transform((values, context): EntryFormResult => {
-    const report = (path: PropertyKey[], message: string) => context.addIssue({ code: 'custom', path, message });
+    const report = (path: PropertyKey[], message: string) =>
+      context.addIssue({ code: 'custom', path, message });
     function read<T>(schema: z.ZodType<T>, typed: unknown, ...at: PropertyKey[]): T | undefined {
       const { data, error } = schema.safeParse(typed);
       for (const { path, message } of error?.issues ?? []) report([...at, ...path], message);

@@ -16,7 +16,11 @@ function byFrequency(values: string[]): string[] {
 const categoryIdsOf = (entries: EntryContent[]) => entries.flatMap(({ categoryId }) => categoryId ?? []);
 
 /** The categories that suit a kind: those used lately, those used at all, then those made for it. */
-export function likeliestCategories(categories: Category[], entries: EntryContent[], kind: EntryKind): Category[] {
+export function likeliestCategories(
+  categories: Category[],
+  entries: EntryContent[],
+  kind: EntryKind,
+): Category[] {
   const used = byFrequency(categoryIdsOf(entries.filter((entry) => entry.kind === kind))).reverse();
   return categories
     .filter((category) => suitsKind(category, kind))

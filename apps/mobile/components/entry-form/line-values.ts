@@ -1,4 +1,12 @@
-import { linesTotal, magnitude, t, toAmount, unitPriceField, type Hundredths, type Line } from '@fundbook/shared';
+import {
+  linesTotal,
+  magnitude,
+  t,
+  toAmount,
+  unitPriceField,
+  type Hundredths,
+  type Line,
+} from '@fundbook/shared';
 import * as z from 'zod';
 import { typedAmountField, typedDecimal, typedQuantityField } from '@/components/ui';
 

@@ -2,7 +2,9 @@ import { contentOf, entryPatch, type EntryContent, type EntryEdits } from '@fund
 
 /** The entry fields in an address, named as in the API. One that cannot be read is left for the user to fill. */
 export function prefillFromAddress(params: Record<string, unknown>): EntryEdits {
-  const fields = Object.entries(params).map(([name, value]) => entryPatch.safeParse({ [name]: value, version: 0 }).data);
+  const fields = Object.entries(params).map(
+    ([name, value]) => entryPatch.safeParse({ [name]: value, version: 0 }).data,
+  );
   return fields.reduce<EntryEdits>((prefill, field) => ({ ...prefill, ...field }), {});
 }
 

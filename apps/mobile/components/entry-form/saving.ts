@@ -47,12 +47,17 @@ export function useSaving({ form, fund, isNew, draft, save }: SavingOptions) {
     const categoryName = categories.find(({ id }) => id === content.categoryId)?.name ?? null;
     const payer = payers.find(({ userId }) => userId === content.memberId);
     // An address can name someone who is not in this fund.
-    if (!payer && payers.length > 0) return form.setError('memberId', { message: t('Choose whose payment this is') });
+    if (!payer && payers.length > 0)
+      return form.setError('memberId', { message: t('Choose whose payment this is') });
     const memberName = payer?.displayName ?? user.displayName ?? '';
     await save({ ...result, content: { ...content, categoryName, memberName } });
 
     const amount = moneyText(signedHundredths(content), fund.currency, { signed: true });
-    toast(content.memberId === user.id ? t('Saved {amount}', { amount }) : t('Saved {amount} for {name}', { amount, name: memberName }));
+    toast(
+      content.memberId === user.id
+        ? t('Saved {amount}', { amount })
+        : t('Saved {amount} for {name}', { amount, name: memberName }),
+    );
     absorbSecondTap();
     if (andAnother) return startNext(content);
     isClosing.current = true;

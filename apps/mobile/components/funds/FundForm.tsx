@@ -1,4 +1,17 @@
-import { ARCHIVED_DENIAL, FUND_TYPES, fundInput, fundRoutes, fundSchema, labels, may, msg, t, type Fund, type FundStatus, type FundType } from '@fundbook/shared';
+import {
+  ARCHIVED_DENIAL,
+  FUND_TYPES,
+  fundInput,
+  fundRoutes,
+  fundSchema,
+  labels,
+  may,
+  msg,
+  t,
+  type Fund,
+  type FundStatus,
+  type FundType,
+} from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { Controller, useForm } from 'react-hook-form';
@@ -70,53 +83,72 @@ export function FundForm({ fund }: { fund?: ShownFund }) {
 
   return (
     <FormKeys onSave={submit}>
-    <Screen
-      kind="form"
-      title={fund ? t('Edit fund') : t('New fund')}
-      footer={isEditable && <Button label={t('Save')} busy={isBusy} needsServer onPress={submit} />}
-    >
-      <OfflineNote />
-      <DraftNote draft={draft} />
-      <Failure message={failure} />
-      {isEditable ? (
-        <>
-          <FormInput control={control} name="name" label={t('Name')} autoFocus={!fund} onSubmitEditing={() => submit()} />
-          <Controller
-            control={control}
-            name="type"
-            render={({ field: { value, onChange } }) => (
-              <Field label={t('Type')} hint={TYPE_HINTS[value]}>
-                <Chips
-                  label={t('Type')}
-                  options={FUND_TYPES.map((type) => ({ value: type, ...FUND_TYPE_LOOKS[type] }))}
+      <Screen
+        kind="form"
+        title={fund ? t('Edit fund') : t('New fund')}
+        footer={isEditable && <Button label={t('Save')} busy={isBusy} needsServer onPress={submit} />}
+      >
+        <OfflineNote />
+        <DraftNote draft={draft} />
+        <Failure message={failure} />
+        {isEditable ? (
+          <>
+            <FormInput
+              control={control}
+              name="name"
+              label={t('Name')}
+              autoFocus={!fund}
+              onSubmitEditing={() => submit()}
+            />
+            <Controller
+              control={control}
+              name="type"
+              render={({ field: { value, onChange } }) => (
+                <Field label={t('Type')} hint={TYPE_HINTS[value]}>
+                  <Chips
+                    label={t('Type')}
+                    options={FUND_TYPES.map((type) => ({ value: type, ...FUND_TYPE_LOOKS[type] }))}
+                    {...{ value, onChange }}
+                  />
+                </Field>
+              )}
+            />
+            <Controller
+              control={control}
+              name="currency"
+              render={({ field: { value, onChange }, fieldState }) => (
+                <CurrencyField
                   {...{ value, onChange }}
+                  disabled={fund?.currencyFixed && value === fund.currency}
+                  error={fieldState.error?.message}
+                  hint={
+                    fund?.currencyFixed
+                      ? t('Fixed, because this fund has had entries.')
+                      : t('It cannot change after the first entry.')
+                  }
                 />
-              </Field>
-            )}
+              )}
+            />
+            <FormInput
+              control={control}
+              name="description"
+              label={t('Description')}
+              placeholder={t('Optional')}
+              multiline
+            />
+          </>
+        ) : (
+          <Banner tone="warning" icon="archive" message={ARCHIVED_DENIAL.message} />
+        )}
+        {fund && (
+          <FundLifecycle
+            fund={fund}
+            isSaving={isBusy}
+            saveAndArchive={() => submit('archived')}
+            leave={draft.leave}
           />
-          <Controller
-            control={control}
-            name="currency"
-            render={({ field: { value, onChange }, fieldState }) => (
-              <CurrencyField
-                {...{ value, onChange }}
-                disabled={fund?.currencyFixed && value === fund.currency}
-                error={fieldState.error?.message}
-                hint={
-                  fund?.currencyFixed
-                    ? t('Fixed, because this fund has had entries.')
-                    : t('It cannot change after the first entry.')
-                }
-              />
-            )}
-          />
-          <FormInput control={control} name="description" label={t('Description')} placeholder={t('Optional')} multiline />
-        </>
-      ) : (
-        <Banner tone="warning" icon="archive" message={ARCHIVED_DENIAL.message} />
-      )}
-      {fund && <FundLifecycle fund={fund} isSaving={isBusy} saveAndArchive={() => submit('archived')} leave={draft.leave} />}
-    </Screen>
+        )}
+      </Screen>
     </FormKeys>
   );
 }

@@ -27,7 +27,9 @@ export function FundLifecycle({ fund, isSaving, saveAndArchive, leave }: FundLif
   async function archive() {
     const isSure = await ask({
       title: t('Archive {name}?', { name }),
-      message: t('It becomes read-only for every member and leaves the totals. You can unarchive it at any time.'),
+      message: t(
+        'It becomes read-only for every member and leaves the totals. You can unarchive it at any time.',
+      ),
       action: t('Archive'),
     });
     if (isSure) saveAndArchive();
@@ -78,9 +80,16 @@ export function FundLifecycle({ fund, isSaving, saveAndArchive, leave }: FundLif
         needsServer
         disabled={isSaving}
         busy={unarchive.isBusy}
- onPress={isArchived ? unarchive.run : archive}
+        onPress={isArchived ? unarchive.run : archive}
       />
-      <Button kind="dangerLink" icon="trash" label={t('Delete fund')} needsServer busy={remove.isBusy} onPress={remove.run} />
+      <Button
+        kind="dangerLink"
+        icon="trash"
+        label={t('Delete fund')}
+        needsServer
+        busy={remove.isBusy}
+        onPress={remove.run}
+      />
     </Column>
   );
 }

@@ -1,4 +1,11 @@
-import { amountField, qtyField, readTypedNumber, readTypedQuantity, t, type TypedNumber } from '@fundbook/shared';
+import {
+  amountField,
+  qtyField,
+  readTypedNumber,
+  readTypedQuantity,
+  t,
+  type TypedNumber,
+} from '@fundbook/shared';
 import * as z from 'zod';
 import { SEPARATORS } from '@/lib/i18n/locale';
 

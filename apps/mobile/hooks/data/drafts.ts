@@ -108,7 +108,10 @@ export function useDraftReminder(): void {
   useEffect(() => {
     void latestDraftAddress(userId).then((address) => {
       if (address && isInApp(address) && !openForms.has(address))
-        toast(t('What you were typing is not saved yet.'), { label: t('Continue'), run: () => router.navigate(address) });
+        toast(t('What you were typing is not saved yet.'), {
+          label: t('Continue'),
+          run: () => router.navigate(address),
+        });
     });
   }, [userId]);
 }

@@ -1,4 +1,11 @@
-import { LIMITS, activityRoutes, entryRoutes, isUnfiltered, type EntryFilter, type FundChanges } from '@fundbook/shared';
+import {
+  LIMITS,
+  activityRoutes,
+  entryRoutes,
+  isUnfiltered,
+  type EntryFilter,
+  type FundChanges,
+} from '@fundbook/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount } from '@/context/account';

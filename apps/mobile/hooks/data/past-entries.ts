@@ -1,4 +1,12 @@
-import { entryRoutes, holdsWords, nameKeyOf, searchWords, searchable, type Entry, type EntryKind } from '@fundbook/shared';
+import {
+  entryRoutes,
+  holdsWords,
+  nameKeyOf,
+  searchWords,
+  searchable,
+  type Entry,
+  type EntryKind,
+} from '@fundbook/shared';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount } from '@/context/account';
@@ -29,7 +37,8 @@ export type NameKind = keyof typeof NAME_KINDS;
 const undeletedEntries = ({ entries }: FundView) => entries.filter(({ deleted }) => !deleted);
 
 /** The entries of a fund that the device holds, unsent ones included, newest first. */
-export const useHeldEntries = (fundId: string): Entry[] => useFromFund(fundId, undeletedEntries).data ?? NO_ENTRIES;
+export const useHeldEntries = (fundId: string): Entry[] =>
+  useFromFund(fundId, undeletedEntries).data ?? NO_ENTRIES;
 
 const folded = (name: string) => ({ name, key: nameKeyOf(name), text: searchable(name) });
 
@@ -64,7 +73,8 @@ export function usePastOfName(fundId: string, what: NameKind, typed: string, kin
   const heldOfName = uses.flatMap(({ key, entry }) => (key === typedKey && entry.kind === kind ? entry : []));
   const { data: older } = useQuery({
     queryKey: fundKey(fundId, 'named', what, typedKey, kind),
-    queryFn: () => api.call(entryRoutes.list, { params, query: { [what]: typed, kind, limit: ENTRIES_OF_NAME } }),
+    queryFn: () =>
+      api.call(entryRoutes.list, { params, query: { [what]: typed, kind, limit: ENTRIES_OF_NAME } }),
     enabled: names.has(typedKey) && heldOfName.length === 0,
     meta: READ_ANEW_AS_TYPED,
   });

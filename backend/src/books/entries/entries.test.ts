@@ -199,7 +199,10 @@ describe('listing', () => {
   test('past products are found by any of their words, most used first', async () => {
     for (const product of ['Bulb holder', 'LED bulb', 'LED bulb', 'Switch'])
       await owner.addEntry(fund, { lineItems: [{ product, qty: '1', unitPrice: '2' }] });
-    expect(await owner.listAll(`/funds/${fund.id}/products?q=bulb&limit=1`)).toEqual([{ name: 'LED bulb' }, { name: 'Bulb holder' }]);
+    expect(await owner.listAll(`/funds/${fund.id}/products?q=bulb&limit=1`)).toEqual([
+      { name: 'LED bulb' },
+      { name: 'Bulb holder' },
+    ]);
   });
 
   test('a deleted category leaves its entries, and late ones, uncategorised at the same version', async () => {

@@ -99,7 +99,12 @@ export function totalEntries(
 }
 
 /** Past beneficiaries or products, the most used first. */
-export function listPastNames({ db, userId }: Caller, fundId: string, of: 'beneficiary' | 'product', query: PageQuery & { q?: string }) {
+export function listPastNames(
+  { db, userId }: Caller,
+  fundId: string,
+  of: 'beneficiary' | 'product',
+  query: PageQuery & { q?: string },
+) {
   const skipped = readCursor(query.cursor, cursorNumber.min(0)) ?? 0;
   return db.scan(async (tx): Promise<Page<{ name: string }>> => {
     await loadMemberFund(tx, userId, fundId);

@@ -7,7 +7,9 @@ export function serveEntries(api: Api): void {
   const on = routesTagged(api, 'Entries');
   on(entryRoutes.list, ({ caller, params, query }) => listEntries(caller, params.id, query));
   on(entryRoutes.totals, ({ caller, params, query }) => totalEntries(caller, params.id, query));
-  on(entryRoutes.beneficiaries, ({ caller, params, query }) => listPastNames(caller, params.id, 'beneficiary', query));
+  on(entryRoutes.beneficiaries, ({ caller, params, query }) =>
+    listPastNames(caller, params.id, 'beneficiary', query),
+  );
   on(entryRoutes.products, ({ caller, params, query }) => listPastNames(caller, params.id, 'product', query));
   on(entryRoutes.read, ({ caller, params }) => getEntry(caller, params.id));
   on(entryRoutes.create, async ({ caller, params, body, headers }, reply) =>
