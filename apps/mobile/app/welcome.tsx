@@ -1,20 +1,20 @@
+import { t } from '@fundbook/shared';
 import { ProfileSetup } from '@/components/auth/ProfileSetup';
-import { RecoveryCodeCard } from '@/components/auth/RecoveryCodeCard';
+import { RecoveryCode } from '@/components/auth/RecoveryCode';
 import { AccountProvider } from '@/components/shell/AccountProvider';
-import { Button, Screen } from '@/components/ui';
 import { forgetRecoveryCode, useSession } from '@/context/session';
 
 export default function Welcome() {
   const recoveryCode = useSession((session) => session.recoveryCode);
   if (recoveryCode) {
     return (
-      <Screen
-        title="Your recovery code"
-        kind="alone"
-        footer={<Button label="I have saved it" onPress={forgetRecoveryCode} />}
-      >
-        <RecoveryCodeCard code={recoveryCode} />
-      </Screen>
+      <AccountProvider>
+        <RecoveryCode
+          screen={{ title: t('Your recovery code'), kind: 'alone' }}
+          code={recoveryCode}
+          onDone={forgetRecoveryCode}
+        />
+      </AccountProvider>
     );
   }
   return (

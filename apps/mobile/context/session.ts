@@ -1,5 +1,5 @@
-import { Connection, createOpenApi, type Tokens } from '@fundbook/api-client';
-import { accountRoutes, authRoutes, isolated, type SignedIn, type User } from '@fundbook/shared';
+import { Connection, createOpenApi, hasCode, type FundbookApi, type Tokens } from '@fundbook/api-client';
+import { accountRoutes, authRoutes, t, type SignedIn, type User } from '@fundbook/shared';
 import { create } from 'zustand';
 import { setReachable, watchConnectivity } from '@/lib/platform/connectivity';
 import { eraseDrafts } from '@/lib/platform/drafts';
@@ -9,7 +9,7 @@ import { CAN_CHOOSE_SERVER, defaultServerOrigin } from '@/lib/platform/server-ad
 import { tokenVault } from '@/lib/platform/token-vault';
 import { lastFundOf, storedValue } from '@/lib/platform/stored-value';
 import { startAccountSync, type AccountSync } from '@/lib/sync/account-sync';
-import { ask } from './questions';
+import { tellOfLostFund, watchRoles } from './membership-notices';
 import { dismissToast, toast } from './toasts';
 
 export interface Account {
@@ -27,8 +27,6 @@ interface Session {
 }
 
 const storedUser = storedValue<User>('user');
-/** The user who was shown a recovery code and has not said that it is saved. */
-const unsavedRecoveryCode = storedValue<string>('unsaved-recovery-code');
 const storedOrigin = storedValue<string>('server');
 /** Set from a browser's sign-out until the server has heard of it. */
 const unsentSignOut = storedValue<true>('owed-sign-out');
@@ -59,21 +57,20 @@ async function openAccount(origin: string, user: User, tokens: Tokens) {
     tokens,
     onReachable: setReachable,
     onRenewed: tokenVault.save,
-    onEnded: () =>
-      void closeAccount().then(
-        (wasOpen) => wasOpen && toast('Your sign-in has ended. Sign in again to continue.'),
-      ),
+    async onEnded({ isDeleted }) {
+      if (isDeleted) await forgetDeletedAccount();
+      else if (await closeAccount()) toast(t('Your sign-in has ended. Sign in again to continue.'));
+    },
   });
   const sync = await startAccountSync({
     userId: user.id,
     origin,
     connection,
     device,
-    // An owner can only have deleted it themselves.
-    onFundLost: (fund) =>
-      fund.role !== 'owner' && toast(`You are no longer a member of ${isolated(fund.name)}.`),
+    onFundLost: tellOfLostFund,
   });
-  return { user, sync, connection, unwatch: watchConnectivity(origin, sync.resume) };
+  const stops = [watchConnectivity(origin, sync.resume), watchRoles(sync)];
+  return { user, sync, connection, unwatch: () => stops.forEach((stop) => stop()) };
 }
 
 /** Answers whether an account was open. */
@@ -113,17 +110,6 @@ export async function restoreSession(): Promise<void> {
   const account = user && (await openAccount(origin, user, await tokenVault.load()));
   void retryUnsentSignOut(origin);
   useSession.setState({ isReady: true, origin, account });
-  if (user && (await unsavedRecoveryCode.load()) === user.id) void remindOfRecoveryCode();
-}
-
-async function remindOfRecoveryCode(): Promise<void> {
-  const isSaved = await ask({
-    title: 'Did you save your recovery code?',
-    message: 'It cannot be shown again, and a forgotten password needs it. Settings can make you a new one.',
-    action: 'I have saved it',
-    cancel: 'Remind me next time',
-  });
-  if (isSaved) forgetRecoveryCode();
 }
 
 export async function chooseServer(origin: string): Promise<void> {
@@ -133,7 +119,6 @@ export async function chooseServer(origin: string): Promise<void> {
 
 export async function startSession(signedIn: SignedIn & { recoveryCode?: string }): Promise<void> {
   await Promise.all([tokenVault.save(signedIn), storedUser.save(signedIn.user), unsentSignOut.clear()]);
-  if (signedIn.recoveryCode) await unsavedRecoveryCode.save(signedIn.user.id);
   setReachable(true);
   dismissToast();
   const account = await openAccount(useSession.getState().origin, signedIn.user, signedIn);
@@ -147,10 +132,7 @@ export async function storeUser(user: User): Promise<void> {
   await storedUser.save(user);
 }
 
-export function forgetRecoveryCode(): void {
-  useSession.setState({ recoveryCode: null });
-  void unsavedRecoveryCode.clear();
-}
+export const forgetRecoveryCode = () => useSession.setState({ recoveryCode: null });
 
 /** Unsent changes stay on the device, for this account's next sign-in. */
 export async function signOut(): Promise<void> {
@@ -161,11 +143,21 @@ export async function signOut(): Promise<void> {
   await endOnServer(origin, account?.connection.refreshToken ?? null);
 }
 
-export async function deleteAccount(): Promise<void> {
-  const { account } = useSession.getState();
-  await account?.sync.api.call(accountRoutes.remove, {});
+async function forgetDeletedAccount(account: Account | null = useSession.getState().account): Promise<void> {
+  if (!account) return;
   await closeAccount();
-  // The ended live connection may have closed the account first.
-  await account?.sync.erase({ queueToo: true });
-  if (account) await Promise.all([lastFundOf(account.user.id).clear(), eraseDrafts(account.user.id)]);
+  const { id } = account.user;
+  await Promise.all([account.sync.erase({ queueToo: true }), lastFundOf(id).clear(), eraseDrafts(id)]);
+  toast(t('Your account was deleted'));
+}
+
+export async function deleteAccount(api: FundbookApi): Promise<void> {
+  const { account } = useSession.getState();
+  try {
+    await api.call(accountRoutes.remove, {});
+    await forgetDeletedAccount(account);
+  } catch (error) {
+    // After a lost reply the sign-in is refused, and that refusal says whether the account is gone.
+    if (!hasCode(error, 'unauthenticated')) throw error;
+  }
 }

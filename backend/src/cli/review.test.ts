@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
-import { publishListing } from '../testing/market';
+import { imageForm } from '../testing/client';
+import { LISTING, plainPhoto, publishListing } from '../testing/market';
 import { runCommand } from '../testing/process';
 import { serverForTests } from '../testing/server';
+import { outcome } from '../testing/sharing';
+
+const OTHER_TRADE = { title: 'Window cleaning', description: 'Inside and out, up to three floors.' };
 
 const server = serverForTests();
 const people = (count) => Promise.all(Array.from({ length: count }, () => server.signUp()));
@@ -49,7 +53,7 @@ test('a restored listing is published, and only new reporters can hold it again'
 
 test('restoring does not take a free provider past one published listing', async () => {
   const { provider, listing } = await heldListing();
-  await publishListing(provider);
+  await publishListing(provider, OTHER_TRADE);
   expect((await review('restore', listing.id)).stdout).toContain('no room');
   expect(await read(provider, listing)).toMatchObject({ status: 'unpublished', review: null });
 });
@@ -68,4 +72,53 @@ test("users' text cannot steer the terminal or fake a line", async () => {
   const { stdout } = await review();
   expect(stdout).toContain('Title        Cheap 2J offer\n');
   expect(stdout).toContain('Description  Call now forged-id and so on\n');
+});
+
+test('the operator sees each version that was reported, with its image, whatever was changed since', async () => {
+  const [provider, first, ...others] = await people(4);
+  const listing = await publishListing(provider, { title: 'Send money first' });
+  const at = `/listings/${listing.id}`;
+  const { imageKey } = await provider.ok('POST', `${at}/image`, imageForm(await plainPhoto()));
+  await report(first, listing);
+  await provider.ok('PATCH', at, { title: 'Pay in advance' });
+  for (const person of others) await report(person, listing);
+  await provider.ok('PATCH', at, { title: 'Harmless' });
+  await provider.ok('DELETE', `${at}/image`);
+
+  const { stdout } = await review();
+  expect(stdout.match(/Send money first|Pay in advance|Harmless/g).sort()).toEqual([
+    'Pay in advance',
+    'Send money first',
+  ]);
+  expect(stdout).toContain(imageKey);
+  expect(await server.services.media.get(imageKey)).toBeDefined();
+  await review('restore', listing.id);
+  expect(await server.services.media.get(imageKey)).toBeUndefined();
+});
+
+test('no copy of a held or removed listing can be published, by any way', async () => {
+  const { provider, listing } = await heldListing();
+  await provider.ok('DELETE', `/listings/${listing.id}`);
+  const copy = { ...LISTING, title: 'BOILER repairs!', description: `New: ${LISTING.description} Call us.` };
+  const [draft, other] = [
+    await provider.ok('POST', '/listings', copy),
+    await publishListing(provider, OTHER_TRADE),
+  ];
+  const tries = async () =>
+    [
+      await provider.post('/listings', { ...copy, status: 'published' }),
+      await publish(provider, draft),
+      await provider.patch(`/listings/${other.id}`, copy),
+    ].map(outcome);
+  expect(await tries()).toEqual(Array(3).fill('403 listing_held'));
+  expect((await review('remove', listing.id)).code).toBe(0);
+  expect(await tries()).toEqual(Array(3).fill('403 listing_held'));
+});
+
+test('restoring does not publish a listing that its provider unpublished meanwhile', async () => {
+  const { provider, listing } = await heldListing();
+  expect(await read(provider, listing)).toMatchObject({ returnsAfterReview: true });
+  await provider.ok('PATCH', `/listings/${listing.id}`, { status: 'unpublished' });
+  expect((await review('restore', listing.id)).stdout).toContain('its provider unpublished');
+  expect(await read(provider, listing)).toMatchObject({ status: 'unpublished', review: null });
 });

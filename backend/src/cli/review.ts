@@ -4,13 +4,19 @@ import type { Services } from '../common/services';
 import { dataPaths } from '../config/data-dir';
 import { openExistingDatabase, openServices } from '../config/open-services';
 import { readSettings } from '../config/settings';
-import { listHeldListings, removeListing, restoreListing } from '../market/listings/review';
+import { listHeldVersions, removeListing, restoreListing } from '../market/listings/review';
 
 /** Users' text on one line, with nothing that a terminal would obey or that would reorder its neighbours. */
 const printable = (text: string) => text.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' ');
 
+const RESTORED = {
+  published: 'Restored and published.',
+  withdrawn: 'Restored. It stays off the market, because its provider unpublished or deleted it.',
+  noRoom: "Restored. It stays unpublished for now, because its provider's plan has no room for it.",
+};
+
 async function describeHeld(services: Services, mediaDir: string): Promise<string> {
-  const held = await listHeldListings(services);
+  const held = await listHeldVersions(services);
   if (held.length === 0) return 'No listings are held for review.';
   const blocks = held.map((listing) => {
     const facts = Object.entries({
@@ -23,7 +29,7 @@ async function describeHeld(services: Services, mediaDir: string): Promise<strin
       Image: listing.imageKey && mediaPath(mediaDir, listing.imageKey),
     });
     const lines = facts.flatMap(([label, text]) => (text ? `  ${label.padEnd(12)} ${printable(text)}` : []));
-    return [listing.id, ...lines].join('\n');
+    return [`${listing.id}, as reported`, ...lines].join('\n');
   });
   return [...blocks, 'Decide with: fundbook review restore <id>, or fundbook review remove <id>'].join(
     '\n\n',
@@ -48,13 +54,7 @@ export function addReviewCommand(program: Command): void {
   review
     .command('restore <id>')
     .description('dismiss the reports and publish the listing again')
-    .action((id: string) =>
-      printResultOf(async (services) =>
-        (await restoreListing(services, id))
-          ? 'Restored and published.'
-          : "Restored. It stays unpublished for now, because its provider's plan has no room for it.",
-      ),
-    );
+    .action((id: string) => printResultOf(async (services) => RESTORED[await restoreListing(services, id)]));
 
   review
     .command('remove <id>')

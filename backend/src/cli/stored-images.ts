@@ -2,10 +2,22 @@ import { sql } from 'kysely';
 import type { Reader } from '../common/database/database';
 import { tableNames } from '../config/release';
 
+/** Those that their listing no longer shows, each once. */
+const REPORTED_ONLY = sql`(
+  select distinct seen."imageKey" as id from "reportedVersions" as seen join listings on listings.id = "listingId"
+  where seen."imageKey" != coalesce(listings."imageKey", '')) as reported`;
+
 /** Every column that names a file in the media folder. `check` and `backup` know of no others. */
 const IMAGE_COLUMNS = [
   { owner: 'receipt', table: 'receipts', column: 'storageKey', size: sql.ref('sizeBytes') },
   { owner: 'listing', table: 'listings', column: 'imageKey', size: sql.lit(null) },
+  {
+    owner: 'reported image',
+    table: 'reportedVersions',
+    column: 'id',
+    size: sql.lit(null),
+    rows: REPORTED_ONLY,
+  },
 ];
 const PAGE = 2000;
 
@@ -21,8 +33,10 @@ export interface ImageInUse {
 export async function* imagesInUse(tx: Reader): AsyncGenerator<ImageInUse> {
   // A backup made before an upgrade reads an older database.
   const tables = await tableNames(tx);
-  for (const { owner, table, column, size } of IMAGE_COLUMNS.filter(({ table }) => tables.includes(table))) {
-    const [from, keyColumn] = [sql.table(table), sql.ref(column)];
+  for (const { owner, table, column, size, rows: source } of IMAGE_COLUMNS.filter(({ table }) =>
+    tables.includes(table),
+  )) {
+    const [from, keyColumn] = [source ?? sql.table(table), sql.ref(column)];
     for (let after: string | undefined = ''; after !== undefined;) {
       const { rows }: { rows: { id: string; key: string; sizeBytes: number | null }[] } = await sql<never>`
         select id, ${keyColumn} as key, ${size} as "sizeBytes" from ${from}

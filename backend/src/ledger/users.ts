@@ -19,6 +19,7 @@ export function toUser(row: UserRow, clock: Clock): User {
     defaultCurrency,
     plan,
     premiumUntil,
+    recoveryCodeConfirmed: row.unconfirmedCodeAt === null,
     createdAt,
   };
 }

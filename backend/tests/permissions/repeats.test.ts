@@ -13,8 +13,7 @@ const newKey = () => ({ 'idempotency-key': randomUUID() });
 const CREATES = Object.entries(shared)
   .flatMap(([name, routes]) => (name.endsWith('Routes') ? Object.values(routes) : []))
   .filter(({ creates }) => creates)
-  .map(({ method, path }) => `${method} ${path}`)
-  .filter((route) => !/^POST \/funds(\/:id\/(categories|members|invites))?$/.test(route));
+  .map(({ method, path }) => `${method} ${path}`);
 
 let cast;
 beforeAll(async () => void (cast = await newCast(server)));

@@ -15,7 +15,7 @@ export interface ConnectionOptions extends TransportOptions {
   /** Awaited before the new tokens are used. */
   onRenewed(signedIn: SignedIn): Promise<void>;
   /** The server refused to renew. An unreachable server never causes this. */
-  onEnded(): void;
+  onEnded(how: { isDeleted: boolean }): void;
 }
 
 const ended = () => new RequestFailure('unauthenticated', t('Sign in to continue.'));
@@ -63,7 +63,7 @@ export class Connection {
 
   private async renew(): Promise<string> {
     try {
-      const body = { refreshToken: this.refreshToken ?? undefined };
+      const body = { refreshToken: this.refreshToken ?? undefined, userId: this.options.userId };
       const data = await createApi(this.send).call(authRoutes.refresh, { body });
       // Tabs share one cookie, and another tab may have signed in as someone else.
       if (this.isClosed || data.user.id !== this.options.userId) throw ended();
@@ -73,7 +73,7 @@ export class Connection {
     } catch (error) {
       if (hasCode(error, 'unauthenticated') && !this.isClosed) {
         this.close();
-        this.options.onEnded();
+        this.options.onEnded({ isDeleted: error.body?.accountDeleted === true });
       }
       throw error;
     }

@@ -1,3 +1,4 @@
+import { ENGLISH, LANGUAGE_NAMES, inLanguage } from './language';
 import { caseless } from './text';
 
 /** Latin, Greek and Cyrillic accents, and the optional vowel marks of Hebrew and Arabic. */
@@ -55,3 +56,7 @@ export const searchWords = (query: string): string[] => searchable(query).split(
 export function holdsWords(searchText: string, words: string[]): boolean {
   return words.every((word) => searchText.includes(word));
 }
+
+/** A phrase of our own, in each language that someone may type it in. */
+export const inEveryLanguage = (write: () => string): string[] =>
+  [...LANGUAGE_NAMES.keys()].map((code) => inLanguage({ ...ENGLISH, code }, write));

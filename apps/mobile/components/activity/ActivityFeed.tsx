@@ -1,4 +1,4 @@
-import { localDayOf, type Activity, type Day } from '@fundbook/shared';
+import { localDayOf, t, type Activity, type Day } from '@fundbook/shared';
 import { useMemo } from 'react';
 import { SyncStrip } from '@/components/sync/SyncStrip';
 import { Empty, PagedList, Screen, ListHeading } from '@/components/ui';
@@ -25,11 +25,11 @@ export function ActivityFeed({ fund }: { fund: ShownFund }) {
   const today = useToday();
   const data = useMemo(() => activity.data && withDayHeaders(activity.data), [activity.data]);
   return (
-    <Screen list title="Activity" parent={`/fund/${fund.id}`} strip={<SyncStrip />}>
+    <Screen list title={t('Activity')} parent={`/fund/${fund.id}`} strip={<SyncStrip />}>
       <PagedList
         testID="activity"
         read={{ ...activity, data }}
-        empty={<Empty icon="history" message="Nothing has happened in this fund yet." />}
+        empty={<Empty icon="history" message={t('Nothing has happened in this fund yet.')} />}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => typeof item}
         renderItem={({ item }) =>

@@ -1,12 +1,16 @@
+import { t } from '@fundbook/shared';
 import { useState, type ReactNode } from 'react';
 import { Button, Screen, type ScreenProps } from '@/components/ui';
+import { useInviteServer } from '@/context/invite-link';
 import { useSession } from '@/context/session';
 import { CAN_CHOOSE_SERVER } from '@/lib/platform/server-address';
 import { ServerSheet } from './ServerSheet';
 
 /** Props for the field that names an account. */
 export const IDENTIFIER_INPUT = {
-  label: 'Username or email',
+  get label() {
+    return t('Username or email');
+  },
   autoCapitalize: 'none',
   autoCorrect: false,
   autoComplete: 'username',
@@ -20,6 +24,11 @@ export const IDENTIFIER_INPUT = {
 export function AuthScreen({ children, ...screen }: ScreenProps & { children: ReactNode }) {
   const origin = useSession((session) => session.origin);
   const [isChoosing, setIsChoosing] = useState(!origin);
+  const { offered, settle } = useInviteServer();
+  function closeSheet() {
+    setIsChoosing(false);
+    settle();
+  }
   return (
     <Screen {...screen}>
       {children}
@@ -27,11 +36,18 @@ export function AuthScreen({ children, ...screen }: ScreenProps & { children: Re
         <Button
           kind="link"
           icon="server"
-          label={origin ? `Server: ${origin}` : 'Set your server'}
+          label={origin ? t('Server: {origin}', { origin }) : t('Set your server')}
           onPress={() => setIsChoosing(true)}
         />
       )}
-      {isChoosing && <ServerSheet origin={origin} onClose={() => setIsChoosing(false)} />}
+      {(isChoosing || offered) && (
+        <ServerSheet
+          key={offered}
+          origin={offered ?? origin}
+          isFromInvite={Boolean(offered)}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }

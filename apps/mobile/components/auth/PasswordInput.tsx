@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { useState } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { FormInput, IconButton } from '@/components/ui';
@@ -19,7 +20,7 @@ export function PasswordInput<Values extends FieldValues, Output>({
   return (
     <FormInput
       {...field}
-      hint={isNew ? 'At least 8 characters.' : undefined}
+      hint={isNew ? t('At least 8 characters.') : undefined}
       secureTextEntry={!isShown}
       autoCapitalize="none"
       autoCorrect={false}
@@ -27,7 +28,7 @@ export function PasswordInput<Values extends FieldValues, Output>({
       onSubmitEditing={() => onSubmit?.()}
       end={
         <IconButton
-          label={isShown ? 'Hide' : 'Show'}
+          label={isShown ? t('Hide') : t('Show')}
           icon={isShown ? 'eye-slash' : 'eye'}
           tone="muted"
           onPress={() => setIsShown(!isShown)}

@@ -1,4 +1,4 @@
-import { profileInput } from '@fundbook/shared';
+import { accountRoutes, profileInput, t } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -11,8 +11,9 @@ import {
   Screen,
   type ScreenProps,
 } from '@/components/ui';
-import { useEditProfile } from '@/hooks/data/account';
+import { useAccountChange } from '@/hooks/data/account';
 import { useSubmit } from '@/hooks/screen/actions';
+import { useChangedFields } from '@/hooks/screen/changed-fields';
 import { useDiscardGuard } from '@/hooks/screen/navigation';
 
 interface ProfileFormProps {
@@ -24,12 +25,15 @@ interface ProfileFormProps {
 }
 
 export function ProfileForm({ screen, start, action, onSaved, children }: ProfileFormProps) {
-  const editProfile = useEditProfile();
+  const changeAccount = useAccountChange();
   const form = useForm({ resolver: zodResolver(profileInput), defaultValues: start });
+  const changedIn = useChangedFields(form);
+  const isSetup = screen.kind !== 'form';
   // Profile setup has no way back, and ends by itself once there is a name.
-  const leave = useDiscardGuard(form.formState.isDirty && screen.kind === 'form');
+  const leave = useDiscardGuard(form.formState.isDirty && !isSetup);
   const { submit, isBusy, failure } = useSubmit(form, async (profile) => {
-    await editProfile(profile);
+    const body = isSetup ? profile : changedIn(profile);
+    await changeAccount(({ call }) => call(accountRoutes.edit, { body }));
     if (onSaved) leave(onSaved);
   });
   return (
@@ -38,8 +42,8 @@ export function ProfileForm({ screen, start, action, onSaved, children }: Profil
       <FormInput
         control={form.control}
         name="displayName"
-        label="Display name"
-        hint="What the other members of your funds see."
+        label={t('Display name')}
+        hint={t('What the other members of your funds see.')}
         autoComplete="name"
         onSubmitEditing={() => submit()}
       />
@@ -47,7 +51,7 @@ export function ProfileForm({ screen, start, action, onSaved, children }: Profil
         control={form.control}
         name="defaultCurrency"
         render={({ field: { value, onChange } }) => (
-          <CurrencyField hint="New funds start with this currency." {...{ value, onChange }} />
+          <CurrencyField hint={t('New funds start with this currency.')} {...{ value, onChange }} />
         )}
       />
       <Failure message={failure} />

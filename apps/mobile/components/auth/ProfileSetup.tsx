@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { Button } from '@/components/ui';
 import { signOut } from '@/context/session';
 import { deviceCurrency } from '@/lib/i18n/locale';
@@ -6,11 +7,11 @@ import { ProfileForm } from './ProfileForm';
 export function ProfileSetup() {
   return (
     <ProfileForm
-      screen={{ title: 'Profile setup', kind: 'alone' }}
+      screen={{ title: t('Profile setup'), kind: 'alone' }}
       start={{ displayName: '', defaultCurrency: deviceCurrency() }}
-      action="Continue"
+      action={t('Continue')}
     >
-      <Button kind="link" label="Sign out" onPress={signOut} />
+      <Button kind="link" label={t('Sign out')} onPress={signOut} />
     </ProfileForm>
   );
 }

@@ -1,4 +1,4 @@
-import { authRoutes, recoverInput } from '@fundbook/shared';
+import { authRoutes, recoverInput, t } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button, Failure, FormInput, Text } from '@/components/ui';
@@ -15,12 +15,12 @@ export function Recover() {
     defaultValues: { identifier: '', recoveryCode: '', password: '' },
   });
   const { submit, isBusy, failure } = useSubmit(form, async (input) =>
-    startSession(await api.call(authRoutes.recover, { body: input })),
+    startSession(await api.call(authRoutes.recover, { body: { ...input, willConfirm: true } })),
   );
   return (
-    <AuthScreen title="Reset password" parent="/sign-in">
+    <AuthScreen title={t('Reset password')} parent="/sign-in">
       <Text tone="secondary">
-        Use the recovery code that you saved when you signed up. Your other devices will be signed out.
+        {t('Use the recovery code that you saved when you signed up. Your other devices will be signed out.')}
       </Text>
       <FormInput
         control={form.control}
@@ -31,14 +31,20 @@ export function Recover() {
       <FormInput
         control={form.control}
         name="recoveryCode"
-        label="Recovery code"
+        label={t('Recovery code')}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
       />
-      <PasswordInput control={form.control} name="password" label="New password" isNew onSubmit={submit} />
+      <PasswordInput
+        control={form.control}
+        name="password"
+        label={t('New password')}
+        isNew
+        onSubmit={submit}
+      />
       <Failure message={failure} />
-      <Button label="Reset password" busy={isBusy} onPress={submit} />
+      <Button label={t('Reset password')} busy={isBusy} onPress={submit} />
     </AuthScreen>
   );
 }

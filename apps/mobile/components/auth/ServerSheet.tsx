@@ -1,5 +1,5 @@
 import { hasCode } from '@fundbook/api-client';
-import { serverRoutes } from '@fundbook/shared';
+import { msg, serverRoutes, t } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
@@ -14,7 +14,7 @@ const serverForm = z.object({
   address: z
     .string()
     .trim()
-    .regex(ADDRESS, 'Enter an address such as funds.example.org')
+    .regex(ADDRESS, { error: msg('Enter an address such as funds.example.org') })
     .transform((typed) =>
       typed.replace(ADDRESS, (_all, scheme = 'https://', host) => scheme + host).toLowerCase(),
     ),
@@ -23,13 +23,20 @@ const serverForm = z.object({
 /** Names the address that was tried, since its scheme may have been filled in. */
 function noAnswerFrom(address: string): string {
   const needsHttps = !__DEV__ && address.startsWith('http://');
-  const advice = needsHttps
-    ? 'The app needs an address that starts with https://.'
-    : 'Check the address and your connection.';
-  return `No Fundbook server answered at ${address}. ${advice}`;
+  return needsHttps
+    ? t('No Fundbook server answered at {address}. The app needs an address that starts with https://.', {
+        address,
+      })
+    : t('No Fundbook server answered at {address}. Check the address and your connection.', { address });
 }
 
-export function ServerSheet({ origin, onClose }: { origin: string; onClose(): void }) {
+interface ServerSheetProps {
+  origin: string;
+  isFromInvite: boolean;
+  onClose(): void;
+}
+
+export function ServerSheet({ origin, isFromInvite, onClose }: ServerSheetProps) {
   const form = useForm({ resolver: zodResolver(serverForm), defaultValues: { address: origin } });
   const { submit, isBusy, failure } = useSubmit(form, async ({ address }) => {
     await authApi(address)
@@ -41,12 +48,18 @@ export function ServerSheet({ origin, onClose }: { origin: string; onClose(): vo
     onClose();
   });
   return (
-    <Sheet title="Your server" onClose={onClose}>
+    <Sheet title={t('Your server')} onClose={onClose}>
       <FormInput
         control={form.control}
         name="address"
-        label="Server address"
-        hint="Whoever runs your Fundbook server can tell you."
+        label={t('Server address')}
+        hint={
+          isFromInvite
+            ? t(
+                'Your invite is for this server. It needs an account of its own, so use it only if you trust the sender.',
+              )
+            : t('Whoever runs your Fundbook server can tell you.')
+        }
         placeholder="funds.example.org"
         inputMode="url"
         enterKeyHint="go"
@@ -55,7 +68,7 @@ export function ServerSheet({ origin, onClose }: { origin: string; onClose(): vo
         onSubmitEditing={() => submit()}
       />
       <Failure message={failure} />
-      <Button label="Use this server" busy={isBusy} onPress={submit} />
+      <Button label={t('Use this server')} busy={isBusy} onPress={submit} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { authRoutes, signUpInput } from '@fundbook/shared';
+import { authRoutes, signUpInput, t } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button, Failure, FormInput } from '@/components/ui';
@@ -15,20 +15,20 @@ export function SignUp() {
     defaultValues: { identifier: '', password: '' },
   });
   const { submit, isBusy, failure } = useSubmit(form, async (credentials) =>
-    startSession(await api.call(authRoutes.signUp, { body: credentials })),
+    startSession(await api.call(authRoutes.signUp, { body: { ...credentials, willConfirm: true } })),
   );
   return (
-    <AuthScreen title="Create account" parent="/sign-in">
+    <AuthScreen title={t('Create account')} parent="/sign-in">
       <FormInput
         control={form.control}
         name="identifier"
         {...IDENTIFIER_INPUT}
-        hint="Only for signing in. Nobody else sees it."
+        hint={t('Only for signing in. Nobody else sees it.')}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordInput control={form.control} name="password" label="Password" isNew onSubmit={submit} />
+      <PasswordInput control={form.control} name="password" label={t('Password')} isNew onSubmit={submit} />
       <Failure message={failure} />
-      <Button label="Sign up" busy={isBusy} onPress={submit} />
+      <Button label={t('Sign up')} busy={isBusy} onPress={submit} />
     </AuthScreen>
   );
 }

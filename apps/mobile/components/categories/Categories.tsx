@@ -1,10 +1,11 @@
-import { counted, denialOf, may, type Category } from '@fundbook/shared';
+import { denialOf, may, t, type Category } from '@fundbook/shared';
 import { useState } from 'react';
 import { ADD_BUTTON_ROOM, AddButton, Empty, Icon, PagedList, Row, Screen, Text } from '@/components/ui';
 import { useFundCategories } from '@/hooks/data/categories';
 import { dotted } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
-import { CATEGORY_KINDS, CategorySheet } from './CategorySheet';
+import { CategorySheet } from './CategorySheet';
+import { categoryKindText } from '@/constants/category-kinds';
 
 export function Categories({ fund }: { fund: ShownFund }) {
   const { data, error, refetch } = useFundCategories(fund.id);
@@ -13,21 +14,26 @@ export function Categories({ fund }: { fund: ShownFund }) {
   const denial = denialOf('changeCategory', fund);
   const detailOf = ({ kind, entryCount }: Category) =>
     dotted(
-      kind === 'both' ? 'Income and expense' : CATEGORY_KINDS[kind],
-      counted(entryCount, 'entry', 'entries'),
+      categoryKindText(kind),
+      t('{count, plural, one {# entry} other {# entries}}', { count: entryCount }),
     );
 
   return (
     <Screen
       list
-      title="Categories"
+      title={t('Categories')}
       parent={`/fund/${fund.id}`}
-      floating={mayAdd && <AddButton label="Add category" onPress={() => setOpened('new')} />}
+      floating={mayAdd && <AddButton label={t('Add category')} onPress={() => setOpened('new')} />}
     >
       <PagedList
         read={{ data, error, refetch, hasNextPage: false, fetchNextPage: refetch }}
         header={denial && <Text tone="muted">{denial.message}</Text>}
-        empty={<Empty icon="tags" message={`No categories yet.${mayAdd ? ' Tap + to add one.' : ''}`} />}
+        empty={
+          <Empty
+            icon="tags"
+            message={mayAdd ? t('No categories yet. Tap + to add one.') : t('No categories yet.')}
+          />
+        }
         contentContainerStyle={{ paddingBottom: ADD_BUTTON_ROOM }}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

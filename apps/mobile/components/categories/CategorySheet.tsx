@@ -1,4 +1,4 @@
-import { categoryInput, categoryRoutes, counted, isolated, type Category } from '@fundbook/shared';
+import { categoryInput, categoryRoutes, t, type Category } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -7,25 +7,27 @@ import { KIND_LABELS } from '@/constants/labels';
 import { ask, type Question } from '@/context/questions';
 import { toast } from '@/context/toasts';
 import { useAction, useSubmit } from '@/hooks/screen/actions';
+import { useChangedFields } from '@/hooks/screen/changed-fields';
 import { useFundChange } from '@/hooks/data/funds';
 import { messageOf } from '@/lib/i18n/format';
 
-export const CATEGORY_KINDS = { ...KIND_LABELS, both: 'Both' };
-
-const DISCARD = {
-  title: 'Discard this name?',
-  message: 'It has not been saved.',
-  action: 'Discard',
-  cancel: 'Keep editing',
-};
+const discarding = () => ({
+  title: t('Discard this name?'),
+  message: t('It has not been saved.'),
+  action: t('Discard'),
+  cancel: t('Keep editing'),
+});
 
 const deletionOf = ({ name, entryCount }: Category) => ({
-  title: `Delete ${isolated(name)}?`,
+  title: t('Delete {name}?', { name }),
   message:
     entryCount === 0
-      ? 'No entries use it.'
-      : `${counted(entryCount, 'entry becomes', 'entries become')} uncategorised. The balance does not change.`,
-  action: 'Delete',
+      ? t('No entries use it.')
+      : t(
+          '{count, plural, one {# entry becomes} other {# entries become}} uncategorised. The balance does not change.',
+          { count: entryCount },
+        ),
+  action: t('Delete'),
 });
 
 interface CategorySheetProps {
@@ -44,15 +46,16 @@ export function CategorySheet({ fundId, category, onClose }: CategorySheetProps)
     defaultValues: { name: category?.name ?? '', kind: category?.kind ?? 'both' },
   });
   const { dirtyFields } = form.formState;
+  const changedIn = useChangedFields(form);
   const { submit, isBusy, failure } = useSubmit(form, async (body) => {
     await changeFund(fundId, ({ call }) =>
       category
-        ? call(categoryRoutes.edit, { params: { id: category.id }, body })
+        ? call(categoryRoutes.edit, { params: { id: category.id }, body: changedIn(body) })
         : call(categoryRoutes.add, { params: { id: fundId }, body }),
     );
     onClose();
-    // It joins the end of the list, which may be out of view.
-    if (!category) toast(`${isolated(body.name)} was added`);
+    // Its place in the list may be out of view.
+    if (!category) toast(t('{name} was added', { name: body.name }));
   });
 
   /** Only one sheet shows at a time. This one comes back, as it was, unless the answer is yes. */
@@ -68,7 +71,7 @@ export function CategorySheet({ fundId, category, onClose }: CategorySheetProps)
       if (!(await confirm(deletionOf(doomed)))) return;
       await changeFund(fundId, ({ call }) => call(categoryRoutes.remove, { params: { id: doomed.id } }));
       onClose();
-      toast(`${isolated(doomed.name)} was deleted`);
+      toast(t('{name} was deleted', { name: doomed.name }));
     },
     (error) => {
       setIsAsking(false);
@@ -77,17 +80,17 @@ export function CategorySheet({ fundId, category, onClose }: CategorySheetProps)
   );
 
   async function leave() {
-    if (!dirtyFields.name || (await confirm(DISCARD))) onClose();
+    if (!dirtyFields.name || (await confirm(discarding()))) onClose();
   }
 
   if (isAsking) return null;
   return (
-    <Sheet title={category ? 'Edit category' : 'New category'} onClose={leave}>
+    <Sheet title={category ? t('Edit category') : t('New category')} onClose={leave}>
       <OfflineNote />
       <FormInput
         control={form.control}
         name="name"
-        label="Name"
+        label={t('Name')}
         autoFocus={!category}
         onSubmitEditing={() => submit()}
       />
@@ -95,18 +98,22 @@ export function CategorySheet({ fundId, category, onClose }: CategorySheetProps)
         control={form.control}
         name="kind"
         render={({ field: { value = 'both', onChange } }) => (
-          <Field label="Offered for">
-            <Segments label="Offered for" options={optionsOf(CATEGORY_KINDS)} {...{ value, onChange }} />
+          <Field label={t('Offered for')}>
+            <Segments
+              label={t('Offered for')}
+              options={optionsOf({ ...KIND_LABELS, both: t('Both') })}
+              {...{ value, onChange }}
+            />
           </Field>
         )}
       />
       <Failure message={failure ?? deleteFailure} />
-      <Button label="Save" needsServer busy={isBusy} onPress={submit} />
+      <Button label={t('Save')} needsServer busy={isBusy} onPress={submit} />
       {category && (
         <Button
           kind="dangerLink"
           icon="trash"
-          label="Delete category"
+          label={t('Delete category')}
           needsServer
           onPress={() => remove.run(category)}
         />

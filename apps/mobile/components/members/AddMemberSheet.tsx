@@ -1,4 +1,4 @@
-import { distinctNames, isolated, type Candidate, type GrantedRole } from '@fundbook/shared';
+import { alphabetical, distinctNames, t, type Candidate, type GrantedRole } from '@fundbook/shared';
 import { useState } from 'react';
 import { Button, Empty, Loaded, PickerField, Sheet, type Option } from '@/components/ui';
 import { useCandidates } from '@/hooks/data/invites';
@@ -12,13 +12,12 @@ interface AddMemberSheetProps {
 
 function optionsFor(candidates: Candidate[]): Option<string>[] {
   const names = distinctNames(candidates);
-  return candidates
-    .map(({ userId, displayName, fundName }) => ({
-      value: userId,
-      label: names.get(userId) ?? displayName,
-      detail: `In ${isolated(fundName)}`,
-    }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const options = candidates.map(({ userId, displayName, fundName }) => ({
+    value: userId,
+    label: names.get(userId) ?? displayName,
+    detail: t('In {fundName}', { fundName }),
+  }));
+  return alphabetical(options, ({ label }) => label);
 }
 
 export function AddMemberSheet({ fundId, onAdd, onClose }: AddMemberSheetProps) {
@@ -28,20 +27,20 @@ export function AddMemberSheet({ fundId, onAdd, onClose }: AddMemberSheetProps) 
   const options = optionsFor(candidates.data ?? []);
   const person = options.find(({ value }) => value === userId);
   return (
-    <Sheet title="Add from another fund" onClose={onClose}>
+    <Sheet title={t('Add from another fund')} onClose={onClose}>
       <Loaded read={candidates}>
         {() =>
           options.length === 0 ? (
             <Empty
               icon="users"
-              message="Nobody from your other funds is left to add. Send an invite instead."
+              message={t('Nobody from your other funds is left to add. Send an invite instead.')}
             />
           ) : (
             <>
-              <PickerField label="Person" options={options} value={userId} onChange={setUserId} />
+              <PickerField label={t('Person')} options={options} value={userId} onChange={setUserId} />
               <RoleChoice value={role} onChange={setRole} />
               <Button
-                label="Add member"
+                label={t('Add member')}
                 needsServer
                 disabled={!person}
                 onPress={() => person && onAdd(person, role)}

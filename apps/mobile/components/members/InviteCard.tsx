@@ -1,4 +1,4 @@
-import { inviteLink, isolated, may, type Invite } from '@fundbook/shared';
+import { inviteLink, may, t, type Invite } from '@fundbook/shared';
 import { setStringAsync } from 'expo-clipboard';
 import { Badge, Button, Card, Column, FitText, Inline, Text } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/labels';
@@ -13,8 +13,8 @@ import { A_ROLE, inviteStatus, spacedCode } from './wording';
 import { shareLink } from '@/lib/platform/share-link';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
-async function copy(text: string, what: string) {
-  toast((await setStringAsync(text)) ? `${what} copied` : 'Could not copy. Pass the code on by hand.');
+async function copy(text: string, done: string) {
+  toast((await setStringAsync(text)) ? done : t('Could not copy. Pass the code on by hand.'));
 }
 
 export function InviteCard({ fund, invite }: { fund: ShownFund; invite: Invite }) {
@@ -25,30 +25,35 @@ export function InviteCard({ fund, invite }: { fund: ShownFund; invite: Invite }
     code,
   );
 
-  const copyCode = useAction(() => copy(code, 'Code'));
+  const copyCode = useAction(() => copy(code, t('Code copied')));
   const share = useAction(async () => {
-    const words = `Join ${isolated(fund.name)} on Fundbook as ${A_ROLE[role]}:`;
-    if (!(await shareLink(words, link))) await copy(link, 'Link');
+    const words = t('Join {fundName} on Fundbook as {role}:', { fundName: fund.name, role: A_ROLE[role] });
+    if (!(await shareLink(words, link))) await copy(link, t('Link copied'));
   });
   const revoke = useAction(async () => {
-    const message = 'Nobody else can join with it. Those who already have stay members.';
+    const message = t('Nobody else can join with it. Those who already have stay members.');
     if (
-      !(await ask({ title: `Revoke ${spacedCode(code)}?`, message, action: 'Revoke', isDestructive: true }))
+      !(await ask({
+        title: t('Revoke {code}?', { code: spacedCode(code) }),
+        message,
+        action: t('Revoke'),
+        isDestructive: true,
+      }))
     )
       return;
     await changeFund(fund.id, (api) => revokeCode(api, code));
-    toast('Invite revoked');
+    toast(t('Invite revoked'));
   });
 
   return (
     <Card
       role="group"
-      aria-label={`${ROLE_LABELS[role]} invite`}
+      aria-label={role === 'editor' ? t('Editor invite') : t('Viewer invite')}
       style={{ gap: 0, paddingBottom: SPACE.tight }}
     >
       <Column gap="hair">
         <Inline spread>
-          <Text variant="section">Invite code</Text>
+          <Text variant="section">{t('Invite code')}</Text>
           <Badge label={ROLE_LABELS[role]} />
         </Inline>
         <FitText testID="invite-code" variant="hero" selectable style={{ letterSpacing: 3 }}>
@@ -60,12 +65,12 @@ export function InviteCard({ fund, invite }: { fund: ShownFund; invite: Invite }
         <Inline gap="wide" wrap>
           {may('invite', fund) && (
             <>
-              <Button kind="link" icon="copy" label="Copy" onPress={copyCode.run} />
-              <Button kind="link" icon="share-alt" label="Share" onPress={share.run} />
+              <Button kind="link" icon="copy" label={t('Copy')} onPress={copyCode.run} />
+              <Button kind="link" icon="share-alt" label={t('Share')} onPress={share.run} />
             </>
           )}
         </Inline>
-        <Button kind="dangerLink" label="Revoke" needsServer busy={revoke.isBusy} onPress={revoke.run} />
+        <Button kind="dangerLink" label={t('Revoke')} needsServer busy={revoke.isBusy} onPress={revoke.run} />
       </Inline>
     </Card>
   );

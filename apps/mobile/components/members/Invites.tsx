@@ -1,14 +1,8 @@
-import {
-  LIMITS,
-  counted,
-  inviteRoutes,
-  isolated,
-  may,
-  memberRoutes,
-  type GrantedRole,
-} from '@fundbook/shared';
+import { FREE_PLAN, LIMITS, inviteRoutes, may, memberRoutes, t, type GrantedRole } from '@fundbook/shared';
+import { router } from 'expo-router';
 import { useState } from 'react';
-import { Button, Empty, Loaded, Sheet, Text, type Option } from '@/components/ui';
+import { Banner, Button, Empty, Loaded, Sheet, Text, type Option } from '@/components/ui';
+import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
 import { useAction } from '@/hooks/screen/actions';
 import { useFundChange } from '@/hooks/data/funds';
@@ -33,6 +27,7 @@ export function Invites({ fund }: { fund: ShownFund }) {
   const [shownInvites, setShownInvites] = useState(NEWEST_INVITES);
   const folded = (invites.data?.length ?? 0) - shownInvites;
   const mayInvite = may('invite', fund);
+  const isFull = useAccount().user.plan === 'free' && fund.memberCount >= FREE_PLAN.members;
   const close = () => setSheet(null);
 
   // A sheet closes first, or it would cover Subscription when the fund is full.
@@ -47,11 +42,23 @@ export function Invites({ fund }: { fund: ShownFund }) {
     await changeFund(fund.id, ({ call }) =>
       call(memberRoutes.add, { params: { id: fund.id }, body: { userId: person.value, role } }),
     );
-    toast(`${isolated(person.label)} is now ${A_ROLE[role]}`);
+    toast(t('{name} is now {role}', { name: person.label, role: A_ROLE[role] }));
   });
 
   return (
     <>
+      {mayInvite && isFull && (
+        <Banner
+          tone="warning"
+          icon="users"
+          message={t(
+            'This fund is full, so nobody can join by its codes. The free plan has room for {most} members.',
+            { most: FREE_PLAN.members },
+          )}
+        >
+          <Button kind="secondary" label={t('See Premium')} onPress={() => router.push('/subscription')} />
+        </Banner>
+      )}
       {(isOnline || invites.data) && (
         <Loaded read={invites} heights={[88]}>
           {(open) =>
@@ -65,20 +72,25 @@ export function Invites({ fund }: { fund: ShownFund }) {
         <Button
           kind="link"
           icon="angle-down"
-          label={`Show ${counted(folded, 'older invite')}`}
+          label={t('Show {count, plural, one {# older invite} other {# older invites}}', { count: folded })}
           onPress={() => setShownInvites(Infinity)}
         />
       )}
       {mayInvite && invites.data?.length === 0 && fund.memberCount === 1 && (
-        <Empty icon="users" message="Only you can see this fund. Invite others to share its books." />
+        <Empty icon="users" message={t('Only you can see this fund. Invite others to share its books.')} />
       )}
       {mayInvite && (
         <>
-          <Button label="New invite" needsServer busy={create.isBusy} onPress={() => setSheet('invite')} />
+          <Button
+            label={t('New invite')}
+            needsServer
+            busy={create.isBusy}
+            onPress={() => setSheet('invite')}
+          />
           <Button
             kind="link"
             icon="user-plus"
-            label="Add from another fund"
+            label={t('Add from another fund')}
             needsServer
             busy={add.isBusy}
             onPress={() => setSheet('add')}
@@ -86,10 +98,14 @@ export function Invites({ fund }: { fund: ShownFund }) {
         </>
       )}
       {sheet === 'invite' && (
-        <Sheet title="New invite" onClose={close}>
-          <Text tone="secondary">{`Anyone who has the code can join for ${LIMITS.inviteDays} days, unless you revoke it.`}</Text>
+        <Sheet title={t('New invite')} onClose={close}>
+          <Text tone="secondary">
+            {t('Anyone who has the code can join for {days} days, unless you revoke it.', {
+              days: LIMITS.inviteDays,
+            })}
+          </Text>
           <RoleChoice value={role} onChange={setRole} />
-          <Button label="Create invite" needsServer onPress={create.run} />
+          <Button label={t('Create invite')} needsServer onPress={create.run} />
         </Sheet>
       )}
       {sheet === 'add' && <AddMemberSheet fundId={fund.id} onAdd={add.run} onClose={close} />}

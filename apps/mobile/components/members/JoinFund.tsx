@@ -1,9 +1,10 @@
 import { hasCode } from '@fundbook/api-client';
-import { inviteRoutes, joinInput, type InvitePreview } from '@fundbook/shared';
+import { inviteRoutes, joinInput, labels, msg, t, type InvitePreview } from '@fundbook/shared';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import {
   Badge,
+  Banner,
   Button,
   Card,
   Column,
@@ -21,11 +22,23 @@ import { useAction } from '@/hooks/screen/actions';
 import { useFundChange } from '@/hooks/data/funds';
 import { useInvitePreview } from '@/hooks/data/invites';
 import { messageOf } from '@/lib/i18n/format';
+import { InvalidCodeAdvice } from './InvalidCodeAdvice';
+import { OpenInApp } from './OpenInApp';
 import { A_ROLE, ROLE_POWERS } from './wording';
 
-function PreviewCard({ invite: { fundName, role, isMember } }: { invite: InvitePreview }) {
+const OBSTACLES = labels({
+  fund_full: msg('This fund is full. Its owner must make room or subscribe before you can join.'),
+  fund_archived: msg('This fund is archived. Its owner must unarchive it before you can join.'),
+});
+
+function actionFor(invite: InvitePreview | undefined): string {
+  if (invite?.obstacle) return t('Check again');
+  return invite?.isMember ? t('Open fund') : t('Join');
+}
+
+function PreviewCard({ invite: { fundName, role, isMember, obstacle } }: { invite: InvitePreview }) {
   return (
-    <Card role="group" aria-label="Invite" aria-live="polite">
+    <Card role="group" aria-label={t('Invite')} aria-live="polite">
       <Inline gap="cards">
         <IconTile icon="users" />
         <Column grow>
@@ -33,13 +46,15 @@ function PreviewCard({ invite: { fundName, role, isMember } }: { invite: InviteP
         </Column>
         {!isMember && <Badge label={ROLE_LABELS[role]} />}
       </Inline>
-      <Text tone="secondary">
-        {isMember
-          ? 'You are already a member of this fund.'
-          : `You will join as ${A_ROLE[role]}. ${ROLE_POWERS[role]}`}
-      </Text>
-      {!isMember && (
-        <Text variant="meta">Members will see your display name, never your username or email.</Text>
+      {isMember && <Text tone="secondary">{t('You are already a member of this fund.')}</Text>}
+      {obstacle && <Banner tone="warning" message={OBSTACLES[obstacle]} />}
+      {!isMember && !obstacle && (
+        <>
+          <Text tone="secondary">
+            {t('You will join as {role}. {powers}', { role: A_ROLE[role], powers: ROLE_POWERS[role] })}
+          </Text>
+          <Text variant="meta">{t('Members will see your display name, never your username or email.')}</Text>
+        </>
       )}
     </Card>
   );
@@ -63,21 +78,24 @@ function JoinFund({ linkedCode }: { linkedCode: string }) {
       setFailure(null);
       if (!code || hasCode(preview.error, 'invite_invalid')) return;
       // Nobody joins a fund whose name they have not seen.
-      if (!preview.data) return preview.refetch({ cancelRefetch: false });
+      if (!preview.data || preview.data.obstacle) return preview.refetch({ cancelRefetch: false });
       const { fundId } = preview.data;
       await changeFund(fundId, ({ call }) => call(inviteRoutes.join, { params: { code } }));
       router.dismissTo(`/fund/${fundId}`);
     },
-    (error) => setFailure(messageOf(error)),
+    (error) => {
+      if (hasCode(error, 'fund_full', 'fund_archived')) void preview.refetch();
+      else setFailure(messageOf(error));
+    },
   );
 
   return (
     <Screen
       kind="form"
-      title="Join fund"
+      title={t('Join fund')}
       footer={
         <Button
-          label={preview.data?.isMember ? 'Open fund' : 'Join'}
+          label={actionFor(preview.data)}
           needsServer
           busy={join.isBusy || preview.isLoading}
           onPress={join.run}
@@ -86,8 +104,8 @@ function JoinFund({ linkedCode }: { linkedCode: string }) {
     >
       <OfflineNote />
       <Input
-        label="Invite code"
-        hint="Type the code from the fund's owner, or paste their link."
+        label={t('Invite code')}
+        hint={t('Type the code from the fund’s owner, or paste their link.')}
         error={refusal ?? (isSubmitted ? input.error?.issues[0]?.message : undefined)}
         autoFocus={!linkedCode}
         autoCapitalize="characters"
@@ -101,15 +119,14 @@ function JoinFund({ linkedCode }: { linkedCode: string }) {
         }}
         onSubmitEditing={() => join.run()}
       />
-      {hasCode(preview.error, 'invite_invalid') && (
-        <Text tone="secondary">Check the code, or ask the owner for a new one.</Text>
-      )}
+      {hasCode(preview.error, 'invite_invalid') && <InvalidCodeAdvice typed={typed} />}
       {!refusal && <Failure message={failure} />}
       {code && !refusal && (
         <Loaded read={preview} heights={[140]}>
           {(invite) => <PreviewCard invite={invite} />}
         </Loaded>
       )}
+      {linkedCode !== '' && !refusal && <OpenInApp />}
     </Screen>
   );
 }

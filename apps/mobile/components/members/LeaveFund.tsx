@@ -1,4 +1,4 @@
-import { isolated, may, type Member } from '@fundbook/shared';
+import { may, t, type Member } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button, Column, PickerSheet, Sheet, Text } from '@/components/ui';
@@ -19,7 +19,7 @@ export function LeaveFund({ fund, members, membership: { leave, transfer } }: Le
   const [step, setStep] = useState<'ways' | 'heir' | null>(null);
   const nameOf = useNameOf(fund.id);
   const heirs = members.filter(({ role }) => role !== 'owner');
-  const name = isolated(fund.name);
+  const { name } = fund;
   const close = () => setStep(null);
   function openFundForm() {
     close();
@@ -31,29 +31,31 @@ export function LeaveFund({ fund, members, membership: { leave, transfer } }: Le
       <Button
         kind="dangerLink"
         icon="sign-out"
-        label="Leave fund"
+        label={t('Leave fund')}
         needsServer
         busy={leave.isBusy}
         onPress={fund.role === 'owner' ? () => setStep('ways') : leave.run}
       />
       {step === 'ways' && heirs.length === 0 && (
-        <Sheet title="You are the only member" onClose={close}>
-          <Text tone="secondary">{`Nobody can take over ${name}. Delete it instead, or archive it to keep its books.`}</Text>
-          <Button label="Delete or archive" onPress={openFundForm} />
+        <Sheet title={t('You are the only member')} onClose={close}>
+          <Text tone="secondary">
+            {t('Nobody can take over {name}. Delete it instead, or archive it to keep its books.', { name })}
+          </Text>
+          <Button label={t('Delete or archive')} onPress={openFundForm} />
         </Sheet>
       )}
       {step === 'ways' && heirs.length > 0 && (
-        <Sheet title="A fund needs an owner" onClose={close}>
-          <Text tone="secondary">{`To leave ${name}, first transfer it to another member.`}</Text>
-          <Button icon="key" label="Choose a new owner" onPress={() => setStep('heir')} />
+        <Sheet title={t('A fund needs an owner')} onClose={close}>
+          <Text tone="secondary">{t('To leave {name}, first transfer it to another member.', { name })}</Text>
+          <Button icon="key" label={t('Choose a new owner')} onPress={() => setStep('heir')} />
           {may('editFund', fund) && (
-            <Button kind="secondary" icon="archive" label="Archive it instead" onPress={openFundForm} />
+            <Button kind="secondary" icon="archive" label={t('Archive it instead')} onPress={openFundForm} />
           )}
         </Sheet>
       )}
       {step === 'heir' && (
         <PickerSheet
-          title="New owner"
+          title={t('New owner')}
           options={heirs.map(({ userId, role }) => ({
             value: userId,
             label: nameOf(userId),

@@ -1,4 +1,4 @@
-import type { Member } from '@fundbook/shared';
+import { t, type Member } from '@fundbook/shared';
 import { Badge, Icon, Inline, Money, Row, Text } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/labels';
 import { hundredthsOf } from '@/lib/i18n/format';
@@ -24,7 +24,7 @@ export function MemberRow({ member, name, currency, onPress }: MemberRowProps) {
         <Inline wrap>
           {paidIn !== 0n && <Money signed variant="meta" value={paidIn} currency={currency} />}
           {paidOut !== 0n && <Money signed variant="meta" value={paidOut} currency={currency} />}
-          {paidIn === 0n && paidOut === 0n && <Text variant="meta">No payments</Text>}
+          {paidIn === 0n && paidOut === 0n && <Text variant="meta">{t('No payments')}</Text>}
         </Inline>
       }
       end={

@@ -1,9 +1,9 @@
-import { localDayOf, may, type Member } from '@fundbook/shared';
+import { localDayOf, may, t, type Member } from '@fundbook/shared';
 import { Button, Inline, Money, OfflineNote, Sheet, Text, Tile } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import type { Membership } from './membership-actions';
 import { dayText, dotted } from '@/lib/i18n/format';
-import { A_ROLE, ROLE_POWERS } from './wording';
+import { ROLE_POWERS } from './wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 interface MemberSheetProps {
@@ -24,17 +24,21 @@ export function MemberSheet({ fund, member, name, membership, onClose }: MemberS
   const actions = [
     {
       action: 'changeRole',
-      button: { kind: 'secondary', icon: 'id-badge', label: `Make ${A_ROLE[otherRole]}` },
+      button: {
+        kind: 'secondary',
+        icon: 'id-badge',
+        label: otherRole === 'editor' ? t('Make an editor') : t('Make a viewer'),
+      },
       run: () => membership.changeRole.run(userId, otherRole),
     },
     {
       action: 'transfer',
-      button: { kind: 'secondary', icon: 'key', label: 'Transfer ownership' },
+      button: { kind: 'secondary', icon: 'key', label: t('Transfer ownership') },
       run: () => membership.transfer.run(userId, { thenLeave: false }),
     },
     {
       action: 'removeMember',
-      button: { kind: 'dangerLink', icon: 'user-times', label: 'Remove from fund' },
+      button: { kind: 'dangerLink', icon: 'user-times', label: t('Remove from fund') },
       run: () => membership.remove.run(userId),
     },
   ] as const;
@@ -43,16 +47,21 @@ export function MemberSheet({ fund, member, name, membership, onClose }: MemberS
 
   return (
     <Sheet title={name} onClose={onClose}>
-      <Text variant="meta">{dotted(`Joined ${dayOf(joinedAt)}`, leftAt && `left ${dayOf(leftAt)}`)}</Text>
+      <Text variant="meta">
+        {dotted(
+          t('Joined {day}', { day: dayOf(joinedAt) }),
+          leftAt && t('left {day}', { day: dayOf(leftAt) }),
+        )}
+      </Text>
       <Inline align="stretch">
-        <Tile label="Paid in">
+        <Tile label={t('Paid in')}>
           <Money variant="figure" value={member.paidIn} currency={fund.currency} />
         </Tile>
-        <Tile label="Paid out">
+        <Tile label={t('Paid out')}>
           <Money variant="figure" value={member.paidOut} currency={fund.currency} />
         </Tile>
       </Inline>
-      <Text tone="secondary">{leftAt ? 'Their entries stay in the books.' : ROLE_POWERS[role]}</Text>
+      <Text tone="secondary">{leftAt ? t('Their entries stay in the books.') : ROLE_POWERS[role]}</Text>
       {allowed.length > 0 && <OfflineNote />}
       {allowed.map(({ action, button, run }) => (
         <Button

@@ -1,4 +1,4 @@
-import { ARCHIVED_DENIAL, FREE_PLAN, counted, may, type Member } from '@fundbook/shared';
+import { ARCHIVED_DENIAL, FREE_PLAN, alphabetical, may, t, type Member } from '@fundbook/shared';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import {
@@ -25,7 +25,7 @@ import { MemberSheet } from './MemberSheet';
 /** The reader, then the owner, then the others by name. A change of role moves no row under the owner's thumb. */
 function inOrder(people: Member[], ownId: string): Member[] {
   const place = ({ userId, role }: Member) => (userId === ownId ? 0 : role === 'owner' ? 1 : 2);
-  return [...people].sort((a, b) => place(a) - place(b) || a.displayName.localeCompare(b.displayName));
+  return alphabetical(people, ({ displayName }) => displayName).sort((a, b) => place(a) - place(b));
 }
 
 const section = (title: string, people: Member[]) => (people.length > 0 ? [title, ...people] : []);
@@ -57,17 +57,19 @@ export function Members({ fund }: { fund: ShownFund }) {
   return (
     <Screen
       list
-      title="Members"
+      title={t('Members')}
       parent={`/fund/${fund.id}`}
       actions={
         <Text variant="badge" tone="muted" style={{ paddingHorizontal: SPACE.cards }}>
-          {hasLimit ? `${fund.memberCount} of ${FREE_PLAN.members}` : counted(fund.memberCount, 'member')}
+          {hasLimit
+            ? t('{count} of {most}', { count: fund.memberCount, most: FREE_PLAN.members })
+            : t('{count, plural, one {# member} other {# members}}', { count: fund.memberCount })}
         </Text>
       }
     >
       <FlashList
         {...pull}
-        data={[...section('Members · paid in and out', members), ...section('Former members', former)]}
+        data={[...section(t('Members · paid in and out'), members), ...section(t('Former members'), former)]}
         maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.userId)}
         getItemType={(item) => typeof item}

@@ -1,4 +1,4 @@
-import type { GrantedRole } from '@fundbook/shared';
+import { t, type GrantedRole } from '@fundbook/shared';
 import { Field, Segments, optionsOf } from '@/components/ui';
 import { ROLE_LABELS } from '@/constants/labels';
 import { ROLE_POWERS } from './wording';
@@ -7,8 +7,8 @@ const OPTIONS = optionsOf<GrantedRole>({ viewer: ROLE_LABELS.viewer, editor: ROL
 
 export function RoleChoice({ value, onChange }: { value: GrantedRole; onChange(role: GrantedRole): void }) {
   return (
-    <Field label="Role" hint={ROLE_POWERS[value]}>
-      <Segments label="Role" options={OPTIONS} {...{ value, onChange }} />
+    <Field label={t('Role')} hint={ROLE_POWERS[value]}>
+      <Segments label={t('Role')} options={OPTIONS} {...{ value, onChange }} />
     </Field>
   );
 }

@@ -1,24 +1,36 @@
-import { counted, type Invite, type Role } from '@fundbook/shared';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { labels, leftToRight, msg, t, type Invite, type Role } from '@fundbook/shared';
 import { dotted } from '@/lib/i18n/format';
 
-/** Completes "… as" and "… made Sam". */
-export const A_ROLE: Record<Role, string> = { owner: 'the owner', editor: 'an editor', viewer: 'a viewer' };
+/** A role inside a sentence. */
+export const A_ROLE = labels<Role>({
+  owner: msg('the owner'),
+  editor: msg('an editor'),
+  viewer: msg('a viewer'),
+});
 
-export const ROLE_POWERS: Record<Role, string> = {
-  owner: 'The owner manages the fund and its members, and can change any entry.',
-  editor: 'Editors see everything, add entries and change their own.',
-  viewer: 'Viewers see every entry, the balance and the reports, and change nothing.',
-};
+export const ROLE_POWERS = labels<Role>({
+  owner: msg('The owner manages the fund and its members, and can change any entry.'),
+  editor: msg('Editors see everything, add entries and change their own.'),
+  viewer: msg('Viewers see every entry, the balance and the reports, and change nothing.'),
+});
 
 /** In two halves, to be read aloud. */
-export const spacedCode = (code: string) => `${code.slice(0, 4)} ${code.slice(4)}`;
+export const spacedCode = (code: string) => leftToRight(`${code.slice(0, 4)} ${code.slice(4)}`);
+
+const HOUR_MS = 3_600_000;
+
+function expiryText(msLeft: number): string {
+  const hours = Math.round(msLeft / HOUR_MS);
+  if (msLeft <= 0) return t('Expired');
+  if (hours < 1) return t('Expires within the hour');
+  if (hours < 24) return t('Expires in {hours, plural, one {# hour} other {# hours}}', { hours });
+  return t('Expires in {days, plural, one {# day} other {# days}}', { days: Math.round(hours / 24) });
+}
 
 /** "Expires in 6 days · used 3 times". */
 export function inviteStatus({ expiresAt, usedCount }: Invite, now: Date): string {
-  const end = new Date(expiresAt);
   return dotted(
-    end > now ? `Expires in ${formatDistanceStrict(end, now)}` : 'Expired',
-    usedCount === 0 ? 'not used yet' : `used ${counted(usedCount, 'time')}`,
+    expiryText(Date.parse(expiresAt) - now.getTime()),
+    t('{usedCount, plural, =0 {not used yet} one {used # time} other {used # times}}', { usedCount }),
   );
 }

@@ -1,4 +1,4 @@
-import { CLOSED_CONVERSATION, messageInput, type Conversation } from '@fundbook/shared';
+import { CLOSED_CONVERSATION, messageInput, t, type Conversation } from '@fundbook/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, Column, FieldError, Inline, Input, OfflineNote } from '@/components/ui';
@@ -30,14 +30,14 @@ export function Composer({ conversation, onSent }: { conversation: Conversation;
 
   return (
     <>
-      {closed ? <Banner tone="warning" message={CLOSED_CONVERSATION} /> : <OfflineNote />}
+      {closed ? <Banner tone="warning" message={CLOSED_CONVERSATION()} /> : <OfflineNote />}
       {!(closed && isBlank) && (
         <Inline style={styles.row}>
           <Column grow>
             <Input
-              label="Message"
+              label={t('Message')}
               hideLabel
-              placeholder="Message"
+              placeholder={t('Message')}
               multiline
               value={typed}
               onChangeText={setTyped}
@@ -45,7 +45,7 @@ export function Composer({ conversation, onSent }: { conversation: Conversation;
             />
           </Column>
           <Button
-            label="Send"
+            label={t('Send')}
             needsServer
             busy={isBusy}
             disabled={closed || isBlank || Boolean(problem)}

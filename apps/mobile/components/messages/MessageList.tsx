@@ -1,4 +1,4 @@
-import { isolated, type Conversation, type Message } from '@fundbook/shared';
+import { t, type Conversation, type Message } from '@fundbook/shared';
 import { useEffect, useState, type Ref } from 'react';
 import { FlatList, View } from 'react-native';
 import { Empty, Loaded, Loading, ReadFailure, Text } from '@/components/ui';
@@ -18,7 +18,7 @@ function Bubble({ message, otherName }: { message: Message; otherName: string })
           {message.body}
         </Text>
       </View>
-      <Text variant="meta">{dotted(isOwn ? 'You' : isolated(otherName), instantText(message.sentAt))}</Text>
+      <Text variant="meta">{dotted(isOwn ? t('You') : otherName, instantText(message.sentAt))}</Text>
     </View>
   );
 }
@@ -47,7 +47,7 @@ export function MessageList({ conversation, ref }: MessageListProps) {
     return (
       <View style={styles.gutter}>
         <Loaded read={read}>
-          {() => <Empty icon="comment" message="No messages yet. Say what you need." />}
+          {() => <Empty icon="comment" message={t('No messages yet. Say what you need.')} />}
         </Loaded>
       </View>
     );

@@ -1,5 +1,5 @@
 import { hasCode } from '@fundbook/api-client';
-import type { Message } from '@fundbook/shared';
+import { t, type Message } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { FlatList } from 'react-native';
@@ -18,10 +18,10 @@ export function Thread() {
 
   if (!conversation) {
     return (
-      <Screen title="Messages" parent="/messages">
+      <Screen title={t('Messages')} parent="/messages">
         {hasCode(read.error, 'not_found') ? (
-          <Empty icon="lock" message="This conversation is not available.">
-            <Button label="Go to Messages" onPress={() => router.dismissTo('/messages')} />
+          <Empty icon="lock" message={t('This conversation is not available.')}>
+            <Button label={t('Go to Messages')} onPress={() => router.dismissTo('/messages')} />
           </Empty>
         ) : (
           <Loaded read={read}>{() => null}</Loaded>

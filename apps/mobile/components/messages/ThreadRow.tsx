@@ -1,4 +1,4 @@
-import { localDayOf, type Conversation } from '@fundbook/shared';
+import { localDayOf, t, type Conversation } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Badge, Column, IconTile, Row, Text } from '@/components/ui';
 import { useOtherName } from '@/hooks/data/messages';
@@ -26,14 +26,14 @@ export function ThreadRow({ conversation }: { conversation: Conversation }) {
             style={isUnread && { fontWeight: '600' }}
             numberOfLines={1}
           >
-            {lastMessageBody ?? 'No messages yet'}
+            {lastMessageBody ?? t('No messages yet')}
           </Text>
         </>
       }
       end={
         <Column gap="tight" style={{ alignItems: 'flex-end' }}>
           <Text variant="meta">{relativeDayText(localDayOf(new Date(lastMessageAt)), today)}</Text>
-          {isUnread && <Badge label={`${unreadCount} unread`} />}
+          {isUnread && <Badge label={t('{count} unread', { count: unreadCount })} />}
         </Column>
       }
       onPress={() => router.push(`/thread/${id}`)}

@@ -1,4 +1,4 @@
-import type { Listing } from '@fundbook/shared';
+import { t, type Listing } from '@fundbook/shared';
 import { PhotoPickerNote } from '@/components/receipts/PhotoPickerNote';
 import { Button, Field, Inline } from '@/components/ui';
 import type { usePhotoPicker } from '@/hooks/screen/photos';
@@ -21,24 +21,26 @@ export function ImageField({ saved, edit, picker, disabled, onRemove }: ImageFie
       ? saved?.imageKey && <ListingImage listingId={saved.id} imageKey={saved.imageKey} />
       : edit && <ImageBand uri={edit} />;
   return (
-    <Field label="Image">
+    <Field label={t('Image')}>
       {image}
       <Inline wrap gap="wide">
         <Button
           kind="link"
           icon="camera"
-          label="Camera"
+          label={t('Camera')}
           disabled={disabled}
           onPress={() => picker.pick('camera')}
         />
         <Button
           kind="link"
           icon="image"
-          label="Gallery"
+          label={t('Gallery')}
           disabled={disabled}
           onPress={() => picker.pick('gallery')}
         />
-        {image && <Button kind="dangerLink" label="Remove image" disabled={disabled} onPress={onRemove} />}
+        {image && (
+          <Button kind="dangerLink" label={t('Remove image')} disabled={disabled} onPress={onRemove} />
+        )}
       </Inline>
       <PhotoPickerNote picker={picker} />
     </Field>

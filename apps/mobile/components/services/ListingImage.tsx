@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { ImageViewer } from '@/components/receipts/ImageViewer';
@@ -6,17 +7,17 @@ import { RADIUS } from '@/constants/theme';
 import { useListingImage } from '@/hooks/data/listings';
 
 const HEIGHT = 200;
-const LABEL = 'Service image';
 
 /** Cropped to a band. A tap shows the whole of it. */
 export function ImageBand({ uri }: { uri: string }) {
+  const label = t('Service image');
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Tap aria-label={LABEL} onPress={() => setIsOpen(true)} style={styles.band}>
+      <Tap aria-label={label} onPress={() => setIsOpen(true)} style={styles.band}>
         <Image source={{ uri }} style={StyleSheet.absoluteFill} />
       </Tap>
-      {isOpen && <ImageViewer uri={uri} label={LABEL} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ImageViewer uri={uri} label={label} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isolated, type Listing, type ListingCategory } from '@fundbook/shared';
+import { LISTING_CATEGORY_LABELS, msg, t, type Listing, type ListingCategory } from '@fundbook/shared';
 import { Badge, Column, IconTile, Inline, Text, type IconName } from '@/components/ui';
 import { dotted } from '@/lib/i18n/format';
 
@@ -14,29 +14,28 @@ const CATEGORY_ICONS: Record<ListingCategory, IconName> = {
 };
 
 const STATE_BADGES = {
-  draft: { label: 'Draft', tone: 'warning' },
-  published: { label: 'Published', tone: 'info' },
-  unpublished: { label: 'Unpublished', tone: 'warning' },
-  held: { label: 'Held for review', tone: 'error' },
-  removed: { label: 'Removed', tone: 'error' },
+  draft: { label: msg('Draft'), tone: 'warning' },
+  published: { label: msg('Published'), tone: 'info' },
+  unpublished: { label: msg('Unpublished'), tone: 'warning' },
+  held: { label: msg('Held for review'), tone: 'error' },
+  removed: { label: msg('Removed'), tone: 'error' },
 } as const;
 
 /** `isOwn` shows the provider the listing's state in place of their own name. */
 export function ListingSummary({ listing, isOwn }: { listing: Listing; isOwn?: boolean }) {
   const { title, category, area, providerName, status, review } = listing;
+  const state = STATE_BADGES[review ?? status];
   const isPromoted = listing.promoted && status === 'published';
   return (
     <Inline gap="cards" align="flex-start">
       <IconTile icon={CATEGORY_ICONS[category]} />
       <Column gap="tight" grow>
         <Text variant="name">{title}</Text>
-        <Text variant="meta">
-          {dotted(category, area && isolated(area), !isOwn && isolated(providerName))}
-        </Text>
+        <Text variant="meta">{dotted(LISTING_CATEGORY_LABELS[category], area, !isOwn && providerName)}</Text>
         {(isOwn || isPromoted) && (
           <Inline wrap>
-            {isOwn && <Badge {...STATE_BADGES[review ?? status]} />}
-            {isPromoted && <Badge label="Promoted" />}
+            {isOwn && <Badge label={state.label()} tone={state.tone} />}
+            {isPromoted && <Badge label={t('Promoted')} />}
           </Inline>
         )}
       </Column>

@@ -1,31 +1,43 @@
-import { LIMITS, LISTING_CATEGORIES, type ListingCategory } from '@fundbook/shared';
+import { LIMITS, LISTING_CATEGORY_LABELS, t, type ListingCategory } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { Button, Card, Chips, Column, Empty, Input, Screen, Text, type Option } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Chips,
+  Column,
+  Empty,
+  Input,
+  OfflineNote,
+  Screen,
+  Text,
+  optionsOf,
+  type Option,
+} from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useListings } from '@/hooks/data/listings';
 import { useSettled } from '@/hooks/screen/settled';
 import { ListingCards } from './ListingCards';
 import { ListingSummary } from './ListingSummary';
 
-const CATEGORY_FILTERS: Option<ListingCategory | undefined>[] = [
-  { value: undefined, label: 'All' },
-  ...LISTING_CATEGORIES.map((value) => ({ value, label: value })),
-];
-
 export function Market() {
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState<ListingCategory>();
   const q = useSettled(typed.trim() || undefined);
   const listings = useListings({ q, category });
+  const filters: Option<ListingCategory | undefined>[] = [
+    { value: undefined, label: t('All') },
+    ...optionsOf(LISTING_CATEGORY_LABELS),
+  ];
 
   const header = (
     <Column gap="tight">
+      <OfflineNote />
       <Input
-        label="Search services"
+        label={t('Search services')}
         hideLabel
-        placeholder="Search services"
+        placeholder={t('Search services')}
         inputMode="search"
         autoCorrect={false}
         maxLength={LIMITS.shortText}
@@ -39,16 +51,16 @@ export function Market() {
         style={{ marginHorizontal: -SPACE.gutter, marginBottom: -SPACE.tiles }}
         contentContainerStyle={{ paddingHorizontal: SPACE.gutter }}
       >
-        <Chips label="Category" options={CATEGORY_FILTERS} value={category} onChange={setCategory} />
+        <Chips label={t('Category')} options={filters} value={category} onChange={setCategory} />
       </ScrollView>
     </Column>
   );
   const empty =
     q || category ? (
-      <Empty icon="search" message="No services match. Try other words or another category." />
+      <Empty icon="search" message={t('No services match. Try other words or another category.')} />
     ) : (
-      <Empty icon="briefcase" message="Nobody has published a service yet.">
-        <Button label="Offer a service" onPress={() => router.push('/service/new')} />
+      <Empty icon="briefcase" message={t('Nobody has published a service yet.')}>
+        <Button label={t('Offer a service')} onPress={() => router.push('/service/new')} />
       </Empty>
     );
 
@@ -56,11 +68,11 @@ export function Market() {
     <Screen
       list
       kind="tab"
-      title="Services"
+      title={t('Services')}
       actions={
         <Button
           kind="link"
-          label="My services"
+          label={t('My services')}
           style={{ paddingHorizontal: SPACE.cards }}
           onPress={() => router.push('/service/mine')}
         />

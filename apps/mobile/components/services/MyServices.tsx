@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { ADD_BUTTON_ROOM, AddButton, Card, Empty, OfflineNote, Screen, Tap } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
@@ -13,15 +14,15 @@ export function MyServices() {
   return (
     <Screen
       list
-      title="My services"
+      title={t('My services')}
       parent="/services"
-      floating={<AddButton label="New service" onPress={() => router.push('/service/new')} />}
+      floating={<AddButton label={t('New service')} onPress={() => router.push('/service/new')} />}
     >
       <ListingCards
         read={listings}
         room={ADD_BUTTON_ROOM}
         header={!isOnline && <OfflineNote />}
-        empty={<Empty icon="briefcase" message="You offer no services yet. Tap + to list one." />}
+        empty={<Empty icon="briefcase" message={t('You offer no services yet. Tap + to list one.')} />}
         card={(listing) => (
           <Card style={{ paddingBottom: SPACE.tight }}>
             <Tap onPress={() => router.push(`/service/${listing.id}`)}>

@@ -1,5 +1,5 @@
 import { hasCode } from '@fundbook/api-client';
-import { LISTING_CATEGORIES, listingInput, listingRoutes, type Listing } from '@fundbook/shared';
+import { LISTING_CATEGORY_LABELS, listingInput, listingRoutes, t, type Listing } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -16,10 +16,12 @@ import {
   OfflineNote,
   ReadFailure,
   Screen,
+  optionsOf,
 } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
 import { useSubmit } from '@/hooks/screen/actions';
+import { useChangedFields } from '@/hooks/screen/changed-fields';
 import { useLeaveWhenDone } from '@/hooks/screen/focus';
 import { useListing, useListingChange } from '@/hooks/data/listings';
 import { goBack, useDiscardGuard, useRouteId } from '@/hooks/screen/navigation';
@@ -27,9 +29,6 @@ import { usePhotoPicker } from '@/hooks/screen/photos';
 import { imagePartOf } from '@/lib/platform/image-part';
 import { ImageField, type ImageEdit } from './ImageField';
 import { UnavailableService } from './UnavailableService';
-
-const CATEGORY_OPTIONS = LISTING_CATEGORIES.map((value) => ({ value, label: value }));
-const EDIT_TITLE = 'Edit service';
 
 function ServiceForm({ listing }: { listing?: Listing }) {
   // Saving takes up to three requests. After one that fails, the next try goes on with the same listing.
@@ -48,6 +47,7 @@ function ServiceForm({ listing }: { listing?: Listing }) {
     },
   });
   const { control } = form;
+  const changedIn = useChangedFields(form);
   const leave = useDiscardGuard(form.formState.isDirty || image !== undefined);
   const back = useLeaveWhenDone(() =>
     listing ? goBack('/service/mine') : router.dismissTo('/service/mine'),
@@ -58,7 +58,7 @@ function ServiceForm({ listing }: { listing?: Listing }) {
     const typed = { ...form.getValues() };
     await changeListing(async ({ call }) => {
       const { id } = await (savedId
-        ? call(listingRoutes.edit, { params: { id: savedId }, body })
+        ? call(listingRoutes.edit, { params: { id: savedId }, body: changedIn(body) })
         : call(listingRoutes.create, { body }));
       const params = { id };
       setSavedId(id);
@@ -68,7 +68,7 @@ function ServiceForm({ listing }: { listing?: Listing }) {
       setImage(undefined);
       if (publishes) await call(listingRoutes.edit, { params, body: { status: 'published' } });
     });
-    toast(publishes ? 'Published' : 'Saved');
+    toast(publishes ? t('Published') : t('Saved'));
     leave(back);
   });
   const mayPublish = listing?.status !== 'published' && !listing?.review;
@@ -81,7 +81,7 @@ function ServiceForm({ listing }: { listing?: Listing }) {
         <Column grow>
           <Button
             kind={mayPublish ? 'secondary' : 'primary'}
-            label={listing ? 'Save' : 'Save draft'}
+            label={listing ? t('Save') : t('Save draft')}
             needsServer
             disabled={isWorking}
             busy={isBusy && !mayPublish}
@@ -91,7 +91,7 @@ function ServiceForm({ listing }: { listing?: Listing }) {
         {mayPublish && (
           <Column grow>
             <Button
-              label="Publish"
+              label={t('Publish')}
               needsServer
               disabled={isWorking}
               busy={isBusy}
@@ -104,33 +104,42 @@ function ServiceForm({ listing }: { listing?: Listing }) {
   );
 
   return (
-    <Screen kind="form" title={listing ? EDIT_TITLE : 'New service'} parent="/service/mine" footer={footer}>
+    <Screen
+      kind="form"
+      title={listing ? t('Edit service') : t('New service')}
+      parent="/service/mine"
+      footer={footer}
+    >
       <OfflineNote />
-      <FormInput control={control} name="title" label="Title" autoFocus={!listing} />
-      <Field label="Category">
+      <FormInput control={control} name="title" label={t('Title')} autoFocus={!listing} />
+      <Field label={t('Category')}>
         <Controller
           control={control}
           name="category"
           render={({ field: { value, onChange } }) => (
-            <Chips label="Category" options={CATEGORY_OPTIONS} {...{ value, onChange }} />
+            <Chips
+              label={t('Category')}
+              options={optionsOf(LISTING_CATEGORY_LABELS)}
+              {...{ value, onChange }}
+            />
           )}
         />
       </Field>
       <FormInput
         control={control}
         name="description"
-        label="Description"
-        hint="What you offer, in at least 20 characters."
+        label={t('Description')}
+        hint={t('What you offer, in at least 20 characters.')}
         multiline
         style={{ minHeight: 120 }}
       />
-      <FormInput control={control} name="area" label="Area" placeholder="Optional" />
+      <FormInput control={control} name="area" label={t('Area')} placeholder={t('Optional')} />
       <FormInput
         control={control}
         name="contactMethod"
-        label="Contact method"
-        placeholder="Optional"
-        hint="A phone number or email address, shown to everyone who opens the listing."
+        label={t('Contact method')}
+        placeholder={t('Optional')}
+        hint={t('A phone number or email address, shown to everyone who opens the listing.')}
         autoCapitalize="none"
       />
       <ImageField
@@ -156,8 +165,8 @@ export function EditService() {
   const isSomeoneElses = listing || hasCode(read.error, 'not_found');
   const waiting = read.error ? <ReadFailure read={read} /> : <Loading />;
   return (
-    <Screen kind="form" title={EDIT_TITLE} parent="/service/mine">
-      {isSomeoneElses ? <UnavailableService message="This is not one of your services." /> : waiting}
+    <Screen kind="form" title={t('Edit service')} parent="/service/mine">
+      {isSomeoneElses ? <UnavailableService message={t('This is not one of your services.')} /> : waiting}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { accountRoutes, passwordChangeInput } from '@fundbook/shared';
+import { accountRoutes, passwordChangeInput, t } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { PasswordInput } from '@/components/auth/PasswordInput';
@@ -18,19 +18,25 @@ export function ChangePassword() {
   const { submit, isBusy, failure } = useSubmit(form, async (input) => {
     await api.call(accountRoutes.changePassword, { body: input });
     leave(() => goBack('/settings'));
-    toast('Your password was changed');
+    toast(t('Your password was changed'));
   });
   return (
     <Screen
       kind="form"
-      title="Change password"
+      title={t('Change password')}
       parent="/settings"
-      footer={<Button label="Save" needsServer busy={isBusy} onPress={submit} />}
+      footer={<Button label={t('Save')} needsServer busy={isBusy} onPress={submit} />}
     >
       <OfflineNote />
-      <Text tone="secondary">Your other devices will be signed out.</Text>
-      <PasswordInput control={form.control} name="currentPassword" label="Current password" />
-      <PasswordInput control={form.control} name="password" label="New password" isNew onSubmit={submit} />
+      <Text tone="secondary">{t('Your other devices will be signed out.')}</Text>
+      <PasswordInput control={form.control} name="currentPassword" label={t('Current password')} />
+      <PasswordInput
+        control={form.control}
+        name="password"
+        label={t('New password')}
+        isNew
+        onSubmit={submit}
+      />
       <Failure message={failure} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { DELETED_USER_NAME, counted } from '@fundbook/shared';
+import { t } from '@fundbook/shared';
 import type { Href } from 'expo-router';
 import { Banner, Button, Card, Loaded, OfflineNote, Screen, SectionLabel, Text } from '@/components/ui';
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
@@ -7,6 +7,7 @@ import { ask } from '@/context/questions';
 import { deleteAccount } from '@/context/session';
 import { toast } from '@/context/toasts';
 import { useAction } from '@/hooks/screen/actions';
+import { useCarefulApi } from '@/hooks/screen/careful-api';
 import { useDashboard } from '@/hooks/data/funds';
 import { messageOf } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
@@ -39,24 +40,29 @@ function FundLinks({ title, funds, linkFor }: FundLinksProps) {
 
 export function DeleteAccount() {
   const { user, sync } = useAccount();
+  const api = useCarefulApi();
   const dashboard = useDashboard();
   const owned = dashboard.data?.funds.filter(({ role }) => role === 'owner') ?? [];
   const shared = owned.filter(({ memberCount }) => memberCount > 1);
 
   const remove = useAction(
     async () => {
-      const unsent = sync.unsentCount();
-      const alsoLost = unsent > 0 ? ` You also lose ${counted(unsent, 'unsent change')}.` : '';
+      const count = sync.unsentCount();
       const isSure = await ask({
-        title: 'Delete your account?',
-        message: `This cannot be undone.${alsoLost}`,
-        action: 'Delete for good',
+        title: t('Delete your account?'),
+        message:
+          count > 0
+            ? t(
+                'This cannot be undone. You also lose {count, plural, one {# unsent change} other {# unsent changes}}.',
+                { count },
+              )
+            : t('This cannot be undone.'),
+        action: t('Delete for good'),
         isDestructive: true,
         typedName: user.displayName ?? user.identifier,
       });
       if (!isSure) return;
-      await deleteAccount();
-      toast('Your account was deleted');
+      await deleteAccount(api);
     },
     (error) => {
       toast(messageOf(error));
@@ -67,12 +73,12 @@ export function DeleteAccount() {
 
   return (
     <Screen
-      title="Delete account"
+      title={t('Delete account')}
       parent="/settings"
       footer={
         <Button
           kind="destructive"
-          label="Delete my account"
+          label={t('Delete my account')}
           needsServer
           disabled={!dashboard.data || shared.length > 0}
           busy={remove.isBusy}
@@ -85,27 +91,31 @@ export function DeleteAccount() {
         <Banner
           tone="warning"
           icon="users"
-          message="You own funds that have other members. Make one of them the owner first."
+          message={t('You own funds that have other members. Make one of them the owner first.')}
         />
       )}
       <Text tone="secondary">
-        {`Your name and sign-in are erased, and your listings are unpublished. Your entries in other people's funds stay, under “${DELETED_USER_NAME}”.`}
+        {t(
+          'Your name, sign-in and listings are erased. Your entries in other people’s funds stay, under “Deleted user”.',
+        )}
       </Text>
       <Loaded read={dashboard}>
         {() => (
           <>
             <FundLinks
-              title="Transfer first"
+              title={t('Transfer first')}
               funds={shared}
               linkFor={({ id, memberCount }) => ({
                 to: `/fund/${id}/members`,
-                detail: counted(memberCount - 1, 'other member'),
+                detail: t('{count, plural, one {# other member} other {# other members}}', {
+                  count: memberCount - 1,
+                }),
               })}
             />
             <FundLinks
-              title="Deleted with all entries and receipts"
+              title={t('Deleted with all entries and receipts')}
               funds={owned.filter((fund) => !shared.includes(fund))}
-              linkFor={({ id }) => ({ to: `/fund/${id}/reports`, detail: 'Export a copy first' })}
+              linkFor={({ id }) => ({ to: `/fund/${id}/reports`, detail: t('Export a copy first') })}
             />
           </>
         )}

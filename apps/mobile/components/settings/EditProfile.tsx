@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { ProfileForm } from '@/components/auth/ProfileForm';
 import { useAccount } from '@/context/account';
 import { goBack } from '@/hooks/screen/navigation';
@@ -6,9 +7,9 @@ export function EditProfile() {
   const { displayName, defaultCurrency } = useAccount().user;
   return (
     <ProfileForm
-      screen={{ title: 'Profile', kind: 'form', parent: '/settings' }}
+      screen={{ title: t('Profile'), kind: 'form', parent: '/settings' }}
       start={{ displayName: displayName ?? '', defaultCurrency }}
-      action="Save"
+      action={t('Save')}
       onSaved={() => goBack('/settings')}
     />
   );

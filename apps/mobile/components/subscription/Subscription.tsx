@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { hasCode } from '@fundbook/api-client';
 import { useEffect, useState } from 'react';
 import { Banner, Button, Failure, Loaded, OfflineNote, Screen, Segments, Text } from '@/components/ui';
@@ -13,9 +14,9 @@ import { Tiers } from './Tiers';
 function purchaseFailure(error: unknown): string {
   // Without the server's answer there is no knowing whether it took the purchase.
   if (hasCode(error, 'unconfirmed', 'unreachable', 'internal', 'unavailable')) {
-    return 'The purchase could not be confirmed. Tap Restore purchases to check your plan.';
+    return t('The purchase could not be confirmed. Tap Restore purchases to check your plan.');
   }
-  return `The purchase was refused, and your plan has not changed. ${messageOf(error)}`;
+  return t('The purchase was refused, and your plan has not changed. {reason}', { reason: messageOf(error) });
 }
 
 /** Opens over the screen that met a limit, and goes back to it. */
@@ -33,14 +34,14 @@ export function Subscription() {
   const isPremium = offers.data?.plan === 'premium';
 
   function finish(premiumUntil: string) {
-    toast(`You have Premium until ${instantText(premiumUntil)}.`);
+    toast(t('You have Premium until {time}.', { time: instantText(premiumUntil) }));
     back();
   }
   const buying = useAction(
     async (id: string) => {
       setFailure(null);
       const { isCancelled, premiumUntil } = await purchase(id);
-      if (isCancelled) toast('Purchase cancelled. Your plan has not changed.');
+      if (isCancelled) toast(t('Purchase cancelled. Your plan has not changed.'));
       else if (premiumUntil) finish(premiumUntil);
     },
     (error) => setFailure(purchaseFailure(error)),
@@ -49,14 +50,14 @@ export function Subscription() {
     setFailure(null);
     const { plan, premiumUntil } = await restore();
     if (plan === 'premium' && premiumUntil) finish(premiumUntil);
-    else toast('There is no active purchase to restore.');
+    else toast(t('There is no active purchase to restore.'));
   });
 
   const footer = offers.data && offerId && (
     <>
       <Failure message={failure} />
       <Segments
-        label="Length"
+        label={t('Length')}
         options={offers.data.items.map(({ id, name, price, currency }) => ({
           value: id,
           label: dotted(name, moneyText(price, currency)),
@@ -65,19 +66,19 @@ export function Subscription() {
         onChange={setChosenId}
       />
       <Button
-        label={isPremium ? 'Extend Premium' : 'Subscribe'}
+        label={isPremium ? t('Extend Premium') : t('Subscribe')}
         needsServer
         busy={buying.isBusy}
         onPress={() => buying.run(offerId)}
       />
       <Text variant="meta" centred>
-        Sandbox: no money is charged.
+        {t('Sandbox: no money is charged.')}
       </Text>
     </>
   );
 
   return (
-    <Screen title="Subscription" parent="/settings" footer={footer}>
+    <Screen title={t('Subscription')} parent="/settings" footer={footer}>
       <OfflineNote />
       {limit && !isPremium && <Banner icon="info-circle" message={limit.message} />}
       <Loaded read={offers} heights={[140, 180]}>
@@ -86,7 +87,7 @@ export function Subscription() {
             <Tiers plan={plan} premiumUntil={premiumUntil} />
             <Button
               kind="link"
-              label="Restore purchases"
+              label={t('Restore purchases')}
               needsServer
               busy={restoring.isBusy}
               onPress={restoring.run}

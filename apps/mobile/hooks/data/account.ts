@@ -1,11 +1,26 @@
-import { accountRoutes, counted, type ProfilePatch } from '@fundbook/shared';
+import type { FundbookApi } from '@fundbook/api-client';
+import { accountRoutes, t, type User } from '@fundbook/shared';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useAccount } from '@/context/account';
 import { ask } from '@/context/questions';
 import { storeUser, signOut } from '@/context/session';
 import { ACCOUNT_KEY } from '@/lib/sync/queries';
 import { useAction } from '@/hooks/screen/actions';
+import { useCarefulApi } from '@/hooks/screen/careful-api';
+
+async function offerNewRecoveryCode(): Promise<void> {
+  const wantsOne = await ask({
+    title: t('Make a recovery code'),
+    message: t(
+      'You never confirmed that you saved your latest one. Without it, a forgotten password locks you out for good.',
+    ),
+    action: t('Make a new code'),
+    cancel: t('Remind me next time'),
+  });
+  if (wantsOne) router.push('/account/recovery-code');
+}
 
 /** Keeps the stored user level with the server's, whose plan and name can change on another device. */
 export function useAccountUpdates(): void {
@@ -15,15 +30,22 @@ export function useAccountUpdates(): void {
     queryFn: () => sync.api.call(accountRoutes.read, {}),
     staleTime: Infinity,
   });
+  const wasRead = useRef(false);
   useEffect(() => {
-    if (data) void storeUser(data);
+    if (!data) return;
+    void storeUser(data);
+    // Only at the start: a code made later may be on screen at that moment.
+    if (!wasRead.current && !data.recoveryCodeConfirmed) void offerNewRecoveryCode();
+    wasRead.current = true;
   }, [data]);
 }
 
-export function useEditProfile() {
+/** Makes a request that answers the changed account, and shows that everywhere. */
+export function useAccountChange() {
   const { sync } = useAccount();
-  return async (patch: ProfilePatch) => {
-    const user = await sync.api.call(accountRoutes.edit, { body: patch });
+  const api = useCarefulApi();
+  return async (request: (api: FundbookApi) => Promise<User>) => {
+    const user = await request(api);
     await sync.client.cancelQueries({ queryKey: ACCOUNT_KEY });
     sync.client.setQueryData(ACCOUNT_KEY, user);
     await storeUser(user);
@@ -36,9 +58,13 @@ export function useSignOut() {
   return useAction(async () => {
     const unsent = sync.unsentCount();
     const question = {
-      title: `Sign out with ${counted(unsent, 'unsent change')}?`,
-      message: 'Unsent changes stay on this device, and are sent the next time this account signs in here.',
-      action: 'Sign out',
+      title: t('Sign out with {count, plural, one {# unsent change} other {# unsent changes}}?', {
+        count: unsent,
+      }),
+      message: t(
+        'Unsent changes stay on this device, and are sent the next time this account signs in here.',
+      ),
+      action: t('Sign out'),
     };
     if (unsent > 0 && !(await ask(question))) return;
     await signOut();

@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/context/account';
 import { ask } from '@/context/questions';
@@ -7,9 +8,9 @@ import { ACCOUNT_KEY } from '@/lib/sync/queries';
 
 const confirmInSandbox = () =>
   ask({
-    title: 'Sandbox purchase',
-    message: 'This turns on Premium for your account. No money is charged.',
-    action: 'Confirm purchase',
+    title: t('Sandbox purchase'),
+    message: t('This turns on Premium for your account. No money is charged.'),
+    action: t('Confirm purchase'),
   });
 
 export function useBilling() {

@@ -1,4 +1,4 @@
-import { conversationRoutes, type Conversation } from '@fundbook/shared';
+import { conversationRoutes, shownName, type Conversation } from '@fundbook/shared';
 import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
@@ -33,7 +33,8 @@ export function useMessages(id: string) {
 /** Names the person at the other end. */
 export function useOtherName(): (conversation: Conversation) => string {
   const { user } = useAccount();
-  return ({ seekerId, seekerName, providerName }) => (seekerId === user.id ? providerName : seekerName);
+  return ({ seekerId, seekerName, providerName }) =>
+    shownName(seekerId === user.id ? providerName : seekerName);
 }
 
 export function useSendMessage(id: string) {

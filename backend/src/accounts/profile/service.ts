@@ -5,7 +5,8 @@ import type { Caller } from '../../common/services';
 import { recordEvent } from '../../ledger/events';
 import { lockFundsFor, type LockedFund } from '../../ledger/fund-access';
 import { deleteFunds, eraseFundsJob } from '../../books/funds/erasing';
-import { eraseListingsOf } from '../../market/listings/writes';
+import { eraseListingsOf } from '../../market/listings/deletion';
+import { indexListings } from '../../market/listings/search-text';
 import { endMembership } from '../../sharing/members/roster';
 import { endSessions } from '../sign-in/sessions';
 import { loadUser, lockUser, toUser } from '../../ledger/users';
@@ -41,6 +42,7 @@ export function editProfile(caller: Caller, patch: ProfilePatch): Promise<User> 
       .set({ displayName, defaultCurrency })
       .where('id', '=', caller.userId)
       .execute();
+    if (displayName !== before.displayName) await indexListings(tx, 'providerId', [caller.userId]);
     tx.announce({ type: 'user', userId: caller.userId, message: { type: 'account' } });
     return toUser({ ...before, displayName, defaultCurrency }, caller.clock);
   });
@@ -78,7 +80,7 @@ export async function deleteAccount(caller: Caller): Promise<void> {
       .where('id', '=', userId)
       .execute();
     const own = funds.flatMap(({ id, ownerId }) => (ownerId === userId ? id : []));
-    return deleteFunds(tx, userId, own, await eraseListingsOf(tx, userId));
+    return deleteFunds(tx, userId, own, await eraseListingsOf(tx, caller));
   });
   await eraseFundsJob.advance(caller, jobId);
 }

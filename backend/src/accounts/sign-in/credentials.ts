@@ -1,5 +1,6 @@
 import {
   caseless,
+  msg,
   type Credentials,
   type PasswordChangeInput,
   type PasswordCheckInput,
@@ -67,7 +68,7 @@ export async function signUp(visitor: Visitor, input: SignUpInput): Promise<Sign
   await spendAttempt(visitor, SIGN_UPS);
   const identifier = caseless(input.identifier);
   const passwordHash = await hashPassword(input.password);
-  const message = 'This username or email already has an account';
+  const message = msg('This username or email already has an account');
   const { user, recoveryCode } = await issueRecoveryCode(visitor, { ...input, identifier }, (tx, code) =>
     tx
       .insertInto('users')
@@ -88,7 +89,7 @@ export async function signUp(visitor: Visitor, input: SignUpInput): Promise<Sign
 }
 
 export async function signIn(visitor: Visitor, credentials: Credentials): Promise<SignedIn> {
-  const wrong = () => new Refusal('unauthenticated', 'Wrong username, email or password.');
+  const wrong = () => new Refusal('unauthenticated', msg('Wrong username, email or password.'));
   const proven = await userWithPassword(visitor, credentials);
   if (!proven) throw wrong();
   return signInProven(visitor, proven, wrong);
@@ -99,7 +100,7 @@ const refusalOf = async (visitor: Visitor, wrong: () => Refusal) =>
   (await hasTakenEffect(visitor)) ? keyInUse() : wrong();
 
 export async function recoverAccount(visitor: Visitor, input: RecoverInput): Promise<SignedUp> {
-  const wrong = () => new Refusal('unauthenticated', 'Wrong username, email or recovery code.');
+  const wrong = () => new Refusal('unauthenticated', msg('Wrong username, email or recovery code.'));
   const identifier = caseless(input.identifier);
   const usedHash = recoveryHashOf(input.recoveryCode);
   const proof = orRepeatSetting(visitor, input.password, async (user) => user?.recoveryHash === usedHash);
@@ -122,7 +123,7 @@ export async function recoverAccount(visitor: Visitor, input: RecoverInput): Pro
 }
 
 /** A 400 and not a 401, which would have the app refresh its token and send the guess again. */
-const wrongPassword = () => invalidField('currentPassword', 'This is not your current password');
+const wrongPassword = () => invalidField('currentPassword', msg('This is not your current password'));
 
 async function proveCaller(caller: Caller, proof: Proof) {
   const identifier = (await loadUser(caller.db.direct, caller.userId)).identifier ?? '';

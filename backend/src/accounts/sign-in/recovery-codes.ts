@@ -1,11 +1,13 @@
-import { bareCode } from '@fundbook/shared';
+import { bareCode, msg, type User } from '@fundbook/shared';
 import { createHmac, randomUUID } from 'node:crypto';
 import { instantFrom } from '../../common/clock';
 import type { Writer } from '../../common/database/database';
 import type { UserRow } from '../../common/database/tables';
+import { invalidField } from '../../common/errors';
 import { createOnce, keyInUse } from '../../common/request-keys';
 import { codeFrom, fingerprint } from '../../common/secrets';
-import type { Visitor } from '../../common/services';
+import type { Caller, Visitor } from '../../common/services';
+import { toUser } from '../../ledger/users';
 
 const CODE_LENGTH = 20;
 
@@ -44,4 +46,21 @@ export function issueRecoveryCode(
       return seed;
     },
   );
+}
+
+/** Takes the code itself, so that nobody confirms one that has been replaced meanwhile. */
+export function confirmRecoveryCode({ db, userId, clock }: Caller, recoveryCode: string): Promise<User> {
+  return db.write(async (tx) => {
+    const user = await tx
+      .updateTable('users')
+      .set({ unconfirmedCodeAt: null })
+      .where('id', '=', userId)
+      .where('recoveryHash', '=', recoveryHashOf(recoveryCode))
+      .returningAll()
+      .executeTakeFirstOrThrow(() =>
+        invalidField('recoveryCode', msg('A newer recovery code has replaced this one.')),
+      );
+    tx.announce({ type: 'user', userId, message: { type: 'account' } });
+    return toUser(user, clock);
+  });
 }

@@ -1,9 +1,9 @@
-import type { SignedIn } from '@fundbook/shared';
+import { msg, type SignedIn } from '@fundbook/shared';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS, instantFrom } from '../../common/clock';
 import type { Reader, Writer } from '../../common/database/database';
 import type { UserRow } from '../../common/database/tables';
-import { signedOut } from '../../common/errors';
+import { Refusal, signedOut } from '../../common/errors';
 import { fingerprint } from '../../common/secrets';
 import type { Services } from '../../common/services';
 import { issueAccessToken } from './access-tokens';
@@ -62,10 +62,23 @@ function findToken(tx: Reader, refreshToken: string) {
     .executeTakeFirst();
 }
 
-export async function refreshSession(services: Services, refreshToken = ''): Promise<SignedIn> {
+/** Tells a device that its account is gone, which is how it learns of a deletion whose reply was lost. */
+async function whySignedOut({ db }: Services, userId: string): Promise<Refusal> {
+  const user = await db.direct
+    .selectFrom('users')
+    .select('identifier')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  if (user?.identifier !== null) return signedOut();
+  return new Refusal('unauthenticated', msg('This account was deleted.'), {
+    extra: { accountDeleted: true },
+  });
+}
+
+export async function refreshSession(services: Services, refreshToken = '', userId = ''): Promise<SignedIn> {
   const { db, clock } = services;
   const holder = await findToken(db.direct, refreshToken);
-  if (!holder) throw signedOut();
+  if (!holder) throw await whySignedOut(services, userId);
 
   const renewed = await db.write(async (tx) => {
     const user = await lockUser(tx, holder.userId);

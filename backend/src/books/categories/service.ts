@@ -18,6 +18,7 @@ import type { Reader, Writer } from '../../common/database/database';
 import type { CategoryRow } from '../../common/database/tables';
 import { Refusal, invalidField, notFound } from '../../common/errors';
 import { cursorNumber, mapPage, readCursor, toPage } from '../../common/paging';
+import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { requirePermission, fundIdOf, lockFund, loadMemberFund } from '../../ledger/fund-access';
 import { sumsByKey } from '../../ledger/totals/kept-totals';
@@ -88,7 +89,14 @@ export function listFundCategories(
 }
 
 export function addCategory(caller: Caller, fundId: string, input: CategoryInput): Promise<Category> {
-  return caller.db.write(async (tx) => {
+  async function read(tx: Reader, id: string) {
+    await loadMemberFund(tx, caller.userId, fundId);
+    const row = await categoriesOf(tx, fundId)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(() => notFound('category'));
+    return toCategory(row, (await sumsByKey(tx, fundId, 'category')).get(id));
+  }
+  return createOnce(caller, read, async (tx) => {
     const fund = await lockFund(tx, caller, fundId);
     requirePermission('addCategory', fund);
     const others = await categoriesOf(tx, fundId).execute();
@@ -102,7 +110,7 @@ export function addCategory(caller: Caller, fundId: string, input: CategoryInput
     const row = newRow(fundId, input, fund.revision + 1);
     await tx.insertInto('categories').values(row).execute();
     await recordEvent(tx, fund, { type: 'category_added', category: describe(row), previous: null });
-    return toCategory(row);
+    return row.id;
   });
 }
 

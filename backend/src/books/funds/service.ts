@@ -15,11 +15,12 @@ import { isPremium, lockUser } from '../../ledger/users';
 import { recordEvent } from '../../ledger/events';
 import { seedCategories } from '../categories/service';
 import { instantFrom } from '../../common/clock';
-import type { Writer } from '../../common/database/database';
+import type { Reader, Writer } from '../../common/database/database';
 import { pastCursor } from '../../common/database/expressions';
 import type { FundRow, UserRow } from '../../common/database/tables';
 import { Refusal, invalidField } from '../../common/errors';
 import { cursorText, mapPage, readCursor, toPage } from '../../common/paging';
+import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import {
   requirePermission,
@@ -44,8 +45,8 @@ const describe = ({ name, type, currency, description, status }: FundRow) => ({
   status,
 });
 
-async function requireRoomForFund(tx: Writer, caller: Caller, owner: UserRow): Promise<void> {
-  if (isPremium(owner, caller.clock)) return;
+export async function hasRoomForFund(tx: Reader, caller: Caller, owner: UserRow): Promise<boolean> {
+  if (isPremium(owner, caller.clock)) return true;
   const active = await tx
     .selectFrom('funds')
     .select('id')
@@ -53,7 +54,11 @@ async function requireRoomForFund(tx: Writer, caller: Caller, owner: UserRow): P
     .where('status', '=', 'active')
     .limit(FREE_PLAN.funds)
     .execute();
-  if (active.length >= FREE_PLAN.funds) {
+  return active.length < FREE_PLAN.funds;
+}
+
+async function requireRoomForFund(tx: Writer, caller: Caller, owner: UserRow): Promise<void> {
+  if (!(await hasRoomForFund(tx, caller, owner))) {
     throw new Refusal(
       'plan_limit',
       msg('The free plan has room for {most} active funds.', { most: FREE_PLAN.funds }),
@@ -74,13 +79,15 @@ export async function listFunds({ db, userId }: Caller, { cursor, limit }: PageQ
   );
 }
 
-export async function getFund({ db, userId }: Caller, fundId: string): Promise<Fund> {
-  return toFund(await loadMemberFund(db.direct, userId, fundId));
+function fundReader({ userId }: Caller) {
+  return async (tx: Reader, fundId: string) => toFund(await loadMemberFund(tx, userId, fundId));
 }
 
+export const getFund = (caller: Caller, fundId: string) => fundReader(caller)(caller.db.direct, fundId);
+
 export function createFund(caller: Caller, input: FundInput): Promise<Fund> {
-  const { db, userId, clock } = caller;
-  return db.write(async (tx) => {
+  const { userId, clock } = caller;
+  return createOnce(caller, fundReader(caller), async (tx) => {
     await requireRoomForFund(tx, caller, await lockUser(tx, userId));
     const id = randomUUID();
     const now = instantFrom(clock);
@@ -105,12 +112,12 @@ export function createFund(caller: Caller, input: FundInput): Promise<Fund> {
     await seedCategories(tx, caller, id);
     const fund = await lockFund(tx, caller, id);
     await recordEvent(tx, fund, { type: 'fund_created', fund: describe(fund), previous: null });
-    return toFund(fund);
+    return id;
   });
 }
 
 export function editFund(caller: Caller, fundId: string, patch: FundPatch): Promise<Fund> {
-  return caller.db.write(async (tx) => {
+  return createOnce(caller, fundReader(caller), async (tx) => {
     const user = await lockUser(tx, caller.userId);
     const fund = await lockFund(tx, caller, fundId);
     const isUnarchiving = fund.status === 'archived' && patch.status === 'active';
@@ -126,7 +133,7 @@ export function editFund(caller: Caller, fundId: string, patch: FundPatch): Prom
       await updateFund(tx, fund, next);
       await recordEvent(tx, fund, { type: 'fund_changed', fund: next, previous });
     }
-    return toFund(fund);
+    return fundId;
   });
 }
 

@@ -7,6 +7,7 @@ import { addRequestKeys } from './migrations/0003-request-keys';
 import { addReviewsAndUnread } from './migrations/0004-reviews-and-unread';
 import { prepareForWriter } from './migrations/0005-writer';
 import { addHolds } from './migrations/0006-holds';
+import { closeOldInvites } from './migrations/0007-old-invites';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0004-reviews-and-unread': addReviewsAndUnread,
   '0005-writer': prepareForWriter,
   '0006-holds': addHolds,
+  '0007-old-invites': closeOldInvites,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

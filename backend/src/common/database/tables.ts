@@ -87,8 +87,8 @@ export interface MembershipRow {
   role: Role;
   joinedAt: string;
   leftAt: string | null;
-  /** The fund's revision when the owner last removed them. Older invites do not let them back. */
-  removedAtRevision: number | null;
+  /** The fund's revision when they last left or were removed. Older invites do not let them back. */
+  leftAtRevision: number | null;
 }
 
 export interface InviteRow {
@@ -136,8 +136,7 @@ export interface TotalRow extends Total {
 }
 
 /** Activity leaves these out. They only tell devices what to read again. */
-export type LoggedEvent =
-  FundEvent | { type: 'member_renamed' } | { type: 'invite_created' | 'invite_revoked'; role: Role };
+export type LoggedEvent = FundEvent | { type: 'member_renamed' };
 
 /** A fund's log, only ever added to. It is the activity feed, each entry's history and the idempotency record. */
 export interface EventRow {

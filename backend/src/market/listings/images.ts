@@ -6,22 +6,22 @@ import { discardImages } from '../../common/media/store';
 import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { getListing } from './reads';
+import { imagesFreedBy } from './reported-versions';
 import { requireProvider, lockVisibleListing, updateListing, viewListing } from './rows';
 
 async function replaceImage(caller: Caller, id: string, imageKey: string | null) {
-  const unused: string[] = [];
+  let freed: string[] = [];
   const read = async (tx: Reader, storageKey: string) => ({
     ...(await viewListing(tx, caller, id)),
     storageKey,
   });
   const listing = await createOnce(caller, read, async (tx) => {
     await lockUser(tx, caller.userId);
-    const before = requireProvider(caller, await lockVisibleListing(tx, caller, id));
-    await updateListing(tx, id, { imageKey });
-    if (before.imageKey) unused.push(before.imageKey);
+    requireProvider(caller, await lockVisibleListing(tx, caller, id));
+    freed = await imagesFreedBy(tx, id, () => updateListing(tx, id, { imageKey }));
     return imageKey ?? '';
   });
-  await discardImages(caller, unused);
+  await discardImages(caller, freed);
   return listing;
 }
 

@@ -3,7 +3,14 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../../common/clock';
 import { PASSWORD, imageForm } from '../../testing/client';
-import { LISTING, buyPremium, draftListing, plainPhoto, publishListing } from '../../testing/market';
+import {
+  LISTING,
+  buyPremium,
+  draftListing,
+  plainPhoto,
+  publishListing,
+  startThread,
+} from '../../testing/market';
 import { serverForTests } from '../../testing/server';
 
 const server = serverForTests();
@@ -174,4 +181,36 @@ test('deleting an account unpublishes its listings, and keeps nothing of them th
   expect(row.status).toBe('unpublished');
   expect(JSON.stringify(row)).not.toMatch(new RegExp(`${name}|${provider.identifier}`, 'i'));
   expect(await media.get(imageKey)).toBeUndefined();
+});
+
+test('a deleted listing is gone with its image, frees its place, and leaves its threads', async () => {
+  const [provider, seeker] = await people(2);
+  const listing = await publishListing(provider);
+  const at = `/listings/${listing.id}`;
+  const { imageKey } = await provider.ok('POST', `${at}/image`, imageForm(await plainPhoto()));
+  await startThread(seeker, listing);
+  await seeker.ok('POST', `${at}/reports`);
+  expect([(await seeker.ok('GET', at)).reported, (await provider.ok('GET', at)).reported]).toEqual([
+    true,
+    false,
+  ]);
+  await provider.ok('DELETE', at);
+
+  expect(codeOf(await provider.patch(at, { status: 'published' }))).toBe('not_found');
+  expect(await provider.listAll('/listings?mine=true')).toEqual([]);
+  expect(await server.services.media.get(imageKey)).toBeUndefined();
+  expect(await seeker.listAll('/conversations')).toMatchObject([{ listingTitle: 'Deleted listing' }]);
+  expect(await publishListing(provider)).toMatchObject({ status: 'published' });
+});
+
+test('search finds every word, in any order, in all that a card shows', async () => {
+  const provider = await server.signUp('Quentin');
+  const title = 'Plumbing and boiler repair';
+  await publishListing(provider, { title, area: 'Leeds', category: 'Transport' });
+  await provider.ok('PATCH', '/account', { displayName: 'Zubair' });
+  const found = async (q) => titles(await provider.listAll(`/listings?${new URLSearchParams({ q })}`));
+  for (const q of ['Leeds', 'plumbing repair', 'zubair mended leeds', 'transport plumbing', 'نقل leeds']) {
+    expect(await found(q), q).toEqual([title]);
+  }
+  for (const q of ['quentin', 'plumbing york']) expect(await found(q), q).toEqual([]);
 });

@@ -25,7 +25,7 @@ const promotedAt = (tx: Reader, moment: string) =>
     .where('startsAt', '<=', moment);
 
 function newestMatching(tx: Reader, userId: string, { q, category, mine }: ListingQuery) {
-  let listings = selectListings(tx).orderBy('createdAt', 'desc').orderBy('id', 'desc');
+  let listings = selectListings(tx, userId).orderBy('createdAt', 'desc').orderBy('id', 'desc');
   listings = mine ? listings.where('providerId', '=', userId) : listings.where('status', '=', 'published');
   if (category) listings = listings.where('category', '=', category);
   return q ? listings.where(containsText('searchText', q)) : listings;

@@ -1,6 +1,7 @@
 import { listingRoutes } from '@fundbook/shared';
 import { routesTagged, type Api } from '../../common/http/api';
 import { readUpload, sendJpeg } from '../../common/http/image-transfer';
+import { deleteListing } from './deletion';
 import { loadListingImage, removeListingImage, setListingImage } from './images';
 import { getListing, listListings } from './reads';
 import { reportListing } from './review';
@@ -12,6 +13,7 @@ export function serveListings(api: Api): void {
   on(listingRoutes.create, ({ caller, body }) => createListing(caller, body));
   on(listingRoutes.read, ({ caller, params }) => getListing(caller, params.id));
   on(listingRoutes.edit, ({ caller, params, body }) => editListing(caller, params.id, body));
+  on(listingRoutes.remove, ({ caller, params }) => deleteListing(caller, params.id));
   on(listingRoutes.promote, ({ caller, params }) => promoteListing(caller, params.id));
   on(listingRoutes.report, ({ caller, params }) => reportListing(caller, params.id));
   on(listingRoutes.setImage, (request) =>

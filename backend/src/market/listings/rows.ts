@@ -1,4 +1,5 @@
-import type { Listing } from '@fundbook/shared';
+import { msg, type Listing } from '@fundbook/shared';
+import type { InferResult } from 'kysely';
 import { nameOfUser } from '../../ledger/users';
 import { instantFrom } from '../../common/clock';
 import type { Reader, Writer } from '../../common/database/database';
@@ -6,7 +7,7 @@ import type { ListingRow } from '../../common/database/tables';
 import { Refusal, notFound } from '../../common/errors';
 import type { Caller } from '../../common/services';
 
-export function selectListings(tx: Reader) {
+export function selectListings(tx: Reader, readerId: string) {
   return tx
     .selectFrom('listings')
     .selectAll('listings')
@@ -17,23 +18,38 @@ export function selectListings(tx: Reader) {
         .select((promotion) => promotion.fn.max('endsAt').as('endsAt'))
         .whereRef('listingId', '=', 'listings.id')
         .as('promotedUntil'),
-    ]);
+      listing
+        .exists(
+          listing
+            .selectFrom('listingReports')
+            .select('listingId')
+            .whereRef('listingId', '=', 'listings.id')
+            .where('reporterId', '=', readerId),
+        )
+        .as('reported'),
+    ])
+    .where('deletedAt', 'is', null);
 }
 
-export function toListing(row: Omit<Listing, 'promoted'>, now: string): Listing {
-  return { ...row, promoted: row.promotedUntil !== null && row.promotedUntil > now };
+export function toListing(row: InferResult<ReturnType<typeof selectListings>>[number], now: string): Listing {
+  return {
+    ...row,
+    promoted: row.promotedUntil !== null && row.promotedUntil > now,
+    reported: Boolean(row.reported),
+    returnsAfterReview: row.review === 'held' && !row.withdrawnAt,
+  };
 }
 
 /** To everyone but its provider, a listing that is not published does not exist. */
 export async function viewListing(tx: Reader, { userId, clock }: Caller, id: string): Promise<Listing> {
-  const row = await selectListings(tx).where('id', '=', id).executeTakeFirst();
+  const row = await selectListings(tx, userId).where('id', '=', id).executeTakeFirst();
   if (!row || (row.status !== 'published' && row.providerId !== userId)) throw notFound('listing');
   return toListing(row, instantFrom(clock));
 }
 
 export function requireProvider({ userId }: Caller, listing: Listing): Listing {
   if (listing.providerId !== userId) {
-    throw new Refusal('forbidden', 'Only its provider can change a listing.');
+    throw new Refusal('forbidden', msg('Only its provider can change a listing.'));
   }
   return listing;
 }

@@ -2,8 +2,7 @@ import {
   FREE_PLAN,
   LIMITS,
   REVIEW_NOTICES,
-  counted,
-  searchableFields,
+  msg,
   type Listing,
   type ListingInput,
   type ListingPatch,
@@ -16,17 +15,16 @@ import type { UserRow } from '../../common/database/tables';
 import { Refusal, invalidField } from '../../common/errors';
 import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
+import { requireNoCopy } from './reported-versions';
 import { requireProvider, lockVisibleListing, updateListing, viewListing } from './rows';
-
-const searchTextOf = ({ title, description }: Pick<Listing, 'title' | 'description'>) =>
-  searchableFields([title, description]);
+import { indexListings } from './search-text';
 
 /** `provider` must come from `lockUser` in this transaction. */
 export async function hasRoomToPublish(tx: Writer, clock: Clock, provider: UserRow): Promise<boolean> {
   if (isPremium(provider, clock)) return true;
   const { published } = await tx
     .selectFrom('listings')
-    .select(({ fn }) => fn.countAll<number>().filterWhere('status', '=', 'published').as('published'))
+    .select(({ fn }) => fn.countAll<bigint>().filterWhere('status', '=', 'published').as('published'))
     .where('providerId', '=', provider.id)
     .executeTakeFirstOrThrow();
   return published < FREE_PLAN.publishedListings;
@@ -34,12 +32,18 @@ export async function hasRoomToPublish(tx: Writer, clock: Clock, provider: UserR
 
 async function requireRoomToPublish(tx: Writer, clock: Clock, provider: UserRow): Promise<void> {
   if (await hasRoomToPublish(tx, clock, provider)) return;
-  const room = counted(FREE_PLAN.publishedListings, 'published listing');
-  throw new Refusal('plan_limit', `The free plan has room for ${room}.`);
+  const most = FREE_PLAN.publishedListings;
+  throw new Refusal(
+    'plan_limit',
+    msg(
+      'The free plan has room for {most, plural, one {# published listing} other {# published listings}}.',
+      { most },
+    ),
+  );
 }
 
 function requireNoHold({ review }: Listing): void {
-  if (review) throw new Refusal('listing_held', REVIEW_NOTICES[review]);
+  if (review) throw new Refusal('listing_held', () => REVIEW_NOTICES[review]);
 }
 
 export function createListing(caller: Caller, input: ListingInput): Promise<Listing> {
@@ -48,7 +52,10 @@ export function createListing(caller: Caller, input: ListingInput): Promise<List
   return createOnce(caller, read, async (tx) => {
     const provider = await lockUser(tx, userId);
     const { status = 'draft' } = input;
-    if (status === 'published') await requireRoomToPublish(tx, clock, provider);
+    if (status === 'published') {
+      await requireNoCopy(tx, userId, input);
+      await requireRoomToPublish(tx, clock, provider);
+    }
     const id = randomUUID();
     await tx
       .insertInto('listings')
@@ -57,10 +64,11 @@ export function createListing(caller: Caller, input: ListingInput): Promise<List
         id,
         providerId: userId,
         status,
-        searchText: searchTextOf(input),
+        searchText: '',
         createdAt: instantFrom(clock),
       })
       .execute();
+    await indexListings(tx, 'id', [id]);
     return id;
   });
 }
@@ -69,11 +77,19 @@ export function editListing(caller: Caller, id: string, patch: ListingPatch): Pr
   return caller.db.write(async (tx) => {
     const provider = await lockUser(tx, caller.userId);
     const listing = requireProvider(caller, await lockVisibleListing(tx, caller, id));
-    if (patch.status === 'published' && listing.status !== 'published') {
+    const edited = { ...listing, ...patch };
+    if (edited.status === 'published') {
       requireNoHold(listing);
-      await requireRoomToPublish(tx, caller.clock, provider);
+      await requireNoCopy(tx, provider.id, edited);
+      if (listing.status !== 'published') await requireRoomToPublish(tx, caller.clock, provider);
     }
-    await updateListing(tx, id, { ...patch, searchText: searchTextOf({ ...listing, ...patch }) });
+    const isWithdrawn = listing.review === 'held' && patch.status !== undefined;
+    await updateListing(tx, id, {
+      status: listing.status,
+      ...patch,
+      ...(isWithdrawn && { withdrawnAt: instantFrom(caller.clock) }),
+    });
+    await indexListings(tx, 'id', [id]);
     return viewListing(tx, caller, id);
   });
 }
@@ -85,39 +101,14 @@ export function promoteListing(caller: Caller, id: string): Promise<Listing> {
     const provider = await lockUser(tx, userId);
     const listing = requireProvider(caller, await lockVisibleListing(tx, caller, id));
     requireNoHold(listing);
-    if (!isPremium(provider, clock)) throw new Refusal('plan_limit', 'Promoting a listing needs Premium.');
-    if (listing.status !== 'published') throw invalidField('status', 'Publish this listing to promote it');
+    if (!isPremium(provider, clock))
+      throw new Refusal('plan_limit', msg('Promoting a listing needs Premium.'));
+    if (listing.status !== 'published')
+      throw invalidField('status', msg('Publish this listing to promote it'));
     if (listing.promoted) return listing;
     const startsAt = instantFrom(clock);
     const endsAt = instantFrom(() => new Date(startsAt), LIMITS.promotionDays * DAY_MS);
     await tx.insertInto('promotions').values({ listingId: id, startsAt, endsAt }).execute();
     return viewListing(tx, caller, id);
   });
-}
-
-/**
- * Unpublishes a leaving user's listings and empties them, since any of their text may name the user. Answers
- * the images to discard after the commit.
- */
-export async function eraseListingsOf(tx: Writer, providerId: string): Promise<string[]> {
-  const listings = await tx
-    .selectFrom('listings')
-    .select('imageKey')
-    .where('providerId', '=', providerId)
-    .execute();
-  await tx
-    .updateTable('listings')
-    .set({
-      title: 'Deleted listing',
-      description: '',
-      searchText: '',
-      contactMethod: null,
-      area: null,
-      imageKey: null,
-      status: 'unpublished',
-      review: null,
-    })
-    .where('providerId', '=', providerId)
-    .execute();
-  return listings.flatMap(({ imageKey }) => imageKey ?? []);
 }

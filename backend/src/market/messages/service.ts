@@ -1,5 +1,8 @@
 import {
   CLOSED_CONVERSATION,
+  inLanguage,
+  msg,
+  t,
   type Conversation,
   type Message,
   type MessageInput,
@@ -52,28 +55,29 @@ type ConversationWithNames = InferResult<ReturnType<typeof conversationsOf>>[num
 const readMarkOf = (userId: string, { seekerId }: { seekerId: string }) =>
   userId === seekerId ? 'seekerReadTo' : 'providerReadTo';
 
-const seenBy = (userId: string, row: ConversationWithNames) => ({
+const seenBy = ({ userId, language }: Caller, row: ConversationWithNames) => ({
   ...row,
-  listingTitle: row.listingDeletedAt ? 'Deleted listing' : row.listingTitle,
+  listingTitle: row.listingDeletedAt ? inLanguage(language, () => t('Deleted listing')) : row.listingTitle,
   closed: Boolean(row.closed),
   unreadCount: row.messageCount - row[readMarkOf(userId, row)],
 });
 
-async function viewConversation(tx: Reader, userId: string, id: string) {
-  const row = await conversationsOf(tx, userId).where('conversations.id', '=', id).executeTakeFirst();
+async function viewConversation(tx: Reader, caller: Caller, id: string) {
+  const row = await conversationsOf(tx, caller.userId).where('conversations.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('conversation');
-  return seenBy(userId, row);
+  return seenBy(caller, row);
 }
 
-export function getConversation({ db, userId }: Caller, id: string): Promise<Conversation> {
-  return viewConversation(db.direct, userId, id);
+export function getConversation(caller: Caller, id: string): Promise<Conversation> {
+  return viewConversation(caller.db.direct, caller, id);
 }
 
 /** The latest first. A provider hears of a conversation with its first message. */
 export async function listConversations(
-  { db, userId }: Caller,
+  caller: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
+  const { db, userId } = caller;
   const after = readCursor(cursor, z.tuple([cursorText, cursorText]));
   let threads = conversationsOf(db.direct, userId)
     .where((row) => row('messageCount', '>', 0).or('seekerId', '=', userId))
@@ -83,7 +87,7 @@ export async function listConversations(
   if (after) threads = threads.where(pastCursor(['lastMessageAt', 'conversations.id'], 'desc', after));
   return mapPage(
     toPage(await threads.execute(), limit, (last) => [last.lastMessageAt, last.id]),
-    (row) => seenBy(userId, row),
+    (row) => seenBy(caller, row),
   );
 }
 
@@ -91,13 +95,13 @@ export function openConversation(caller: Caller, listingId: string) {
   const { userId, clock } = caller;
   const newId = randomUUID();
   const read = async (tx: Reader, id: string) => ({
-    conversation: await viewConversation(tx, userId, id),
+    conversation: await viewConversation(tx, caller, id),
     isNew: id === newId,
   });
   return createOnce(caller, read, async (tx) => {
     await lockUser(tx, userId);
     const { providerId } = await viewListing(tx, caller, listingId);
-    if (providerId === userId) throw new Refusal('forbidden', 'You cannot message your own listing.');
+    if (providerId === userId) throw new Refusal('forbidden', msg('You cannot message your own listing.'));
     const existing = await tx
       .selectFrom('conversations')
       .select('id')
@@ -117,10 +121,10 @@ export function openConversation(caller: Caller, listingId: string) {
 const messagesIn = (tx: Reader, conversationId: string) =>
   tx.selectFrom('messages').selectAll().where('conversationId', '=', conversationId);
 
-export function listMessages({ db, userId }: Caller, id: string, query: PageQuery): Promise<Page<Message>> {
+export function listMessages(caller: Caller, id: string, query: PageQuery): Promise<Page<Message>> {
   const before = readCursor(query.cursor, cursorNumber);
-  return db.read(async (tx) => {
-    await viewConversation(tx, userId, id);
+  return caller.db.read(async (tx) => {
+    await viewConversation(tx, caller, id);
     let messages = messagesIn(tx, id)
       .orderBy('position', 'desc')
       .limit(query.limit + 1);
@@ -145,11 +149,11 @@ export function sendMessage(caller: Caller, conversationId: string, input: Messa
       .set((row) => ({ messageCount: row.ref('messageCount') }))
       .where('id', '=', conversationId)
       .execute();
-    const { seekerId, providerId, messageCount, closed } = await viewConversation(tx, userId, conversationId);
+    const { seekerId, providerId, messageCount, closed } = await viewConversation(tx, caller, conversationId);
 
     const sent = await messagesIn(tx, conversationId).where('id', '=', id).executeTakeFirst();
     if (sent?.senderId === userId && sent.body === body) return id;
-    if (sent) throw new Refusal('taken', 'Another message already has this id.');
+    if (sent) throw new Refusal('taken', msg('Another message already has this id.'));
     if (closed) throw new Refusal('forbidden', CLOSED_CONVERSATION);
 
     const position = messageCount + 1;
@@ -173,9 +177,10 @@ export function sendMessage(caller: Caller, conversationId: string, input: Messa
 }
 
 /** Marks a message as read, with all before it. A mark never moves back. */
-export function markRead({ db, userId }: Caller, conversationId: string, messageId: string): Promise<void> {
+export function markRead(caller: Caller, conversationId: string, messageId: string): Promise<void> {
+  const { db, userId } = caller;
   return db.write(async (tx) => {
-    const readMark = readMarkOf(userId, await viewConversation(tx, userId, conversationId));
+    const readMark = readMarkOf(userId, await viewConversation(tx, caller, conversationId));
     const { position } = await messagesIn(tx, conversationId)
       .where('id', '=', messageId)
       .executeTakeFirstOrThrow(() => notFound('message'));

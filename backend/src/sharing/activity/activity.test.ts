@@ -20,7 +20,9 @@ test('each change is one event, newest first, with who did it and what it was be
   const by = (person, event) => ({ actorId: person.id, actorName: person.displayName, event });
   expect((await viewer.listAll(`${at}/activity`)).toReversed()).toMatchObject([
     by(owner, { type: 'fund_created', fund: { name: 'Cedar Court' } }),
+    by(owner, { type: 'invite_created', role: 'editor' }),
     by(editor, { type: 'member_joined', role: 'editor' }),
+    by(owner, { type: 'invite_created', role: 'viewer' }),
     by(viewer, { type: 'member_joined', role: 'viewer' }),
     by(editor, { type: 'entry_added', entryId: id, snapshot: { amount: '10.00' } }),
     {
@@ -37,11 +39,19 @@ test('each change is one event, newest first, with who did it and what it was be
   ]);
 });
 
-test('refusals, invites and changes to the same value leave no event', async () => {
-  const { owner, fund, at, members, invite } = await sharedFund(server, 'viewer');
+test('invites are told of without their codes', async () => {
+  const { owner, at, members, invite } = await sharedFund(server, 'viewer');
+  await owner.ok('DELETE', `/invites/${await invite('editor')}`);
+  expect((await members[0].listAll(`${at}/activity`)).slice(0, 2).map(({ event }) => event)).toEqual([
+    { type: 'invite_revoked', role: 'editor' },
+    { type: 'invite_created', role: 'editor' },
+  ]);
+});
+
+test('refusals and changes to the same value leave no event', async () => {
+  const { owner, fund, at, members } = await sharedFund(server, 'viewer');
   const before = await owner.listAll(`${at}/activity`);
   await members[0].post(`${at}/categories`, { name: 'Mine' });
-  await owner.ok('DELETE', `/invites/${await invite()}`);
   await owner.ok('PATCH', at, { name: 'Cedar Court' });
   await owner.ok('PATCH', `${at}/members/${members[0].id}`, { role: 'viewer' });
   await owner.ok('PATCH', `/categories/${await owner.categoryId(fund, 'Food')}`, { name: 'Food' });

@@ -43,7 +43,7 @@ export function listActivity(
     await loadMemberFund(tx, userId, fundId);
     const rows = await selectEvents(tx, query)
       .where('fundId', '=', fundId)
-      .where('type', 'not in', ['member_renamed', 'invite_created', 'invite_revoked'])
+      .where('type', '!=', 'member_renamed')
       .execute();
     const page = mapPage(
       toPage(rows, query.limit, (last) => last.revision),

@@ -2,6 +2,7 @@ import {
   ARCHIVED_DENIAL,
   INVITE_CODE_LENGTH,
   LIMITS,
+  msg,
   type Fund,
   type GrantedRole,
   type Invite,
@@ -9,13 +10,14 @@ import {
   type Page,
   type PageQuery,
 } from '@fundbook/shared';
-import { lockUser } from '../../ledger/users';
-import { readEvent, recordEvent } from '../../ledger/events';
+import { loadUser, lockUser } from '../../ledger/users';
+import { recordEvent } from '../../ledger/events';
 import { INVITE_GUESSES, limitGuessing } from '../../common/attempts';
 import { DAY_MS, instantFrom } from '../../common/clock';
 import type { Reader } from '../../common/database/database';
-import { Refusal } from '../../common/errors';
+import { Refusal, denied } from '../../common/errors';
 import { cursorNumber, readCursor, toPage } from '../../common/paging';
+import { createOnce } from '../../common/request-keys';
 import { randomCode } from '../../common/secrets';
 import type { Caller } from '../../common/services';
 import {
@@ -26,21 +28,9 @@ import {
   loadMemberFund,
 } from '../../ledger/fund-access';
 import { toFund } from '../../books/funds/service';
-import { requireRoomForMember, startMembership } from './roster';
+import { hasRoomForMember, requireRoomForMember, startMembership } from './roster';
 
-const invalidInvite = () => new Refusal('invite_invalid', 'Invite invalid or expired');
-
-/** Their role was changed after this revision. */
-async function hadRoleChanged(tx: Reader, fundId: string, userId: string, since: number): Promise<boolean> {
-  const changes = await tx
-    .selectFrom('events')
-    .select(['format', 'detail'])
-    .where('fundId', '=', fundId)
-    .where('revision', '>', since)
-    .where('type', '=', 'role_changed')
-    .execute();
-  return changes.map(readEvent).some((event) => 'userId' in event && event.userId === userId);
-}
+const invalidInvite = () => new Refusal('invite_invalid', msg('Invite invalid or expired'));
 
 /** The invite, if it is open to this caller, with their present role in its fund. */
 async function findUsable(tx: Reader, caller: Caller, code: string) {
@@ -55,11 +45,7 @@ async function findUsable(tx: Reader, caller: Caller, code: string) {
   if (!invite) return undefined;
   const membership = await findMembership(tx, invite.fundId, caller.userId);
   if (!membership?.leftAt) return { ...invite, ownRole: membership?.role };
-  if (invite.revision < (membership.removedAtRevision ?? 0)) return undefined;
-  // Leaving and coming back by the old code must not undo a demotion.
-  const staysViewer =
-    membership.role === 'viewer' && (await hadRoleChanged(tx, invite.fundId, caller.userId, invite.revision));
-  return { ...invite, role: staysViewer ? 'viewer' : invite.role, ownRole: undefined };
+  return invite.revision < (membership.leftAtRevision ?? 0) ? undefined : { ...invite, ownRole: undefined };
 }
 
 /** Every route that takes a code looks it up here, so that none is a way to guess without limit. */
@@ -93,7 +79,15 @@ export function listInvites(
 }
 
 export function createInvite(caller: Caller, fundId: string, role: GrantedRole): Promise<Invite> {
-  return caller.db.write(async (tx) => {
+  async function read(tx: Reader, code: string) {
+    requirePermission('manageInvites', await loadMemberFund(tx, caller.userId, fundId));
+    return tx
+      .selectFrom('invites')
+      .selectAll()
+      .where('code', '=', code)
+      .executeTakeFirstOrThrow(invalidInvite);
+  }
+  return createOnce(caller, read, async (tx) => {
     const fund = await lockFund(tx, caller, fundId);
     requirePermission('invite', fund);
     await requireRoomForMember(tx, fund, caller.clock);
@@ -108,22 +102,38 @@ export function createInvite(caller: Caller, fundId: string, role: GrantedRole):
       expiresAt,
     };
     await tx.insertInto('invites').values(invite).execute();
-    return invite;
+    return invite.code;
   });
 }
 
 export async function previewInvite(caller: Caller, code: string): Promise<InvitePreview> {
   const invite = await guessInvite(caller, code);
-  return { ...invite, isMember: invite.ownRole !== undefined };
+  if (invite.ownRole) return { ...invite, isMember: true, obstacle: null };
+  const obstacle = await caller.db.read(async (tx) => {
+    const fund = await tx
+      .selectFrom('funds')
+      .selectAll()
+      .where('id', '=', invite.fundId)
+      .executeTakeFirstOrThrow(invalidInvite);
+    if (fund.status === 'archived') return 'fund_archived';
+    return hasRoomForMember(fund, await loadUser(tx, fund.ownerId), caller.clock) ? null : 'fund_full';
+  });
+  return { ...invite, isMember: false, obstacle };
 }
 
 export async function revokeInvite(caller: Caller, code: string): Promise<void> {
-  const { fundId, role } = await guessInvite(caller, code, { membersOnly: true });
+  const found = await findUsable(caller.db.direct, caller, code);
+  // An owner can list their own codes, so naming one is no guess, and no lock-out stands in its way.
+  const { fundId, role } =
+    found?.ownRole === 'owner' ? found : await guessInvite(caller, code, { membersOnly: true });
   await caller.db.write(async (tx) => {
     const fund = await lockFund(tx, caller, fundId);
     requirePermission('manageInvites', fund);
-    await recordEvent(tx, fund, { type: 'invite_revoked', role });
-    await tx.deleteFrom('invites').where('code', '=', code).execute();
+    const { numDeletedRows } = await tx
+      .deleteFrom('invites')
+      .where('code', '=', code)
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows) await recordEvent(tx, fund, { type: 'invite_revoked', role });
   });
 }
 
@@ -136,7 +146,7 @@ export async function joinFund(caller: Caller, code: string): Promise<Fund> {
     if (!fund || !invite) throw invalidInvite();
     if (invite.ownRole) return toFund({ ...fund, role: invite.ownRole });
 
-    if (fund.status === 'archived') throw new Refusal(ARCHIVED_DENIAL.code, ARCHIVED_DENIAL.message);
+    if (fund.status === 'archived') throw denied(ARCHIVED_DENIAL);
     await requireRoomForMember(tx, fund, caller.clock);
     await startMembership(tx, fund, caller.userId, invite.role);
     await tx

@@ -1,9 +1,9 @@
-import { FREE_PLAN, type GrantedRole } from '@fundbook/shared';
+import { FREE_PLAN, msg, type GrantedRole } from '@fundbook/shared';
 import { isPremium, loadUser } from '../../ledger/users';
 import { recordEvent } from '../../ledger/events';
 import type { Clock } from '../../common/clock';
 import type { Writer } from '../../common/database/database';
-import type { MembershipRow } from '../../common/database/tables';
+import type { FundRow, MembershipRow, UserRow } from '../../common/database/tables';
 import { Refusal } from '../../common/errors';
 import { findMembership, updateFund, type LockedFund } from '../../ledger/fund-access';
 
@@ -21,14 +21,19 @@ export async function updateMembership(
     .execute();
 }
 
-/** The limit follows the owner's plan. The owner is offered an upgrade; anyone else reads that it is full. */
+/** The limit follows the owner's plan. */
+export const hasRoomForMember = ({ memberCount }: FundRow, owner: UserRow, clock: Clock): boolean =>
+  memberCount < FREE_PLAN.members || isPremium(owner, clock);
+
+/** The owner is offered an upgrade; anyone else reads that the fund is full. */
 export async function requireRoomForMember(tx: Writer, fund: LockedFund, clock: Clock): Promise<void> {
-  if (fund.memberCount < FREE_PLAN.members || isPremium(await loadUser(tx, fund.ownerId), clock)) return;
+  if (hasRoomForMember(fund, await loadUser(tx, fund.ownerId), clock)) return;
+  const most = FREE_PLAN.members;
   throw fund.actorId === fund.ownerId
-    ? new Refusal('plan_limit', `The free plan has room for ${FREE_PLAN.members} members in a fund.`)
+    ? new Refusal('plan_limit', msg('The free plan has room for {most} members in a fund.', { most }))
     : new Refusal(
         'fund_full',
-        `This fund is full: its owner's plan has room for ${FREE_PLAN.members} members.`,
+        msg('This fund is full: its owner’s plan has room for {most} members.', { most }),
       );
 }
 
@@ -53,13 +58,14 @@ export async function startMembership(
 export async function endMembership(tx: Writer, fund: LockedFund, userId: string): Promise<boolean> {
   const membership = await findMembership(tx, fund.id, userId);
   if (!membership || membership.leftAt) return false;
-  const isRemoval = userId !== fund.actorId;
-  await updateMembership(tx, fund.id, userId, {
-    leftAt: fund.now,
-    ...(isRemoval && { removedAtRevision: fund.revision + 1 }),
+  const type = userId === fund.actorId ? 'member_left' : 'member_removed';
+  const leftAtRevision = await recordEvent(tx, fund, {
+    type,
+    userId,
+    role: membership.role,
+    previousRole: null,
   });
+  await updateMembership(tx, fund.id, userId, { leftAt: fund.now, leftAtRevision });
   await updateFund(tx, fund, { memberCount: fund.memberCount - 1 });
-  const type = isRemoval ? 'member_removed' : 'member_left';
-  await recordEvent(tx, fund, { type, userId, role: membership.role, previousRole: null });
   return true;
 }

@@ -1,14 +1,8 @@
 import { inviteRoutes, memberRoutes } from '@fundbook/shared';
 import { routesTagged, type Api } from '../../common/http/api';
 import { createInvite, joinFund, listInvites, previewInvite, revokeInvite } from './invites';
-import {
-  addMember,
-  changeRole,
-  listCandidates,
-  listMembers,
-  removeMember,
-  transferOwnership,
-} from './service';
+import { addMember, changeRole, listCandidates, listMembers, removeMember } from './service';
+import { previewTransfer, transferOwnership } from './transfer';
 
 export function serveMembers(api: Api): void {
   const on = routesTagged(api, 'Members');
@@ -19,6 +13,7 @@ export function serveMembers(api: Api): void {
     changeRole(caller, params.id, params.userId, body.role),
   );
   on(memberRoutes.remove, ({ caller, params }) => removeMember(caller, params.id, params.userId));
+  on(memberRoutes.previewTransfer, ({ caller, params }) => previewTransfer(caller, params.id, params.userId));
   on(memberRoutes.transfer, ({ caller, params, body }) => transferOwnership(caller, params.id, body.userId));
 }
 

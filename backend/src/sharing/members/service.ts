@@ -1,9 +1,9 @@
 import {
   NO_FLOW,
+  msg,
   toAmount,
   type Candidate,
   type Flow,
-  type Fund,
   type GrantedRole,
   type Member,
   type MemberInput,
@@ -17,17 +17,11 @@ import { recordEvent } from '../../ledger/events';
 import type { Reader } from '../../common/database/database';
 import { pastCursor } from '../../common/database/expressions';
 import type { MembershipRow } from '../../common/database/tables';
-import { Refusal, invalidField, notFound } from '../../common/errors';
+import { Refusal, notFound } from '../../common/errors';
 import { cursorText, mapPage, readCursor, toPage } from '../../common/paging';
+import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
-import {
-  requirePermission,
-  findMembership,
-  lockFund,
-  updateFund,
-  loadMemberFund,
-} from '../../ledger/fund-access';
-import { toFund } from '../../books/funds/service';
+import { requirePermission, findMembership, lockFund, loadMemberFund } from '../../ledger/fund-access';
 import { sumsByKey } from '../../ledger/totals/kept-totals';
 import { requireRoomForMember, endMembership, startMembership, updateMembership } from './roster';
 
@@ -44,7 +38,7 @@ function toMember(row: MembershipRow & { displayName: string }, paid: Map<string
   return { ...row, paidIn: toAmount(income), paidOut: toAmount(expense) };
 }
 
-async function loadMember(tx: Reader, fundId: string, userId: string): Promise<Member> {
+export async function loadMember(tx: Reader, fundId: string, userId: string): Promise<Member> {
   const row = await selectMembers(tx, fundId)
     .where('userId', '=', userId)
     .where('leftAt', 'is', null)
@@ -112,21 +106,25 @@ export function listCandidates(
 }
 
 export function addMember(caller: Caller, fundId: string, { userId, role }: MemberInput): Promise<Member> {
-  return caller.db.write(async (tx) => {
+  async function read(tx: Reader) {
+    await loadMemberFund(tx, caller.userId, fundId);
+    return loadMember(tx, fundId, userId);
+  }
+  return createOnce(caller, read, async (tx) => {
     // Checked before anything about the person, who is then locked before the fund as everywhere else.
     requirePermission('invite', await loadMemberFund(tx, caller.userId, fundId));
     await lockUser(tx, userId, () => notFound('person'));
     const fund = await lockFund(tx, caller, fundId);
     requirePermission('invite', fund);
     if ((await findMembership(tx, fundId, userId))?.leftAt === null) {
-      throw new Refusal('taken', 'This person is already a member.');
+      throw new Refusal('taken', msg('This person is already a member.'));
     }
     await selectCandidates(tx, caller.userId, fundId)
       .where('theirs.userId', '=', userId)
       .executeTakeFirstOrThrow(() => notFound('person'));
     await requireRoomForMember(tx, fund, caller.clock);
     await startMembership(tx, fund, userId, role);
-    return loadMember(tx, fundId, userId);
+    return userId;
   });
 }
 
@@ -143,7 +141,7 @@ export function changeRole(
     if (member.role === 'owner') {
       throw new Refusal(
         'transfer_required',
-        'A fund needs an owner. Transfer ownership to change your own role.',
+        msg('A fund needs an owner. Transfer ownership to change your own role.'),
       );
     }
     if (member.role !== role) {
@@ -160,29 +158,13 @@ export function removeMember(caller: Caller, fundId: string, userId: string): Pr
     const fund = await lockFund(tx, caller, fundId);
     requirePermission(userId === caller.userId ? 'leave' : 'removeMember', fund);
     if (userId === fund.ownerId) {
-      const way =
-        fund.memberCount > 1 ? 'Transfer ownership to another member first.' : 'Delete the fund instead.';
-      throw new Refusal('transfer_required', `The owner cannot leave. ${way}`);
+      throw new Refusal(
+        'transfer_required',
+        fund.memberCount > 1
+          ? msg('The owner cannot leave. Transfer ownership to another member first.')
+          : msg('The owner cannot leave. Delete the fund instead.'),
+      );
     }
     if (!(await endMembership(tx, fund, userId))) throw notFound('member');
-  });
-}
-
-export function transferOwnership(caller: Caller, fundId: string, userId: string): Promise<Fund> {
-  return caller.db.write(async (tx) => {
-    const fund = await lockFund(tx, caller, fundId);
-    requirePermission('transfer', fund);
-    if (userId === caller.userId) throw invalidField('userId', 'You already own this fund');
-    const heir = await loadMember(tx, fundId, userId);
-    await updateMembership(tx, fundId, caller.userId, { role: 'editor' });
-    await updateMembership(tx, fundId, userId, { role: 'owner' });
-    await updateFund(tx, fund, { ownerId: userId });
-    await recordEvent(tx, fund, {
-      type: 'ownership_transferred',
-      userId,
-      role: 'owner',
-      previousRole: heir.role,
-    });
-    return toFund({ ...fund, role: 'editor' });
   });
 }

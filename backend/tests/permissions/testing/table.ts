@@ -7,6 +7,7 @@ export const CALLERS = ['owner', 'editor', 'viewer', 'former', 'stranger', 'sign
 
 /** What a cell's word stands for. Any other cell is a status of success. */
 export const REFUSALS = {
+  400: '400 invalid',
   401: '401 unauthenticated',
   403: '403 forbidden',
   arc: '403 fund_archived',
@@ -56,6 +57,7 @@ export const TABLE = [
   ['DELETE /account',                    'own 204 204 204 204 401', 'same', { endsAccounts: true }],
   ['POST /account/password',             '204 204 204 204 204 401', 'same', { body: { currentPassword: PASSWORD, password: PASSWORD } }],
   ['POST /account/recovery-code',        SIGNED_IN,                 'same', { body: { currentPassword: PASSWORD } }],
+  ['POST /account/recovery-code/confirm', '400 400 400 400 400 401', 'same', { body: { recoveryCode: 'WRONG' } }],
   ['GET /dashboard',                     SIGNED_IN,                 'same', { query: 'today=2027-01-06' }],
   ['POST /feeds',                        SIGNED_IN,                 'same', { body: { today: '2027-01-06' } }],
 
@@ -105,6 +107,7 @@ export const TABLE = [
   ['DELETE /funds/:id/members/:userId',  '204 403 204 404 404 401', 'same', { about: 'the viewer' }],
   ['DELETE /funds/:id/members/:userId',  '204 204 403 404 404 401', 'same', { about: 'the editor', userId: (scene) => scene.editor.id }],
   ['DELETE /funds/:id/members/:userId',  'own 403 403 404 404 401', 'same', { about: 'the owner', userId: (scene) => scene.owner.id }],
+  ['GET /funds/:id/members/:userId/transfer', '200 403 403 404 404 401', 'same'],
   ['POST /funds/:id/transfer',           '200 403 403 404 404 401', 'same', { body: (scene) => ({ userId: scene.editor.id }) }],
 
   ['GET /funds/:id/invites',             '200 403 403 404 404 401', 'same'],
@@ -120,6 +123,7 @@ export const TABLE = [
   ['GET /listings/:id',                  '200 404 404 404 404 401', 'same', draft],
   ['PATCH /listings/:id',                '200 403 403 403 403 401', 'same', { body: { area: 'North' } }],
   ['PATCH /listings/:id',                '200 404 404 404 404 401', 'same', { ...draft, body: { area: 'North' } }],
+  ['DELETE /listings/:id',               '204 403 403 403 403 401', 'same'],
   ['POST /listings/:id/promote',         '200 403 403 403 403 401', 'same'],
   ['POST /listings/:id/reports',         '403 204 204 204 204 401', 'same'],
   ['POST /listings/:id/image',           '201 403 403 403 403 401', 'same', { body: upload }],

@@ -92,6 +92,13 @@ export const accountRoutes = {
     keyed: true,
     reply: recoveryCodeSchema,
   },
+  confirmRecoveryCode: {
+    method: 'POST',
+    path: '/account/recovery-code/confirm',
+    summary: 'Say that you have saved your recovery code',
+    body: recoverInput.pick({ recoveryCode: true }),
+    reply: userSchema,
+  },
 } satisfies Routes;
 
 export const billingRoutes = {

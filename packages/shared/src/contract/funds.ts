@@ -25,6 +25,7 @@ export const fundRoutes = {
     summary: 'Edit, archive or unarchive a fund',
     params: idParams,
     body: fundPatch,
+    keyed: true,
     reply: fundSchema,
   },
   remove: {

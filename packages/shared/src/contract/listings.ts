@@ -39,6 +39,13 @@ export const listingRoutes = {
     body: listingPatch,
     reply: listingSchema,
   },
+  remove: {
+    method: 'DELETE',
+    path: '/listings/:id',
+    summary: 'Delete a listing; its conversations stay',
+    params: idParams,
+    reply: NO_JSON,
+  },
   promote: {
     method: 'POST',
     path: '/listings/:id/promote',

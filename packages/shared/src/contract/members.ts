@@ -11,6 +11,7 @@ import {
   memberSchema,
   roleInput,
   transferInput,
+  transferOutlookSchema,
 } from '../schemas/member';
 import { NO_JSON, type Routes } from './route';
 
@@ -55,12 +56,20 @@ export const memberRoutes = {
     params: memberParams,
     reply: NO_JSON,
   },
+  previewTransfer: {
+    method: 'GET',
+    path: '/funds/:id/members/:userId/transfer',
+    summary: "Learn which of a member's plan limits a transfer would meet",
+    params: memberParams,
+    reply: transferOutlookSchema,
+  },
   transfer: {
     method: 'POST',
     path: '/funds/:id/transfer',
-    summary: 'Transfer ownership',
+    summary: 'Transfer ownership, and revoke the open invites',
     params: idParams,
     body: transferInput,
+    keyed: true,
     reply: fundSchema,
   },
 } satisfies Routes;

@@ -1,5 +1,7 @@
 import * as z from 'zod';
-import { currencyField, exactTextField, instantSchema, textField } from './fields';
+import { inEveryLanguage, searchable } from '../folding';
+import { msg } from '../language';
+import { currencyField, exactTextField, idField, instantSchema, textField } from './fields';
 
 export const userSchema = z.object({
   id: z.string(),
@@ -9,6 +11,8 @@ export const userSchema = z.object({
   defaultCurrency: z.string(),
   plan: z.enum(['free', 'premium']),
   premiumUntil: instantSchema.nullable(),
+  /** False while the newest code has not been confirmed as saved. */
+  recoveryCodeConfirmed: z.boolean().default(true),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -32,8 +36,25 @@ export const recoverInput = z.object({
 export const passwordChangeInput = z.object({ currentPassword: knownPassword, password: newPassword });
 export const passwordCheckInput = z.object({ currentPassword: knownPassword, willConfirm });
 /** A browser sends no token here: its cookie holds it. */
-export const refreshInput = z.object({ refreshToken: textField(1, 200).optional() }).nullish();
-export const profileInput = z.object({ displayName: textField(2, 40), defaultCurrency: currencyField });
+export const refreshInput = z
+  .object({
+    refreshToken: textField(1, 200).optional(),
+    userId: idField.optional().meta({ description: 'A refusal then says whether this account was deleted.' }),
+  })
+  .nullish();
+
+/** Braille's blank and Hangul's fillers are no spaces to Unicode, yet show as nothing. */
+const VISIBLE = /[^\p{Z}\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+const lettersOf = (name: string) => searchable(name).replace(/\P{L}|[\u115f\u1160]/gu, '');
+
+const readsAsDeleted = (name: string) =>
+  inEveryLanguage(msg('Deleted user')).map(lettersOf).includes(lettersOf(name));
+
+const displayNameField = textField(2, 40)
+  .refine((name) => name === '' || VISIBLE.test(name), { error: msg('Use a name that others can see') })
+  .refine((name) => !readsAsDeleted(name), { error: msg('This name is kept for deleted accounts') });
+
+export const profileInput = z.object({ displayName: displayNameField, defaultCurrency: currencyField });
 export const profilePatch = profileInput.partial();
 
 export type Credentials = z.output<typeof signInInput>;

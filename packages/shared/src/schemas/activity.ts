@@ -7,7 +7,8 @@ export const activitySchema = z.object({
   at: instantSchema,
   actorId: z.string(),
   actorName: z.string(),
-  event: fundEventSchema,
+  /** A newer server may tell of events that this release does not know. */
+  event: fundEventSchema.or(z.object({ type: z.string() })),
   /** The display name of each user whom the event mentions, by id. */
   names: z.record(z.string(), z.string()),
 });

@@ -46,6 +46,7 @@ export const fundEventSchema = z.discriminatedUnion('type', [
     role: roleSchema,
     previousRole: roleSchema.nullable(),
   }),
+  z.object({ type: z.enum(['invite_created', 'invite_revoked']), role: roleSchema }),
   z.object({
     type: z.enum(['category_added', 'category_changed', 'category_deleted']),
     category: categorySnapshot,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { labels, msg } from '../language';
 import { LIMITS } from '../limits';
 import { choiceField, flagField, instantSchema, optionalTextField, pageQuery, textField } from './fields';
 
@@ -12,6 +13,17 @@ export const LISTING_CATEGORIES = [
   'Design',
   'Other',
 ] as const;
+
+export const LISTING_CATEGORY_LABELS = labels<(typeof LISTING_CATEGORIES)[number]>({
+  Repairs: msg('Repairs'),
+  Cleaning: msg('Cleaning'),
+  Accounting: msg('Accounting'),
+  Teaching: msg('Teaching'),
+  Transport: msg('Transport'),
+  Catering: msg('Catering'),
+  Design: msg('Design'),
+  Other: msg('Other'),
+});
 
 const categoryField = choiceField(LISTING_CATEGORIES);
 const statusField = choiceField(['draft', 'published', 'unpublished']);
@@ -29,6 +41,10 @@ export const listingSchema = z.object({
   status: statusField,
   /** `held` by reports until the operator restores it, or `removed` by the operator for good. */
   review: z.enum(['held', 'removed']).nullable(),
+  /** It is held, and its provider has not unpublished it since. */
+  returnsAfterReview: z.boolean(),
+  /** The caller has reported it. Another report of theirs changes nothing. */
+  reported: z.boolean(),
   /** By the server's clock. */
   promoted: z.boolean(),
   promotedUntil: instantSchema.nullable(),
@@ -60,7 +76,7 @@ export type ListingQuery = z.output<typeof listingQuery>;
 export type ListingFilter = Omit<ListingQuery, 'cursor' | 'limit'>;
 
 /** Why a listing cannot be published, for its provider. */
-export const REVIEW_NOTICES = {
-  held: 'This listing was reported, and stays unpublished until it has been reviewed.',
-  removed: 'This listing was removed after a review, and cannot be published again.',
-} as const;
+export const REVIEW_NOTICES = labels({
+  held: msg('This listing was reported, and stays unpublished until it has been reviewed.'),
+  removed: msg('This listing was removed after a review, and cannot be published again.'),
+});

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { msg } from '../language';
 import { bareCode } from '../text';
 import { choiceField, flagField, idField, instantSchema, moneySchema, pageQuery } from './fields';
 import { roleSchema } from './fund';
@@ -28,6 +29,10 @@ export const memberInput = roleInput.extend(transferInput.shape);
 export const memberParams = z.object({ id: idField, userId: idField });
 export type MemberInput = z.output<typeof memberInput>;
 
+/** The limits of a member's plan that owning this fund would put them at, or past. */
+export const transferOutlookSchema = z.object({ pastMemberLimit: z.boolean(), pastFundLimit: z.boolean() });
+export type TransferOutlook = z.infer<typeof transferOutlookSchema>;
+
 /** Someone whom the owner can add, because they share another fund. */
 export const candidateSchema = memberSchema
   .pick({ userId: true, displayName: true })
@@ -49,7 +54,11 @@ export const joinInput = z.object({
   code: z
     .string()
     .transform((typed) => bareCode(codeInLink(typed) ?? typed))
-    .pipe(z.string().regex(WHOLE_CODE, `An invite code has ${INVITE_CODE_LENGTH} letters and digits`)),
+    .pipe(
+      z.string().regex(WHOLE_CODE, {
+        error: msg('An invite code has {length} letters and digits', { length: INVITE_CODE_LENGTH }),
+      }),
+    ),
 });
 
 export const inviteSchema = z.object({
@@ -61,7 +70,10 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-export const invitePreviewSchema = inviteSchema
-  .pick({ fundId: true, role: true, expiresAt: true })
-  .extend({ fundName: z.string(), isMember: z.boolean() });
+export const invitePreviewSchema = inviteSchema.pick({ fundId: true, role: true, expiresAt: true }).extend({
+  fundName: z.string(),
+  isMember: z.boolean(),
+  /** The error that joining would meet now. */
+  obstacle: z.enum(['fund_full', 'fund_archived']).nullable(),
+});
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;

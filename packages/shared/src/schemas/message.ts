@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { msg } from '../language';
 import { LIMITS } from '../limits';
 import { idField, instantSchema, textField } from './fields';
 
@@ -29,7 +30,7 @@ export const messageSchema = z.object({
 });
 export const messageInput = z.object({
   /** Made by the device, so that a message sent again after a lost reply arrives once. */
-  id: z.uuid('Use a UUID').optional(),
+  id: z.uuid({ error: msg('Use a UUID') }).optional(),
   body: textField(1, LIMITS.message),
 });
 export const readMarkInput = z.object({ messageId: idField });
@@ -39,4 +40,6 @@ export type Conversation = z.infer<typeof conversationSchema>;
 export type Message = z.infer<typeof messageSchema>;
 export type MessageInput = z.output<typeof messageInput>;
 
-export const CLOSED_CONVERSATION = 'This person has deleted their account, so messages cannot reach them.';
+export const CLOSED_CONVERSATION = msg(
+  'This person has deleted their account, so messages cannot reach them.',
+);

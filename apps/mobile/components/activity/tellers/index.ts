@@ -1,0 +1,35 @@
+import { fundEventSchema, t, type Activity } from '@fundbook/shared';
+import type { NameOf } from '@/hooks/data/people';
+import { CATEGORY_TELLERS } from './categories';
+import { ENTRY_TELLERS } from './entries';
+import { FUND_TELLERS } from './funds';
+import { MEMBER_TELLERS } from './members';
+import type { EventOf, EventType, Setting, Tellers, Telling } from './telling';
+
+const TELLERS: Tellers<EventType> = {
+  ...ENTRY_TELLERS,
+  ...MEMBER_TELLERS,
+  ...CATEGORY_TELLERS,
+  ...FUND_TELLERS,
+};
+
+const tell = <Type extends EventType>(type: Type, event: EventOf<Type>, setting: Setting) =>
+  TELLERS[type](event, setting);
+
+export function tellActivity(
+  { event, actorId, actorName, names }: Activity,
+  reader: { fundId: string; userId: string; nameOf: NameOf },
+): Telling {
+  const actor = reader.nameOf(actorId, actorName);
+  const known = fundEventSchema.safeParse(event).data;
+  if (!known) {
+    return {
+      icon: 'history',
+      sentence: t('{actor} made a change that this version of the app cannot show', { actor }),
+    };
+  }
+  const nameOf = (userId: string) => reader.nameOf(userId, names[userId]);
+  const whom = (userId: string) =>
+    userId === reader.userId ? t('you|the object of a sentence') : nameOf(userId);
+  return tell(known.type, known, { fundId: reader.fundId, actorId, actor, whom, nameOf });
+}
