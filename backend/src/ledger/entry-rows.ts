@@ -15,6 +15,7 @@ import type { Reader, Writer } from '../common/database/database';
 import type { EntryRow, ReceiptRow } from '../common/database/tables';
 import { notFound } from '../common/errors';
 import { nameOfUser } from './users';
+import { nameOfPerson } from './people';
 
 /** How a folded name stands in an entry's `nameKeys`. No text can hold these two characters. */
 export const nameKeyMark = (dimension: 'beneficiary' | 'product', key: string) =>
@@ -47,7 +48,7 @@ export function selectEntries(tx: Reader) {
     .selectAll('entries')
     .select((entry) => [
       nameOfUser('entries.authorId').as('authorName'),
-      nameOfUser('entries.memberId').as('memberName'),
+      nameOfPerson('entries.fundId', 'entries.memberId').as('memberName'),
       entry
         .selectFrom('categories')
         .select('name')

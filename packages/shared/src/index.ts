@@ -31,6 +31,7 @@ export * from './schemas/listing';
 export * from './schemas/live';
 export * from './schemas/member';
 export * from './schemas/message';
+export * from './schemas/person';
 export * from './schemas/receipt';
 export * from './schemas/report';
 export * from './schemas/total';

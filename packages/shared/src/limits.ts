@@ -10,6 +10,8 @@ export const LIMITS = {
   label: 60,
   lineItems: 200,
   categories: 500,
+  people: 2000,
+  duesPlans: 50,
   receipts: 5,
   pageSize: 50,
   largestPage: 200,

@@ -1,5 +1,7 @@
 import { caseless } from './text';
 import { t } from './language';
+import { nameKeyOf } from './folding';
+import { NO_PERSON, type FundPerson } from './schemas/person';
 
 export const DELETED_USER_NAME = 'Deleted user';
 export const UNNAMED_USER_NAME = 'New member';
@@ -19,7 +21,7 @@ const SPACES_AND_INVISIBLES = /[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]
 function looksOf(name: string): string {
   return caseless(name.normalize('NFKC'))
     .replace(SPACES_AND_INVISIBLES, '')
-    .replace(/(#[\da-f-]+)+$/, '');
+    .replace(/(#[\da-f-]{4,})+$/, '');
 }
 
 /** The fewest leading characters, from four, that tell these ids apart. */
@@ -50,4 +52,28 @@ export function distinctNames(people: { userId: string; displayName: string }[])
       );
   }
   return names;
+}
+
+/** What to call each of a fund's people, by every id that names them. */
+export function namesOfPeople(people: FundPerson[]): Map<string, string> {
+  const names = distinctNames(people.map(({ id, name }) => ({ userId: id, displayName: name })));
+  for (const { id, aliases } of people) for (const alias of aliases) names.set(alias, names.get(id) ?? '');
+  return names.set(NO_PERSON, t('No one in particular'));
+}
+
+const finders = new WeakMap<FundPerson[], Map<string, FundPerson>>();
+
+/** Finds a person by their id, by their user's id, or by that of someone merged into them. */
+export function personFinder(people: FundPerson[]): (id: string) => FundPerson | undefined {
+  const byId =
+    finders.get(people) ??
+    new Map(people.flatMap((person) => [person.id, ...person.aliases].map((id) => [id, person])));
+  finders.set(people, byId);
+  return (id) => byId.get(id);
+}
+
+/** By folded name. Of two namesakes it is the one who is not retired. */
+export function peopleByName(people: FundPerson[]): Map<string, FundPerson> {
+  const retiredFirst = [...people].sort((a, b) => Number(b.retired) - Number(a.retired));
+  return new Map(retiredFirst.map((person) => [nameKeyOf(person.name), person]));
 }

@@ -3,6 +3,7 @@ import {
   isHeldOn,
   isUnfiltered,
   newestFirst,
+  personFinder,
   totalsCodec,
   type Day,
   type Entry,
@@ -59,19 +60,22 @@ function endOfPage({ items, nextCursor }: Page<Entry>): ListEnd {
 }
 
 /** Gives entries the names that the fund's people and categories have now. A deleted category becomes none. */
-export function renamerFor({ members, categories }: FundParts) {
-  const people = new Map(members.map(({ userId, displayName }) => [userId, displayName]));
+export function renamerFor({ members, people, categories }: FundParts) {
+  const personOf = personFinder(people);
+  const authors = new Map(members.map(({ userId, displayName }) => [userId, displayName]));
   const categoryNames = new Map(categories.map(({ id, name }) => [id, name]));
   return <T extends Entry>(entry: T): T => {
     const categoryName = categoryNames.get(entry.categoryId ?? '') ?? null;
     const categoryId = categoryName === null ? null : entry.categoryId;
-    const [authorName = '', memberName = ''] = [people.get(entry.authorId), people.get(entry.memberId)];
+    const authorName = authors.get(entry.authorId) ?? '';
+    const { id: memberId = entry.memberId, name: memberName = '' } = personOf(entry.memberId) ?? {};
     const isCurrent =
       categoryId === entry.categoryId &&
       categoryName === entry.categoryName &&
       authorName === entry.authorName &&
+      memberId === entry.memberId &&
       memberName === entry.memberName;
-    return isCurrent ? entry : { ...entry, categoryId, categoryName, authorName, memberName };
+    return isCurrent ? entry : { ...entry, categoryId, categoryName, authorName, memberId, memberName };
   };
 }
 

@@ -1,6 +1,6 @@
 import {
   REPORT_NONE_LABELS,
-  distinctNames,
+  namesOfPeople,
   reportAfter,
   type FundParts,
   type Report,
@@ -13,7 +13,7 @@ import { stepsAfter, type FundView } from './overlay';
 
 const NAMES: Partial<Record<ReportGroup, (parts: FundParts) => Map<string, string>>> = {
   category: ({ categories }) => new Map(categories.map(({ id, name }) => [id, name])),
-  member: ({ members }) => distinctNames(members),
+  member: ({ people }) => namesOfPeople(people),
 };
 
 /** The server's report brought up to date. Without one, the device adds it up itself if it holds all of the range. */

@@ -32,6 +32,7 @@ import {
 } from '../../ledger/fund-access';
 import { requireReleased } from '../../ledger/hold';
 import { deleteFunds, eraseFundsJob } from './erasing';
+import { addPersonForUser } from '../../ledger/people';
 
 export function toFund(fund: MemberFund): Fund {
   return { ...fund, currencyFixed: fund.currencyFixed === 1, balance: toAmount(fund.balance) };
@@ -109,6 +110,7 @@ export function createFund(caller: Caller, input: FundInput): Promise<Fund> {
       })
       .execute();
     await tx.insertInto('memberships').values({ fundId: id, userId, role: 'owner', joinedAt: now }).execute();
+    await addPersonForUser(tx, id, userId);
     await seedCategories(tx, caller, id);
     const fund = await lockFund(tx, caller, id);
     await recordEvent(tx, fund, { type: 'fund_created', fund: describe(fund), previous: null });

@@ -8,6 +8,7 @@ import { addReviewsAndUnread } from './migrations/0004-reviews-and-unread';
 import { prepareForWriter } from './migrations/0005-writer';
 import { addHolds } from './migrations/0006-holds';
 import { closeOldInvites } from './migrations/0007-old-invites';
+import { addPeople } from './migrations/0008-people';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -18,6 +19,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0005-writer': prepareForWriter,
   '0006-holds': addHolds,
   '0007-old-invites': closeOldInvites,
+  '0008-people': addPeople,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

@@ -91,6 +91,18 @@ export interface MembershipRow {
   leftAtRevision: number | null;
 }
 
+/** Everyone who is or was a member has a row under their user's id. Rows stay, so that events keep their names. */
+export interface PersonRow {
+  fundId: string;
+  id: string;
+  /** What the fund calls them, or null to go by their account's name. */
+  name: string | null;
+  userId: string | null;
+  status: 'active' | 'retired' | 'merged' | 'deleted';
+  /** The person whom this id now names, who is never merged themselves. */
+  mergedInto: string | null;
+}
+
 export interface InviteRow {
   code: string;
   fundId: string;
@@ -244,6 +256,7 @@ export interface Tables {
   requestKeys: RequestKeyRow;
   funds: FundRow;
   memberships: MembershipRow;
+  people: PersonRow;
   invites: InviteRow;
   categories: CategoryRow;
   entries: EntryRow;

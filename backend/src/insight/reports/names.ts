@@ -1,5 +1,5 @@
-import { distinctNames, inLanguage, type Language } from '@fundbook/shared';
-import { nameOfUser } from '../../ledger/users';
+import { inLanguage, namesOfPeople, type Language } from '@fundbook/shared';
+import { readPeople } from '../../ledger/people';
 import type { Reader } from '../../common/database/database';
 
 export async function categoryNames(tx: Reader, fundId: string): Promise<Map<string, string>> {
@@ -12,16 +12,11 @@ export async function categoryNames(tx: Reader, fundId: string): Promise<Map<str
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
-/** Everyone who belongs to the fund or once did. */
 export async function memberNames(
   tx: Reader,
   fundId: string,
   language?: Language,
 ): Promise<Map<string, string>> {
-  const people = await tx
-    .selectFrom('memberships')
-    .select(['userId', nameOfUser('memberships.userId').as('displayName')])
-    .where('fundId', '=', fundId)
-    .execute();
-  return inLanguage(language, () => distinctNames(people));
+  const people = await readPeople(tx, fundId);
+  return inLanguage(language, () => namesOfPeople(people));
 }

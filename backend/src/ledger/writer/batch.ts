@@ -7,6 +7,7 @@ import { eventsByKey } from '../events';
 import { lockFundRows } from '../fund-access';
 import { nameOfUser } from '../users';
 import type { WriteRequest } from './changes';
+import { peopleNamedBy, type NamedPerson } from '../people';
 
 export interface BatchEntry {
   row: EntryRow;
@@ -33,6 +34,8 @@ export class Batch {
     readonly keyedEvents: Map<string, EventRow>,
     /** By fund and user. */
     readonly members: Map<string, MembershipRow & { name: string }>,
+    /** By fund and any id that names them. */
+    readonly people: Map<string, NamedPerson>,
     readonly categories: Map<string, CategoryRow>,
   ) {}
 
@@ -88,11 +91,9 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
     ...rows,
     ...changes.map((change) => (change.type === 'entry_added' ? change.input : change.edits)),
   ];
-  const userIds = [
-    ...actorIds,
-    ...rows.map((row) => row.authorId),
-    ...contents.map((content) => content?.memberId),
-  ];
+  const userIds = [...actorIds, ...rows.map((row) => row.authorId)];
+  const personIds = [...userIds, ...contents.map((content) => content?.memberId)];
+  const people = await peopleNamedBy(tx, fundIds, personIds);
   const members = await readByEach(userIds, (ids) =>
     tx
       .selectFrom('memberships')
@@ -112,6 +113,7 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
     mapBy(entries, ({ row }) => row.id),
     mapBy(events, ({ actorId, idempotencyKey }) => pairKey(actorId, idempotencyKey)),
     mapBy(members, ({ fundId, userId }) => pairKey(fundId, userId)),
+    mapBy(people, ({ fundId, askedId }) => pairKey(fundId, askedId)),
     mapBy(categories, ({ id }) => id),
   );
 }

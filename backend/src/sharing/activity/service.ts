@@ -1,9 +1,9 @@
 import {
   ENTRY_EVENT_TYPES,
   entryEventSchema,
+  peopleIn,
   type Activity,
   type EntryHistory,
-  type FundEvent,
   type Page,
   type PageQuery,
 } from '@fundbook/shared';
@@ -13,6 +13,7 @@ import { cursorNumber, mapPage, readCursor, toPage } from '../../common/paging';
 import type { Caller } from '../../common/services';
 import { fundIdOf, loadMemberFund } from '../../ledger/fund-access';
 import { readEvent } from '../../ledger/events';
+import { selectPeople } from '../../ledger/people';
 
 function selectEvents(tx: Reader, { cursor, limit }: PageQuery) {
   const before = readCursor(cursor, cursorNumber);
@@ -23,15 +24,6 @@ function selectEvents(tx: Reader, { cursor, limit }: PageQuery) {
     .orderBy('revision', 'desc')
     .limit(limit + 1);
   return before === undefined ? events : events.where('revision', '<', before);
-}
-
-function usersIn(event: FundEvent): string[] {
-  if ('userId' in event) return [event.userId];
-  if (!('snapshot' in event)) return [];
-  return [
-    event.snapshot.memberId,
-    ...('previous' in event && event.previous ? [event.previous.memberId] : []),
-  ];
 }
 
 export function listActivity(
@@ -49,15 +41,14 @@ export function listActivity(
       toPage(rows, query.limit, (last) => last.revision),
       (row) => ({ ...row, event: readEvent(row) }),
     );
-    const people = await tx
-      .selectFrom('users')
-      .select(['id', nameOfUser('users.id').as('name')])
+    const people = await selectPeople(tx)
+      .where('fundId', '=', fundId)
       // The caller keeps the list from being empty, which PostgreSQL refuses.
-      .where('id', 'in', [userId, ...page.items.flatMap(({ event }) => usersIn(event))])
+      .where('id', 'in', [userId, ...page.items.flatMap(({ event }) => peopleIn(event))])
       .execute();
     const names = new Map(people.map(({ id, name }) => [id, name]));
     return mapPage(page, ({ revision, event, at, actorId, actorName }) => {
-      const mentioned = Object.fromEntries(usersIn(event).map((id) => [id, names.get(id) ?? '']));
+      const mentioned = Object.fromEntries(peopleIn(event).map((id) => [id, names.get(id) ?? '']));
       return { id: `${fundId}:${revision}`, at, actorId, actorName, event, names: mentioned };
     });
   });

@@ -2,6 +2,7 @@ import { fundChangesSchema, fundPartsSchema, type FundParts } from '@fundbook/sh
 import { categoriesOf } from '../../books/categories/service';
 import type { Reader } from '../../common/database/database';
 import { selectMembers } from '../../sharing/members/service';
+import { readPeople } from '../../ledger/people';
 
 interface PartSource<T> {
   /** The types of the events that change it. */
@@ -14,6 +15,7 @@ const SOURCES: { [Name in keyof FundParts]: PartSource<FundParts[Name]> } = {
     changedBy: /^(member|role|ownership)_/,
     read: (tx, fundId) => selectMembers(tx, fundId).orderBy('joinedAt').orderBy('userId').execute(),
   },
+  people: { changedBy: /^(member|people|person)_/, read: readPeople },
   categories: {
     changedBy: /^category_/,
     read: (tx, fundId) => categoriesOf(tx, fundId).orderBy('position').execute(),

@@ -4,6 +4,7 @@ import { entrySnapshotSchema } from './entry';
 import { idField, instantSchema } from './fields';
 import { fundSchema, roleSchema } from './fund';
 import { receiptSchema } from './receipt';
+import { personEventSchema } from './person';
 
 const categorySnapshot = categorySchema.pick({ name: true, kind: true });
 const fundSnapshot = fundSchema.pick({
@@ -27,6 +28,7 @@ export const entryEventSchema = z.object({
 /** What a fund's log stores. People appear by id alone, so a deleted account leaves no name in it. */
 export const fundEventSchema = z.discriminatedUnion('type', [
   entryEventSchema,
+  personEventSchema,
   z.object({
     type: z.enum(['receipt_added', 'receipt_removed']),
     entryId: z.string(),
@@ -63,6 +65,16 @@ export type EntryEvent = z.infer<typeof entryEventSchema>;
 
 export const isEntryEvent = (event: FundEvent): event is EntryEvent =>
   ENTRY_EVENT_TYPES.some((type) => type === event.type);
+
+/** The ids of the users and people whom an event mentions. */
+export function peopleIn(event: FundEvent): string[] {
+  if ('userId' in event) return [event.userId];
+  if ('personIds' in event) return event.personIds;
+  if (!('snapshot' in event)) return [];
+  const versions =
+    'previous' in event && event.previous ? [event.snapshot, event.previous] : [event.snapshot];
+  return versions.map(({ memberId }) => memberId);
+}
 
 export const entryHistorySchema = entryEventSchema.extend({
   id: z.string(),

@@ -5,11 +5,13 @@ import { dayField, idField, moneySchema, wholeNumberField } from './fields';
 import { fundSchema } from './fund';
 import { memberSchema } from './member';
 import { totalSchema } from './total';
+import { fundPersonSchema } from './person';
 
 /** What a device holds of a fund beside its entries and totals. No entry changes these. */
 export const fundPartsSchema = z.object({
   /** Former ones too. */
   members: z.array(memberSchema.omit({ paidIn: true, paidOut: true })),
+  people: z.array(fundPersonSchema),
   categories: z.array(categorySchema.omit({ entryCount: true })),
 });
 

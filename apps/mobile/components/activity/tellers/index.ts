@@ -5,10 +5,12 @@ import { ENTRY_TELLERS } from './entries';
 import { FUND_TELLERS } from './funds';
 import { MEMBER_TELLERS } from './members';
 import type { EventOf, EventType, Setting, Tellers, Telling } from './telling';
+import { PEOPLE_TELLERS } from './people';
 
 const TELLERS: Tellers<EventType> = {
   ...ENTRY_TELLERS,
   ...MEMBER_TELLERS,
+  ...PEOPLE_TELLERS,
   ...CATEGORY_TELLERS,
   ...FUND_TELLERS,
 };
