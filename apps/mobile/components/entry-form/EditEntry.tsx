@@ -34,7 +34,7 @@ export function EditEntry({ entry, read }: { entry: ShownEntry; read: EntryRead 
         <EntryForm
           {...{ fund, lostBecause, existingReceipts }}
           start={formValuesOf(seen, fund, seen.version)}
-          save={(saved) => save(fund, saved)}
+          save={(saved) => save(fund, saved).then(() => seen.id)}
         />
       )}
     </FundGate>

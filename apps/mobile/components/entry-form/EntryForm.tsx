@@ -21,7 +21,7 @@ interface EntryFormProps {
   lostBecause: string | undefined;
   /** A new entry can go to another fund. */
   onFundChange?(fundId: string): void;
-  save(entry: SavedEntry): Promise<unknown>;
+  save(entry: SavedEntry): Promise<string>;
 }
 
 export function EntryForm({

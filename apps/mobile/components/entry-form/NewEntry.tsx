@@ -22,8 +22,9 @@ export function NewEntry({ fundId: firstFundId, prefill }: { fundId: string; pre
           start={formValuesOf(editedContent(blank, prefill, user.id), fund)}
           onFundChange={setFundId}
           save={async ({ content, receipts }) => {
-            await sync.outbox.addEntry(fund, author, content, receipts);
+            const { id } = await sync.outbox.addEntry(fund, author, content, receipts);
             lastFund.remember(fund.id);
+            return id;
           }}
         />
       )}

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { PhotoPickerNote } from '@/components/receipts/PhotoPickerNote';
 import { ReceiptThumbnail } from '@/components/receipts/ReceiptThumbnail';
-import { Column, Icon, Inline, SectionLabel, Tap } from '@/components/ui';
+import { Badge, Banner, Column, Icon, Inline, SectionLabel, Tap } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { ReceiptSource } from '@/hooks/data/receipts';
 import { usePhotoPicker } from '@/hooks/screen/photos';
@@ -59,11 +59,13 @@ export function ReceiptsField({
 }) {
   const styles = useStyles();
   const [count, most] = [shown.length, LIMITS.receipts];
+  // Someone else may have added receipts while these were waiting.
+  const extra = Math.max(0, count - most);
   return (
     <>
       {count > 0 && (
         <Column gap="tiles">
-          <SectionLabel>{t('Receipts · {count} of {most}', { count, most })}</SectionLabel>
+          <SectionLabel>{t('Receipts · {count} of {most}', { count: count - extra, most })}</SectionLabel>
           <Inline wrap gap="gutter" style={{ rowGap: SPACE.gutter }}>
             {shown.map((source, index) => {
               const number = index + 1;
@@ -83,10 +85,20 @@ export function ReceiptsField({
                       <Icon name="close" size={12} tone="onFill" />
                     </View>
                   </Tap>
+                  {number > most && <Badge tone="error" label={t('No room')} />}
                 </ReceiptThumbnail>
               );
             })}
           </Inline>
+          {extra > 0 && (
+            <Banner
+              tone="warning"
+              message={t(
+                '{extra, plural, one {# receipt does not fit, and is not sent} other {# receipts do not fit, and are not sent}} until you make room.',
+                { extra },
+              )}
+            />
+          )}
         </Column>
       )}
       <PhotoPickerNote picker={picker} />

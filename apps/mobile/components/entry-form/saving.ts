@@ -5,6 +5,7 @@ import { absorbSecondTap } from '@/context/tap-shield';
 import { toast } from '@/context/toasts';
 import { useFundCategories } from '@/hooks/data/categories';
 import type { DraftGuard } from '@/hooks/data/drafts';
+import { sayRefused } from '@/hooks/data/pending';
 import { useSubmit } from '@/hooks/screen/actions';
 import { moneyText } from '@/lib/i18n/format';
 import type { NamedContent } from '@/lib/sync/writes';
@@ -18,12 +19,13 @@ export type SavedEntry = EntryFormResult & { content: NamedContent };
 interface SavingOptions extends EntryFieldProps {
   isNew: boolean;
   draft: DraftGuard;
-  save(entry: SavedEntry): Promise<unknown>;
+  /** Answers the entry's id. */
+  save(entry: SavedEntry): Promise<string>;
 }
 
 /** Saves the entry and confirms it, since the list may not show it. Then it closes the form or starts the next. */
 export function useSaving({ form, fund, isNew, draft, save }: SavingOptions) {
-  const { user } = useAccount();
+  const { user, sync } = useAccount();
   const categories = useFundCategories(fund.id).data ?? [];
   const payers = usePayers({ form, fund });
   const goBackFrom = useWayBack(isNew);
@@ -50,7 +52,7 @@ export function useSaving({ form, fund, isNew, draft, save }: SavingOptions) {
     if (!payer && payers.length > 0)
       return form.setError('memberId', { message: t('Choose whose payment this is') });
     const memberName = payer?.displayName ?? user.displayName ?? '';
-    await save({ ...result, content: { ...content, categoryName, memberName } });
+    const entryId = await save({ ...result, content: { ...content, categoryName, memberName } });
 
     const amount = moneyText(signedHundredths(content), fund.currency, { signed: true });
     toast(
@@ -58,6 +60,9 @@ export function useSaving({ form, fund, isNew, draft, save }: SavingOptions) {
         ? t('Saved {amount}', { amount })
         : t('Saved {amount} for {name}', { amount, name: memberName }),
     );
+    void sync.outbox
+      .outcomeFor(entryId)
+      .then((outcome) => outcome === 'stuck' && sayRefused(t('Your change was not saved.')));
     absorbSecondTap();
     if (andAnother) return startNext(content);
     isClosing.current = true;

@@ -1,18 +1,38 @@
 import { t, type Entry } from '@fundbook/shared';
-import { Badge, Button, Card, Inline, SectionLabel } from '@/components/ui';
+import { Badge, Button, Card, Inline, SectionLabel, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useAccount } from '@/context/account';
-import { isStuck, isUnsent, type PendingChange } from '@/lib/sync/pending-change';
+import { useSettling } from '@/hooks/data/pending';
+import { failureText } from '@/lib/sync/failure-text';
+import type { PendingChange } from '@/lib/sync/pending-change';
 import { ReceiptThumbnail } from './ReceiptThumbnail';
 
-function QueuedStatus({ change }: { change: PendingChange }) {
-  const { outbox } = useAccount().sync;
-  if (!isStuck(change))
-    return isUnsent(change) ? <Badge tone="warning" label={t('Pending')} /> : <Badge label={t('Uploaded')} />;
+function QueuedBadge({ status }: Pick<PendingChange, 'status'>) {
+  switch (status.state) {
+    case 'waiting':
+      return <Badge tone="warning" label={t('Pending')} />;
+    case 'parked':
+      return <Badge tone="warning" label={t('Not sent')} />;
+    case 'failed':
+      return <Badge tone="error" label={status.cause === 'entry_full' ? t('No room') : t('Failed')} />;
+    case 'applied':
+      return <Badge label={t('Uploaded')} />;
+  }
+}
+
+function QueuedStatus({ change, number }: { change: PendingChange; number: number }) {
+  const { retry, discard } = useSettling(change);
   return (
     <>
-      <Badge tone="error" label={t('Failed')} />
-      <Button kind="link" label={t('Retry')} onPress={() => outbox.retry(change)} />
+      <QueuedBadge status={change.status} />
+      {retry && <Button kind="link" label={t('Retry')} onPress={retry} />}
+      {change.status.state !== 'applied' && (
+        <Button
+          kind="dangerLink"
+          label={t('Remove')}
+          aria-label={t('Remove receipt {number}', { number })}
+          onPress={discard.run}
+        />
+      )}
     </>
   );
 }
@@ -23,7 +43,7 @@ export function ReceiptGallery({ entry, queued }: { entry: Entry; queued: Pendin
   return (
     <Card>
       <SectionLabel>{t('Receipts')}</SectionLabel>
-      <Inline wrap style={{ rowGap: SPACE.tiles }}>
+      <Inline wrap align="flex-start" style={{ rowGap: SPACE.tiles }}>
         {receipts.map(({ id }, index) => (
           <ReceiptThumbnail
             key={id}
@@ -41,10 +61,15 @@ export function ReceiptGallery({ entry, queued }: { entry: Entry; queued: Pendin
             source={{ place: 'queue', id: change.id }}
             label={t('Receipt {number}', { number: receipts.length + index + 1 })}
           >
-            <QueuedStatus change={change} />
+            <QueuedStatus change={change} number={receipts.length + index + 1} />
           </ReceiptThumbnail>
         ))}
       </Inline>
+      {[...new Set(queued.flatMap((change) => failureText(change) ?? []))].map((text) => (
+        <Text key={text} tone="error">
+          {text}
+        </Text>
+      ))}
     </Card>
   );
 }

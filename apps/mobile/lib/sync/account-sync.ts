@@ -9,8 +9,9 @@ import { createFundViews } from './fund-views';
 import { LiveConnection } from './live-connection';
 import { Outbox } from './outbox';
 import { markOutdatedChanges } from './outcomes';
-import { isUnsent } from './pending-change';
+import { isStuck, isUnsent } from './pending-change';
 import { ACCOUNT_KEY, CONVERSATIONS_KEY, fundKey } from './queries';
+import { reviewPhotos } from './queued-photos';
 import { Refresher } from './refresher';
 import { ReplicaStorage } from './replica-storage';
 import { Replicas } from './replicas';
@@ -113,11 +114,15 @@ export async function startAccountSync({ userId, origin, connection, device, onF
       // A form may have been opened before someone else's change to its entry arrived.
       const fundId = changes.length > before.length && changes.at(-1)?.fund.id;
       if (fundId) markOutdatedChanges(store, replicas.of(fundId)?.entries ?? []);
+      // A conflict can end by itself, which frees what it held back.
+      if (changes.filter(isStuck).length < before.filter(isStuck).length) sender.wake();
     }),
+    views.subscribe(() => reviewPhotos(store, views.all) && sender.wake()),
     feed.status.subscribe(({ isReading, error }) => {
       if (!isReading && !error) void reader.fill(() => storage.fundWithRoom());
     }),
   ];
+  reviewPhotos(store, views.all);
   void feed.read();
   live.wake();
   sender.wake();

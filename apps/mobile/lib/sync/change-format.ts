@@ -8,7 +8,15 @@ const queuedEntrySchema = entrySchema.extend({ date: dayField });
 
 const statusSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('waiting') }),
-  z.object({ state: z.literal('failed'), reason: z.string() }),
+  z.object({
+    state: z.literal('failed'),
+    /** The server's words. */
+    reason: z.string(),
+    /** What the device found out itself, which it words when it is shown. */
+    cause: z.enum(['fund_lost', 'image_lost', 'entry_deleted', 'entry_full']).optional(),
+  }),
+  /** A photo of an entry that the user has deleted. It is kept until sign-out, in case they restore it. */
+  z.object({ state: z.literal('parked') }),
   z.object({ state: z.literal('conflict'), serverEntry: queuedEntrySchema }),
   /** The server has it. It is kept until the stored replica is at least this new. */
   z.object({ state: z.literal('applied'), revision: z.int() }),

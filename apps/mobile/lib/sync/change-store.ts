@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Device, TabChannel } from '@/lib/platform/device';
 import { readChange, writeChange } from './change-format';
-import { isUnsent, type PendingChange } from './pending-change';
+import { isPhoto, type PendingChange } from './pending-change';
 
 interface Update {
   put?: PendingChange[];
@@ -26,6 +26,10 @@ export class ChangeStore {
 
   get all(): PendingChange[] {
     return this.state.getState();
+  }
+
+  nextOrder(): number {
+    return Math.max(Date.now(), (this.all.at(-1)?.order ?? 0) + 1);
   }
 
   async load(): Promise<void> {
@@ -63,13 +67,19 @@ export class ChangeStore {
     this.share({ put: changes });
   }
 
+  /** Stores changes in place of those with the same ids. */
+  async rewrite(changes: PendingChange[]): Promise<void> {
+    if (changes.length > 0) await this.write(changes);
+    this.share({ put: changes });
+  }
+
   /** If this cannot be stored, the change is at worst sent again after a restart, which is harmless. */
   async update(
     id: string,
-    progress: Partial<Pick<PendingChange, 'status' | 'attempts' | 'inDoubt'>>,
+    progress: Partial<Pick<PendingChange, 'status' | 'attempts' | 'inDoubt' | 'order'>>,
   ): Promise<void> {
     const current = this.all.find((change) => change.id === id);
-    if (!current || !isUnsent(current)) return;
+    if (!current || current.status.state === 'applied') return;
     const next = { ...current, ...progress };
     this.share({ put: [next] });
     await this.write([next]).catch(() => {});
@@ -78,6 +88,12 @@ export class ChangeStore {
   async remove(changes: PendingChange[]): Promise<void> {
     await this.erase(changes);
     this.share({ removed: changes.map(({ id }) => id) });
+  }
+
+  /** Removes changes that the sender could pick up at any moment, so they leave the queue before they leave storage. */
+  async withdraw(changes: PendingChange[]): Promise<void> {
+    this.share({ removed: changes.map(({ id }) => id) });
+    await this.erase(changes);
   }
 
   /** Forgets applied changes. Other tabs are not told: each needs them until its own figures are new enough. */
@@ -99,8 +115,7 @@ export class ChangeStore {
   private async erase(changes: PendingChange[]): Promise<void> {
     if (changes.length === 0) return;
     await this.device.storage.multiRemove(changes.map(({ id }) => this.prefix + id));
-    const images = changes.filter(({ table, op }) => table === 'receipts' && op === 'insert');
-    await Promise.allSettled(images.map(({ id }) => this.device.images.discard(id)));
+    await Promise.allSettled(changes.filter(isPhoto).map(({ id }) => this.device.images.discard(id)));
   }
 
   private share(update: Update): void {

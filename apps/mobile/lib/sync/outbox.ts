@@ -3,7 +3,9 @@ import { QUEUE_FORMAT } from './change-format';
 import type { ChangeStore } from './change-store';
 import type { Device } from '@/lib/platform/device';
 import type { FeedReader } from './feed-reader';
+import { outcomeWithin, type Outcome } from './outcomes';
 import {
+  isPhoto,
   isStuck,
   unsentChangesTo,
   withDependents,
@@ -11,8 +13,16 @@ import {
   type PendingChange,
   type Write,
 } from './pending-change';
+import type { Replica } from './replica';
 import type { Sender } from './sender';
-import { amendments, insertion, reapplied, type Author, type NamedContent } from './writes';
+import {
+  amendments,
+  contentForFund,
+  insertion,
+  reapplication,
+  type Author,
+  type NamedContent,
+} from './writes';
 
 export interface ReceiptEdits {
   /** URIs of resized images. */
@@ -22,6 +32,8 @@ export interface ReceiptEdits {
 
 const NO_RECEIPT_EDITS: ReceiptEdits = { added: [], removedIds: [] };
 const WAITING = { status: { state: 'waiting' }, attempts: 0 } as const;
+/** About as long as someone waits to hear how a tap went. */
+const OUTCOME_MS = 1500;
 
 /** The only way that the app writes an entry. Each method resolves once the change is safe on the device. */
 export class Outbox {
@@ -71,12 +83,26 @@ export class Outbox {
     await this.editEntry(fund, seen, seen);
   }
 
-  async retry(change: PendingChange): Promise<void> {
-    await this.store.update(change.id, WAITING);
+  outcomeFor(entryId: string): Promise<Outcome> {
+    return outcomeWithin(OUTCOME_MS, this.store, entryId);
+  }
+
+  async retry(...changes: PendingChange[]): Promise<void> {
+    await Promise.all(changes.map(({ id }) => this.store.update(id, WAITING)));
     this.sender.wake();
   }
 
+  /** Whether the server has a stuck change after all. If it may, it is asked. */
+  async isOnServer({ id }: PendingChange): Promise<'yes' | 'no' | 'unknown'> {
+    const current = () => this.store.all.find((change) => change.id === id);
+    const isKnown = !current()?.inDoubt || (await this.askServer());
+    if ((current()?.status.state ?? 'applied') === 'applied') return 'yes';
+    return isKnown ? 'no' : 'unknown';
+  }
+
   async discard(change: PendingChange): Promise<void> {
+    const receipts = { added: [], removedIds: [change.id] };
+    if (isPhoto(change)) return this.enqueue(change.fund, [], { entry: change.payload.entry, receipts });
     await this.store.remove(withDependents(change, this.store.all));
     this.sender.wake();
   }
@@ -87,9 +113,28 @@ export class Outbox {
     const [first] = chain;
     const mine = chain.at(-1)?.payload.entry;
     if (first?.status.state !== 'conflict' || !first.payload.before || !mine) return;
-    const { serverEntry } = first.status;
-    const goal = mine.deleted ? 'deleted' : reapplied(serverEntry, first.payload.before, mine);
-    await this.replace(first.fund, chain, amendments(serverEntry, goal));
+    await this.replace(
+      first.fund,
+      chain,
+      reapplication(first.status.serverEntry, first.payload.before, mine),
+    );
+  }
+
+  /** Sends a new entry that failed, with its photos, to another fund. It keeps its id, so it cannot be in both. */
+  async redirect(entryId: string, { fund, parts }: Replica): Promise<void> {
+    const chain = unsentChangesTo(entryId, this.store.all);
+    const [first] = chain;
+    const mine = chain.at(-1)?.payload.entry;
+    if (first?.status.state !== 'failed' || first.op !== 'insert' || !mine) return;
+    const author = { id: mine.authorId, name: mine.authorName };
+    const write = insertion({ id: entryId, fundId: fund.id }, author, contentForFund(mine, parts.categories));
+    const photo = { table: 'receipts', op: 'insert', payload: { entry: write.payload.entry } } as const;
+    await this.store.rewrite(
+      withDependents(first, this.store.all)
+        .filter(isPhoto)
+        .map(({ id, order }) => ({ ...this.toChange(fund, photo, order), id })),
+    );
+    await this.replace(fund, chain, [write]);
   }
 
   /** Sends an entry whose change failed again, with corrected content. `seen` is the user's failed copy. */
@@ -99,10 +144,7 @@ export class Outbox {
     content: NamedContent,
     receipts = NO_RECEIPT_EDITS,
   ): Promise<void> {
-    const serverAnswers = await this.feed.read().then(
-      () => true,
-      () => false,
-    );
+    const serverAnswers = await this.askServer();
     const chain = unsentChangesTo(seen.id, this.store.all);
     const [first] = chain;
     if (first?.status.state !== 'failed' || (first.inDoubt && !serverAnswers)) {
@@ -115,6 +157,14 @@ export class Outbox {
     const ids = { id: seen.id, fundId: fund.id };
     await this.replace(fund, chain, before ? amendments(before, content) : [insertion(ids, author, content)]);
     await this.enqueue(fund, [], { entry: seen, receipts });
+  }
+
+  /** Reads the feed, which tells of every change in doubt. Answers whether it could. */
+  private askServer(): Promise<boolean> {
+    return this.feed.read().then(
+      () => true,
+      () => false,
+    );
   }
 
   /** The new changes take the old ones' place in line, and are stored before those go. */
@@ -130,12 +180,12 @@ export class Outbox {
     writes: Write[],
     attached?: { entry: Entry; receipts: ReceiptEdits },
   ): Promise<void> {
-    let order = Math.max(Date.now(), (this.store.all.at(-1)?.order ?? 0) + 1);
+    let order = this.store.nextOrder();
     const changes = writes.map((write) => this.toChange(fund, write, order++));
     const images = new Map<string, string>();
     if (attached) {
       const { entry, receipts } = attached;
-      for (const receiptId of receipts.removedIds) {
+      for (const receiptId of await this.withdrawPhotos(receipts.removedIds)) {
         changes.push(
           this.toChange(fund, { table: 'receipts', op: 'delete', payload: { entry, receiptId } }, order++),
         );
@@ -148,6 +198,13 @@ export class Outbox {
     }
     await this.save(changes, images);
     this.sender.wake();
+  }
+
+  /** Drops those of these receipts that are still queued. Answers those that the server has, or may have. */
+  private async withdrawPhotos(ids: string[]): Promise<string[]> {
+    const queued = this.store.all.filter(({ id, status }) => status.state !== 'applied' && ids.includes(id));
+    if (queued.length > 0) await this.store.withdraw(queued);
+    return ids.filter((id) => !queued.some((photo) => photo.id === id && !photo.inDoubt));
   }
 
   private async save(changes: PendingChange[], images = new Map<string, string>()): Promise<void> {

@@ -8,9 +8,14 @@ export type FundLabel = PendingChange['fund'];
 export type EntryChange = Extract<PendingChange, { table: 'entries' }>;
 
 export const isEntryChange = (change: PendingChange): change is EntryChange => change.table === 'entries';
-export const isUnsent = (change: PendingChange) => change.status.state !== 'applied';
+export const isPhoto = ({ table, op }: PendingChange) => table === 'receipts' && op === 'insert';
+export const isUnsent = ({ status }: PendingChange) =>
+  status.state !== 'applied' && status.state !== 'parked';
 export const isStuck = ({ status }: PendingChange) =>
   status.state === 'failed' || status.state === 'conflict';
+/** A photo that its entry cannot take goes by itself once it can. */
+export const isWorthRetrying = ({ status }: PendingChange) =>
+  status.state === 'failed' && status.cause !== 'entry_deleted' && status.cause !== 'entry_full';
 
 /**
  * The changes that count: applied, or on their way. A stuck change to an entry does not, and it holds back
@@ -37,6 +42,7 @@ export function withDependents(change: PendingChange, changes: PendingChange[]):
   if (!isEntryChange(change)) return [change];
   const { id } = change.payload.entry;
   return changes.filter(
-    (other) => other.payload.entry.id === id && other.order >= change.order && isUnsent(other),
+    (other) =>
+      other.payload.entry.id === id && other.order >= change.order && other.status.state !== 'applied',
   );
 }

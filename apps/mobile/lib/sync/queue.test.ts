@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { serverForTests } from '../../../../backend/src/testing/server';
 import { cannedError, eventually, simulatedDevice } from '@/testing/simulated-device';
+import { failureText } from './failure-text';
 
 const server = serverForTests();
 const photo = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'red' } })
@@ -203,7 +204,7 @@ describe('refusals', () => {
     await owner.ok('DELETE', `/funds/${fund.id}/members/${editor.id}`);
     device.goOnline();
     await eventually(() =>
-      expect(device.unsent()[0].status.reason).toBe('You are no longer a member of Home.'),
+      expect(failureText(device.unsent()[0])).toBe('You are no longer a member of Home.'),
     );
     await eventually(() =>
       expect(device.stored.get(`fundbook.cache.${editor.id}`) ?? fund.id).not.toContain(fund.id),

@@ -1,5 +1,5 @@
 import { RequestFailure, hasCode, type FundbookApi } from '@fundbook/api-client';
-import { entrySchema, t } from '@fundbook/shared';
+import { entrySchema } from '@fundbook/shared';
 import type { Device } from '@/lib/platform/device';
 import type { ChangeStore } from './change-store';
 import { deliver } from './delivery';
@@ -106,12 +106,10 @@ export class Sender {
       return { ms: backoffMs(attempts), isBinding: true };
     }
     const isFundLost = hasCode(error, 'not_found') && hasReadFeed && !this.replicas.of(change.fund.id);
-    const reason = isFundLost
-      ? t('You are no longer a member of {name}.', { name: change.fund.name })
-      : (failure?.message ?? t('The image could not be read from this device.'));
+    const cause = isFundLost ? 'fund_lost' : failure ? undefined : 'image_lost';
     await this.store.update(change.id, {
       attempts,
-      status: { state: 'failed', reason },
+      status: { state: 'failed', reason: failure?.message ?? '', cause },
       inDoubt: !(failure?.isRefusal && hasReadFeed),
     });
     return undefined;

@@ -2,7 +2,10 @@ import {
   contentOf,
   editedContent,
   editsBetween,
+  nameKeyOf,
+  newContent,
   numberedLines,
+  type Category,
   type Entry,
   type EntryContent,
   type Line,
@@ -87,5 +90,22 @@ export function reapplied(server: Entry, seen: Entry, mine: Entry): NamedContent
     ...editedContent(server, edits, server.authorId),
     categoryName: ('categoryId' in edits ? mine : server).categoryName,
     memberName: ('memberId' in edits ? mine : server).memberName,
+  };
+}
+
+/** The writes that settle a conflict in the user's favour. */
+export function reapplication(server: Entry, seen: Entry, mine: Entry): Write[] {
+  return amendments(server, mine.deleted ? 'deleted' : reapplied(server, seen, mine));
+}
+
+/** An entry as its author's own payment in another fund, which has other people and categories. */
+export function contentForFund(entry: Entry, categories: Pick<Category, 'id' | 'name'>[]): NamedContent {
+  const { kind, amount, date, beneficiary, invoiceNo, note, lineItems } = entry;
+  const category = categories.find(({ name }) => nameKeyOf(name) === nameKeyOf(entry.categoryName ?? ''));
+  const kept = { kind, amount, date, beneficiary, invoiceNo, note, lineItems, categoryId: category?.id };
+  return {
+    ...newContent(kept, entry.authorId),
+    categoryName: category?.name ?? null,
+    memberName: entry.authorName,
   };
 }

@@ -101,6 +101,16 @@ describe('the rules', () => {
     expect(await files()).toEqual(before);
   });
 
+  test("an upload's key names the receipt for its sender alone", async () => {
+    const key = randomUUID();
+    const { id } = (await upload(small, { 'idempotency-key': key })).body;
+    const heir = await owner.admit(fund, await server.signUp('Bilal'));
+    await owner.ok('POST', `/funds/${fund.id}/transfer`, { userId: heir.id });
+    expect((await heir.delete(`/receipts/${key}`)).status).toBe(404);
+    expect((await owner.delete(`/receipts/${key}`)).status).toBe(204);
+    expect((await owner.get(`/receipts/${id}`)).status).toBe(404);
+  });
+
   test('only a current member gets a receipt, and never by a token in the address', async () => {
     const path = `/receipts/${(await upload(small)).body.id}`;
     const member = await owner.admit(fund, await server.signUp('Bilal'), 'viewer');

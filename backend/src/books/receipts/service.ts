@@ -93,17 +93,25 @@ export async function loadReceiptImage(caller: Caller, id: string): Promise<Buff
   return loadImage(caller, receipt.storageKey);
 }
 
+/** A device whose upload got no answer knows the receipt only by the key that it sent. */
+async function receiptIdFor(tx: Reader, userId: string, idOrKey: string): Promise<string> {
+  const [row] = await eventsByKey(tx, [userId], [idOrKey]);
+  const event = row && readEvent(row);
+  return event?.type === 'receipt_added' ? event.receipt.id : idOrKey;
+}
+
 export async function removeReceipt(caller: Caller, id: string, key?: string): Promise<void> {
   const imageKeys = await caller.db.write(async (tx) => {
-    const fundId = await fundIdOf(tx, 'receipts', id);
+    const receiptId = await receiptIdFor(tx, caller.userId, id);
+    const fundId = await fundIdOf(tx, 'receipts', receiptId);
     const fund = fundId ? await lockFund(tx, caller, fundId, 'receipt') : undefined;
-    const row = await findReceipt(tx, id);
-    if (await findRepeated(tx, caller.userId, key, 'receipt_removed', id)) return [];
+    const row = await findReceipt(tx, receiptId);
+    if (await findRepeated(tx, caller.userId, key, 'receipt_removed', receiptId)) return [];
     if (!fund || !row) throw notFound('receipt');
 
     const entry = await loadEntry(tx, row.entryId);
     requirePermission(entryChangeBy(caller.userId, entry), fund);
-    await tx.deleteFrom('receipts').where('id', '=', id).execute();
+    await tx.deleteFrom('receipts').where('id', '=', row.id).execute();
     const receipt = toReceipt(row);
     await recordEvent(
       tx,

@@ -24,7 +24,7 @@ export const receiptRoutes = {
   remove: {
     method: 'DELETE',
     path: '/receipts/:id',
-    summary: 'Remove a receipt',
+    summary: 'Remove a receipt, by its id or by the Idempotency-Key of your upload',
     params: idParams,
     keyed: true,
     reply: NO_JSON,
