@@ -12,6 +12,7 @@ export function scriptedNetwork(server, roll) {
   const hub = new LiveHub(server.services);
   const authenticate = createAuthenticator(server.services);
   const inTransit = [];
+  const sockets = [];
   const network = { isFaulty: false, adapter, tick };
   const goesWrong = (percent) => network.isFaulty && roll(100) < percent;
 
@@ -43,7 +44,9 @@ export function scriptedNetwork(server, roll) {
 
   class ScriptedSocket {
     unread = [];
+    deliveries = [];
     constructor() {
+      sockets.push(this);
       inTransit.push(() => (goesWrong(50) ? this.onclose?.({ code: 1006 }) : this.onopen?.()));
     }
     send(hello) {
@@ -59,7 +62,7 @@ export function scriptedNetwork(server, roll) {
     }
     receive(message) {
       this.unread.push(JSON.stringify(message));
-      inTransit.push(() =>
+      this.deliveries.push(() =>
         goesWrong(10) ? this.onclose?.({ code: 1006 }) : this.onmessage?.({ data: this.unread.shift() }),
       );
     }
@@ -74,6 +77,8 @@ export function scriptedNetwork(server, roll) {
     else vi.advanceTimersByTime(roll(1500));
     // The hub works a turn after the commit.
     for (let turn = 0; turn < 3; turn++) await nextTurn();
+    // It tells members in the order of their random ids.
+    for (const { deliveries } of sockets) inTransit.push(...deliveries.splice(0));
   }
 
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'], now: Date.now() - 24 * 3_600_000 });
