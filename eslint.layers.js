@@ -12,7 +12,7 @@ const LAYERS = {
   'backend/src/sharing': 'activity members',
   'backend/src/books': 'funds receipts entries categories',
   'backend/src/sync': 'live feed',
-  'apps/mobile': 'app components hooks context lib constants',
+  'apps/mobile': 'app rarer-screens components hooks context lib constants',
   'apps/mobile/components':
     'shell settings auth language dashboard funds entries entry-form activity members reports ledger sync fund-gate entry-facts receipts charts ui',
   'apps/mobile/hooks': 'data screen',

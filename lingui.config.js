@@ -10,7 +10,7 @@ export default defineConfig({
       path: `<rootDir>/${CATALOGUE_FOLDER}/{locale}`,
       include: [
         `<rootDir>/${APP_SETTINGS}`,
-        '<rootDir>/apps/mobile/{app,components,constants,context,hooks,lib}/**',
+        '<rootDir>/apps/mobile/{app,components,constants,context,hooks,lib,rarer-screens}/**',
         '<rootDir>/{backend,packages/*}/src/**',
       ],
       exclude: ['**/*.test.*', '**/testing/**', '**/language/translate.ts'],

@@ -6,10 +6,12 @@ import {
   field,
   group,
   heading,
+  openPage,
   radio,
   record,
   rows,
   shown,
+  tab,
 } from './support/screens';
 
 let owner, fund;
@@ -106,12 +108,12 @@ test('an entry is edited, duplicated, deleted, undone and restored, and its hist
 
   await rows(page).click();
   await button(page, 'Delete').click();
-  await button(page, 'Deleted').click();
+  await openPage(page, 'Deleted entries');
   await rows(page).click();
   await button(page, 'Restore').click();
   await button(page, 'Duplicate').click();
   await button(page, 'Save').click();
-  await button(page, 'Back').click();
+  await tab(page, 'Entries').click();
   await expect(balance(page)).toContainText('−$250.00');
   await expect.poll(onServer).toMatchObject([{ version: 1, beneficiary: 'Water board' }, { version: 6 }]);
 });
@@ -126,6 +128,7 @@ test('filters and search narrow the ledger and add up what is left', async ({ op
   await expect(heading(page, 'April 2026')).toBeVisible();
   await expectAccessible(page);
 
+  await button(page, 'Filter').click();
   await button(page, 'Category').click();
   await radio(page, 'Food').click();
   await expect(group(page, 'Filtered totals')).toContainText(/2 entries match.*−\$12\.00/);
@@ -217,20 +220,20 @@ test('on a German device 3.000 is three thousand, and editing keeps a quantity o
 
 test('a fund is renamed, archived, unarchived and deleted', async ({ open }) => {
   const page = await open(owner, `/fund/${fund.id}`);
-  await button(page, 'Edit fund').click();
+  await openPage(page, 'Edit fund');
   await field(page, 'Name').fill('Flat');
   await button(page, 'Save').click();
-  await button(page, 'Edit fund').click();
+  await openPage(page, 'Edit fund');
   await button(page, 'Archive fund').click();
   await button(page, 'Archive').click();
   await expect(balance(page)).toBeVisible();
   await expect(shown(page)).toContainText('This fund is archived');
   await expect(button(page, 'Add entry')).toBeHidden();
 
-  await button(page, 'Edit fund').click();
+  await openPage(page, 'Edit fund');
   await button(page, 'Unarchive fund').click();
   await expect(button(page, 'Add entry')).toBeVisible();
-  await button(page, 'Edit fund').click();
+  await openPage(page, 'Edit fund');
   await button(page, 'Delete fund').click();
   await expect(button(page, 'Delete for good')).toBeDisabled();
   await field(page, 'Type “Flat” to confirm').fill('flat');
@@ -273,10 +276,10 @@ test('a change of theme reaches the screens that were covered', async ({ open })
   await shown(page).getByTestId('fund-card').click();
   await button(page, 'Search').click();
   await button(page, 'Close search').click();
-  await button(page, 'Activity').click();
+  await openPage(page, 'Activity');
   await page.emulateMedia({ colorScheme: 'light' });
+  await tab(page, 'Entries').click();
+  await expect(balance(page).getByText('$0.00')).toHaveCSS('color', 'rgb(17, 24, 39)');
   await button(page, 'Back').click();
-  await expect(balance(page)).toHaveCSS('background-color', 'rgb(255, 255, 255)');
-  await button(page, 'Back').click();
-  await expect(shown(page).getByTestId('fund-card')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await expect(group(page, 'Total balance · USD')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
 });

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-import { balance, button, expectAccessible, group, radio, record, shown } from './support/screens';
+import { balance, button, expectAccessible, radio, record, rows, shown, tab } from './support/screens';
 
 let owner, fund;
 test.beforeEach(async ({ signUp }) => {
@@ -43,7 +43,7 @@ test('acceptance 9: a report by category has four rows that add up to the balanc
 
   const page = await open(owner, `/fund/${fund.id}`);
   await expect(balance(page)).toContainText('$340.25');
-  await shown(page).getByRole('button', { name: 'Reports' }).click();
+  await tab(page, 'Reports').click();
   await expect(lines(page)).toHaveCount(4);
   for (const line of [
     'Sales: income $500.00, expense $0.00, net $500.00',
@@ -51,7 +51,7 @@ test('acceptance 9: a report by category has four rows that add up to the balanc
     'Utilities: income $0.00, expense $30.00, net −$30.00',
     'Uncategorised: income $0.00, expense $9.25, net −$9.25',
   ])
-    await expect(group(page, line)).toBeVisible();
+    await expect(button(page, line)).toBeVisible();
   await expect(total(page)).toHaveText('Total+$500.00−$159.75+$340.25');
   await expect(page.getByRole('img', { name: /^Sales: income \$500/ }).locator('canvas')).toBeVisible();
   await expectAccessible(page);
@@ -62,7 +62,7 @@ test('the tab reports any fund, by any grouping and dates, and follows changes',
   await owner.addEntry(shop, { date: '2020-04-30', beneficiary: 'Ali', amount: '7' });
   await owner.addEntry(shop, { date: '2020-05-01', amount: '3' });
   const page = await open(owner);
-  await page.getByRole('tab', { name: 'Reports' }).click();
+  await tab(page, 'Reports').click();
   await choose(page, 'Fund', 'Home');
   await expect(shown(page).getByText('No entries in this period')).toBeVisible();
   await expectAccessible(page);
@@ -84,9 +84,9 @@ test('the tab reports any fund, by any grouping and dates, and follows changes',
   await owner.addEntry(shop, { date: '2020-04-01', amount: '1' });
   await expect(total(page)).toContainText('−€8.00');
 
-  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await tab(page, 'Dashboard').click();
   await owner.addEntry(shop, { date: '2020-04-02', amount: '1' });
-  await page.getByRole('tab', { name: 'Reports' }).click();
+  await tab(page, 'Reports').click();
   await expect(total(page)).toContainText('−€9.00');
   await page.getByRole('button', { name: /^Dates: / }).click();
   await radio(page, 'This month').click();
@@ -125,22 +125,25 @@ test('the report and its entries download as CSV', async ({ open }) => {
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('Cannot reach the server');
 });
 
-test('a report says that it does not count unsent changes', async ({ open }) => {
+test('a report counts unsent changes', async ({ open }) => {
   await owner.addEntry(fund);
-  const page = await open(owner, `/fund/${fund.id}`);
-  const openReports = () => shown(page).getByRole('button', { name: 'Reports' }).click();
-  await openReports();
+  const page = await open(owner, `/fund/${fund.id}/reports`);
   await expect(shown(page).locator('canvas')).toBeVisible();
-  await button(page, 'Back').click();
+  await tab(page, 'Entries').click();
   await page.context().setOffline(true);
   await record(page, { Amount: '5' });
-  await openReports();
-  const note = shown(page).getByText('This report does not count 1 unsent change on this device.');
-  await expect(note).toBeVisible();
-  await expect(total(page)).toContainText('−$10.00');
-  await page.context().setOffline(false);
+  await tab(page, 'Reports').click();
   await expect(total(page)).toContainText('−$15.00');
-  await expect(note).toBeHidden();
+  await total(page).click();
+  await expect(rows(page)).toHaveCount(2);
+});
+
+test('the tab stays on its fund when that is archived', async ({ open }) => {
+  await owner.createFund({ name: 'Shop' });
+  const page = await open(owner, '/reports');
+  await button(page, 'Fund: Home').click();
+  await owner.ok('PATCH', `/funds/${fund.id}`, { status: 'archived' });
+  await expect(page.getByRole('radio', { name: /Home.*Archived/ })).toBeChecked();
 });
 
 test('large amounts fit a small phone, and only the rows in view are drawn', async ({ open }) => {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { spawnServer } from '../backend/src/testing/process';
 import { PHONE_CONTEXT, browserOptions } from './support/browser';
-import { button, field, shown } from './support/screens';
+import { button, field, shown, tab } from './support/screens';
 
 const SCALE = 1.5;
 const GAP = 24;
@@ -32,7 +32,7 @@ await field(page, 'Note').blur();
 await shoot();
 await button(page, 'Save').click();
 await page.emulateMedia({ colorScheme: 'dark' });
-await button(page, 'Members').click();
+await tab(page, 'Members').click();
 await shoot();
 await browser.close();
 await demo.stop();

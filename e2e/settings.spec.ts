@@ -1,12 +1,21 @@
 import { PASSWORD, httpClient } from '../backend/src/testing/client';
 import { expect, test } from './support/fixtures';
-import { balance, button, expectAccessible, field, group, heading, record, shown } from './support/screens';
+import {
+  balance,
+  button,
+  expectAccessible,
+  field,
+  group,
+  heading,
+  record,
+  shown,
+  tab,
+} from './support/screens';
 
 let user;
 test.beforeEach(async ({ signUp }) => void (user = await signUp()));
 
 const row = (page, title) => shown(page).getByRole('button', { name: title });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const storedText = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function signIn(page, { identifier }) {
@@ -24,7 +33,7 @@ async function openWithUnsentEntry(open, fund) {
   );
   await record(page, { Amount: '77.70', Beneficiary: 'Locksmith' });
   await button(page, 'Back').click();
-  await openTab(page, 'Settings');
+  await button(page, 'Settings').click();
   return page;
 }
 
@@ -106,7 +115,8 @@ test('sign out, then another account signs in: nothing of the first is shown or 
   await expect(balance(page)).toContainText('−$1.00');
   await expect.poll(onServer).toMatchObject([{ authorId: other.id, amount: '1.00' }]);
   await button(page, 'Back').click();
-  for (const tab of ['Reports', 'Settings']) await openTab(page, tab);
+  await tab(page, 'Reports').click();
+  await button(page, 'Settings').click();
   await expect(row(page, 'Profile')).toContainText('Bilal');
   await expect(page.locator('body')).not.toContainText(/Private savings|Locksmith|77\.70|Unsent changes/);
   expect(await storedText(page)).not.toMatch(new RegExp(`Private savings|${user.identifier}`));

@@ -14,6 +14,7 @@ import {
   record,
   rows,
   shown,
+  tab,
 } from './support/screens';
 import { cedarCourt, memberRows, sheet, toast } from './support/sharing';
 
@@ -27,7 +28,7 @@ test("acceptance 4: a second account joins by an editor's code, and the owner se
   signUp,
 }) => {
   const ownerPage = await open(owner, `/fund/${fund.id}`, WITH_CLIPBOARD);
-  await button(ownerPage, 'Members').click();
+  await tab(ownerPage, 'Members').click();
   await button(ownerPage, 'New invite').click();
   await radio(ownerPage, 'Editor').click();
   await expectAccessible(ownerPage);

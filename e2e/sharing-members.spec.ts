@@ -9,6 +9,7 @@ import {
   radio,
   rows,
   shown,
+  tab,
 } from './support/screens';
 import { cedarCourt, memberRows, sheet, toast } from './support/sharing';
 
@@ -34,7 +35,7 @@ test('acceptance 5: a viewer has no add button, and a direct write is a 403', as
   });
   expect(write.status).toBe(403);
 
-  await button(page, 'Members').click();
+  await tab(page, 'Members').click();
   await expect(memberRows(page)).toHaveText([/You.*Viewer/, /Amina.*Owner/]);
   await expect(shown(page)).not.toContainText(/invite/i);
   await memberRows(page).last().click();
@@ -70,7 +71,7 @@ test("a treasurer records a member's dues, which count as that member's", async 
   await rows(page).click();
   await expect(shown(page)).toContainText(/Member\s*Bilal.*Recorded by\s*You/);
   await button(page, 'Back').click();
-  await button(page, 'Members').click();
+  await tab(page, 'Members').click();
   await expect(memberRows(page)).toHaveText([/You.*No payments/, /Bilal.*\+\$350\.00/]);
 });
 
@@ -121,7 +122,7 @@ test('namesakes are told apart in Members and in the ledger', async ({ open }) =
   const page = await open(owner, `/fund/${fund.id}`);
   const tags = sams.map(({ id }) => `Sam #${id.slice(0, 4).toUpperCase()}`);
   await expect(rows(page)).toContainText(tags.toReversed());
-  await button(page, 'Members').click();
+  await tab(page, 'Members').click();
   await expect(memberRows(page)).toContainText(['You', ...tags]);
 });
 
@@ -151,7 +152,7 @@ test("another member's entry moves the balance and not the reader's place", asyn
   for (let number = 1; number <= 40; number++) await owner.addEntry(fund, { beneficiary: `Shop ${number}.` });
   const page = await open(owner, `/fund/${fund.id}`);
   await rows(page).first().hover();
-  await page.mouse.wheel(0, 1200);
+  await page.mouse.wheel(0, 800);
   const row = rows(page).filter({ hasText: 'Shop 20.' });
   await expect(row).toBeInViewport();
   const { y } = await row.boundingBox();

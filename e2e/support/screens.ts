@@ -7,9 +7,16 @@ export const field = (scope, name) => scope.getByRole('textbox', { name, exact: 
 export const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
 export const group = (scope, name) => scope.getByRole('group', { name, exact: true });
 export const heading = (scope, name) => scope.getByRole('heading', { name, exact: true });
+export const tab = (scope, name) => scope.getByRole('tab', { name, exact: true });
 export const shown = (page) => page.getByRole('main');
 export const rows = (page) => shown(page).getByTestId('entry-row');
 export const balance = (page) => group(page, 'Balance');
+
+/** Opens one of the pages under a fund's More tab. */
+export async function openPage(page, name) {
+  await tab(page, 'More').click();
+  await button(page, name).click();
+}
 
 /** From Fund detail or the Dashboard, through the Entry form, to Fund detail. */
 export async function record(page, { kind = 'Expense', ...fields }) {

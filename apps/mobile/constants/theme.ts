@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 const light = {
   page: '#f9fafb',
@@ -52,6 +52,8 @@ export const SPACE = { hair: 2, tight: 4, tiles: 8, cards: 12, gutter: 16, wide:
 export const RADIUS = { badge: 4, base: 8, hero: 12, sheet: 16, round: 999 } as const;
 /** The least that a thumb can hit. */
 export const TARGET = 44;
+/** A row of a table or of the sidebar, which in a browser is hit with a pointer. */
+export const DENSE_ROW = Platform.OS === 'web' ? 36 : TARGET;
 export const WIDTHS = {
   /** From here a window has the sidebar. */
   wide: 900,

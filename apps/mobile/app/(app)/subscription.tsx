@@ -1,1 +1,3 @@
-export { Subscription as default } from '@/components/subscription/Subscription';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.Subscription);

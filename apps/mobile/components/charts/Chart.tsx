@@ -1,3 +1,4 @@
+import { isRightToLeft } from '@fundbook/shared';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { Component, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
@@ -35,8 +36,10 @@ export function Chart({ height, summary, shapesFor, onTouch }: ChartProps) {
   const { data: skia, errorUpdateCount } = useQuery(SKIA);
   const [width, setWidth] = useState(0);
   const size = { width, height };
-  const report = ({ nativeEvent }: GestureResponderEvent) =>
-    void onTouch?.(Math.min(Math.max(nativeEvent.locationX / width, 0), 0.999));
+  function report({ nativeEvent }: GestureResponderEvent) {
+    const fromLeft = nativeEvent.locationX / width;
+    onTouch?.(Math.min(Math.max(isRightToLeft() ? 1 - fromLeft : fromLeft, 0), 0.999));
+  }
 
   const inWords = <Text tone="secondary">{summary}</Text>;
   if (!skia && errorUpdateCount > 0) return inWords;
@@ -53,7 +56,10 @@ export function Chart({ height, summary, shapesFor, onTouch }: ChartProps) {
         onResponderGrant={report}
         onResponderMove={report}
       >
-        <View pointerEvents="none" style={{ position: 'absolute' }}>
+        <View
+          pointerEvents="none"
+          style={{ position: 'absolute', transform: [{ scaleX: isRightToLeft() ? -1 : 1 }] }}
+        >
           {skia && width > 0 && <skia.default size={size} shapes={shapesFor(size)} />}
         </View>
       </View>

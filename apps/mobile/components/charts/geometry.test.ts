@@ -1,21 +1,43 @@
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { lineChartShapes } from './geometry';
+import { axisTicks, lineChartShapes } from './geometry';
 
-/** The height of the zero line, then of each point, on a chart whose drawn part runs from 8 to 108. */
+/** The height of the zero line, then of each point, on a chart whose drawn part runs from 8 to 128. */
 function heights(values) {
-  const [zeroLine, , line] = lineChartShapes(
-    { series: [{ values, color: 'green' }], chosen: 0, ruleColor: 'grey' },
-    { width: 300, height: 116 },
+  const shapes = lineChartShapes(
+    {
+      series: [{ values, color: 'green' }],
+      ticks: axisTicks(values),
+      chosen: 0,
+      rules: { strong: 'grey', faint: 'silver' },
+    },
+    { width: 300, height: 136 },
   );
-  return [zeroLine.points[0].y, line.points.map(({ y }) => y)];
+  const heightsIn = (color) =>
+    shapes.find((shape) => shape.color === color).points.map(({ y }) => Math.round(y));
+  return [heightsIn('grey')[0], heightsIn('green')];
 }
 
 test.each([
-  ['all zeros', [0n, 0n, 0n], [108, [108, 108, 108]]],
-  ['one month', [0n, 0n, 5n], [108, [108, 108, 8]]],
-  ['both signs', [-100n, 0n, 300n], [83, [108, 83, 8]]],
-  ['only negatives', [-200n, -100n], [8, [108, 58]]],
-  ['huge values', [9n * 10n ** 18n, 45n * 10n ** 17n], [108, [8, 58]]],
+  ['all zeros', [0n, 0n, 0n], [128, [128, 128, 128]]],
+  ['one month', [0n, 0n, 50n], [128, [128, 128, 68]]],
+  ['both signs', [-100n, 0n, 200n], [88, [128, 88, 8]]],
+  ['only negatives', [-200n, -100n], [8, [128, 68]]],
+  ['huge values', [10n ** 19n, 5n * 10n ** 18n], [128, [8, 68]]],
 ])('%s fit the chart, with zero in its place', (_name, values, expected) => {
   expect(heights(values)).toEqual(expected);
+});
+
+test('an axis has a few round ticks, and holds zero and every value', () => {
+  expect(axisTicks([495_000n])).toEqual([0n, 200_000n, 400_000n, 600_000n]);
+  const amounts = fc.array(fc.bigInt({ min: -(10n ** 20n), max: 10n ** 20n }));
+  fc.assert(
+    fc.property(amounts, (values) => {
+      const ticks = axisTicks(values);
+      expect(ticks).toContain(0n);
+      expect(ticks.length).toBeLessThanOrEqual(4);
+      expect(values.filter((value) => value < ticks[0] || value > ticks.at(-1))).toEqual([]);
+    }),
+    { seed: 1 },
+  );
 });

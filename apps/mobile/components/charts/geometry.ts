@@ -1,3 +1,5 @@
+import type { Hundredths } from '@fundbook/shared';
+
 export interface Point {
   x: number;
   y: number;
@@ -15,38 +17,68 @@ export interface Size {
   height: number;
 }
 
-/** Room for a dot at the very top or bottom. */
+/** Room for a dot or a label at the very top or bottom. */
 const MARGIN = 8;
+const MOST_STEPS = 3n;
 
-/** Maps values to heights so that they all fit, and zero does too. With only zeros, zero is the floor. */
-function verticalScale(values: bigint[], height: number): (value: bigint) => number {
-  const numbers = values.map(Number);
-  const [least, most] = [Math.min(0, ...numbers), Math.max(0, ...numbers)];
-  return (value) => height - MARGIN - ((Number(value) - least) / (most - least || 1)) * (height - 2 * MARGIN);
+/** Round values for an axis that holds these and zero, lowest first. */
+export function axisTicks(values: Hundredths[]): Hundredths[] {
+  const least = values.reduce((low, value) => (value < low ? value : low), 0n);
+  const most = values.reduce((high, value) => (value > high ? value : high), 0n);
+  if (least === most) return [0n];
+  for (let power = 100n; ; power *= 10n) {
+    for (const step of [power, 2n * power, 5n * power]) {
+      const [below, above] = [(step - 1n - least) / step, (step - 1n + most) / step];
+      if (below + above <= MOST_STEPS)
+        return Array.from(
+          { length: Number(below + above) + 1 },
+          (_, index) => (BigInt(index) - below) * step,
+        );
+    }
+  }
+}
+
+/** Where a value lies on an axis, from 0 at its lowest tick to 1 at its highest. */
+export function along(ticks: Hundredths[], value: Hundredths): number {
+  const [least = 0n, most = 0n] = [ticks[0], ticks.at(-1)];
+  return Number(value - least) / (Number(most - least) || 1);
+}
+
+export const heightOf = (ticks: Hundredths[], value: Hundredths, height: number) =>
+  height - MARGIN - along(ticks, value) * (height - 2 * MARGIN);
+
+export const rule = (from: Point, to: Point, color: string): Shape => ({
+  type: 'line',
+  points: [from, to],
+  width: 1,
+  color,
+});
+
+export interface RuleColors {
+  /** For zero. */
+  strong: string;
+  faint: string;
 }
 
 interface LineChart {
-  series: { values: bigint[]; color: string }[];
+  series: { values: Hundredths[]; color: string }[];
+  ticks: Hundredths[];
   chosen: number;
-  ruleColor: string;
+  rules: RuleColors;
 }
 
 /** Each point stands in the middle of an equal column, above its label. */
-export function lineChartShapes({ series, chosen, ruleColor }: LineChart, { width, height }: Size): Shape[] {
-  const yOf = verticalScale(
-    series.flatMap(({ values }) => values),
-    height,
-  );
+export function lineChartShapes(
+  { series, ticks, chosen, rules }: LineChart,
+  { width, height }: Size,
+): Shape[] {
+  const yOf = (value: Hundredths) => heightOf(ticks, value, height);
   const xOf = (index: number) => ((index + 0.5) * width) / (series[0]?.values.length ?? 1);
-  const rule = (from: Point, to: Point): Shape => ({
-    type: 'line',
-    points: [from, to],
-    width: 1,
-    color: ruleColor,
-  });
   return [
-    rule({ x: 0, y: yOf(0n) }, { x: width, y: yOf(0n) }),
-    rule({ x: xOf(chosen), y: 0 }, { x: xOf(chosen), y: height }),
+    ...ticks.map((tick) =>
+      rule({ x: 0, y: yOf(tick) }, { x: width, y: yOf(tick) }, tick ? rules.faint : rules.strong),
+    ),
+    rule({ x: xOf(chosen), y: 0 }, { x: xOf(chosen), y: height }, rules.strong),
     ...series.flatMap(({ values, color }): Shape[] => {
       const points = values.map((value, index) => ({ x: xOf(index), y: yOf(value) }));
       const dots = points.map((at, index): Shape => ({

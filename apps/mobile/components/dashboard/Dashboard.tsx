@@ -1,130 +1,88 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
-import { EntryRow } from '@/components/ledger/EntryRow';
+import { t } from '@fundbook/shared';
+import { useState, type ComponentType } from 'react';
+import { StaleNotice } from '@/components/fund-gate/StaleNotice';
 import { SyncStrip } from '@/components/sync/SyncStrip';
-import { AddButton, Button, Card, Chips, Empty, Loaded, Screen, SectionLabel } from '@/components/ui';
+import { Button, Column, Empty, Inline, Loaded, Screen } from '@/components/ui';
+import { useShownCurrency } from '@/context/shown-currency';
 import { useDashboard } from '@/hooks/data/funds';
-import { useLastFund, writableFunds } from '@/hooks/data/last-fund';
-import { moneyText } from '@/lib/i18n/format';
-import type { DashboardView, ShownFund } from '@/lib/sync/dashboard-view';
-import { CurrencyOverview } from './CurrencyOverview';
-import { FundCard } from './FundCard';
+import { usePaneWidth } from '@/hooks/screen/layout';
+import type { DashboardView } from '@/lib/sync/dashboard-view';
+import { FigureEntries } from './FigureEntries';
+import { ActiveFunds, ArchivedFunds, joinFund, newFund } from './FundList';
+import { Hero } from './Hero';
+import { LatestEntries } from './LatestEntries';
+import type { FigureFilter, SectionProps } from './section';
 import { SpendingCard } from './SpendingCard';
 import { TrendCard } from './TrendCard';
 
-const newFund = () => router.push('/fund/new');
-const joinFund = () => router.push('/join');
+/** In a phone's order. Where there is room for two columns, each goes to its own. */
+const SECTIONS: { Section: ComponentType<SectionProps>; column: 1 | 2 }[] = [
+  { Section: Hero, column: 1 },
+  { Section: ActiveFunds, column: 1 },
+  { Section: TrendCard, column: 2 },
+  { Section: SpendingCard, column: 2 },
+  { Section: LatestEntries, column: 1 },
+  { Section: ArchivedFunds, column: 1 },
+];
+const TWO_COLUMNS_FROM = 740;
+const GRID = { width: '100%', maxWidth: 1280, alignSelf: 'center' } as const;
 
-function ArchivedFunds({ funds, startsOpen }: { funds: ShownFund[]; startsOpen: boolean }) {
-  const [isOpen, setIsOpen] = useState(startsOpen);
-  if (funds.length === 0) return null;
-  return (
-    <>
-      <Button
-        kind="link"
-        icon={isOpen ? 'angle-up' : 'angle-down'}
-        aria-expanded={isOpen}
-        label={`Archived funds (${funds.length})`}
-        onPress={() => setIsOpen(!isOpen)}
-      />
-      {isOpen && funds.map((fund) => <FundCard key={fund.id} fund={fund} />)}
-    </>
-  );
-}
-
-interface OverviewProps {
-  view: DashboardView;
-  /** The currency that the user tapped, if they have. */
-  chosen: string;
-  onChoose(currency: string): void;
-}
-
-function Overview({ view: { funds, currencies, latest }, chosen, onChoose }: OverviewProps) {
-  const summary = currencies.find(({ currency }) => currency === chosen) ?? currencies[0];
-  const archived = (
-    <ArchivedFunds funds={funds.filter(({ status }) => status === 'archived')} startsOpen={!summary} />
-  );
+function Overview({ view }: { view: DashboardView }) {
+  const summary = useShownCurrency(view.currencies);
+  const [figure, setFigure] = useState<FigureFilter>();
+  const columns = usePaneWidth() < TWO_COLUMNS_FROM ? [1] : [1, 2];
 
   if (!summary) {
     return (
       <>
-        <Empty icon="book" message={funds.length > 0 ? 'You have no active funds' : 'Create your first fund'}>
-          <Button label="Create fund" onPress={newFund} />
-          <Button kind="link" label="I have an invite code" onPress={joinFund} />
+        <Empty
+          icon="book"
+          message={view.funds.length > 0 ? t('You have no active funds') : t('Create your first fund')}
+        >
+          <Button label={t('Create fund')} onPress={newFund} />
+          <Button kind="link" label={t('I have an invite code')} onPress={joinFund} />
         </Empty>
-        {archived}
+        <ArchivedFunds view={view} />
       </>
     );
   }
   return (
-    <>
-      {currencies.length > 1 && (
-        <Chips
-          label="Currency"
-          options={currencies.map(({ currency, balance }) => {
-            const total = moneyText(balance, currency);
-            return { value: currency, label: total.includes(currency) ? total : `${currency} · ${total}` };
-          })}
-          value={summary.currency}
-          onChange={onChoose}
+    <Inline gap="gutter" align="flex-start" style={GRID}>
+      {columns.map((place) => (
+        <Column key={place} grow>
+          {SECTIONS.map(
+            ({ Section, column }, index) =>
+              Math.min(column, columns.length) === place && (
+                <Section key={index} {...{ view, summary }} onOpen={setFigure} />
+              ),
+          )}
+        </Column>
+      ))}
+      {figure && (
+        <FigureEntries
+          funds={view.funds.filter(
+            ({ status, currency }) => status === 'active' && currency === summary.currency,
+          )}
+          figure={figure}
+          onDone={() => setFigure(undefined)}
         />
       )}
-      <CurrencyOverview summary={summary} />
-      <TrendCard summary={summary} />
-      <SectionLabel>Funds</SectionLabel>
-      {funds.map((fund) => fund.status === 'active' && <FundCard key={fund.id} fund={fund} />)}
-      <SpendingCard summary={summary} />
-      {latest.length > 0 && (
-        <>
-          <SectionLabel>Latest entries</SectionLabel>
-          <Card flush>
-            {latest.map((entry) => {
-              const fund = funds.find(({ id }) => id === entry.fundId);
-              return (
-                fund && <EntryRow key={entry.id} entry={entry} currency={fund.currency} whose={fund.name} />
-              );
-            })}
-          </Card>
-        </>
-      )}
-      {archived}
-    </>
+    </Inline>
   );
 }
 
 export function Dashboard() {
   const dashboard = useDashboard();
-  const lastFund = useLastFund();
-  const [chosen, setChosen] = useState('');
-  const writable = writableFunds(dashboard.data?.funds ?? []);
-
-  async function quickAdd() {
-    const inChosen = writable.filter(({ currency }) => currency === chosen);
-    const fund = await lastFund.among(inChosen.length > 0 ? inChosen : writable);
-    router.push({ pathname: '/entry/new', params: { fund: fund?.id } });
-  }
-
+  const notices = (
+    <>
+      <SyncStrip />
+      <StaleNotice />
+    </>
+  );
   return (
-    <Screen
-      title="Dashboard"
-      kind="tab"
-      actions={
-        <>
-          <Button kind="link" label="Join fund" onPress={joinFund} style={{ paddingHorizontal: 4 }} />
-          <Button
-            kind="link"
-            label="New fund"
-            onPress={newFund}
-            style={{ paddingStart: 4, paddingEnd: 12 }}
-          />
-        </>
-      }
-      strip={<SyncStrip />}
-      floating={writable.length > 0 && <AddButton label="Add entry" onPress={quickAdd} />}
-      onRefresh={dashboard.refetch}
-    >
-      <Loaded read={dashboard} heights={[104, 68, 260, 76]}>
-        {(view) => <Overview view={view} chosen={chosen} onChoose={setChosen} />}
+    <Screen spreads title={t('Dashboard')} kind="tab" strip={notices} onRefresh={dashboard.refetch}>
+      <Loaded read={dashboard} heights={[124, 196, 260]}>
+        {(view) => <Overview view={view} />}
       </Loaded>
     </Screen>
   );

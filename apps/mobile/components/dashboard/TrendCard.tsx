@@ -1,90 +1,58 @@
-import { toHundredths } from '@fundbook/shared';
+import { magnitude, t, toHundredths } from '@fundbook/shared';
 import { useState } from 'react';
-import { Chart, Swatch } from '@/components/charts/Chart';
-import { Card, Chips, Column, Inline, Money, SectionLabel, Tap, Text, optionsOf } from '@/components/ui';
-import { useColors } from '@/hooks/screen/theme';
-import { lineChartShapes } from '@/components/charts/geometry';
-import { moneyText, monthText, shortMonthText } from '@/lib/i18n/format';
+import { MonthChart } from '@/components/charts/MonthChart';
+import { Card, Chips, SectionLabel, Text, optionsOf } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { useIsWide } from '@/hooks/screen/layout';
+import { moneyText, shortDayText } from '@/lib/i18n/format';
 import type { ShownCurrency } from '@/lib/sync/dashboard-view';
+import type { SectionProps } from './section';
 
-const VIEWS = {
-  flow: [
-    { field: 'income', label: 'Income', tone: 'income' },
-    { field: 'expense', label: 'Expense', tone: 'expense' },
-  ],
-  balance: [{ field: 'balance', label: 'Closing balance', tone: 'link' }],
-} as const;
+const VIEWS = { flow: ['income', 'expense'], balance: ['balance'] } as const;
 
-export function TrendCard({ summary: { months, currency } }: { summary: ShownCurrency }) {
-  const colors = useColors();
-  const [view, setView] = useState<keyof typeof VIEWS>('flow');
-  const [chosen, setChosen] = useState(months.length - 1);
-  const lines = VIEWS[view];
-  const series = lines.map(({ field, tone }) => ({
-    color: colors[tone],
-    values: months.map((month) => toHundredths(month[field])),
-  }));
-  const inWords = months.map((month) => {
-    const figures = lines.map(
-      ({ field, label }) => `${label.toLowerCase()} ${moneyText(month[field], currency)}`,
-    );
-    return `${monthText(month.month)}: ${figures.join(', ')}.`;
+function comparisonText({ comparison, currency }: ShownCurrency): string | undefined {
+  if (!comparison) return undefined;
+  function stepText(step: bigint): string {
+    const amount = moneyText(magnitude(step), currency);
+    if (step === 0n) return t('the same');
+    return step > 0n ? t('{amount} more', { amount }) : t('{amount} less', { amount });
+  }
+  return t('Against last month up to {day}, income is {income} and expense is {expense}.', {
+    day: shortDayText(comparison.lastMonth.to),
+    income: stepText(comparison.income),
+    expense: stepText(comparison.expense),
   });
-  const read = months[chosen];
+}
 
+export function TrendCard({ summary, onOpen }: SectionProps) {
+  const [view, setView] = useState<keyof typeof VIEWS>('flow');
+  const { months } = summary;
+  const comparison = comparisonText(summary);
+  const choice = (
+    <Chips
+      label={t('Chart')}
+      options={optionsOf({ flow: t('In and out'), balance: t('Balance') })}
+      value={view}
+      onChange={setView}
+    />
+  );
   return (
-    <Card role="group" aria-label="Last 6 months" style={{ gap: 0, paddingTop: 4 }}>
-      <SectionLabel
-        end={
-          <Chips
-            label="Chart"
-            options={optionsOf({ flow: 'In and out', balance: 'Balance' })}
-            value={view}
-            onChange={setView}
-          />
-        }
-      >
-        6 months
-      </SectionLabel>
-      <Chart
-        height={140}
-        summary={inWords.join('\n')}
-        shapesFor={(size) => lineChartShapes({ series, chosen, ruleColor: colors.inputBorder }, size)}
-        onTouch={(across) => setChosen(Math.floor(across * months.length))}
+    <Card role="group" aria-label={t('Last 6 months')} style={{ gap: 0, paddingTop: SPACE.tight }}>
+      <SectionLabel end={choice}>{t('6 months')}</SectionLabel>
+      <MonthChart
+        months={months.map(({ month }) => month)}
+        series={VIEWS[view].map((kind) => ({
+          kind,
+          values: months.map((month) => toHundredths(month[kind])),
+        }))}
+        currency={summary.currency}
+        height={useIsWide() ? 190 : 130}
+        onOpen={onOpen}
       />
-      <Inline gap="hair" role="radiogroup" aria-label="Month" style={{ columnGap: 0 }}>
-        {months.map(({ month }, index) => (
-          <Tap
-            key={month}
-            role="radio"
-            aria-checked={index === chosen}
-            aria-label={monthText(month)}
-            onPress={() => setChosen(index)}
-            style={{ flex: 1, minWidth: 0 }}
-          >
-            <Text
-              variant={index === chosen ? 'badge' : 'meta'}
-              centred
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-            >
-              {shortMonthText(month)}
-            </Text>
-          </Tap>
-        ))}
-      </Inline>
-      {read && (
-        <Inline aria-live="polite">
-          {lines.map(({ field, label, tone }) => (
-            <Column key={field} gap="hair" grow>
-              <Inline gap="tight">
-                <Swatch color={colors[tone]} />
-                <Text variant="meta" style={{ flex: 1 }}>{`${label} in ${shortMonthText(read.month)}`}</Text>
-              </Inline>
-              <Money value={read[field]} currency={currency} variant="label" />
-            </Column>
-          ))}
-        </Inline>
+      {comparison && (
+        <Text variant="meta" style={{ marginTop: SPACE.tight }}>
+          {comparison}
+        </Text>
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { denialOf, type FundAction } from '@fundbook/shared';
+import { denialOf, t, type FundAction, type Phrase } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { Button, Empty, Loaded, Loading, Screen } from '@/components/ui';
@@ -26,20 +26,24 @@ export function FundGate({ fundId, title, action = 'read', keepsOpen, children }
     if (keepsOpen && opened?.id !== fund.id) setOpened(fund);
     return children(fund);
   }
-  if (opened) return children(fund ?? opened, denial?.message ?? 'You are no longer a member of this fund.');
+  if (opened)
+    return children(fund ?? opened, denial?.message ?? t('You are no longer a member of this fund.'));
 
   const missing = dashboard.isFetching ? (
     <Loading />
   ) : (
-    <Empty icon="lock" message="This fund is not available. It was deleted, or you are not a member of it.">
-      <Button label="Go to Dashboard" onPress={() => router.dismissTo('/')} />
+    <Empty
+      icon="lock"
+      message={t('This fund is not available. It was deleted, or you are not a member of it.')}
+    >
+      <Button label={t('Go to Dashboard')} onPress={() => router.dismissTo('/')} />
     </Empty>
   );
   return (
     <Screen title={title}>
       {denial ? (
         <Empty icon="lock" message={denial.message}>
-          <Button label="Back to the fund" onPress={() => goBack(`/fund/${fundId}`)} />
+          <Button label={t('Back to the fund')} onPress={() => goBack(`/fund/${fundId}`)} />
         </Empty>
       ) : (
         <Loaded read={dashboard}>{() => missing}</Loaded>
@@ -49,11 +53,11 @@ export function FundGate({ fundId, title, action = 'read', keepsOpen, children }
 }
 
 /** A route under `fund/[id]/` that shows this screen behind the gate. */
-export function fundRoute(title: string, Content: ComponentType<{ fund: ShownFund }>, action?: FundAction) {
+export function fundRoute(title: Phrase, Content: ComponentType<{ fund: ShownFund }>, action?: FundAction) {
   return function FundRoute() {
     const fundId = useRouteId();
     return (
-      <FundGate fundId={fundId} title={title} action={action}>
+      <FundGate fundId={fundId} title={title()} action={action}>
         {(fund) => <Content key={fund.id} fund={fund} />}
       </FundGate>
     );

@@ -1,95 +1,124 @@
-import { LIMITS, may, type EntryFilter } from '@fundbook/shared';
-import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
-import { FilterBar } from '@/components/ledger/FilterBar';
+import { ARCHIVED_DENIAL, entryFilterQuery, t } from '@fundbook/shared';
+import { use, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StaleNotice } from '@/components/fund-gate/StaleNotice';
+import { FilterBar, chosenFields } from '@/components/ledger/FilterBar';
 import { FilteredTotals } from '@/components/ledger/FilteredTotals';
 import { LedgerList } from '@/components/ledger/LedgerList';
+import { SearchBox } from '@/components/ledger/SearchBox';
 import { Conflicts } from '@/components/sync/Conflicts';
 import { SyncStrip } from '@/components/sync/SyncStrip';
-import { AddButton, Empty, IconButton, Input, Screen } from '@/components/ui';
-import { useSettled } from '@/hooks/screen/settled';
+import { Banner, Empty, IconButton, Screen } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { usePendingChanges } from '@/hooks/data/pending';
+import { useAddressState } from '@/hooks/screen/address-state';
+import { FrameContext, useIsWide } from '@/hooks/screen/layout';
+import { themedStyles } from '@/hooks/screen/theme';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
-import { FundSummary } from './FundSummary';
+import { EmptyFund } from './EmptyFund';
+import { FundFigures } from './FundFigures';
 
 export function FundDetail({ fund }: { fund: ShownFund }) {
-  const [chosen, setChosen] = useState<EntryFilter>({});
-  /** Null while the search box is closed. */
-  const [typed, setTyped] = useState<string | null>(null);
-  const q = useSettled(typed?.trim() || undefined);
-  const filter = useMemo(() => ({ ...chosen, q }), [chosen, q]);
-  const isFiltered = Object.values(filter).some(Boolean);
-  const mayAdd = may('addEntry', fund);
+  const styles = useStyles();
+  const isWide = useIsWide();
+  // Otherwise it was opened from a figure, and is about that figure.
+  const isTab = use(FrameContext) !== null;
+  const [filter, changeFilter] = useAddressState(entryFilterQuery);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [areFiltersOpen, setAreFiltersOpen] = useState(false);
+  const hasChosen = chosenFields(filter).length > 0;
+  const isFiltered = hasChosen || Boolean(filter.q);
+  // Whatever narrows the list is on show.
+  const showsSearch = isWide || isSearchOpen || Boolean(filter.q);
+  const showsFilters = isWide || areFiltersOpen || hasChosen;
 
-  const header = (
+  function search(q: string | undefined, staysOpen = true) {
+    setIsSearchOpen(staysOpen);
+    changeFilter({ q });
+  }
+
+  const actions = !isWide && (
     <>
-      <Conflicts fundId={fund.id} />
-      {typed === null ? (
-        <FundSummary fund={fund} />
-      ) : (
-        <Input
-          autoFocus
-          hideLabel
-          label="Search entries"
-          placeholder="Beneficiary, note, invoice or product"
-          inputMode="search"
-          autoCorrect={false}
-          maxLength={LIMITS.shortText}
-          value={typed}
-          onChangeText={setTyped}
-        />
-      )}
-      <FilterBar fundId={fund.id} filter={chosen} onChange={setChosen} />
-      {isFiltered && <FilteredTotals fund={fund} filter={filter} />}
+      <IconButton
+        label={showsSearch ? t('Close search') : t('Search')}
+        icon={showsSearch ? 'close' : 'search'}
+        onPress={() => search(undefined, !showsSearch)}
+      />
+      <IconButton
+        label={t('Filter')}
+        icon="filter"
+        aria-expanded={showsFilters}
+        disabled={hasChosen}
+        onPress={() => setAreFiltersOpen(!areFiltersOpen)}
+      />
     </>
   );
-  const empty = isFiltered ? (
-    <Empty
-      icon="search"
-      message={
-        q
-          ? 'No beneficiary, note, invoice number or product matches. For a category or a member, use its filter.'
-          : 'No entries match these filters.'
-      }
-    />
-  ) : (
-    <Empty
-      icon="file-text-o"
-      message={mayAdd ? 'No entries yet. Tap + to record the first.' : 'No entries yet.'}
-    />
+
+  const isArchived = fund.status === 'archived';
+  const hasConflicts = usePendingChanges().some(
+    (change) => change.fund.id === fund.id && change.status.state === 'conflict',
   );
+  const notices = (isArchived || hasConflicts) && (
+    <>
+      {isArchived && <Banner tone="warning" icon="archive" message={ARCHIVED_DENIAL.message} />}
+      <Conflicts fundId={fund.id} />
+    </>
+  );
+  const noMatch = filter.q
+    ? t(
+        'No beneficiary, note, invoice number, product or amount matches. For a category or a member, use its filter.',
+      )
+    : t('No entries match these filters.');
 
   return (
     <Screen
       list
+      spreads
       title={fund.name}
-      actions={
-        <>
-          <IconButton
-            label={typed === null ? 'Search' : 'Close search'}
-            icon={typed === null ? 'search' : 'close'}
-            onPress={() => setTyped(typed === null ? '' : null)}
-          />
-          {may('unarchive', fund) && (
-            <IconButton
-              label="Edit fund"
-              icon="pencil"
-              onPress={() => router.push(`/fund/${fund.id}/edit`)}
-            />
-          )}
-        </>
-      }
+      parent={`/fund/${fund.id}`}
+      actions={actions}
       strip={<SyncStrip />}
-      floating={
-        mayAdd && (
-          <AddButton
-            label="Add entry"
-            onPress={() => router.push({ pathname: '/entry/new', params: { fund: fund.id } })}
-          />
-        )
-      }
     >
-      {/* A new list for the search, so that its box is in view however far the ledger was scrolled. */}
-      <LedgerList key={String(typed === null)} fund={fund} filter={filter} header={header} empty={empty} />
+      <StaleNotice />
+      <ScrollView
+        style={styles.head}
+        contentContainerStyle={styles.headContent}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+      >
+        {!isWide && !showsSearch && (isTab || !isFiltered) && <FundFigures fund={fund} />}
+        <View style={isWide && styles.tools}>
+          {showsSearch && (
+            <View style={[styles.search, isWide && styles.wideSearch]}>
+              <SearchBox value={filter.q} autoFocus={isSearchOpen} onChange={search} />
+            </View>
+          )}
+          {showsFilters && <FilterBar fundId={fund.id} filter={filter} onChange={changeFilter} />}
+        </View>
+        {isFiltered && <FilteredTotals fund={fund} filter={filter} />}
+      </ScrollView>
+      <LedgerList
+        fund={fund}
+        filter={filter}
+        header={notices}
+        empty={isFiltered ? <Empty icon="search" message={noMatch} /> : <EmptyFund fund={fund} />}
+      />
     </Screen>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  // With large text it scrolls, and leaves the rows their share.
+  head: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.cardBorder,
+  },
+  headContent: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.hair },
+  tools: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.cards },
+  search: { paddingVertical: SPACE.tight },
+  wideSearch: { width: '30%', maxWidth: 280 },
+}));

@@ -1,69 +1,82 @@
-import { counted, isolated, type Hundredths } from '@fundbook/shared';
-import { router } from 'expo-router';
+import { t, type Hundredths } from '@fundbook/shared';
 import { memo } from 'react';
-import { Badge, Column, Icon, Inline, Money, Row, Text, figuresAtEnd } from '@/components/ui';
-import { entryTitle, signedAmount } from '@/components/entry-facts/wording';
+import { entryTitle } from '@/components/entry-facts/wording';
+import { Badge, Column, Inline, Money, Tap, Text, figuresAtEnd } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/screen/theme';
 import { dotted, shortDayText } from '@/lib/i18n/format';
 import type { ShownEntry } from '@/lib/sync/overlay';
+import { EntryAmount, ReceiptMark } from './EntryMarks';
+import { openEntry } from './links';
+import { groupName } from './wording';
 
-interface EntryRowProps {
+export interface EntryRowProps {
   entry: ShownEntry;
   currency: string;
   /** The member's name in a shared fund, or the fund's on the dashboard. */
   whose?: string;
   runningBalance?: Hundredths | null;
+  /** The id by which the arrow keys find it. */
+  id?: string;
+  /** It shows in the panel beside the list. */
+  isOpen?: boolean;
 }
 
-export const EntryRow = memo(function EntryRow({
-  entry,
-  currency,
-  whose,
-  runningBalance = null,
-}: EntryRowProps) {
+export const EntryRow = memo(function EntryRow(row: EntryRowProps) {
+  const { entry, currency, runningBalance = null } = row;
+  const styles = useStyles();
   const title = entryTitle(entry);
-  const category = entry.categoryName !== title && entry.categoryName;
-  const receipts = entry.receipts.length + (entry.queuedReceipts ?? 0);
+  const tone = row.isOpen ? 'secondary' : 'muted';
   const facts = dotted(
     shortDayText(entry.date),
-    category && isolated(category),
-    whose && isolated(whose),
-    entry.version > 1 && !entry.deleted && 'edited',
+    entry.categoryName !== title && entry.categoryName && groupName('category', entry.categoryName),
+    row.whose,
+    entry.version > 1 && !entry.deleted && t('edited'),
   );
 
   return (
-    <Row
+    <Tap
+      id={row.id}
       testID="entry-row"
-      title={title}
-      titleLines={1}
-      onPress={() => router.push(`/fund/${entry.fundId}/entry/${entry.id}`)}
-      detail={
+      onPress={() => openEntry(entry)}
+      style={[styles.row, row.isOpen && styles.open]}
+    >
+      <Column gap="hair" grow>
+        <Inline gap="tight">
+          <Text variant="name" numberOfLines={1} style={styles.shrinks}>
+            {title}
+          </Text>
+          <ReceiptMark entry={entry} />
+        </Inline>
         <Inline wrap>
-          <Text variant="meta" numberOfLines={2} style={{ flexShrink: 1 }}>
+          <Text variant="meta" tone={tone} numberOfLines={2} style={styles.shrinks}>
             {facts}
           </Text>
-          {receipts > 0 && (
-            <Inline gap="hair" role="img" aria-label={counted(receipts, 'receipt')}>
-              <Icon name="paperclip" size={12} tone="muted" />
-              <Text variant="meta">{receipts}</Text>
-            </Inline>
-          )}
-          {entry.isWaiting && <Badge tone="warning" label="Waiting to sync" />}
+          {entry.isWaiting && <Badge tone="warning" label={t('Waiting to sync')} />}
         </Inline>
-      }
-      end={
-        <Column gap="hair" style={figuresAtEnd}>
-          <Money
-            atEnd
-            signed
-            value={signedAmount(entry)}
-            currency={currency}
-            tone={entry.isWaiting || entry.deleted ? 'muted' : undefined}
-          />
-          {runningBalance !== null && (
-            <Money atEnd variant="meta" tone="muted" value={runningBalance} currency={currency} />
-          )}
-        </Column>
-      }
-    />
+      </Column>
+      <Column gap="hair" style={figuresAtEnd}>
+        <EntryAmount entry={entry} currency={currency} />
+        {runningBalance !== null && (
+          <Money atEnd variant="meta" tone={tone} value={runningBalance} currency={currency} />
+        )}
+      </Column>
+    </Tap>
   );
 });
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.cards,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.tiles,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    outlineOffset: -2,
+  },
+  open: { backgroundColor: colors.info.fill },
+  shrinks: { flexShrink: 1 },
+}));

@@ -1,23 +1,50 @@
-import { counted, netOf, type EntryFilter } from '@fundbook/shared';
-import { Card, Column, Inline, Money, Text } from '@/components/ui';
+import { netOf, t, type EntryFilter } from '@fundbook/shared';
+import { View } from 'react-native';
+import { Figure, Inline, Text } from '@/components/ui';
+import { KIND_LABELS } from '@/constants/labels';
+import { SPACE } from '@/constants/theme';
 import { useFilteredTotals } from '@/hooks/data/entries';
+import { themedStyles } from '@/hooks/screen/theme';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 export function FilteredTotals({ fund, filter }: { fund: ShownFund; filter: EntryFilter }) {
+  const styles = useStyles();
   const totals = useFilteredTotals(fund.id, filter);
   if (!totals?.count) return null;
-  const figures = { Income: totals.income, Expense: -totals.expense, Net: netOf(totals) };
+  const figures = [
+    { label: KIND_LABELS.income, value: totals.income },
+    { label: KIND_LABELS.expense, value: -totals.expense },
+    { label: t('Net'), value: netOf(totals) },
+  ];
   return (
-    <Card role="group" aria-label="Filtered totals">
-      <Text variant="section">{counted(totals.count, 'entry matches', 'entries match')}</Text>
-      <Inline>
-        {Object.entries(figures).map(([label, value]) => (
-          <Column key={label} gap="hair" grow>
-            <Text variant="meta">{label}</Text>
-            <Money signed variant="label" value={value} currency={fund.currency} />
-          </Column>
+    <Inline wrap role="group" aria-label={t('Filtered totals')} style={styles.totals}>
+      <View style={styles.count}>
+        <Text variant="section">
+          {t('{count, plural, one {# entry matches} other {# entries match}}', { count: totals.count })}
+        </Text>
+        {totals.isPartial && (
+          <Text variant="meta" tone="warning">
+            {t('Only the entries on this device are counted.')}
+          </Text>
+        )}
+      </View>
+      <Inline style={styles.figures}>
+        {figures.map((figure) => (
+          <Figure key={figure.label} {...figure} signed currency={fund.currency} style={styles.figure} />
         ))}
       </Inline>
-    </Card>
+    </Inline>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  totals: {
+    rowGap: SPACE.tight,
+    paddingVertical: SPACE.tiles,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  count: { flexGrow: 100, flexBasis: 200 },
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
+  figure: { flex: 1 },
+}));

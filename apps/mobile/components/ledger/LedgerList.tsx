@@ -1,23 +1,19 @@
-import { monthOf, type EntryFilter, type Month } from '@fundbook/shared';
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ADD_BUTTON_ROOM, ListHeading, PagedList } from '@/components/ui';
+import { t, type EntryFilter } from '@fundbook/shared';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { PagedList } from '@/components/ui';
 import { useLedger } from '@/hooks/data/entries';
-import { useNameOf } from '@/hooks/data/people';
+import { useNameOf, usePeople } from '@/hooks/data/people';
+import { useIsWide, usePaneWidth } from '@/hooks/screen/layout';
+import { useToday } from '@/hooks/screen/today';
 import { monthText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
-import type { LedgerLine } from '@/lib/sync/ledger';
+import { columnsFor } from './columns';
 import { EntryRow } from './EntryRow';
-
-function withMonthHeaders(lines: LedgerLine[]): (Month | LedgerLine)[] {
-  let current = '';
-  return lines.flatMap((line) => {
-    const month = monthOf(line.entry.date);
-    if (month === current) return line;
-    current = month;
-    return [month, line];
-  });
-}
+import { keyOf, withHeadings, type LedgerItem } from './ledger-items';
+import { LedgerHeading, UpcomingFold } from './LedgerHeadings';
+import { TableHead, TableRow } from './LedgerTable';
+import { useRowKeys } from './row-keys';
 
 interface LedgerListProps {
   fund: ShownFund;
@@ -26,38 +22,62 @@ interface LedgerListProps {
   empty: ReactNode;
 }
 
+/** A fund's entries: rows on a phone, and a table where there is room. */
 export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
   const ledger = useLedger(fund.id, filter);
   const nameOf = useNameOf(fund.id);
-  const data = useMemo(() => ledger.data && withMonthHeaders(ledger.data), [ledger.data]);
+  const today = useToday();
+  const hasOthers = Math.max(fund.memberCount, usePeople(fund.id).data?.length ?? 0) > 1;
+  const isFiltered = Object.values(filter).some(Boolean);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const items = useMemo(
+    () => ledger.data && withHeadings(ledger.data, today, isFiltered || isUnfolded),
+    [ledger.data, today, isFiltered, isUnfolded],
+  );
 
-  function renderItem({ item }: { item: Month | LedgerLine }) {
-    if (typeof item === 'string') return <ListHeading>{monthText(item)}</ListHeading>;
-    const { memberId, memberName } = item.entry;
-    const isOnlyMember = fund.memberCount === 1 && memberId === fund.ownerId;
-    return (
-      <EntryRow
-        {...item}
-        currency={fund.currency}
-        whose={isOnlyMember ? undefined : nameOf(memberId, memberName)}
-      />
-    );
+  const isWide = useIsWide();
+  const width = usePaneWidth();
+  const columns = useMemo(
+    () => (isWide ? columnsFor({ fund, hasOthers, isFiltered }, width) : null),
+    [isWide, fund, hasOthers, isFiltered, width],
+  );
+
+  const list = useRef<FlashListRef<LedgerItem>>(null);
+  const keyedRow = useRowKeys(list, items);
+  const filterKey = JSON.stringify(filter);
+  useEffect(() => list.current?.scrollToTop(), [filterKey]);
+
+  function renderItem({ item }: { item: LedgerItem }) {
+    if ('month' in item) return <LedgerHeading>{monthText(item.month)}</LedgerHeading>;
+    if ('upcoming' in item) {
+      if (isFiltered) return <LedgerHeading>{t('Coming up')}</LedgerHeading>;
+      return (
+        <UpcomingFold
+          count={fund.upcomingCount}
+          isOpen={isUnfolded}
+          onPress={() => setIsUnfolded(!isUnfolded)}
+        />
+      );
+    }
+    const { id, memberId, memberName } = item.entry;
+    const whose = hasOthers ? nameOf(memberId, memberName) : undefined;
+    const row = { ...item, ...keyedRow(id), currency: fund.currency, whose };
+    return columns ? <TableRow {...row} columns={columns} /> : <EntryRow {...row} />;
   }
 
   return (
-    <PagedList
-      testID="ledger"
-      read={{ ...ledger, data }}
-      header={header}
-      empty={empty}
-      renderItem={renderItem}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.entry.id)}
-      getItemType={(item) => typeof item}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      {columns && items?.length !== 0 && <TableHead columns={columns} />}
+      <PagedList
+        ref={list}
+        testID="ledger"
+        read={{ ...ledger, data: items }}
+        header={header}
+        empty={empty}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={(item) => ('entry' in item ? 'entry' : 'heading')}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: ADD_BUTTON_ROOM },
-});

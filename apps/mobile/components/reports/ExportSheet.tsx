@@ -1,4 +1,4 @@
-import { isolated, type ReportQuery } from '@fundbook/shared';
+import { msg, t, type ReportQuery } from '@fundbook/shared';
 import { useState } from 'react';
 import { Button, Failure, OfflineNote, Sheet, Text } from '@/components/ui';
 import { useAction } from '@/hooks/screen/actions';
@@ -7,8 +7,8 @@ import { dotted, messageOf, rangeText } from '@/lib/i18n/format';
 import type { FundLabel } from '@/lib/sync/pending-change';
 
 const FILES = [
-  { file: 'report', label: 'This report', icon: 'table' },
-  { file: 'entries', label: 'Its entries', icon: 'list' },
+  { file: 'report', label: msg('This report'), icon: 'table' },
+  { file: 'entries', label: msg('Its entries'), icon: 'list' },
 ] as const;
 
 export function ExportSheet({
@@ -34,13 +34,14 @@ export function ExportSheet({
     (error) => setFailure(messageOf(error)),
   );
   return (
-    <Sheet title="Export as CSV" onClose={onClose}>
-      <Text tone="secondary">{dotted(isolated(fund.name), rangeText(query))}</Text>
+    <Sheet title={t('Export as CSV')} onClose={onClose}>
+      <Text tone="secondary">{dotted(fund.name, rangeText(query))}</Text>
       <OfflineNote />
-      {FILES.map(({ file, ...look }) => (
+      {FILES.map(({ file, label, icon }) => (
         <Button
           key={file}
-          {...look}
+          label={label()}
+          icon={icon}
           kind="secondary"
           needsServer
           disabled={isBusy}

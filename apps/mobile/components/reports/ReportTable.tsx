@@ -1,7 +1,9 @@
-import { toHundredths, type Report, type ReportRow } from '@fundbook/shared';
+import { t, toHundredths, type Report, type ReportRow } from '@fundbook/shared';
 import { View, useWindowDimensions } from 'react-native';
-import { Column, Inline, Money, Text } from '@/components/ui';
-import { COLUMN, SPACE } from '@/constants/theme';
+import { Column, Inline, Money, Tap, Text } from '@/components/ui';
+import { KIND_LABELS } from '@/constants/labels';
+import { DENSE_ROW, SPACE } from '@/constants/theme';
+import { usePaneWidth } from '@/hooks/screen/layout';
 import { themedStyles } from '@/hooks/screen/theme';
 import { moneyText } from '@/lib/i18n/format';
 
@@ -9,56 +11,66 @@ type Amounts = Report['totals'];
 
 interface Table {
   currency: string;
-  /** Each figure has a line of its own, for want of room for three columns. */
-  isStacked: boolean;
+  /** Where a row's figures stand: after its name, in a line under it, or each on a line of its own. */
+  figures: 'after' | 'under' | 'stacked';
 }
 
 /** About the width of a digit in a figure. */
 const DIGIT = 7.5;
+const ONE_LINE_FROM = 620;
 
-const figuresOf = ({ income, expense, net }: Amounts) =>
-  Object.entries({ Income: toHundredths(income), Expense: -toHundredths(expense), Net: toHundredths(net) });
+const figuresOf = ({ income, expense, net }: Amounts) => [
+  { name: KIND_LABELS.income, value: toHundredths(income) },
+  { name: KIND_LABELS.expense, value: -toHundredths(expense) },
+  { name: t('Net'), value: toHundredths(net), isStrong: true },
+];
 
-export function useIsStacked(totals: Amounts | undefined, currency: string): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  const column = (Math.min(width, COLUMN.maxWidth) - 2 * SPACE.gutter - 2 * SPACE.tiles) / 3;
-  return (totals ? figuresOf(totals) : []).some(
-    ([, value]) => moneyText(value, currency, { signed: true }).length * DIGIT * fontScale > column,
+export function useReportTable(totals: Amounts | undefined, currency: string): Table {
+  const width = usePaneWidth() / useWindowDimensions().fontScale;
+  if (width >= ONE_LINE_FROM) return { currency, figures: 'after' };
+  const column = (width - 2 * SPACE.gutter - 2 * SPACE.tiles) / 3;
+  const isTooLong = (totals ? figuresOf(totals) : []).some(
+    ({ value }) => moneyText(value, currency, { signed: true }).length * DIGIT > column,
   );
+  return { currency, figures: isTooLong ? 'stacked' : 'under' };
 }
 
-export function rowInWords(row: Amounts & { label: string }, currency: string): string {
-  const [income, expense, net] = [row.income, row.expense, row.net].map((value) =>
-    moneyText(value, currency),
-  );
-  return `${row.label}: income ${income}, expense ${expense}, net ${net}`;
+export const rowInWords = (row: Amounts & { label: string }, currency: string) =>
+  t('{name}: income {income}, expense {expense}, net {net}', {
+    name: row.label,
+    income: moneyText(row.income, currency),
+    expense: moneyText(row.expense, currency),
+    net: moneyText(row.net, currency),
+  });
+
+interface ReportLineProps extends Table {
+  row: Omit<ReportRow, 'key'>;
+  isTotal?: boolean;
+  onPress(): void;
 }
 
-export function ReportLine({
-  row,
-  currency,
-  isStacked,
-  isTotal,
-}: Table & { row: Omit<ReportRow, 'key'>; isTotal?: boolean }) {
+export function ReportLine({ row, currency, figures, isTotal, onPress }: ReportLineProps) {
   const styles = useStyles();
+  const [isStacked, isOneLine] = [figures === 'stacked', figures === 'after'];
   const Figures = isStacked ? Column : Inline;
   return (
-    <View
-      accessible
-      role="group"
+    <Tap
       aria-label={rowInWords(row, currency)}
       testID={isTotal ? 'report-total' : 'report-row'}
-      style={[styles.line, isTotal && styles.total]}
+      onPress={onPress}
+      style={[styles.line, isOneLine && styles.oneLine, isTotal && styles.total]}
     >
-      <Text variant="name">{row.label}</Text>
-      <Figures gap={isStacked ? 'hair' : 'tiles'}>
-        {figuresOf(row).map(([name, value]) => (
+      <Text variant={isOneLine ? 'label' : 'name'} style={isOneLine && styles.name}>
+        {row.label}
+      </Text>
+      <Figures gap={isStacked ? 'hair' : 'tiles'} style={isOneLine && styles.after}>
+        {figuresOf(row).map(({ name, value, isStrong }) => (
           <Inline key={name} grow={!isStacked} style={isStacked ? styles.apart : styles.atEnd}>
             {isStacked && <Text tone="secondary">{name}</Text>}
             <Money
               signed
               atEnd
-              variant={isTotal || name === 'Net' ? 'label' : 'body'}
+              variant={isTotal || isStrong ? 'label' : 'body'}
               tone={value === 0n ? 'secondary' : undefined}
               value={value}
               currency={currency}
@@ -66,25 +78,27 @@ export function ReportLine({
           </Inline>
         ))}
       </Figures>
-    </View>
+    </Tap>
   );
 }
 
 /** The table's head, for a list's header. The total comes first, where thousands of rows cannot hide it. */
-export function ReportTotal({ totals, ...table }: Table & { totals: Amounts }) {
+export function ReportTotal({ totals, ...line }: Table & { totals: Amounts; onPress(): void }) {
   const styles = useStyles();
   return (
     <View style={styles.head}>
-      {!table.isStacked && (
-        <Inline aria-hidden style={styles.titles}>
-          {figuresOf(totals).map(([name]) => (
-            <Inline key={name} grow style={styles.atEnd}>
-              <Text variant="section">{name}</Text>
-            </Inline>
-          ))}
-        </Inline>
+      {line.figures !== 'stacked' && (
+        <View aria-hidden style={styles.titles}>
+          <Inline style={line.figures === 'after' && styles.after}>
+            {figuresOf(totals).map(({ name }) => (
+              <Inline key={name} grow style={styles.atEnd}>
+                <Text variant="section">{name}</Text>
+              </Inline>
+            ))}
+          </Inline>
+        </View>
       )}
-      <ReportLine isTotal row={{ label: 'Total', ...totals }} {...table} />
+      <ReportLine isTotal row={{ label: t('Total'), ...totals }} {...line} />
     </View>
   );
 }
@@ -96,11 +110,15 @@ const useStyles = themedStyles((colors) => ({
   line: {
     gap: SPACE.tight,
     paddingHorizontal: SPACE.gutter,
-    paddingVertical: SPACE.cards,
+    paddingVertical: SPACE.tiles,
     backgroundColor: colors.card,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
+    outlineOffset: -2,
   },
+  oneLine: { minHeight: DENSE_ROW, flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+  after: { width: '60%', marginStart: 'auto' },
   total: { backgroundColor: colors.info.fill, borderBottomColor: colors.info.border },
   atEnd: { justifyContent: 'flex-end' },
   apart: { justifyContent: 'space-between' },

@@ -1,9 +1,9 @@
-import { REPORT_GROUP_NAMES, counted, type ReportQuery } from '@fundbook/shared';
+import { reportQuery, t, type EntryFilter } from '@fundbook/shared';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { openEntries } from '@/components/ledger/links';
 import { SyncStrip } from '@/components/sync/SyncStrip';
 import {
-  Banner,
   Button,
   Column,
   Empty,
@@ -14,68 +14,65 @@ import {
   ReadFailure,
   Screen,
   SelectField,
-  Text,
   optionsOf,
   rangeName,
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/screen/online';
-import { usePendingChanges } from '@/hooks/data/pending';
 import { useReport } from '@/hooks/data/reports';
+import { useAddressState } from '@/hooks/screen/address-state';
+import { useIsWide } from '@/hooks/screen/layout';
+import { useIsOnline } from '@/hooks/screen/online';
 import { useToday } from '@/hooks/screen/today';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
-import { isEntryChange, isUnsent } from '@/lib/sync/pending-change';
 import { ExportSheet } from './ExportSheet';
+import { filterOf, labelled, within } from './report-rows';
 import { ReportChart } from './ReportChart';
-import { ReportLine, ReportTotal, useIsStacked } from './ReportTable';
+import { ReportLine, ReportTotal, useReportTable } from './ReportTable';
 
-function UnsentNote({ fundId }: { fundId: string }) {
-  const { length } = usePendingChanges().filter(
-    (change) => change.fund.id === fundId && isEntryChange(change) && isUnsent(change),
-  );
-  if (length === 0) return null;
-  const message = `This report does not count ${counted(length, 'unsent change')} on this device.`;
-  return <Banner tone="warning" icon="clock-o" message={message} />;
-}
+const groupOptions = () =>
+  optionsOf({
+    category: t('Category'),
+    beneficiary: t('Beneficiary'),
+    member: t('Member'),
+    product: t('Product'),
+    month: t('Month'),
+  });
 
-/** With a `picker` of funds it is the tab; without, a page of one fund. */
+/** With a `picker` of funds it is the app's tab; without, a fund's own. */
 export function Reports({ fund, picker }: { fund: ShownFund; picker?: ReactNode }) {
-  const [query, setQuery] = useState<ReportQuery>({ group: 'category' });
+  const [{ group, from, to }, changeQuery] = useAddressState(reportQuery);
+  const query = { group, from, to };
   const [sheet, setSheet] = useState<'dates' | 'export' | null>(null);
   const { data: report, error, refetch } = useReport(fund.id, query);
   const isOnline = useIsOnline();
+  const isWide = useIsWide();
   const dates = rangeName(query, useToday());
-  const { currency } = fund;
-  const table = { currency, isStacked: useIsStacked(report?.totals, currency) };
+  const table = useReportTable(report?.totals, fund.currency);
   const read = { data: report?.rows, error, refetch, hasNextPage: false, fetchNextPage: refetch };
   const close = () => setSheet(null);
+  const open = (filter: EntryFilter) => openEntries(fund.id, within(query, filter));
 
   const header = (
     <>
-      {picker ?? (
-        <Text variant="name" numberOfLines={2}>
-          {fund.name}
-        </Text>
-      )}
       <Inline wrap align="flex-start" style={styles.choices}>
+        {picker && <Column style={isWide ? styles.choice : styles.wholeLine}>{picker}</Column>}
         <Column style={styles.choice}>
           <PickerField
-            label="Group by"
-            options={optionsOf(REPORT_GROUP_NAMES)}
-            value={query.group}
-            onChange={(group) => setQuery({ ...query, group })}
+            label={t('Group by')}
+            options={groupOptions()}
+            value={group}
+            onChange={(chosen) => changeQuery({ group: chosen })}
           />
         </Column>
         <Column style={styles.choice}>
-          <SelectField label="Dates" value={dates} onPress={() => setSheet('dates')} />
+          <SelectField label={t('Dates')} value={dates} onPress={() => setSheet('dates')} />
         </Column>
       </Inline>
-      <UnsentNote fundId={fund.id} />
       {report && error && isOnline && <ReadFailure read={read} />}
       {report && report.rows.length > 0 && (
         <>
-          <ReportChart rows={report.rows} group={query.group} currency={currency} />
-          <ReportTotal totals={report.totals} {...table} />
+          <ReportChart rows={report.rows} query={query} currency={fund.currency} onOpen={open} />
+          <ReportTotal totals={report.totals} {...table} onPress={() => open({})} />
         </>
       )}
     </>
@@ -84,15 +81,15 @@ export function Reports({ fund, picker }: { fund: ShownFund; picker?: ReactNode 
   return (
     <Screen
       list
-      title="Reports"
+      spreads
+      title={t('Reports')}
       kind={picker ? 'tab' : 'page'}
-      parent={`/fund/${fund.id}`}
       strip={<SyncStrip />}
       actions={
         <Button
           kind="link"
           icon="share-square-o"
-          label="Export"
+          label={t('Export')}
           style={styles.export}
           onPress={() => setSheet('export')}
         />
@@ -101,13 +98,13 @@ export function Reports({ fund, picker }: { fund: ShownFund; picker?: ReactNode 
       <PagedList
         read={read}
         header={header}
-        empty={<Empty icon="calendar-o" message="No entries in this period" />}
+        empty={<Empty icon="calendar-o" message={t('No entries in this period')} />}
         keyExtractor={({ key }) => key ?? ''}
-        renderItem={({ item }) => <ReportLine row={item} {...table} />}
+        renderItem={({ item }) => (
+          <ReportLine row={labelled(item, group)} {...table} onPress={() => open(filterOf(item, query))} />
+        )}
       />
-      {sheet === 'dates' && (
-        <RangeSheet value={query} onChange={(range) => setQuery({ ...query, ...range })} onClose={close} />
-      )}
+      {sheet === 'dates' && <RangeSheet value={query} onChange={changeQuery} onClose={close} />}
       {sheet === 'export' && <ExportSheet fund={fund} query={query} onClose={close} />}
     </Screen>
   );
@@ -117,5 +114,6 @@ const styles = StyleSheet.create({
   choices: { rowGap: SPACE.cards },
   // Each starts at the width of its text, so that long dates get a line of their own and are not cut.
   choice: { flexGrow: 1, maxWidth: '100%' },
+  wholeLine: { width: '100%' },
   export: { paddingHorizontal: SPACE.cards },
 });

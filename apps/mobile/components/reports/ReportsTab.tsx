@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button, Empty, Loaded, PickerField, Screen } from '@/components/ui';
@@ -12,14 +13,16 @@ export function ReportsTab() {
   const funds = dashboard.data?.funds ?? [];
   const fund =
     funds.find(({ id }) => id === chosenId) ?? funds.find(({ status }) => status === 'active') ?? funds[0];
+  // The fund that was shown first stays, also when it is archived or the list's order changes.
+  if (fund && fund.id !== chosenId) setChosenId(fund.id);
 
   if (!fund) {
     return (
-      <Screen kind="tab" title="Reports">
+      <Screen kind="tab" title={t('Reports')}>
         <Loaded read={dashboard}>
           {() => (
-            <Empty icon="pie-chart" message="Reports add up a fund's entries. Create a fund to start.">
-              <Button label="Create fund" onPress={() => router.push('/fund/new')} />
+            <Empty icon="pie-chart" message={t('Reports add up a fund’s entries. Create a fund to start.')}>
+              <Button label={t('Create fund')} onPress={() => router.push('/fund/new')} />
             </Empty>
           )}
         </Loaded>
@@ -29,13 +32,14 @@ export function ReportsTab() {
   const options = funds.map(({ id, name, type, currency, status }) => ({
     value: id,
     label: name,
-    detail: dotted(currency, status === 'archived' && 'Archived'),
+    detail: dotted(currency, status === 'archived' && t('Archived')),
     icon: FUND_TYPE_LOOKS[type].icon,
   }));
   return (
     <Reports
+      key={fund.id}
       fund={fund}
-      picker={<PickerField label="Fund" options={options} value={fund.id} onChange={setChosenId} />}
+      picker={<PickerField label={t('Fund')} options={options} value={fund.id} onChange={setChosenId} />}
     />
   );
 }

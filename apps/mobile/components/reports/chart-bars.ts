@@ -1,46 +1,60 @@
-import { toHundredths, type ReportGroup, type ReportRow } from '@fundbook/shared';
-import type { Shape, Size } from '@/components/charts/geometry';
+import {
+  monthOf,
+  shiftMonth,
+  toHundredths,
+  type Day,
+  type DayRange,
+  type Hundredths,
+  type Month,
+  type ReportRow,
+} from '@fundbook/shared';
+import { along, rule, type RuleColors, type Shape, type Size } from '@/components/charts/geometry';
 
-const LARGEST = 6;
-const LATEST = 12;
-const THICKNESS = 8;
+export const KINDS = ['income', 'expense'] as const;
+export const LATEST = 12;
+const THICKNESS = 10;
+/** From the middle of a row's income bar to that of its expense bar. */
+export const BAR_PITCH = 17;
 /** A small amount still shows beside a huge one. */
 const SHORTEST = 2;
 
-/** The rows that the chart has room for. Months come oldest first, and other groups largest first. */
-export function charted(rows: ReportRow[], group: ReportGroup): { rows: ReportRow[]; title: string } {
-  const isMonths = group === 'month';
-  const shown = isMonths ? rows.slice(-LATEST) : rows.slice(0, LARGEST);
-  if (shown.length === rows.length) return { rows, title: 'In and out' };
-  return { rows: shown, title: isMonths ? `Latest ${LATEST}` : `Largest ${LARGEST}` };
+/** The latest months of a report by month, with those that have no entries. They run on to today at most. */
+export function chartedMonths(rows: ReportRow[], { from, to }: DayRange, today: Day): Month[] {
+  const ends = [from, to && (to < today ? to : today)].flatMap((day) =>
+    day && day >= (from ?? '') ? monthOf(day) : [],
+  );
+  const known = [...rows.flatMap(({ key }) => key ?? []), ...ends].sort();
+  const [first, last] = [known[0], known.at(-1)];
+  if (!first || !last) return [];
+  return Array.from({ length: LATEST }, (_, index) => shiftMonth(last, index + 1 - LATEST)).filter(
+    (month) => month >= first,
+  );
+}
+
+interface BarChart {
+  rows: ReportRow[];
+  ticks: Hundredths[];
+  colors: RuleColors & { income: string; expense: string };
 }
 
 /** An income bar over an expense bar for each row, from a zero line. A discount points backwards. */
-export function flowBarShapes(
-  rows: ReportRow[],
-  colors: { income: string; expense: string; rule: string },
-  { width, height }: Size,
-): Shape[] {
-  const bars = rows.flatMap((row, index) =>
-    (['income', 'expense'] as const).map((kind, place) => ({
-      value: Number(toHundredths(row[kind])),
-      color: colors[kind],
-      y: ((index + 0.5) * height) / rows.length + (place - 1) * THICKNESS,
-    })),
-  );
-  const values = bars.map(({ value }) => value);
-  const [least, most] = [Math.min(0, ...values), Math.max(0, ...values)];
-  const scale = (width - 2 * SHORTEST) / (most - least || 1);
-  const zero = SHORTEST - least * scale;
-  const rule = [0, height].map((y) => ({ x: zero, y }));
+export function flowBarShapes({ rows, ticks, colors }: BarChart, { width, height }: Size): Shape[] {
+  const xOf = (value: Hundredths) => SHORTEST + along(ticks, value) * (width - 2 * SHORTEST);
+  const zero = xOf(0n);
+  const bars = rows.flatMap((row, index) => {
+    const kinds = KINDS.filter((kind) => toHundredths(row[kind]) !== 0n);
+    return kinds.map((kind, place): Shape => {
+      const value = toHundredths(row[kind]);
+      const length = Math.max(Math.abs(xOf(value) - zero), SHORTEST);
+      const middle = ((index + 0.5) * height) / rows.length + (place - (kinds.length - 1) / 2) * BAR_PITCH;
+      const at = { x: value < 0n ? zero - length : zero, y: middle - THICKNESS / 2 };
+      return { type: 'bar', at, width: length, height: THICKNESS, color: colors[kind] };
+    });
+  });
   return [
-    { type: 'line', points: rule, width: 1, color: colors.rule },
-    ...bars
-      .filter(({ value }) => value !== 0)
-      .map(({ value, color, y }): Shape => {
-        const length = Math.max(Math.abs(value) * scale, SHORTEST);
-        const at = { x: value < 0 ? zero - length : zero, y };
-        return { type: 'bar', at, width: length, height: THICKNESS, color };
-      }),
+    ...ticks.map((tick) =>
+      rule({ x: xOf(tick), y: 0 }, { x: xOf(tick), y: height }, tick ? colors.faint : colors.strong),
+    ),
+    ...bars,
   ];
 }

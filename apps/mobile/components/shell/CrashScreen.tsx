@@ -1,3 +1,4 @@
+import { t } from '@fundbook/shared';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { View } from 'react-native';
 import { Button, Empty } from '@/components/ui';
@@ -10,8 +11,8 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
       role="main"
       style={{ flex: 1, justifyContent: 'center', padding: SPACE.wide, backgroundColor: useColors().page }}
     >
-      <Empty icon="exclamation-triangle" message="Something went wrong. What you saved is safe.">
-        <Button label="Try again" onPress={retry} />
+      <Empty icon="exclamation-triangle" message={t('Something went wrong. What you saved is safe.')}>
+        <Button label={t('Try again')} onPress={retry} />
       </Empty>
     </View>
   );

@@ -1,4 +1,4 @@
-import { isolated, searchable } from '@fundbook/shared';
+import { searchable, t } from '@fundbook/shared';
 import { useState } from 'react';
 import { Button, Input, Sheet, Text } from '@/components/ui';
 import { useQuestion, type Question } from '@/context/questions';
@@ -7,7 +7,7 @@ function QuestionSheet({
   title,
   message,
   action,
-  cancel = 'Cancel',
+  cancel = t('Cancel'),
   isDestructive,
   typedName,
   answer,
@@ -18,7 +18,7 @@ function QuestionSheet({
       <Text tone="secondary">{message}</Text>
       {typedName && (
         <Input
-          label={`Type “${isolated(typedName)}” to confirm`}
+          label={t('Type “{name}” to confirm', { name: typedName })}
           autoCorrect={false}
           value={typed}
           onChangeText={setTyped}

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { ListCell } from './ListCell';
 import { usePullToRefresh } from './Screen';
 import { Loaded, Loading, ReadFailure, type Read } from './States';
 
@@ -12,6 +13,7 @@ export interface ListRead<T> extends Read<T[]> {
 }
 
 interface PagedListProps<T> extends Omit<FlashListProps<T>, 'data' | 'ListHeaderComponent'> {
+  ref?: Ref<FlashListRef<T>>;
   read: ListRead<T>;
   /** Scrolls with the list, inside the gutter. */
   header?: ReactNode;
@@ -36,6 +38,7 @@ export function PagedList<T>({ read, header, empty, ...props }: PagedListProps<T
       {...usePullToRefresh(read.refetch)}
       {...props}
       data={data}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: !isScrolled }}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NEAR_TOP)}
       onEndReached={() => hasNextPage && !error && read.fetchNextPage()}

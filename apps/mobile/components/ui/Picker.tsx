@@ -1,5 +1,5 @@
 import { searchable, t } from '@fundbook/shared';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import type { Option } from './Choices';
@@ -10,6 +10,8 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 const SEARCH_FROM = 12;
+/** A fund can have thousands of beneficiaries. The search finds the rest. */
+const MOST_SHOWN = 200;
 
 interface PickerProps<T> {
   /** `keywords` are searched but not shown. An option comes first when one of its `names` is typed whole. */
@@ -25,7 +27,8 @@ export function PickerSheet<T>({
   value,
   onChange,
   onClose,
-}: PickerProps<T> & { title: string; onClose(): void }) {
+  children,
+}: PickerProps<T> & { title: string; onClose(): void; children?: ReactNode }) {
   const [typed, setTyped] = useState('');
   const query = searchable(typed);
   const matches = options.filter(({ label, detail = '', keywords = '' }) =>
@@ -47,7 +50,7 @@ export function PickerSheet<T>({
   return (
     <Sheet flush title={title} top={search} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>
-        {matches.map((option) => (
+        {matches.slice(0, MOST_SHOWN).map((option) => (
           <Row
             key={String(option.value)}
             role="radio"
@@ -68,6 +71,12 @@ export function PickerSheet<T>({
           {t('Nothing matches. Try other words.')}
         </Text>
       )}
+      {matches.length > MOST_SHOWN && (
+        <Text tone="muted" centred style={{ padding: SPACE.gutter }}>
+          {t('Search to find the rest.')}
+        </Text>
+      )}
+      {children && <View style={{ paddingHorizontal: SPACE.gutter }}>{children}</View>}
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, RADIUS, SPACE } from '@/constants/theme';
 import { useBrowserBack } from '@/hooks/screen/browser-exits';
+import { useIsWide } from '@/hooks/screen/layout';
 import { themedStyles } from '@/hooks/screen/theme';
 import { IconButton } from './Button';
 import { AboveKeyboard, FieldScroller } from './KeyboardRoom';
@@ -36,10 +37,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Rises from the bottom over a dimmed page for as long as it is rendered. */
+/** Rises from the bottom over a dimmed page for as long as it is rendered. On a wide window it is centred. */
 export function Sheet({ title, onClose, top, flush, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   useBrowserBack(onClose);
   useEffect(() => {
     // The keyboard of the page behind would cover the sheet.
@@ -60,7 +62,7 @@ export function Sheet({ title, onClose, top, flush, children }: SheetProps) {
         style={[styles.scrim, { paddingTop: insets.top + SPACE.wide }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.sheet, isWide && styles.centred, { paddingBottom: insets.bottom }]}>
           <Inline style={styles.header}>
             <Text variant="sheetTitle" role="heading" aria-level={2} style={styles.title}>
               {title}
@@ -83,6 +85,13 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     borderTopStartRadius: RADIUS.sheet,
     borderTopEndRadius: RADIUS.sheet,
+  },
+  centred: {
+    maxWidth: 480,
+    maxHeight: '80%',
+    marginVertical: 'auto',
+    borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
   },
   header: { paddingStart: SPACE.gutter, paddingEnd: SPACE.tight, paddingVertical: SPACE.tiles },
   title: { flex: 1 },

@@ -33,6 +33,9 @@ export function useIsInView(): boolean {
   return isFocused || (use(PaneContext)?.place === 'beside' && !isHiddenTab);
 }
 
+/** A covered screen stays mounted. These props keep it from screen readers and the Tab key. */
+export const useCoveredProps = () => (useIsInView() ? {} : { 'aria-hidden': true, inert: true });
+
 /** What a set of tabs puts in the header of each of its screens. */
 export interface Frame {
   /** In place of the screen's own title. */

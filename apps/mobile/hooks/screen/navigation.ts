@@ -49,6 +49,3 @@ export function useDiscardGuard(
     leave();
   };
 }
-
-/** A covered screen stays mounted. These props keep it from screen readers and the Tab key. */
-export const useCoveredProps = () => (useIsFocused() ? {} : { 'aria-hidden': true, inert: true });

@@ -1,6 +1,1 @@
-import { Tabs } from 'expo-router/js-tabs';
-import { TabBar } from '@/components/shell/TabBar';
-
-export default function MainTabs() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
-}
+export { MainTabs as default } from '@/components/shell/MainTabs';

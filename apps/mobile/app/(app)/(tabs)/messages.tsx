@@ -1,1 +1,3 @@
-export { Threads as default } from '@/components/messages/Threads';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.Threads);

@@ -1,1 +1,3 @@
-export { ReportsTab as default } from '@/components/reports/ReportsTab';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.ReportsTab);

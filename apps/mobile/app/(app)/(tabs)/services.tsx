@@ -1,1 +1,3 @@
-export { Market as default } from '@/components/services/Market';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.Market);

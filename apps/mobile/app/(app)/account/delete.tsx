@@ -1,1 +1,3 @@
-export { DeleteAccount as default } from '@/components/settings/DeleteAccount';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.DeleteAccount);

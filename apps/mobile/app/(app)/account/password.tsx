@@ -1,1 +1,3 @@
-export { ChangePassword as default } from '@/components/settings/ChangePassword';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.ChangePassword);

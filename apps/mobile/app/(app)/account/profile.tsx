@@ -1,1 +1,3 @@
-export { EditProfile as default } from '@/components/settings/EditProfile';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.EditProfile);

@@ -1,1 +1,3 @@
-export { NewRecoveryCode as default } from '@/components/settings/NewRecoveryCode';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.NewRecoveryCode);

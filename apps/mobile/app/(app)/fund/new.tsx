@@ -1,1 +1,3 @@
-export { FundForm as default } from '@/components/funds/FundForm';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.FundForm);

@@ -1,1 +1,3 @@
-export { JoinRoute as default } from '@/components/members/JoinFund';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.JoinRoute);

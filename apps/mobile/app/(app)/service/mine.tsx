@@ -1,1 +1,3 @@
-export { MyServices as default } from '@/components/services/MyServices';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.MyServices);

@@ -1,1 +1,3 @@
-export { NewService as default } from '@/components/services/ServiceForm';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.NewService);

@@ -1,1 +1,3 @@
-export { Thread as default } from '@/components/messages/Thread';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.Thread);

@@ -1,4 +1,9 @@
-import { FundForm } from '@/components/funds/FundForm';
+import { msg } from '@fundbook/shared';
 import { fundRoute } from '@/components/fund-gate/FundGate';
+import { rarer } from '@/rarer-screens';
 
-export default fundRoute('Edit fund', FundForm, 'unarchive');
+export default fundRoute(
+  msg('Edit fund'),
+  rarer((screens) => screens.FundForm),
+  'unarchive',
+);

@@ -1,1 +1,3 @@
-export { ServiceDetail as default } from '@/components/services/ServiceDetail';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.ServiceDetail);

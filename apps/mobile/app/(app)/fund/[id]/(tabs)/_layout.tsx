@@ -1,0 +1,1 @@
+export { FundTabs as default } from '@/components/shell/FundTabs';

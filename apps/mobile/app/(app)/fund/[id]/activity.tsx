@@ -1,4 +1,0 @@
-import { ActivityFeed } from '@/components/activity/ActivityFeed';
-import { fundRoute } from '@/components/fund-gate/FundGate';
-
-export default fundRoute('Activity', ActivityFeed);

@@ -1,4 +1,0 @@
-import { Categories } from '@/components/categories/Categories';
-import { fundRoute } from '@/components/fund-gate/FundGate';
-
-export default fundRoute('Categories', Categories);

@@ -1,0 +1,3 @@
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.Settings);

@@ -1,0 +1,131 @@
+import { NO_CATEGORY, t, type EntryFilter } from '@fundbook/shared';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Chip, PickerSheet, RangeSheet, optionsOf, rangeName, type Option } from '@/components/ui';
+import { KIND_LABELS } from '@/constants/labels';
+import { toast } from '@/context/toasts';
+import { useFundCategories } from '@/hooks/data/categories';
+import { useDashboard } from '@/hooks/data/funds';
+import { useNameOf, usePeople } from '@/hooks/data/people';
+import { useToday } from '@/hooks/screen/today';
+import { groupName } from './wording';
+
+export interface FilterProps {
+  fundId: string;
+  filter: EntryFilter;
+  onChange(changes: EntryFilter): void;
+}
+
+interface FilterChipProps {
+  label: string;
+  /** The name of what is chosen, if anything is. */
+  chosen: string | undefined;
+  sheet(close: () => void): ReactNode;
+}
+
+export function FilterChip({ label, chosen, sheet }: FilterChipProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        opens
+        numberOfLines={1}
+        chosen={Boolean(chosen)}
+        label={chosen ?? label}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && sheet(() => setIsOpen(false))}
+    </>
+  );
+}
+
+interface ChoiceFilterProps<T> {
+  label: string;
+  options: Option<T>[];
+  value: T | undefined;
+  onChange(value: T | undefined): void;
+}
+
+/** A filter that picks one of a list. It stays away while there is nothing to choose between. */
+export function ChoiceFilter<T>({ label, options, value, onChange }: ChoiceFilterProps<T>) {
+  if (value === undefined && options.length < 2) return null;
+  const chosen = options.find((option) => option.value === value)?.label ?? label;
+  return (
+    <FilterChip
+      label={label}
+      chosen={value === undefined ? undefined : chosen}
+      sheet={(close) => (
+        <PickerSheet
+          title={label}
+          options={[{ value: undefined, label: t('Any') }, ...options]}
+          {...{ value, onChange }}
+          onClose={close}
+        />
+      )}
+    />
+  );
+}
+
+export function KindFilter({ filter, onChange }: FilterProps) {
+  return (
+    <ChoiceFilter
+      label={t('Kind')}
+      options={optionsOf(KIND_LABELS)}
+      value={filter.kind}
+      onChange={(kind) => onChange({ kind })}
+    />
+  );
+}
+
+export function CategoryFilter({ fundId, filter: { categoryId: value }, onChange }: FilterProps) {
+  const { data: categories } = useFundCategories(fundId);
+  const options = [...(categories ?? []), { id: NO_CATEGORY, name: null }].map(({ id, name }) => ({
+    value: id,
+    label: groupName('category', name),
+  }));
+
+  const isSettled = !useDashboard().isFetching && categories !== undefined;
+  const isGone = isSettled && value !== undefined && !options.some((option) => option.value === value);
+  const clear = useEffectEvent(() => {
+    onChange({ categoryId: undefined });
+    toast(t('That category was deleted, so its filter is off.'));
+  });
+  useEffect(() => {
+    if (isGone) clear();
+  }, [isGone]);
+
+  return (
+    <ChoiceFilter
+      label={t('Category')}
+      {...{ options, value }}
+      onChange={(categoryId) => onChange({ categoryId })}
+    />
+  );
+}
+
+export function MemberFilter({ fundId, filter, onChange }: FilterProps) {
+  const nameOf = useNameOf(fundId);
+  const options = (usePeople(fundId).data ?? []).map(({ userId, leftAt }) => ({
+    value: userId,
+    label: nameOf(userId),
+    detail: leftAt ? t('Former member') : undefined,
+  }));
+  return (
+    <ChoiceFilter
+      label={t('Member')}
+      options={options}
+      value={filter.memberId}
+      onChange={(memberId) => onChange({ memberId })}
+    />
+  );
+}
+
+export function DatesFilter({ filter, onChange }: FilterProps) {
+  const today = useToday();
+  return (
+    <FilterChip
+      label={t('Dates')}
+      chosen={filter.from || filter.to ? rangeName(filter, today) : undefined}
+      sheet={(close) => <RangeSheet value={filter} onChange={onChange} onClose={close} />}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import type { FunctionComponent } from 'react';
+import * as screens from './screens';
+
+type Screens = typeof screens;
+
+/** One of the screens in `screens.ts`. On a phone they are part of the app. */
+export function rarer<Props extends object>(pick: (screens: Screens) => FunctionComponent<Props>) {
+  return pick(screens);
+}
+
+export function loadRarerScreens(): void {}
