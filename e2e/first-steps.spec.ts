@@ -105,5 +105,18 @@ test('a recovery code that was never confirmed is brought up at the next start',
   await button(page, 'Sign up').click();
   await expect(group(page, 'Recovery code')).toBeVisible();
   await page.reload();
-  await expect(heading(page, 'Did you save your recovery code?')).toBeVisible();
+  await field(page, 'Display name').fill('Amina');
+  await button(page, 'Continue').click();
+  await expect(heading(page, 'Make a recovery code')).toBeVisible();
+});
+
+test('a Profile left open keeps what another device changed', async ({ open, signUp }) => {
+  const person = await signUp();
+  const page = await open(person, '/account/profile');
+  await field(page, 'Display name').fill('Amina Noor');
+  await person.ok('PATCH', '/account', { defaultCurrency: 'EUR' });
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => person.ok('GET', '/account'))
+    .toMatchObject({ displayName: 'Amina Noor', defaultCurrency: 'EUR' });
 });

@@ -56,7 +56,7 @@ test('a provider drafts, publishes, edits and unpublishes, and every list follow
   await expect(shown(page)).toContainText('No services match');
 });
 
-test('a failed upload keeps the photo, and trying again makes no second listing', async ({
+test('a restart and a failed upload keep the photo, and trying again makes no second listing', async ({
   open,
   signUp,
 }) => {
@@ -65,6 +65,10 @@ test('a failed upload keeps the photo, and trying again makes no second listing'
   await field(page, 'Title').fill('Window cleaning');
   await field(page, 'Description').fill('Inside and out, up to three floors.');
   await pickPhoto(page);
+  await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain('"photoIds":["');
+  page.on('dialog', (dialog) => dialog.accept());
+  await page.reload();
+  await expect(field(page, 'Title')).toHaveValue('Window cleaning');
   await page.route('**/api/listings/*/image', (route) => route.abort());
   await button(page, 'Publish').click();
   await expect(shown(page).getByRole('alert')).toContainText('it may or may not be done');
@@ -129,4 +133,26 @@ test('the third report takes a listing down, and its provider is told why', asyn
   const own = await open(provider, '/service/mine');
   await expect(cards(own)).toHaveText([/Held for review.*until it has been reviewed/]);
   await expect(button(own, 'Publish')).toBeHidden();
+});
+
+test('a report is made once, a listing can be deleted, and Services says when it is offline', async ({
+  open,
+  signUp,
+}) => {
+  const provider = await signUp();
+  const { id } = await publishListing(provider);
+  const page = await open(await signUp(), `/service/${id}`);
+  await button(page, 'Report').click();
+  await button(page, 'Send report').click();
+  await expect(shown(page)).toContainText('You have already reported this listing.');
+  await expect(button(page, 'Report')).toHaveCount(0);
+
+  const own = await open(provider, '/services');
+  await button(own, 'My services').click();
+  await button(own, 'Delete').click();
+  await button(own.getByRole('dialog'), 'Delete').click();
+  await expect(shown(own)).toContainText('You offer no services yet');
+  await button(own, 'Back').click();
+  await own.context().setOffline(true);
+  await expect(shown(own)).toContainText('You are offline');
 });

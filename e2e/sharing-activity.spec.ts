@@ -83,3 +83,19 @@ test('a line that starts with an Arabic name still reads from the left', async (
   for (const words of ['added an expense', 'Jan 5, 2027'])
     await expect(row.getByText(words)).toHaveCSS('direction', 'ltr');
 });
+
+test('an event of a newer server is one plain line among the others', async ({ open, signUp }) => {
+  const { fund, owner, invite } = await cedarCourt(signUp);
+  await invite();
+  await owner.addEntry(fund);
+  const prepare = (page) =>
+    page.route('**/api/funds/*/activity*', async (route) => {
+      const json = await (await route.fetch()).json();
+      json.items[0].event = { type: 'loan_granted' };
+      await route.fulfill({ json });
+    });
+  await expect(activityRows(await open(owner, `/fund/${fund.id}/activity`, { prepare }))).toContainText([
+    'You made a change that this version of the app cannot show',
+    'You created an invite to join as an editor',
+  ]);
+});

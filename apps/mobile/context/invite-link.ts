@@ -1,12 +1,13 @@
 import { codeInLink, t } from '@fundbook/shared';
 import * as Linking from 'expo-linking';
+import * as z from 'zod';
 import { create } from 'zustand';
 import { serverInLink } from '@/lib/platform/app-link';
 import { storedValue } from '@/lib/platform/stored-value';
 import { stageOf, useSession } from './session';
 import { toast } from './toasts';
 
-const heldInvite = storedValue<string>('held-invite');
+const heldInvite = storedValue('held-invite', z.string());
 
 interface OpenedInvite {
   code: string;

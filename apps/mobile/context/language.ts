@@ -1,11 +1,15 @@
-import { ENGLISH, loadCatalogue, setLanguage, t, type Language } from '@fundbook/shared';
+import { DIGIT_STYLES, ENGLISH, loadCatalogue, setLanguage, t, type Language } from '@fundbook/shared';
+import * as z from 'zod';
 import { create } from 'zustand';
 import { followLanguageDirection } from '@/lib/i18n/layout-direction';
 import { languageFor, type LanguageChoice } from '@/lib/i18n/locale';
 import { storedValue } from '@/lib/platform/stored-value';
 
 /** It belongs to the device, so it outlasts a sign-out. */
-const storedChoice = storedValue<LanguageChoice>('language');
+const storedChoice = storedValue(
+  'language',
+  z.object({ code: z.string(), digits: z.enum(DIGIT_STYLES) }).partial(),
+);
 
 export const useLanguage = create<{ choice: LanguageChoice; language: Language }>(() => ({
   choice: {},

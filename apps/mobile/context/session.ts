@@ -1,5 +1,6 @@
 import { Connection, createOpenApi, hasCode, type FundbookApi, type Tokens } from '@fundbook/api-client';
-import { accountRoutes, authRoutes, t, type SignedIn, type User } from '@fundbook/shared';
+import { accountRoutes, authRoutes, t, userSchema, type SignedIn, type User } from '@fundbook/shared';
+import * as z from 'zod';
 import { create } from 'zustand';
 import { setReachable, watchConnectivity } from '@/lib/platform/connectivity';
 import { eraseDrafts } from '@/lib/platform/drafts';
@@ -26,10 +27,10 @@ interface Session {
   recoveryCode: string | null;
 }
 
-const storedUser = storedValue<User>('user');
-const storedOrigin = storedValue<string>('server');
+const storedUser = storedValue('user', userSchema);
+const storedOrigin = storedValue('server', z.string());
 /** Set from a browser's sign-out until the server has heard of it. */
-const unsentSignOut = storedValue<true>('owed-sign-out');
+const unsentSignOut = storedValue('owed-sign-out', z.literal(true));
 
 const SIGN_OUT_RETRY_MS = 5000;
 const otherTabs = device.openTabChannel<'signed out'>('fundbook.session', () => void closeAccount());

@@ -34,6 +34,7 @@ import { absorbSecondTap } from '@/context/tap-shield';
 import { useDraft } from '@/hooks/data/drafts';
 import { useFundChange } from '@/hooks/data/funds';
 import { useSubmit } from '@/hooks/screen/actions';
+import { useChangedFields } from '@/hooks/screen/changed-fields';
 import { useCarefulApi } from '@/hooks/screen/careful-api';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { FundLifecycle } from './FundLifecycle';
@@ -63,17 +64,15 @@ export function FundForm({ fund }: { fund?: ShownFund }) {
     },
   });
   const { control } = form;
-  const { dirtyFields } = form.formState;
+  const changedIn = useChangedFields(form);
   const draft = useDraft(form, { shape: draftShape });
 
   const { submit, isBusy, failure } = useSubmit(form, async (values, status?: FundStatus) => {
-    // Another device may have changed the other fields since this form was opened.
-    const changed = Object.fromEntries(Object.entries(values).filter(([name]) => name in dirtyFields));
     const saved = await changeFund(
       ({ id }: Fund) => id,
       () =>
         fund
-          ? api.call(fundRoutes.edit, { params: { id: fund.id }, body: { ...changed, status } })
+          ? api.call(fundRoutes.edit, { params: { id: fund.id }, body: { ...changedIn(values), status } })
           : api.call(fundRoutes.create, { body: values }),
     );
     absorbSecondTap();

@@ -1,4 +1,11 @@
-import { LISTING_CATEGORY_LABELS, msg, t, type Listing, type ListingCategory } from '@fundbook/shared';
+import {
+  LISTING_CATEGORY_LABELS,
+  msg,
+  shownName,
+  t,
+  type Listing,
+  type ListingCategory,
+} from '@fundbook/shared';
 import { Badge, Column, IconTile, Inline, Text, type IconName } from '@/components/ui';
 import { dotted } from '@/lib/i18n/format';
 
@@ -31,7 +38,9 @@ export function ListingSummary({ listing, isOwn }: { listing: Listing; isOwn?: b
       <IconTile icon={CATEGORY_ICONS[category]} />
       <Column gap="tight" grow>
         <Text variant="name">{title}</Text>
-        <Text variant="meta">{dotted(LISTING_CATEGORY_LABELS[category], area, !isOwn && providerName)}</Text>
+        <Text variant="meta">
+          {dotted(LISTING_CATEGORY_LABELS[category], area, !isOwn && shownName(providerName))}
+        </Text>
         {(isOwn || isPromoted) && (
           <Inline wrap>
             {isOwn && <Badge label={state.label()} tone={state.tone} />}

@@ -1,5 +1,5 @@
 import { hasCode } from '@fundbook/api-client';
-import { conversationRoutes, listingRoutes, t, type Listing } from '@fundbook/shared';
+import { conversationRoutes, listingRoutes, shownName, t, type Listing } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Banner, Button, Card, Fact, Loaded, OfflineNote, Screen, SectionLabel, Text } from '@/components/ui';
 import { useAccount } from '@/context/account';
@@ -62,7 +62,7 @@ function ServiceFacts({ listing, isOwn }: { listing: Listing; isOwn: boolean }) 
         <Text selectable>{listing.description}</Text>
       </Card>
       <Card>
-        <Fact label={t('Provider')} value={listing.providerName} />
+        <Fact label={t('Provider')} value={shownName(listing.providerName)} />
         <Fact label={t('Area')} value={listing.area} />
         <Fact label={t('Contact')} value={listing.contactMethod ?? t('By message in the app')} />
       </Card>

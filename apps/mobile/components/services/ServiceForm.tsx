@@ -1,13 +1,22 @@
 import { hasCode } from '@fundbook/api-client';
-import { LISTING_CATEGORY_LABELS, listingInput, listingRoutes, t, type Listing } from '@fundbook/shared';
+import {
+  LISTING_CATEGORY_LABELS,
+  listingInput,
+  listingRoutes,
+  listingSchema,
+  t,
+  type Listing,
+} from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import * as z from 'zod';
 import {
   Button,
   Chips,
   Column,
+  DraftNote,
   Failure,
   Field,
   FormInput,
@@ -23,39 +32,57 @@ import { toast } from '@/context/toasts';
 import { useSubmit } from '@/hooks/screen/actions';
 import { useChangedFields } from '@/hooks/screen/changed-fields';
 import { useLeaveWhenDone } from '@/hooks/screen/focus';
+import { useDraft } from '@/hooks/data/drafts';
 import { useListing, useListingChange } from '@/hooks/data/listings';
-import { goBack, useDiscardGuard, useRouteId } from '@/hooks/screen/navigation';
+import { goBack, useRouteId } from '@/hooks/screen/navigation';
 import { usePhotoPicker } from '@/hooks/screen/photos';
 import { imagePartOf } from '@/lib/platform/image-part';
 import { ImageField, type ImageEdit } from './ImageField';
 import { UnavailableService } from './UnavailableService';
 
+const imageFields = { photos: z.array(z.string()), removesImage: z.boolean() };
+const serviceForm = listingInput.extend(imageFields);
+const draftShape = listingSchema
+  .pick({ title: true, category: true, description: true, area: true, contactMethod: true })
+  .extend(imageFields);
+
 function ServiceForm({ listing }: { listing?: Listing }) {
   // Saving takes up to three requests. After one that fails, the next try goes on with the same listing.
   const [savedId, setSavedId] = useState(listing?.id);
   const saved = useListing(savedId).data;
-  const [image, setImage] = useState<ImageEdit>();
-  const picker = usePhotoPicker(1, ([uri]) => setImage(uri));
   const form = useForm({
-    resolver: zodResolver(listingInput),
+    resolver: zodResolver(serviceForm),
     defaultValues: {
       title: listing?.title ?? '',
       category: listing?.category ?? 'Other',
       description: listing?.description ?? '',
       area: listing?.area ?? '',
       contactMethod: listing?.contactMethod ?? '',
+      photos: [],
+      removesImage: false,
     },
   });
   const { control } = form;
   const changedIn = useChangedFields(form);
-  const leave = useDiscardGuard(form.formState.isDirty || image !== undefined);
+  const draft = useDraft(form, { shape: draftShape });
+  const [[photo], removesImage] = useWatch({ control, name: ['photos', 'removesImage'] });
+  function setImage(edit: ImageEdit) {
+    form.setValue('photos', edit ? [edit] : [], { shouldDirty: true });
+    form.setValue('removesImage', edit === null, { shouldDirty: true });
+  }
+  const picker = usePhotoPicker(1, ([uri]) => setImage(uri));
   const back = useLeaveWhenDone(() =>
     listing ? goBack('/service/mine') : router.dismissTo('/service/mine'),
   );
   const changeListing = useListingChange();
 
-  const { submit, isBusy, failure } = useSubmit(form, async (body, publishes: boolean) => {
-    const typed = { ...form.getValues() };
+  const { submit, isBusy, failure } = useSubmit(form, async (values, publishes: boolean) => {
+    const {
+      photos: [image],
+      removesImage,
+      ...body
+    } = values;
+    const typed = { ...form.getValues(), photos: [], removesImage: false };
     await changeListing(async ({ call }) => {
       const { id } = await (savedId
         ? call(listingRoutes.edit, { params: { id: savedId }, body: changedIn(body) })
@@ -64,12 +91,12 @@ function ServiceForm({ listing }: { listing?: Listing }) {
       setSavedId(id);
       form.reset(typed, { keepValues: true });
       if (image) await call(listingRoutes.setImage, { params, file: await imagePartOf(image) });
-      if (image === null) await call(listingRoutes.removeImage, { params });
+      if (removesImage) await call(listingRoutes.removeImage, { params });
       setImage(undefined);
       if (publishes) await call(listingRoutes.edit, { params, body: { status: 'published' } });
     });
     toast(publishes ? t('Published') : t('Saved'));
-    leave(back);
+    draft.leave(back);
   });
   const mayPublish = listing?.status !== 'published' && !listing?.review;
   const isWorking = isBusy || picker.isBusy;
@@ -111,6 +138,7 @@ function ServiceForm({ listing }: { listing?: Listing }) {
       footer={footer}
     >
       <OfflineNote />
+      <DraftNote draft={draft} />
       <FormInput control={control} name="title" label={t('Title')} autoFocus={!listing} />
       <Field label={t('Category')}>
         <Controller
@@ -144,7 +172,7 @@ function ServiceForm({ listing }: { listing?: Listing }) {
       />
       <ImageField
         saved={saved}
-        edit={image}
+        edit={removesImage ? null : photo}
         picker={picker}
         disabled={isWorking}
         onRemove={() => setImage(saved?.imageKey ? null : undefined)}

@@ -1,13 +1,11 @@
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, FormState } from 'react-hook-form';
 
 /** Answers the function that keeps only what the user changed: another device may have changed the rest. */
-export function useChangedFields<Values extends FieldValues, Output extends object>(
-  form: UseFormReturn<Values, unknown, Output>,
-): (values: Output) => Partial<Output> {
+export function useChangedFields<Values extends FieldValues>(form: { formState: FormState<Values> }) {
   const { dirtyFields } = form.formState;
-  return (values) => {
-    const changed: Partial<Output> = {};
-    for (const name in values) if (Reflect.get(dirtyFields, name)) changed[name] = values[name];
+  return <Body extends object>(body: Body): Partial<Body> => {
+    const changed: Partial<Body> = {};
+    for (const name in body) if (Reflect.get(dirtyFields, name)) changed[name] = body[name];
     return changed;
   };
 }

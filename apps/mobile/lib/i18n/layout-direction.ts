@@ -1,9 +1,10 @@
 import { isRightToLeft } from '@fundbook/shared';
 import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
+import * as z from 'zod';
 import { storedValue } from '../platform/stored-value';
 
-const restartedFor = storedValue<{ isMirrored: boolean }>('restarted-for');
+const restartedFor = storedValue('restarted-for', z.object({ isMirrored: z.boolean() }));
 
 /** A phone takes its direction when the app starts, so a change of direction starts it again. */
 export async function followLanguageDirection(): Promise<void> {

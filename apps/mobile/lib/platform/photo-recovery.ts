@@ -1,16 +1,15 @@
 import { getPendingResultAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import * as z from 'zod';
 import { dropPickerCopies } from './photo-copies';
 import type { Photo } from './photos';
 import { storedValue } from './stored-value';
 
 /** The screen that waits for the picker, and its user. */
-export interface PickingScreen {
-  userId: string;
-  address: string;
-}
+const pickingScreenSchema = z.object({ userId: z.string(), address: z.string() });
+export type PickingScreen = z.infer<typeof pickingScreenSchema>;
 
-const waitingScreen = storedValue<PickingScreen>('picking-screen');
+const waitingScreen = storedValue('picking-screen', pickingScreenSchema);
 
 /** Android may end the app while the camera or the gallery covers it, so it first notes where to come back to. */
 export async function withWayBack<T>(screen: PickingScreen, pick: () => Promise<T>): Promise<T> {

@@ -1,4 +1,12 @@
-import { NO_SUMS, countOf, sumsByKeyWithin, toAmount, type Category, type Member } from '@fundbook/shared';
+import {
+  NO_SUMS,
+  alphabetical,
+  countOf,
+  sumsByKeyWithin,
+  toAmount,
+  type Category,
+  type Member,
+} from '@fundbook/shared';
 import type { FundView } from './overlay';
 
 /** Members, then former members. */
@@ -14,7 +22,7 @@ export function viewMembers({ replica, totals }: FundView): Member[] {
 
 export function viewCategories({ replica, totals }: FundView): Category[] {
   const used = sumsByKeyWithin(totals, { dimension: 'category', grain: 'year' });
-  return replica.parts.categories.map((category) => ({
+  return alphabetical(replica.parts.categories, ({ name }) => name).map((category) => ({
     ...category,
     entryCount: countOf(used.get(category.id) ?? NO_SUMS),
   }));
