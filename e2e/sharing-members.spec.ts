@@ -135,7 +135,8 @@ test('an owner who tries to leave is led through a transfer', async ({ open }) =
   await page.getByRole('radio', { name: 'Bilal' }).click();
   await button(page, 'Transfer').click();
   await expect(memberRows(heirPage)).toHaveText([/You.*Owner/, /Amina.*Editor/]);
-  await expect(group(heirPage, 'Viewer invite')).toBeVisible();
+  await expect(button(heirPage, 'New invite')).toBeVisible();
+  await expect(group(heirPage, 'Viewer invite')).toHaveCount(0);
   await expect(page.getByTestId('invite-code')).toHaveCount(0);
 
   await button(sheet(page, 'Leave Cedar Court?'), 'Leave').click();

@@ -52,7 +52,7 @@ export function ProviderActions({ listing, onDeleted }: { listing: Listing; onDe
       {isPublished && promoted && promotedUntil && (
         <Text variant="meta">{t('Shown first until {time}', { time: instantText(promotedUntil) })}</Text>
       )}
-      <Inline wrap gap="wide">
+      <Inline wrap gap="gutter">
         <Button
           kind="link"
           icon="pencil"
@@ -81,7 +81,6 @@ export function ProviderActions({ listing, onDeleted }: { listing: Listing; onDe
         )}
         <Button
           kind="dangerLink"
-          icon="trash"
           label={t('Delete')}
           needsServer
           busy={deletion.isBusy}
