@@ -39,7 +39,9 @@ const NOT_FOUND = {
   member: msg('This member was not found.'),
   message: msg('This message was not found.'),
   person: msg('This person was not found.'),
+  place: msg('This place was not found.'),
   receipt: msg('This receipt was not found.'),
+  reconciliation: msg('This reconciliation was not found.'),
   route: msg('This route was not found.'),
 };
 

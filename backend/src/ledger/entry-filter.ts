@@ -1,4 +1,4 @@
-import { keysOfFilter, type EntryFilter, type TotalKey } from '@fundbook/shared';
+import { keysOfFilter, naturesOfFilter, type EntryFilter, type TotalKey } from '@fundbook/shared';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Reader } from '../common/database/database';
 import { containsLiteral, containsText } from '../common/database/expressions';
@@ -6,6 +6,7 @@ import type { Tables } from '../common/database/tables';
 import { nameKeyMark } from './entry-rows';
 
 const entry = expressionBuilder<Tables, 'entries'>();
+const IN_A_LATER_PLACE = entry('entries.placeId', '!=', entry.ref('entries.fundId'));
 
 /** Deleted categories that a job has not yet cleared from their entries, which are uncategorised all the same. */
 export async function categoriesBeingCleared(tx: Reader, fundId: string): Promise<string[]> {
@@ -39,6 +40,11 @@ async function countsIn(
   switch (dimension) {
     case 'fund':
       return [];
+    case 'place':
+    case 'opening':
+    case 'move':
+      // The index leaves the first place out, and applies only to a query that does so too.
+      return [entry('entries.placeId', '=', key), ...(key === fundId ? [] : [IN_A_LATER_PLACE])];
     case 'member':
       return [entry('entries.memberId', '=', key)];
     case 'category': {
@@ -63,10 +69,14 @@ export async function matching(
   filter: EntryFilter,
 ): Promise<Expression<SqlBool>> {
   const { kind, from, to, q, deleted = false } = filter;
-  const conditions: (Expression<SqlBool> | '' | undefined)[] = [
+  const [nature, ...otherNatures] = naturesOfFilter(filter);
+  if (!nature) return sql<SqlBool>`false`;
+  const conditions: (Expression<SqlBool> | '' | false | undefined)[] = [
     entry('entries.fundId', '=', fundId),
     entry('entries.deleted', '=', deleted ? 1 : 0),
     kind && entry('entries.kind', '=', kind),
+    otherNatures.length === 0 && entry('entries.nature', '=', sql.lit(nature)),
+    filter.unreconciled && entry('entries.reconciliationId', 'is', null),
     from && entry('entries.date', '>=', from),
     to && entry('entries.date', '<=', to),
     q && containsText('entries.searchText', q),
@@ -79,5 +89,9 @@ export async function matching(
 export function mayVisitManyRows(filter: EntryFilter): boolean {
   const keys = keysOfFilter(filter);
   const hasName = keys.some(({ dimension }) => dimension === 'beneficiary' || dimension === 'product');
-  return Boolean(filter.q || filter.kind) || keys.length > 1 || hasName;
+  return (
+    Boolean(filter.q || filter.kind || filter.nature || filter.placeId || filter.unreconciled) ||
+    keys.length > 1 ||
+    hasName
+  );
 }

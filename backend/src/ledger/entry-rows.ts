@@ -3,6 +3,7 @@ import {
   linesSchema,
   nameKeyOf,
   numberedLines,
+  otherSideSchema,
   toAmount,
   toHundredths,
   type Entry,
@@ -27,6 +28,7 @@ export function contentColumns(content: EntryContent) {
     ...content,
     amount: toHundredths(content.amount),
     lineItems: JSON.stringify(content.lineItems),
+    otherSide: content.otherSide && JSON.stringify(content.otherSide),
     searchText: entrySearchText(content),
     nameKeys: [
       nameKeyMark('beneficiary', nameKeyOf(content.beneficiary ?? '')),
@@ -35,11 +37,20 @@ export function contentColumns(content: EntryContent) {
   };
 }
 
+export const readOtherSide = ({ otherSide }: Pick<EntryRow, 'otherSide'>) =>
+  otherSide === null ? null : otherSideSchema.parse(JSON.parse(otherSide));
+
 /** A row with its values as code uses them. This is what the kept totals count. */
 export function decodeRow<Row extends EntryRow>(row: Row) {
   const lineItems = row.lineItems === '[]' ? [] : linesSchema.parse(JSON.parse(row.lineItems));
-  const rest: Omit<Row, 'amount' | 'lineItems' | 'deleted'> = row;
-  return { ...rest, amount: toAmount(row.amount), lineItems, deleted: row.deleted === 1 };
+  const rest: Omit<Row, 'amount' | 'lineItems' | 'otherSide' | 'deleted'> = row;
+  return {
+    ...rest,
+    amount: toAmount(row.amount),
+    lineItems,
+    otherSide: readOtherSide(row),
+    deleted: row.deleted === 1,
+  };
 }
 
 export function selectEntries(tx: Reader) {
@@ -96,6 +107,30 @@ export async function withReceipts(tx: Reader, rows: NamedEntryRow[]): Promise<E
 
 export const entryRowsById = (tx: Reader, ids: (string | null | undefined)[]): Promise<NamedEntryRow[]> =>
   readByEach(ids, (some) => selectEntries(tx).where('entries.id', 'in', some).execute());
+
+/** These funds' starting balances, as `isStartingBalance` tells them. */
+export const openingRowsOf = (tx: Reader, fundIds: string[]): Promise<NamedEntryRow[]> =>
+  readByEach(fundIds, (some) =>
+    selectEntries(tx)
+      .where('entries.fundId', 'in', some)
+      // Written out, so that the partial index applies.
+      .where('nature', '=', sql.lit('opening'))
+      .where((entry) => entry('deleted', '=', 0).or('countedOn', 'is not', null))
+      .execute(),
+  );
+
+/** The funds that hold the other sides of any moves among these entries. It is safe to read before the lock. */
+export async function fundsLinkedTo(tx: Reader, entryIds: string[]): Promise<string[]> {
+  const sides = await readByEach(entryIds, (ids) =>
+    tx
+      .selectFrom('entries')
+      .select('otherSide')
+      .where('id', 'in', ids)
+      .where('moveId', 'is not', null)
+      .execute(),
+  );
+  return sides.flatMap((side) => readOtherSide(side)?.fundId ?? []);
+}
 
 export async function loadEntry(tx: Reader, entryId: string): Promise<Entry> {
   const [entry] = await withReceipts(tx, await entryRowsById(tx, [entryId]));

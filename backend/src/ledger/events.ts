@@ -1,4 +1,4 @@
-import { fundEventSchema, msg, type FundEvent } from '@fundbook/shared';
+import { fundEventSchema, isEntryEvent, msg, type FundEvent } from '@fundbook/shared';
 import { readByEach, statementChunks } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
 import type { EventRow, LoggedEvent } from '../common/database/tables';
@@ -72,8 +72,12 @@ export async function recordEvent(
 }
 
 /** The schema gives the fields that are newer than the event their defaults. */
-export const readEvent = ({ detail }: Pick<EventRow, 'format' | 'detail'>): FundEvent =>
-  fundEventSchema.parse(JSON.parse(detail));
+export function readEvent({ fundId, detail }: Pick<EventRow, 'fundId' | 'format' | 'detail'>): FundEvent {
+  const event = fundEventSchema.parse(JSON.parse(detail));
+  if ('snapshot' in event) event.snapshot.placeId ||= fundId;
+  if (isEntryEvent(event) && event.previous) event.previous.placeId ||= fundId;
+  return event;
+}
 
 /** The events that these users' earlier requests made under these keys. */
 export function eventsByKey(

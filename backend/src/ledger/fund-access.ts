@@ -110,10 +110,10 @@ export async function lockFund(
   return { ...actedOnBy(caller, fund), role: membership.role };
 }
 
-/** The fund that holds an entry, a category or a receipt. It never changes, so it is safe to read before the lock. */
+/** The fund that holds a thing, such as an entry. It never changes, so it is safe to read before the lock. */
 export async function fundIdOf(
   tx: Reader,
-  table: 'entries' | 'categories' | 'receipts',
+  table: 'entries' | 'categories' | 'receipts' | 'reconciliations',
   id: string,
 ): Promise<string> {
   const row = await tx.selectFrom(table).select('fundId').where('id', '=', id).executeTakeFirst();

@@ -22,6 +22,7 @@ import { serveFeeds } from '../sync/feed/routes';
 import { serveLive } from '../sync/live/routes';
 import { serveInvites, serveMembers } from '../sharing/members/routes';
 import { serveMessages } from '../market/messages/routes';
+import { servePlaces } from '../books/places/routes';
 import { serveReceipts } from '../books/receipts/routes';
 import { serveReports } from '../insight/reports/routes';
 
@@ -31,6 +32,7 @@ const DOMAINS: ((api: Api, services: Services) => void)[] = [
   serveFunds,
   serveEntries,
   serveCategories,
+  servePlaces,
   serveMembers,
   serveInvites,
   serveActivity,

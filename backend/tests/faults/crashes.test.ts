@@ -6,6 +6,7 @@ import { expect, test, vi } from 'vitest';
 import { imageForm, signUpPerson } from '../../src/testing/client';
 import { attachPhoto, newInstallation, noisyPhoto } from '../../src/testing/installation';
 import { watchLive } from '../../src/testing/live-client';
+import { moveOf } from '../../src/testing/places';
 import { withFileSizeLimit } from '../../src/testing/process';
 import { openRaw, requestHead } from '../../src/testing/raw-http';
 
@@ -23,13 +24,15 @@ async function booksInUse(launcher = []) {
 }
 
 test(
-  'killed 20 times during writes, the server keeps every acknowledged entry and receipt',
+  'killed 20 times during writes, the server keeps every acknowledged entry, receipt and move, and no half of one',
   { timeout: 600_000 },
   async () => {
     const { site, owner, fund, server: first } = await booksInUse();
     const photo = await noisyPhoto();
     const sent = [];
-    const acknowledged = { entries: [], receipts: [] };
+    const acknowledged = { entries: [], receipts: [], moves: [] };
+    const [source, target] = [await owner.createFund(), await owner.createFund()];
+    const move = moveOf('1', { fundId: source.id }, { fundId: target.id });
 
     let server = first;
     for (let round = 0; round < 20; round++) {
@@ -40,8 +43,8 @@ test(
         const answer = await client.post(path, body).catch(() => undefined);
         if (!answer) return false;
         expect(answer.status).toBe(201);
-        acknowledged[kind].push((answer.body.entry ?? answer.body).id);
-        if (--repliesLeft === 0) server.child.kill('SIGKILL');
+        acknowledged[kind].push((answer.body.entry ?? answer.body.entries?.[1] ?? answer.body).id);
+        if (kind !== 'moves' && --repliesLeft === 0) server.child.kill('SIGKILL');
         return true;
       }
       async function write() {
@@ -52,9 +55,16 @@ test(
           if (!(await create('receipts', `/entries/${id}/receipts`, imageForm(photo)))) return;
         }
       }
-      await Promise.all([write(), write(), write(), write()]);
+      async function keepMoving() {
+        while (await create('moves', '/moves', move));
+      }
+      await Promise.all([write(), write(), write(), write(), keepMoving()]);
       expect(await server.stop('SIGKILL')).toBeNull();
       server = await site.start();
+      const [left, arrived] = await Promise.all(
+        [source, target].map(({ id }) => server.as(owner).ok('GET', `/funds/${id}`)),
+      );
+      expect(Number(left.balance) + Number(arrived.balance)).toBe(0);
     }
 
     // As a device's queue would, send again whatever had no answer.
@@ -62,7 +72,9 @@ test(
     for (const id of sent.filter((id) => !acknowledged.entries.includes(id))) {
       await client.ok('POST', `/funds/${fund.id}/entries`, { ...ONE_IN, id });
     }
-    for (const id of acknowledged.entries) expect((await client.get(`/entries/${id}`)).status).toBe(200);
+    expect(acknowledged.moves.length).toBeGreaterThan(20);
+    for (const id of [...acknowledged.entries, ...acknowledged.moves])
+      expect((await client.get(`/entries/${id}`)).status).toBe(200);
     for (const id of acknowledged.receipts) expect((await client.get(`/receipts/${id}`)).status).toBe(200);
     expect(acknowledged.receipts.length).toBeGreaterThan(20);
     expect((await client.ok('GET', `/funds/${fund.id}`)).balance).toBe(`${sent.length}.00`);

@@ -13,10 +13,10 @@ beforeAll(async () => {
   ({ owner, at } = scene);
   const categoryId = await owner.categoryId(scene.otherFund, 'Food');
   const entry = await scene.friend.addEntry(scene.otherFund, { categoryId });
-  foreign = { categoryId, memberId: scene.friend.id, entryId: entry.id };
+  foreign = { categoryId, memberId: scene.friend.id, placeId: scene.otherFund.id, entryId: entry.id };
 });
 
-test.each(['categoryId', 'memberId'])(
+test.each(['categoryId', 'memberId', 'placeId'])(
   "another fund's %s is refused in an entry, and finds nothing",
   async (field) => {
     const borrowed = { [field]: foreign[field] };

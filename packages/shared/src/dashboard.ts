@@ -39,6 +39,8 @@ export function dashboardRanges(today: Day) {
     lastMonthToDate: { dimension: 'fund', grain: 'day', ...sameDaysLastMonth(today) },
     restOfMonth: { dimension: 'fund', grain: 'day', from: tomorrow, to: lastDayOf(month) },
     afterThisMonth: { dimension: 'fund', grain: 'day', from: firstDayOf(shiftMonth(month, 1)) },
+    balances: { dimension: 'place', grain: 'month', from: shiftMonth(month, 2 - CHART_MONTHS) },
+    balanceAhead: { dimension: 'place', grain: 'day', from: tomorrow },
     spending: { dimension: 'category', grain: 'month', from: month },
     spendingAhead: { dimension: 'category', grain: 'day', from: tomorrow },
   } satisfies Record<string, TotalsRange>;
@@ -54,7 +56,7 @@ export function latestFirst(
 }
 
 function figuresToDate(totals: Total[], balance: Hundredths, today: Day) {
-  const ahead = sumWithin(totals, { dimension: 'fund', grain: 'day', from: shiftDay(today, 1) });
+  const ahead = sumWithin(totals, { dimension: 'place', grain: 'day', from: shiftDay(today, 1) });
   const soFar = sumsUpTo(totals, { dimension: 'fund', grain: 'month', from: monthOf(today) }, today);
   return {
     balanceToday: toAmount(balance - netOf(ahead)),
@@ -93,7 +95,8 @@ function summarise(currency: string, funds: FundFigures[], totals: Total[], toda
   const months = Array.from({ length: CHART_MONTHS }, (_, index) => {
     const month = shiftMonth(thisMonth, index + 1 - CHART_MONTHS);
     const { income, expense } = flowToAmounts(flowOver(month, month));
-    return { month, income, expense, balance: toAmount(balance - netOf(flowOver(shiftMonth(month, 1)))) };
+    const later = sumWithin(totals, { dimension: 'place', grain: 'month', from: shiftMonth(month, 1) });
+    return { month, income, expense, balance: toAmount(balance - netOf(later)) };
   });
   const { spending } = dashboardRanges(today);
   return {

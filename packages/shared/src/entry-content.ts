@@ -18,11 +18,22 @@ export function numberedLines(entryId: string, lines: Line[]): Entry['lineItems'
   return lines.map((line, index) => ({ ...line, id: `${entryId}:${index + 1}`, entryId }));
 }
 
-/** An absent field stays and null clears it. Line items, where there are any, decide the amount. */
+/** An absent field stays and null clears it. Line items decide the amount. Only an ordinary entry keeps them, or a category. */
 export function editedContent(current: EntryContent, edits: EntryEdits, authorId: string): EntryContent {
   const given = Object.fromEntries(Object.entries(edits).filter(([, value]) => value !== undefined));
-  const next = contentOf({ ...current, ...given, ...(edits.memberId === null && { memberId: authorId }) });
-  return next.lineItems.length > 0 ? { ...next, amount: toAmount(linesTotal(next.lineItems)) } : next;
+  const next = contentOf({
+    ...current,
+    ...given,
+    ...(edits.memberId === null && { memberId: authorId }),
+    ...(edits.placeId === null && { placeId: '' }),
+    otherSide: current.otherSide && {
+      ...current.otherSide,
+      placeId: edits.otherSide?.placeId ?? current.otherSide.placeId,
+      amount: current.otherSide.amount && (edits.otherSide?.amount ?? current.otherSide.amount),
+    },
+  });
+  if (next.lineItems.length > 0) next.amount = toAmount(linesTotal(next.lineItems));
+  return next.nature === 'ordinary' ? next : { ...next, categoryId: null, lineItems: [] };
 }
 
 export function newContent(input: EntryInput, authorId: string): EntryContent {

@@ -1,7 +1,7 @@
 import { isInRange } from './dates';
 import { holdsWords, nameKeyOf, searchWords, searchableFields } from './folding';
 import { postingsOf, type CountedEntry } from './postings';
-import { NO_CATEGORY, type EntryContent, type EntryFilter } from './schemas/entry';
+import { NO_CATEGORY, type EntryContent, type EntryFilter, type Nature } from './schemas/entry';
 import type { Dimension } from './schemas/total';
 
 export function entrySearchText(entry: EntryContent): string {
@@ -20,10 +20,18 @@ export function keysOfFilter(filter: EntryFilter): TotalKey[] {
   const keys: [Dimension, string | undefined][] = [
     ['category', filter.categoryId === NO_CATEGORY ? '' : filter.categoryId],
     ['member', filter.memberId],
+    ['place', filter.placeId],
     ['beneficiary', named(filter.beneficiary, filter.withoutBeneficiary)],
     ['product', named(filter.product, filter.withoutProduct)],
   ];
   return keys.flatMap(([dimension, key]) => (key === undefined ? [] : { dimension, key }));
+}
+
+/** Starting balances and moves have a place and a date. They are not income or expense, and in no other group. */
+export function naturesOfFilter(filter: EntryFilter): Nature[] {
+  const isGrouped = keysOfFilter(filter).some(({ dimension }) => dimension !== 'place');
+  if (filter.nature) return isGrouped && filter.nature !== 'ordinary' ? [] : [filter.nature];
+  return isGrouped || filter.kind ? ['ordinary'] : ['ordinary', 'opening', 'move'];
 }
 
 export const isUnfiltered = (filter: EntryFilter): boolean => !Object.values(filter).some(Boolean);
@@ -31,6 +39,7 @@ export const isUnfiltered = (filter: EntryFilter): boolean => !Object.values(fil
 /** The test of a filter. The server has its twin in SQL. */
 export function matcherOf(filter: EntryFilter): (entry: CountedEntry) => boolean {
   const wanted = keysOfFilter(filter);
+  const natures = naturesOfFilter(filter);
   const words = searchWords(filter.q ?? '');
   function countsInWanted(entry: CountedEntry): boolean {
     const postings = postingsOf({ ...entry, deleted: false });
@@ -41,6 +50,8 @@ export function matcherOf(filter: EntryFilter): (entry: CountedEntry) => boolean
   return (entry) =>
     Boolean(entry.deleted) === Boolean(filter.deleted) &&
     (!filter.kind || entry.kind === filter.kind) &&
+    natures.includes(entry.nature) &&
+    !(filter.unreconciled && entry.reconciliationId) &&
     isInRange(entry.date, filter) &&
     (wanted.length === 0 || countsInWanted(entry)) &&
     (words.length === 0 || holdsWords(entrySearchText(entry), words));

@@ -1,6 +1,6 @@
 import { firstDayOf, monthOf, shiftDay, shiftMonth, type Day } from './dates';
 import type { Dimension, Grain } from './schemas/total';
-import { NO_SUMS, addSums, countOf, type Sums, type Total } from './tally';
+import { NO_SUMS, addSums, countOf, subtractSums, type Sums, type Total } from './tally';
 
 /** A run of totals. `from` and `to` are periods of its grain, and are included. */
 export interface TotalsRange {
@@ -29,6 +29,8 @@ export function heldRanges(today: Day): TotalsRange[] {
     { dimension: 'category', grain: 'month', from: month },
     ...upToAnyDay('category'),
     ...upToAnyDay('member'),
+    { dimension: 'place', grain: 'month', from: shiftMonth(month, 1 - CHART_MONTHS) },
+    ...upToAnyDay('place'),
   ];
 }
 
@@ -66,14 +68,6 @@ export function sumsUpTo(totals: Total[], range: Omit<TotalsRange, 'to'>, today:
     grain: 'day',
     from: shiftDay(today, 1),
   });
-  for (const [key, { income, expense, incomeCount, expenseCount }] of ahead) {
-    const less = {
-      income: -income,
-      expense: -expense,
-      incomeCount: -incomeCount,
-      expenseCount: -expenseCount,
-    };
-    byKey.set(key, addSums(byKey.get(key) ?? NO_SUMS, less));
-  }
+  for (const [key, sums] of ahead) byKey.set(key, subtractSums(byKey.get(key) ?? NO_SUMS, sums));
   return byKey;
 }

@@ -10,6 +10,9 @@ export const LIMITS = {
   label: 60,
   lineItems: 200,
   categories: 500,
+  places: 50,
+  /** Their ids fit in one request. */
+  reconciledAtOnce: 5000,
   people: 2000,
   duesPlans: 50,
   receipts: 5,

@@ -21,6 +21,9 @@ const RULES = {
   },
   addCategory: { least: 'editor', only: msg('Only the owner and editors can add categories.') },
   changeCategory: { least: 'owner', only: msg('Only the owner can rename or delete categories.') },
+  managePlaces: { least: 'owner', only: msg('Only the owner can add or change places.') },
+  reconcile: { least: 'editor', only: msg('Only the owner and editors can reconcile.') },
+  undoReconciliation: { least: 'owner', only: msg('Only the owner can undo a reconciliation.') },
   editFund: { least: 'owner', only: msg('Only the owner can edit this fund.') },
   unarchive: {
     least: 'owner',

@@ -3,7 +3,7 @@ import { flowOf, lineShares, netOf, toHundredths, type Hundredths } from './mone
 import type { EntryContent, EntryKind } from './schemas/entry';
 import type { Dimension } from './schemas/total';
 
-export type CountedEntry = EntryContent & { deleted?: boolean };
+export type CountedEntry = EntryContent & { deleted?: boolean; reconciliationId?: string | null };
 
 /** What an entry adds to one total. */
 export interface Posting {
@@ -28,6 +28,9 @@ export function postingsOf(entry: CountedEntry): Posting[] {
     kind,
     amount: whole,
   });
+  const inPlace = byId('place', entry.placeId);
+  if (entry.nature !== 'ordinary') return [inPlace, byId(entry.nature, entry.placeId)];
+
   function byName(dimension: Dimension, name: string, amount = whole): Posting {
     const key = nameKeyOf(name);
     return { dimension, key, label: key && name.replace(/\s+/g, ' '), kind, amount };
@@ -35,6 +38,7 @@ export function postingsOf(entry: CountedEntry): Posting[] {
   const shares = lineShares(entry.lineItems);
   const products = entry.lineItems.map((line, index) => byName('product', line.product, shares[index]));
   return [
+    inPlace,
     byId('fund', ''),
     byId('category', entry.categoryId ?? ''),
     byId('member', entry.memberId),

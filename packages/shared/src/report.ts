@@ -1,7 +1,16 @@
-import { isInRange, monthOf } from './dates';
-import { NO_FLOW, addFlows, flowFromAmounts, flowOf, flowToAmounts, type Flow } from './money';
-import { postingsOf, type CountedEntry, type Step } from './postings';
-import type { Report, ReportQuery } from './schemas/report';
+import { isInRange, monthOf, type DayRange } from './dates';
+import {
+  NO_FLOW,
+  addFlows,
+  flowFromAmounts,
+  flowOf,
+  flowToAmounts,
+  toAmount,
+  toHundredths,
+  type Flow,
+} from './money';
+import { entryNet, postingsOf, type CountedEntry, type Step } from './postings';
+import type { Balances, Report, ReportQuery } from './schemas/report';
 
 export interface ReportGroupSums extends Flow {
   /** '' for the entries that have no category, beneficiary or product. */
@@ -29,7 +38,7 @@ export function composeReport(
   sums: ReportGroupSums[],
   { group }: ReportQuery,
   { byId, none }: ReportNames,
-): Report {
+): Omit<Report, 'balances'> {
   const joined = new Map<string, ReportGroupSums>();
   for (const part of sums) {
     const key = !byId || byId.has(part.key) ? part.key : '';
@@ -58,7 +67,7 @@ export function reportAfter(
   steps: Step[],
   query: ReportQuery,
   names: ReportNames,
-): Report {
+): Omit<Report, 'balances'> {
   function sumsOf(entry: CountedEntry | null, count: 1 | -1): ReportGroupSums[] {
     if (!entry || !isInRange(entry.date, query)) return [];
     const month = query.group === 'month' ? monthOf(entry.date) : undefined;
@@ -74,4 +83,22 @@ export function reportAfter(
   const read = rows.map((row) => ({ ...row, key: row.key ?? '', ...flowFromAmounts(row) }));
   const moved = steps.flatMap(({ before, after }) => [...sumsOf(after, 1), ...sumsOf(before, -1)]);
   return composeReport([...read, ...moved], query, names);
+}
+
+/** A range's balances as they are after these changes to its fund's entries. */
+export function balancesAfter(balances: Balances, steps: Step[], range: DayRange): Balances {
+  const added = { opening: 0n, moved: 0n, closing: 0n };
+  function count(entry: CountedEntry | null, sign: bigint): void {
+    if (!entry || !isInRange(entry.date, { to: range.to })) return;
+    const net = entryNet(entry) * sign;
+    added.closing += net;
+    if (entry.nature === 'opening' || !isInRange(entry.date, range)) added.opening += net;
+    else if (entry.nature === 'move') added.moved += net;
+  }
+  for (const { before, after } of steps) {
+    count(before, -1n);
+    count(after, 1n);
+  }
+  const figure = (name: keyof Balances) => toAmount(toHundredths(balances[name]) + added[name]);
+  return { opening: figure('opening'), moved: figure('moved'), closing: figure('closing') };
 }

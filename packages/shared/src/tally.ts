@@ -33,6 +33,15 @@ export function addSums(a: Sums, b: Sums): Sums {
   };
 }
 
+export function subtractSums(a: Sums, { income, expense, incomeCount, expenseCount }: Sums): Sums {
+  return addSums(a, {
+    income: -income,
+    expense: -expense,
+    incomeCount: -incomeCount,
+    expenseCount: -expenseCount,
+  });
+}
+
 /** Adds postings up by year, month and day. */
 export class Tally {
   readonly totals: Total[];

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Column, Icon, Money, Row, Text } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import type { NameOf } from '@/hooks/data/people';
+import { usePlaceOf } from '@/hooks/data/places';
 import { timeText } from '@/lib/i18n/format';
 import { tellActivity } from './tellers';
 
@@ -22,7 +23,13 @@ export const ActivityRow = memo(function ActivityRow({
   nameOf,
 }: ActivityRowProps) {
   const userId = useAccount().user.id;
-  const { icon, sentence, details, money, opens } = tellActivity(activity, { fundId, userId, nameOf });
+  const placeOf = usePlaceOf(fundId);
+  const { icon, sentence, details, money, opens } = tellActivity(activity, {
+    fundId,
+    userId,
+    nameOf,
+    placeOf,
+  });
   return (
     <View testID="activity-row">
       <Row

@@ -5,6 +5,7 @@ import { useEntryHistory } from '@/hooks/data/entries';
 import { useIsOnline } from '@/hooks/screen/online';
 import { changeLines } from '@/components/entry-facts/wording';
 import type { NameOf } from '@/hooks/data/people';
+import { usePlaceOf } from '@/hooks/data/places';
 import { instantText } from '@/lib/i18n/format';
 
 const OWN_CHANGES = labels({
@@ -24,6 +25,7 @@ const CHANGES_BY: Record<keyof typeof OWN_CHANGES, (name: string) => string> = {
 export function HistoryCard({ entry, nameOf }: { entry: Entry; nameOf: NameOf }) {
   const { user } = useAccount();
   const history = useEntryHistory(entry.fundId, entry.id);
+  const placeOf = usePlaceOf(entry.fundId);
   const isOnline = useIsOnline();
   return (
     <Card role="group" aria-label={t('History')}>
@@ -39,7 +41,7 @@ export function HistoryCard({ entry, nameOf }: { entry: Entry; nameOf: NameOf })
                   {editorId === user.id ? OWN_CHANGES[type] : CHANGES_BY[type](nameOf(editorId, editorName))}
                 </Text>
                 {previous &&
-                  changeLines(previous, snapshot, nameOf).map((line) => (
+                  changeLines(previous, snapshot, nameOf, placeOf).map((line) => (
                     <Text key={line} tone="secondary">
                       {line}
                     </Text>

@@ -15,15 +15,32 @@ import {
 import { typedDecimal } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
 import type { NameOf } from '@/hooks/data/people';
-import { dayText, moneyText } from '@/lib/i18n/format';
+import type { PlaceOf } from '@/hooks/data/places';
+import { dayText, dotted, moneyText } from '@/lib/i18n/format';
 import { lineChanges } from './line-changes';
+
+/** "Income" or "Expense", unless the entry is neither. */
+export function sortOf({ nature, kind }: EntryContent): string {
+  if (nature === 'ordinary') return KIND_LABELS[kind];
+  return nature === 'move' ? t('Move') : t('Starting balance');
+}
+
+/** "Bank → Cash" for a move. Between funds it names only the other one. */
+export function routeText(entry: EntryContent & { fundId: string }, placeOf: PlaceOf): string | null {
+  const { otherSide, kind, fundId } = entry;
+  if (!otherSide) return null;
+  const [here, there] = [placeOf(entry), placeOf(otherSide)];
+  if (otherSide.fundId === fundId)
+    return kind === 'expense'
+      ? t('{from} → {to}', { from: here, to: there })
+      : t('{from} → {to}', { from: there, to: here });
+  return kind === 'expense' ? t('To {fund}', { fund: there }) : t('From {fund}', { fund: there });
+}
 
 /** The best short name that an entry has. */
 export function entryTitle(entry: EntrySnapshot): string {
   const note = entry.note?.split('\n')[0];
-  return (
-    entry.beneficiary ?? note ?? entry.lineItems[0]?.product ?? entry.categoryName ?? KIND_LABELS[entry.kind]
-  );
+  return entry.beneficiary ?? note ?? entry.lineItems[0]?.product ?? entry.categoryName ?? sortOf(entry);
 }
 
 export const signedAmount = (entry: EntryContent) => toAmount(signedHundredths(entry));
@@ -38,7 +55,7 @@ export function linesText(lines: Line[], separator = '\n'): string | null {
 interface FieldText {
   readonly label: string;
   /** Null for an empty field. */
-  of(entry: EntrySnapshot & { memberName?: string }, nameOf: NameOf): string | null;
+  of(entry: EntrySnapshot & { memberName?: string }, nameOf: NameOf, placeOf?: PlaceOf): string | null;
 }
 
 const field = (label: Phrase, of: FieldText['of']): FieldText => ({
@@ -51,8 +68,15 @@ const field = (label: Phrase, of: FieldText['of']): FieldText => ({
 /** How each field reads on Entry detail, in History and Activity, and in a conflict, in the order shown. */
 export const ENTRY_FIELDS: Record<keyof EntryContent, FieldText> = {
   kind: field(msg('Kind'), ({ kind }) => KIND_LABELS[kind]),
+  nature: field(msg('Counts as'), sortOf),
   amount: field(msg('Amount'), ({ amount }) => moneyText(amount)),
   date: field(msg('Date'), ({ date }) => dayText(date)),
+  placeId: field(msg('Place'), ({ placeId }, _, placeOf) => placeOf?.({ placeId }) ?? null),
+  otherSide: field(
+    msg('Other side'),
+    ({ otherSide }, _, placeOf) =>
+      otherSide && dotted(placeOf?.(otherSide), otherSide.amount && moneyText(otherSide.amount)),
+  ),
   categoryId: field(msg('Category'), ({ categoryName }) => categoryName ?? t('Uncategorised')),
   beneficiary: field(msg('Beneficiary'), ({ beneficiary }) => beneficiary),
   invoiceNo: field(msg('Invoice number'), ({ invoiceNo }) => invoiceNo),
@@ -83,11 +107,16 @@ function lineChangeLines(oldLines: Line[], newLines: Line[]): string[] {
   return lines.length > 0 ? lines : [t('Reordered the line items')];
 }
 
-export function changeLines(before: EntrySnapshot, after: EntrySnapshot, nameOf: NameOf): string[] {
+export function changeLines(
+  before: EntrySnapshot,
+  after: EntrySnapshot,
+  nameOf: NameOf,
+  placeOf: PlaceOf,
+): string[] {
   return fieldsChanged(before, after).flatMap((name) => {
     if (name === 'lineItems') return lineChangeLines(before.lineItems, after.lineItems);
     const { label, of } = ENTRY_FIELDS[name];
-    return fromTo(label, of(before, nameOf), of(after, nameOf));
+    return fromTo(label, of(before, nameOf, placeOf), of(after, nameOf, placeOf));
   });
 }
 

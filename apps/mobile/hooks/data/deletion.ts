@@ -3,14 +3,18 @@ import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
 import { useAction } from '@/hooks/screen/actions';
 import type { FundLabel } from '@/lib/sync/pending-change';
+import { useAskAboutOtherSide } from './other-side';
 import { sayRefused } from './pending';
 
 /** Deletes and restores a fund's entries, and says what the server made of it. */
 export function useDeletion(fund: FundLabel) {
   const { outbox, views } = useAccount().sync;
+  const askAboutOtherSide = useAskAboutOtherSide();
 
   const restore = useAction(async (deleted: Entry) => {
-    await outbox.restoreEntry(fund, deleted);
+    const answers = await askAboutOtherSide(deleted);
+    if (!answers) return;
+    await outbox.restoreEntry(fund, deleted, answers);
     void outbox.outcomeFor(deleted.id).then((outcome) => {
       if (outcome === 'overtaken') return;
       const isBack = views.of(fund.id)?.entries.some((entry) => entry.id === deleted.id && !entry.deleted);
@@ -23,7 +27,9 @@ export function useDeletion(fund: FundLabel) {
   });
 
   const remove = useAction(async (entry: Entry, onDeleted: () => void) => {
-    const deleted = await outbox.deleteEntry(fund, entry);
+    const answers = await askAboutOtherSide(entry);
+    if (!answers) return;
+    const deleted = await outbox.deleteEntry(fund, entry, answers);
     toast(t('Entry deleted'), { label: t('Undo'), run: () => restore.run(deleted) });
     onDeleted();
     void outbox

@@ -13,7 +13,7 @@ export function useReport(fundId: string, { group, from, to }: ReportQuery) {
   const { api, refresher } = useAccount().sync;
   const query = useMemo(() => ({ group, from, to }), [group, from, to]);
   const view = useFundView(fundId);
-  const isOnServer = view !== undefined && hasMoreOnServer(view.replica, { from, to });
+  const isOnServer = view !== undefined && hasMoreOnServer(view.replica, { from });
   const request = () => api.call(reportRoutes.ofFund, { params: { id: fundId }, query });
   const read = useServerFigures(fundId, ['report', query], request, isOnServer);
   const data = useMemo(() => {

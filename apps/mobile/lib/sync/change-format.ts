@@ -1,10 +1,12 @@
-import { dayField, entrySchema, postingsOf, type Entry } from '@fundbook/shared';
+import { beforeOpeningField, dayField, entrySchema, postingsOf, type Entry } from '@fundbook/shared';
 import * as z from 'zod';
 
 /** A new field needs only a default in its schema. For any other change, raise this and convert in `readChange`. */
 export const QUEUE_FORMAT = 1;
 
-const queuedEntrySchema = entrySchema.extend({ date: dayField });
+const queuedEntrySchema = entrySchema
+  .extend({ date: dayField })
+  .transform((entry) => ({ ...entry, placeId: entry.placeId || entry.fundId }));
 
 const statusSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('waiting') }),
@@ -14,6 +16,8 @@ const statusSchema = z.discriminatedUnion('state', [
     reason: z.string(),
     /** What the device found out itself, which it words when it is shown. */
     cause: z.enum(['fund_lost', 'image_lost', 'entry_deleted', 'entry_full']).optional(),
+    /** What the user can supply to have it taken. */
+    needs: z.enum(['date', 'alone', 'beforeOpening']).optional(),
   }),
   /** A photo of an entry that the user has deleted. It is kept until sign-out, in case they restore it. */
   z.object({ state: z.literal('parked') }),
@@ -22,12 +26,19 @@ const statusSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('applied'), revision: z.int() }),
 ]);
 
-/** `entry` is the entry as the user means it to be; `before` is what they saw. A restore is an update. */
+/**
+ * `entry` is the entry as the user means it to be; `before` is what they saw. A restore is an update.
+ * A move is queued as one of its sides, from which the other follows.
+ */
 const writeSchema = z.union([
   z.object({
     table: z.literal('entries'),
     op: z.enum(['insert', 'update', 'delete']),
-    payload: z.object({ entry: queuedEntrySchema, before: queuedEntrySchema.nullable() }),
+    payload: z.object({
+      entry: queuedEntrySchema,
+      before: queuedEntrySchema.nullable(),
+      beforeOpening: beforeOpeningField,
+    }),
   }),
   z.object({
     table: z.literal('receipts'),

@@ -1,21 +1,33 @@
 import { hasCode, type FundbookApi } from '@fundbook/api-client';
-import { contentOf, editsBetween, entryRoutes, receiptRoutes, type EntryWrite } from '@fundbook/shared';
+import { contentOf, editsBetween, entryRoutes, moveRoutes, receiptRoutes } from '@fundbook/shared';
 import type { ImageVault } from '@/lib/platform/device';
 import type { EntryChange, PendingChange } from './pending-change';
 
 function writeEntry(
   { call }: FundbookApi,
-  { id: key, fund, payload: { entry, before } }: EntryChange,
-): Promise<EntryWrite> {
-  if (!before) {
-    const body = { ...contentOf(entry), id: entry.id, currency: fund.currency };
-    return call(entryRoutes.create, { params: { id: fund.id }, body, key });
+  { id: key, fund, payload: { entry, before, beforeOpening } }: EntryChange,
+): Promise<{ revision: number }> {
+  const { id, amount, date, note, placeId, otherSide } = entry;
+  const { currency } = fund;
+  if (!before && otherSide) {
+    const { amount: toAmount, ...to } = otherSide;
+    const from = { fundId: fund.id, placeId, entryId: id, currency };
+    return call(moveRoutes.create, { body: { amount, date, from, to, toAmount, note, beforeOpening }, key });
   }
-  const request = { params: { id: entry.id }, key };
+  if (!before) {
+    const body = { ...contentOf(entry), id, currency, beforeOpening };
+    const nature = entry.nature === 'opening' ? entry.nature : undefined;
+    return call(entryRoutes.create, { params: { id: fund.id }, body: { ...body, nature }, key });
+  }
   const { version } = before;
-  if (entry.deleted) return call(entryRoutes.remove, { ...request, query: { version } });
+  const query = { alone: before.moveId !== entry.moveId || undefined };
+  const request = { params: { id }, query, key };
+  if (entry.deleted) return call(entryRoutes.remove, { ...request, query: { ...query, version } });
   if (before.deleted) return call(entryRoutes.restore, { ...request, body: { version } });
-  return call(entryRoutes.edit, { ...request, body: { ...editsBetween(before, entry), version } });
+  return call(entryRoutes.edit, {
+    ...request,
+    body: { ...editsBetween(before, entry), version, beforeOpening },
+  });
 }
 
 /** Sends a change, and answers the fund's revision at which it took effect, if the server names it. */

@@ -13,7 +13,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '@/lib/platform/device';
 import type { ChangeStore } from './change-store';
 import { markApplied, markOutdatedChanges } from './outcomes';
-import { isEntryChange, isUnsent, type PendingChange } from './pending-change';
+import { entryIdsOf, isEntryChange, isUnsent, touchesFund, type PendingChange } from './pending-change';
 import { advancedReplica, startedReplica, type Replica } from './replica';
 import type { Replicas } from './replicas';
 
@@ -37,7 +37,9 @@ function questionsAbout(changes: PendingChange[]) {
   const keys = [...unsent.filter(({ inDoubt }) => inDoubt), ...unsent.slice(0, NEXT_TO_SEND)].map(
     ({ id }) => id,
   );
-  const amended = changes.filter(isEntryChange).flatMap(({ payload }) => payload.before?.id ?? []);
+  const amended = changes
+    .filter(isEntryChange)
+    .flatMap((change) => (change.payload.before ? entryIdsOf(change) : []));
   return {
     keys: [...new Set(keys)].slice(0, FEED_LIMITS.keys),
     entryIds: [...new Set(amended)].slice(0, FEED_LIMITS.entryIds),
@@ -108,6 +110,12 @@ export class FeedReader {
     if (!changes || !replica || changes.since > replica.fund.revision || this.uncheckedConnections > 0) {
       return this.expect(fundId, revision);
     }
+    // A message tells of one fund. A read brings both sides of a move between two, from one snapshot.
+    const isHalf = changes.steps.some(
+      ({ after: { moveId, otherSide } }) =>
+        moveId && otherSide && otherSide.fundId !== fundId && this.replicas.of(otherSide.fundId),
+    );
+    if (isHalf) return this.expect(fundId, revision);
     this.apply({ changed: [changes], gone: [], applied: [] }, []);
   }
 
@@ -151,13 +159,15 @@ export class FeedReader {
 
       const isAnsweredFor = (change: PendingChange) =>
         !isUnsent(change) || (change.inDoubt ? asked.keys.includes(change.id) : askedAbout.has(change.id));
-      const usable = feeds.started.filter(
+      const isUsable = feeds.started.every(
         ({ fund: { id } }) =>
           this.replicas.of(id)?.marker === held.find(({ fund }) => fund.id === id)?.marker &&
-          this.store.all.every((change) => change.fund.id !== id || isAnsweredFor(change)),
+          this.store.all.every((change) => !touchesFund(change, id) || isAnsweredFor(change)),
       );
-      started.push(...usable.map((start) => startedReplica(start, today)));
-      hasMore = feeds.hasMore || usable.length < feeds.started.length;
+      // All of an answer is used or none, or one fund could pass a move without the other.
+      if (!isUsable) continue;
+      started.push(...feeds.started.map((start) => startedReplica(start, today)));
+      hasMore = feeds.hasMore;
       if (this.replicas.all || !hasMore) this.apply(feeds, started.splice(0), asked.keys);
     }
   }

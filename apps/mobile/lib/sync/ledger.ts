@@ -6,6 +6,7 @@ import {
   flowOf,
   isUnfiltered,
   matcherOf,
+  netOf,
   toHundredths,
   type CountedEntry,
   type EntryFilter,
@@ -55,14 +56,26 @@ export function viewTotals(view: FundView, filter: EntryFilter, read: EntryTotal
   const matches = matcherOf(filter);
   let flow: Flow = lacked ? flowFromAmounts(read) : NO_FLOW;
   let count = lacked ? read.count : 0;
+  const nets = {
+    opening: lacked ? toHundredths(read.opening) : 0n,
+    move: lacked ? toHundredths(read.moved) : 0n,
+  };
   function add(entry: CountedEntry | null, sign: 1 | -1) {
     if (!entry || !matches(entry)) return;
-    flow = addFlows(flow, flowOf(entry.kind, toHundredths(entry.amount) * BigInt(sign)));
+    const added = flowOf(entry.kind, toHundredths(entry.amount) * BigInt(sign));
+    if (entry.nature === 'ordinary') flow = addFlows(flow, added);
+    else nets[entry.nature] += netOf(added);
     count += sign;
   }
   for (const { before, after } of lacked ?? stepsOfLedger(view, filter)) {
     add(before, -1);
     add(after, 1);
   }
-  return { ...flow, count, isPartial: !lacked && hasMoreOnServer(view.replica, filter) };
+  return {
+    ...flow,
+    opening: nets.opening,
+    moved: nets.move,
+    count,
+    isPartial: !lacked && hasMoreOnServer(view.replica, filter),
+  };
 }

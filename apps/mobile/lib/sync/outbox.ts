@@ -1,4 +1,4 @@
-import { t, type Entry } from '@fundbook/shared';
+import { t, type Day, type Entry, type MoveInput } from '@fundbook/shared';
 import { QUEUE_FORMAT } from './change-format';
 import type { ChangeStore } from './change-store';
 import type { Device } from '@/lib/platform/device';
@@ -9,6 +9,7 @@ import {
   isStuck,
   unsentChangesTo,
   withDependents,
+  type EntryChange,
   type FundLabel,
   type PendingChange,
   type Write,
@@ -18,8 +19,11 @@ import type { Sender } from './sender';
 import {
   amendments,
   contentForFund,
+  fromOtherSide,
   insertion,
+  moveContent,
   reapplication,
+  type Answers,
   type Author,
   type NamedContent,
 } from './writes';
@@ -34,6 +38,11 @@ const NO_RECEIPT_EDITS: ReceiptEdits = { added: [], removedIds: [] };
 const WAITING = { status: { state: 'waiting' }, attempts: 0 } as const;
 /** About as long as someone waits to hear how a tap went. */
 const OUTCOME_MS = 1500;
+
+const answersIn = (chain: EntryChange[]): Answers => ({
+  alone: chain.some(({ payload: { entry, before } }) => before && before.moveId !== entry.moveId),
+  beforeOpening: chain.flatMap(({ payload }) => payload.beforeOpening ?? []).at(-1),
+});
 
 /** The only way that the app writes an entry. Each method resolves once the change is safe on the device. */
 export class Outbox {
@@ -57,6 +66,11 @@ export class Outbox {
     return write.payload.entry;
   }
 
+  /** `fund` is the one that the money leaves. Answers that side. */
+  addMove(fund: FundLabel, author: Author, move: MoveInput): Promise<Entry> {
+    return this.addEntry(fund, author, moveContent(move, author, this.device.newId()));
+  }
+
   /** `seen` is the entry as it was shown when the user began, unsent changes included. Restores it if need be. */
   async editEntry(
     fund: FundLabel,
@@ -69,18 +83,18 @@ export class Outbox {
   }
 
   /** Answers the deleted entry, which Undo restores. */
-  async deleteEntry(fund: FundLabel, seen: Entry): Promise<Entry> {
-    const writes = amendments(seen, 'deleted');
+  async deleteEntry(fund: FundLabel, seen: Entry, answers?: Answers): Promise<Entry> {
+    const writes = amendments(seen, 'deleted', answers);
     await this.enqueue(fund, writes);
     return writes.at(-1)?.payload.entry ?? seen;
   }
 
-  async restoreEntry(fund: FundLabel, seen: Entry): Promise<void> {
+  async restoreEntry(fund: FundLabel, seen: Entry, answers?: Answers): Promise<void> {
     const chain = unsentChangesTo(seen.id, this.store.all);
     const last = chain.at(-1);
     // A deletion that the server has not taken is undone by dropping it.
     if (last?.op === 'delete' && !last.inDoubt && chain.some(isStuck)) return this.discard(last);
-    await this.editEntry(fund, seen, seen);
+    await this.editEntry(fund, seen, { ...seen, ...answers });
   }
 
   outcomeFor(entryId: string): Promise<Outcome> {
@@ -116,7 +130,7 @@ export class Outbox {
     await this.replace(
       first.fund,
       chain,
-      reapplication(first.status.serverEntry, first.payload.before, mine),
+      reapplication(first.status.serverEntry, first.payload.before, mine, answersIn(chain)),
     );
   }
 
@@ -155,7 +169,12 @@ export class Outbox {
     const { before } = first.payload;
     const author = { id: seen.authorId, name: seen.authorName };
     const ids = { id: seen.id, fundId: fund.id };
-    await this.replace(fund, chain, before ? amendments(before, content) : [insertion(ids, author, content)]);
+    const answered = { ...answersIn(chain), ...content };
+    await this.replace(
+      fund,
+      chain,
+      before ? amendments(before, answered) : [insertion(ids, author, answered)],
+    );
     await this.enqueue(fund, [], { entry: seen, receipts });
   }
 
@@ -165,6 +184,15 @@ export class Outbox {
       () => true,
       () => false,
     );
+  }
+
+  /** Sends a refused change again with what it lacked. */
+  async supply(change: PendingChange, lacking: Answers & { date?: Day }): Promise<void> {
+    const chain = unsentChangesTo(change.payload.entry.id, this.store.all);
+    const [before, mine] = [chain[0]?.payload.before, chain.at(-1)?.payload.entry];
+    if (!mine) return;
+    if (!mine.deleted) return this.revise(change.fund, mine, { ...mine, ...lacking });
+    await this.replace(change.fund, chain, before ? amendments(before, 'deleted', lacking) : []);
   }
 
   /** The new changes take the old ones' place in line, and are stored before those go. */
@@ -181,7 +209,7 @@ export class Outbox {
     attached?: { entry: Entry; receipts: ReceiptEdits },
   ): Promise<void> {
     let order = this.store.nextOrder();
-    const changes = writes.map((write) => this.toChange(fund, write, order++));
+    const changes = writes.map((write) => this.toChange(...this.inOneChain(fund, write), order++));
     const images = new Map<string, string>();
     if (attached) {
       const { entry, receipts } = attached;
@@ -205,6 +233,13 @@ export class Outbox {
     const queued = this.store.all.filter(({ id, status }) => status.state !== 'applied' && ids.includes(id));
     if (queued.length > 0) await this.store.withdraw(queued);
     return ids.filter((id) => !queued.some((photo) => photo.id === id && !photo.inDoubt));
+  }
+
+  /** A move's unsent changes are all made to one side, so that a stuck one holds back those made on top of it. */
+  private inOneChain(fund: FundLabel, write: Write): [FundLabel, Write] {
+    const { moveId, otherSide } = write.payload.entry;
+    const [earlier] = moveId && otherSide ? unsentChangesTo(otherSide.entryId, this.store.all) : [];
+    return earlier ? [earlier.fund, fromOtherSide(write)] : [fund, write];
   }
 
   private async save(changes: PendingChange[], images = new Map<string, string>()): Promise<void> {

@@ -9,15 +9,11 @@ import {
   type Step,
   type Total,
 } from '@fundbook/shared';
-import { countedChanges, isUnsent, type PendingChange } from './pending-change';
-import { canFollow, mergedEntries, renamerFor, type Replica } from './replica';
+import { countedChanges, isUnsent, touchesFund, type PendingChange } from './pending-change';
+import { playQueue, type ShownEntry } from './queued-steps';
+import { canFollow, mergedEntries, type Replica } from './replica';
 
-export type ShownEntry = Entry & {
-  /** A change to it, or to its receipts, has not reached the server. */
-  isWaiting?: boolean;
-  /** Receipts that are on the device and not yet in `receipts`. */
-  queuedReceipts?: number;
-};
+export type { ShownEntry };
 
 /** A replica with the queue laid over it. Every screen of a fund selects from this. */
 export interface FundView {
@@ -31,47 +27,12 @@ export interface FundView {
   waiting: { count: number; net: Hundredths };
 }
 
-/** The entry after a change, or undefined if the change has nothing to add to it. */
-function changedEntry(shown: ShownEntry | undefined, change: PendingChange): ShownEntry | undefined {
-  const isWaiting = isUnsent(change) || shown?.isWaiting;
-  if (change.table === 'entries') {
-    const { entry } = change.payload;
-    // The server's copy is as new: either it holds this change, or the change will meet a conflict.
-    if (shown && shown.version >= entry.version) return undefined;
-    const { receipts, position } = shown ?? entry;
-    return { ...entry, receipts, position, isWaiting, queuedReceipts: shown?.queuedReceipts };
-  }
-  if (!shown) return undefined;
-  if (change.op === 'insert') return { ...shown, isWaiting, queuedReceipts: (shown.queuedReceipts ?? 0) + 1 };
-  return {
-    ...shown,
-    isWaiting,
-    receipts: shown.receipts.filter(({ id }) => id !== change.payload.receiptId),
-  };
-}
-
-/** Each change replaces the replica's own copy of its entry, so the result is a state that the fund can really have. */
-function overlaid(replica: Replica, missing: PendingChange[]): FundView {
+function overlaid(replica: Replica, missing: PendingChange[], replicas: Replica[]): FundView {
   const { fund, totals, entries } = replica;
   if (missing.length === 0)
     return { replica, fund, totals, entries, queuedSteps: [], waiting: { count: 0, net: 0n } };
 
-  const queued = new Set(missing.map(({ payload }) => payload.entry.id));
-  const shown = new Map<string, ShownEntry>(
-    entries.flatMap((entry) => (queued.has(entry.id) ? [[entry.id, entry]] : [])),
-  );
-  const rename = renamerFor(replica.parts);
-  const queuedSteps: (Step<Entry> & { isUnsent: boolean })[] = [];
-  for (const change of missing) {
-    const before = shown.get(change.payload.entry.id);
-    // Without the server's copy there is nothing to count an edit against.
-    const after = before || change.op === 'insert' ? changedEntry(before, change) : undefined;
-    if (!after) continue;
-    const named = rename(after);
-    shown.set(named.id, named);
-    if (change.table === 'entries')
-      queuedSteps.push({ before: before ?? null, after: named, isUnsent: isUnsent(change) });
-  }
+  const { entries: shown, steps: queuedSteps } = playQueue(replica, missing, replicas);
   return {
     replica,
     fund: {
@@ -80,7 +41,7 @@ function overlaid(replica: Replica, missing: PendingChange[]): FundView {
       currencyFixed: true,
     },
     totals: new Tally(totals).follow(queuedSteps).totals,
-    entries: mergedEntries(entries, [...shown.values()]),
+    entries: mergedEntries(entries, shown),
     queuedSteps,
     waiting: {
       count: missing.filter(isUnsent).length,
@@ -99,15 +60,17 @@ export function createViewer() {
 
   return (replicas: Replica[], changes: PendingChange[]): FundView[] => {
     if (last?.replicas === replicas && last.changes === changes) return last.views;
-    const counted = countedChanges(changes);
+    const revisions = new Map(replicas.map(({ fund }) => [fund.id, fund.revision]));
+    // The two funds of a move pass it together, so the one that it was queued in speaks for both.
+    const counted = countedChanges(changes).filter(
+      ({ fund, status }) =>
+        (status.state === 'applied' ? status.revision : Infinity) > (revisions.get(fund.id) ?? Infinity),
+    );
     const views = replicas.map((replica) => {
-      const { id, revision } = replica.fund;
-      const missing = counted.filter(
-        ({ fund, status }) => fund.id === id && (status.state !== 'applied' || status.revision > revision),
-      );
+      const missing = counted.filter((change) => touchesFund(change, replica.fund.id));
       const earlier = made.get(replica);
       const view =
-        earlier && isSameList(earlier.missing, missing) ? earlier.view : overlaid(replica, missing);
+        earlier && isSameList(earlier.missing, missing) ? earlier.view : overlaid(replica, missing, replicas);
       made.set(replica, { missing, view });
       return view;
     });

@@ -17,6 +17,18 @@ export const isStuck = ({ status }: PendingChange) =>
 export const isWorthRetrying = ({ status }: PendingChange) =>
   status.state === 'failed' && status.cause !== 'entry_deleted' && status.cause !== 'entry_full';
 
+/** The entry that a change is made to, and the other side of a linked move. */
+export function entryIdsOf({ payload: { entry } }: PendingChange): string[] {
+  return entry.moveId && entry.otherSide ? [entry.id, entry.otherSide.entryId] : [entry.id];
+}
+
+export function touchesFund(change: PendingChange, fundId: string): boolean {
+  const { moveId, otherSide } = change.payload.entry;
+  return (
+    change.fund.id === fundId || (isEntryChange(change) && moveId !== null && otherSide?.fundId === fundId)
+  );
+}
+
 /**
  * The changes that count: applied, or on their way. A stuck change to an entry does not, and it holds back
  * the later changes to that entry, which were made on top of it.

@@ -1,7 +1,15 @@
-import { entrySchema, fundPartsSchema, fundSchema, totalsCodec, type Entry } from '@fundbook/shared';
+import {
+  entrySchema,
+  fundPartsSchema,
+  fundSchema,
+  isStartingBalance,
+  totalsCodec,
+  type Entry,
+} from '@fundbook/shared';
 import * as z from 'zod';
 import type { Device } from '@/lib/platform/device';
 import type { ChangeStore } from './change-store';
+import { entryIdsOf } from './pending-change';
 import { UNFILTERED, isUpTo, mergedEntries, type Replica } from './replica';
 import type { Replicas } from './replicas';
 
@@ -146,13 +154,13 @@ export class ReplicaStorage {
     const replicas = this.replicas.all;
     if (!replicas) return;
     const changes = this.store.all;
-    const queued = new Set(changes.map(({ payload }) => payload.entry.id));
+    const queued = new Set(changes.flatMap(entryIdsOf));
     const due = shareRoom(replicas, this.characters).flatMap(({ replica, kept, end }) => {
       const { fund, marker, parts, totals, totalsDay } = replica;
-      // A queued change is counted against the server's copy of its entry, however old that is.
+      // A queued change is counted against the server's copy of its entry and the starting balance, however old.
       const entries = mergedEntries(
         kept,
-        queued.size > 0 ? replica.entries.filter(({ id }) => queued.has(id)) : [],
+        replica.entries.filter((entry) => queued.has(entry.id) || isStartingBalance(entry)),
       );
       const source = `${marker} ${entries.map(({ position }) => position)}`;
       if (this.stored.get(fund.id) === source) return [];

@@ -1,7 +1,11 @@
 import {
   REPORT_NONE_LABELS,
+  balancesAfter,
   namesOfPeople,
+  netOfSteps,
   reportAfter,
+  toAmount,
+  toHundredths,
   type FundParts,
   type Report,
   type ReportAsOf,
@@ -16,7 +20,7 @@ const NAMES: Partial<Record<ReportGroup, (parts: FundParts) => Map<string, strin
   member: ({ people }) => namesOfPeople(people),
 };
 
-/** The server's report brought up to date. Without one, the device adds it up itself if it holds all of the range. */
+/** The server's report brought up to date. Without one, the device adds it up itself if it holds all since the range began. */
 export function viewReport(
   view: FundView,
   query: ReportQuery,
@@ -27,9 +31,15 @@ export function viewReport(
     none: REPORT_NONE_LABELS[query.group] ?? '',
   };
   const lacked = read && stepsAfter(view, read.revision);
-  if (lacked) return reportAfter(read.rows, lacked, query, names);
-  const range = { from: query.from, to: query.to };
-  return hasMoreOnServer(view.replica, range)
-    ? undefined
-    : reportAfter([], stepsOfLedger(view, range), query, names);
+  if (lacked)
+    return {
+      ...reportAfter(read.rows, lacked, query, names),
+      balances: balancesAfter(read.balances, lacked, query),
+    };
+  const fromThen = { from: query.from };
+  if (hasMoreOnServer(view.replica, fromThen)) return undefined;
+  const steps = stepsOfLedger(view, fromThen);
+  const before = toAmount(toHundredths(view.fund.balance) - netOfSteps(steps));
+  const balances = balancesAfter({ opening: before, moved: '0', closing: before }, steps, query);
+  return { ...reportAfter([], steps, query, names), balances };
 }

@@ -23,6 +23,12 @@ interface Pause {
   isBinding: boolean;
 }
 
+function neededAfter({ code, fields }: RequestFailure) {
+  if (code === 'move_linked') return 'alone';
+  if (code === 'period_closed' && fields.date) return 'date';
+  return fields.beforeOpening ? 'beforeOpening' : undefined;
+}
+
 /** Sends the queue in order, one change at a time. */
 export class Sender {
   private isSending = false;
@@ -109,7 +115,12 @@ export class Sender {
     const cause = isFundLost ? 'fund_lost' : failure ? undefined : 'image_lost';
     await this.store.update(change.id, {
       attempts,
-      status: { state: 'failed', reason: failure?.message ?? '', cause },
+      status: {
+        state: 'failed',
+        reason: failure?.message ?? '',
+        cause,
+        needs: failure && neededAfter(failure),
+      },
       inDoubt: !(failure?.isRefusal && hasReadFeed),
     });
     return undefined;

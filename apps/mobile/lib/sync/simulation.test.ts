@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { addInBulk, serverForTests } from '../../../../backend/src/testing/server';
 import { viewMembers } from './parts-view';
 import { isStuck } from './pending-change';
+import { viewPlaces } from './places-view';
 import { simulatedDevice } from '@/testing/simulated-device';
 import { scriptedNetwork } from '@/testing/simulation/network';
 import { witness, wrongSightings } from '@/testing/simulation/oracle';
@@ -20,24 +21,29 @@ function seededDice(seed) {
   return (sides) => rolls[next++ % rolls.length] % sides;
 }
 
-/** The Dashboard's balance, the ledger's top running balance, and the sum of what Members says that each paid. */
-function balancesOn(device) {
+/**
+ * The Dashboard's balance, the ledger's top running balance, the sum of the places, and what Members says that
+ * each paid less what the reserve holds. Half a move would put the last one out.
+ */
+function balancesOn(device, reserve) {
   const [top] = device.lines();
   const cents = (amount) => BigInt(amount.replace('.', ''));
   const paid = viewMembers(device.fundView()).reduce(
     (sum, { paidIn, paidOut }) => sum + cents(paidIn) - cents(paidOut),
     0n,
   );
-  return [device.balance(), toAmount(top?.runningBalance ?? 0n), toAmount(paid)];
+  const inPlaces = viewPlaces(device.fundView()).reduce((sum, { balance }) => sum + cents(balance), 0n);
+  const reserved = cents(device.sync.views.of(reserve.id).fund.balance);
+  return [device.balance(), ...[top?.runningBalance ?? 0n, inPlaces, paid - reserved].map(toAmount)];
 }
 
-async function act({ device, person }, fund, roll) {
+async function act({ device, person }, fund, reserve, roll) {
   const amount = `${1 + roll(900)}.${10 + roll(90)}`;
   const blocked = new Set(
     device
       .changes()
       .filter(isStuck)
-      .map(({ payload }) => payload.entry.id),
+      .map(({ payload }) => payload.entry.moveId ?? payload.entry.id),
   );
   const changeable = device
     .fundView()
@@ -45,12 +51,20 @@ async function act({ device, person }, fund, roll) {
       (entry) =>
         !entry.deleted &&
         !entry.invoiceNo &&
-        !blocked.has(entry.id) &&
+        !blocked.has(entry.moveId ?? entry.id) &&
         [entry.authorId, fund.ownerId].includes(person.id),
     );
   // The few newest, so that devices often collide.
   const target = changeable[roll(Math.min(changeable.length, 3) || 1)];
   const choice = roll(20);
+  const { outbox, views } = device.sync;
+  if (choice < 3) {
+    const ends = [{ fundId: fund.id }, { fundId: reserve.id }, { fundId: fund.id, placeId: person.id }];
+    const move = { amount, date: `2026-12-1${5 + roll(4)}`, from: ends[choice], to: ends[(choice + 1) % 3] };
+    return outbox.addMove(choice === 1 ? reserve : fund, { id: person.id, name: '' }, move);
+  }
+  const farSide = views.of(reserve.id).entries.find(({ id }) => id === target?.otherSide?.entryId);
+  if (farSide && choice < 8) return outbox.editEntry(reserve, farSide, { ...farSide, amount });
   if (choice < 6 || !target)
     return device.add({ amount, kind: roll(2) ? 'income' : 'expense', date: `2026-12-1${roll(9)}` });
   if (choice < 11) return device.edit(target.id, { amount });
@@ -72,8 +86,8 @@ function settleOne({ changes, sync: { outbox } }, roll) {
 async function simulate(seed, actions = ACTIONS) {
   const roll = seededDice(seed);
   const [owner, editor] = [await server.signUp(), await server.signUp('Bilal')];
-  const fund = await owner.createFund();
-  await owner.admit(fund, editor);
+  const [fund, reserve] = [await owner.createFund(), await owner.createFund()];
+  for (const shared of [fund, reserve]) await owner.admit(shared, editor);
   const network = scriptedNetwork(server, roll);
   const [idPrefix, ids] = [randomUUID().slice(0, 24), { made: 0 }];
   const newId = () => idPrefix + String(++ids.made).padStart(12, '0');
@@ -88,7 +102,8 @@ async function simulate(seed, actions = ACTIONS) {
   for (const person of [owner, owner, editor]) {
     const seen = witness();
     const onChange = (device) =>
-      device.fundView() && seen.note(device.changes(), device.fundView().fund.revision, balancesOn(device));
+      device.fundView() &&
+      seen.note(device.changes(), device.fundView().fund.revision, balancesOn(device, reserve));
     const device = await simulatedDevice(server.origin, person, fund, {
       onChange,
       scripted: { adapter: network.adapter, newId },
@@ -102,7 +117,7 @@ async function simulate(seed, actions = ACTIONS) {
     // More than the feed tells one by one, and all newer, so every device starts afresh without its own entries.
     if (done === actions / 2)
       await addInBulk(server, owner, fund, Array(210).fill({ date: '2026-12-31', invoiceNo: 'Bulk' }));
-    await act(users[roll(users.length)], fund, roll);
+    await act(users[roll(users.length)], fund, reserve, roll);
     for (let ticks = 1 + roll(12); ticks > 0; ticks--) await network.tick();
   }
   network.isFaulty = false;
@@ -113,11 +128,14 @@ async function simulate(seed, actions = ACTIONS) {
   const rows = await server.services.db.direct
     .selectFrom('events')
     .selectAll()
-    .where('fundId', '=', fund.id)
+    .where('fundId', 'in', [fund.id, reserve.id])
     .where('entryId', 'is not', null)
     .orderBy('revision')
     .execute();
-  const events = rows.map((row) => ({ ...row, ...JSON.parse(row.detail) }));
+  const keys = rows.flatMap(({ idempotencyKey }) => idempotencyKey ?? []);
+  const events = rows
+    .filter(({ fundId }) => fundId === fund.id)
+    .map((row) => ({ ...row, ...JSON.parse(row.detail) }));
   await runUntil(() =>
     users.every(({ device }) => device.fundView().fund.revision === events.at(-1).revision),
   );
@@ -125,15 +143,21 @@ async function simulate(seed, actions = ACTIONS) {
   const ledgers = users.map(({ device }) => device.lines().map(({ entry }) => entry));
   for (const { device } of users) device.kill();
   await network.close();
-  return { users, events, ledgers, onServer: await owner.listAll(`/funds/${fund.id}/entries?limit=200`) };
+  return {
+    users,
+    events,
+    keys,
+    ledgers,
+    onServer: await owner.listAll(`/funds/${fund.id}/entries?limit=200`),
+  };
 }
 
 test.each(SEEDS)(
   'three devices on a bad network lose nothing, double nothing, and show only true balances (seed %i)',
   async (seed) => {
-    const { users, events, ledgers, onServer } = await simulate(seed);
+    const { users, events, keys, ledgers, onServer } = await simulate(seed);
     const made = users.flatMap((user) => [...user.made.values()]);
-    const keys = events.flatMap(({ idempotencyKey }) => idempotencyKey ?? []);
+    expect(events.some(({ snapshot }) => snapshot.moveId && snapshot.version > 1)).toBe(true);
     expect(made.some(({ status }) => status.state === 'conflict')).toBe(true);
     expect(keys.sort()).toEqual(made.flatMap(({ id, status }) => (status.revision > 0 ? id : [])).sort());
     expect(made.filter(({ id, op }) => op === 'insert' && !keys.includes(id))).toEqual([]);

@@ -1,19 +1,30 @@
 import {
   contentOf,
+  countedOnAfter,
   editedContent,
   editsBetween,
   nameKeyOf,
   newContent,
   numberedLines,
+  otherSideOf,
+  type BeforeOpening,
   type Category,
   type Entry,
   type EntryContent,
   type Line,
+  type MoveInput,
 } from '@fundbook/shared';
 import type { Write } from './pending-change';
 
+/** What the user said when the change raised a question. */
+export interface Answers {
+  beforeOpening?: BeforeOpening | undefined;
+  /** Changes this side of a move and unlinks the other. */
+  alone?: boolean | undefined;
+}
+
 /** An entry's content, with the names to show for it until the server's copy arrives. */
-export type NamedContent = EntryContent & Pick<Entry, 'categoryName' | 'memberName'>;
+export type NamedContent = EntryContent & Answers & Pick<Entry, 'categoryName' | 'memberName'>;
 
 export interface Author {
   id: string;
@@ -27,6 +38,7 @@ function entryWith(base: Omit<Entry, keyof NamedContent>, content: NamedContent)
     ...contentOf(content),
     categoryName,
     memberName,
+    placeId: content.placeId || base.fundId,
     lineItems: numberedLines(base.id, content.lineItems),
   };
 }
@@ -38,6 +50,9 @@ export function insertion(ids: { id: string; fundId: string }, author: Author, c
     authorId: author.id,
     authorName: author.name,
     receipts: [],
+    moveId: content.otherSide && ids.id,
+    reconciliationId: null,
+    countedOn: null,
     version: 1,
     deleted: false,
     // Above any position that the server gives, so that it leads its day.
@@ -45,19 +60,48 @@ export function insertion(ids: { id: string; fundId: string }, author: Author, c
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   };
-  return { table: 'entries', op: 'insert', payload: { entry: entryWith(base, content), before: null } };
+  const payload = { entry: entryWith(base, content), before: null, beforeOpening: content.beforeOpening };
+  return { table: 'entries', op: 'insert', payload };
+}
+
+/** A new move, as the side that the money leaves by. */
+export function moveContent(
+  { from, to, toAmount = null, beforeOpening, ...fields }: MoveInput,
+  author: Author,
+  otherId: string,
+): NamedContent {
+  const content = newContent({ ...fields, kind: 'expense', placeId: from.placeId }, author.id);
+  const otherSide = {
+    entryId: otherId,
+    fundId: to.fundId,
+    placeId: to.placeId || to.fundId,
+    amount: toAmount,
+  };
+  return {
+    ...content,
+    nature: 'move',
+    otherSide,
+    beforeOpening,
+    categoryName: null,
+    memberName: author.name,
+  };
 }
 
 /**
  * The writes that take an entry to this content, or delete it. The server raises the version by exactly one
  * for each, so each can name the version of the one before it without waiting for an answer.
  */
-export function amendments(start: Entry, goal: NamedContent | 'deleted'): Write[] {
+export function amendments(
+  start: Entry,
+  goal: NamedContent | 'deleted',
+  { alone, beforeOpening }: Answers = goal === 'deleted' ? {} : goal,
+): Write[] {
   const writes: Write[] = [];
   let before = start;
   function step(op: 'update' | 'delete', next: Entry) {
-    const entry = { ...next, version: before.version + 1 };
-    writes.push({ table: 'entries', op, payload: { entry, before } });
+    const marks = { moveId: alone ? null : next.moveId, countedOn: countedOnAfter(before, next) };
+    const entry = { ...next, ...marks, version: before.version + 1 };
+    writes.push({ table: 'entries', op, payload: { entry, before, beforeOpening } });
     before = entry;
   }
   if (goal === 'deleted') {
@@ -67,6 +111,13 @@ export function amendments(start: Entry, goal: NamedContent | 'deleted'): Write[
   if (before.deleted) step('update', { ...before, deleted: false });
   if (Object.keys(editsBetween(before, goal)).length > 0) step('update', entryWith(before, goal));
   return writes;
+}
+
+/** The same write, made to the other side of its move. */
+export function fromOtherSide(write: Write): Write {
+  if (write.table !== 'entries' || !write.payload.before) return write;
+  const [entry, before] = [otherSideOf(write.payload.entry), otherSideOf(write.payload.before)];
+  return entry && before ? { ...write, payload: { ...write.payload, entry, before } } : write;
 }
 
 /** Corrections to the same products are merged cell by cell. Otherwise the user's list replaces the other. */
@@ -94,8 +145,8 @@ export function reapplied(server: Entry, seen: Entry, mine: Entry): NamedContent
 }
 
 /** The writes that settle a conflict in the user's favour. */
-export function reapplication(server: Entry, seen: Entry, mine: Entry): Write[] {
-  return amendments(server, mine.deleted ? 'deleted' : reapplied(server, seen, mine));
+export function reapplication(server: Entry, seen: Entry, mine: Entry, answers?: Answers): Write[] {
+  return amendments(server, mine.deleted ? 'deleted' : reapplied(server, seen, mine), answers);
 }
 
 /** An entry as its author's own payment in another fund, which has other people and categories. */

@@ -4,6 +4,12 @@ const centsOf = (amount) => BigInt(amount.replace('.', ''));
 const netOf = ({ deleted, kind, amount }) =>
   deleted ? 0n : kind === 'income' ? centsOf(amount) : -centsOf(amount);
 
+function sidesOf(entry) {
+  if (!entry.moveId) return [entry];
+  const { entryId: id, fundId } = entry.otherSide;
+  return [entry, { ...entry, id, fundId, kind: entry.kind === 'income' ? 'expense' : 'income' }];
+}
+
 /** Notes each balance that a device shows, with the changes that its user had made and still meant to count. */
 export function witness() {
   const made = new Map();
@@ -26,9 +32,8 @@ export function witness() {
 export function rightBalance(events, { revision, own }) {
   const entries = new Map();
   for (const event of events) if (event.revision <= revision) entries.set(event.entryId, event.snapshot);
-  for (const {
-    payload: { entry },
-  } of own) {
+  for (const entry of own.flatMap(({ payload }) => sidesOf(payload.entry))) {
+    if (entry.fundId !== events[0].fundId) continue;
     if (entry.version > (entries.get(entry.id)?.version ?? 0)) entries.set(entry.id, entry);
   }
   return [...entries.values()].reduce((sum, entry) => sum + netOf(entry), 0n);

@@ -13,6 +13,7 @@ import {
   type Sums,
 } from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
+import { requireOpen } from '../../ledger/closing';
 import { recordEvent } from '../../ledger/events';
 import type { Reader, Writer } from '../../common/database/database';
 import type { CategoryRow } from '../../common/database/tables';
@@ -147,6 +148,9 @@ export function editCategory(caller: Caller, id: string, patch: CategoryPatch): 
 export async function removeCategory(caller: Caller, id: string): Promise<void> {
   const jobId = await caller.db.write(async (tx) => {
     const { fund, category } = await lockCategory(tx, caller, id);
+    const { closedThrough: to } = fund;
+    if (to && (await sumsByKey(tx, fund.id, 'category', { to })).has(id))
+      requireOpen(fund, to, { because: msg('This category has entries there, so it cannot be deleted.') });
     await tx.updateTable('categories').set({ nameKey: null }).where('id', '=', id).execute();
     await recordEvent(tx, fund, { type: 'category_deleted', category: describe(category), previous: null });
     return clearCategoryJob.add(tx, { fundId: fund.id, categoryId: id });

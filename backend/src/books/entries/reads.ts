@@ -1,15 +1,9 @@
 import {
-  countOf,
-  flowOf,
-  flowToAmounts,
-  keysOfFilter,
   toAmount,
   type Entry,
   type EntryAsOf,
-  type EntryFilter,
   type EntryListQuery,
   type EntryPage,
-  type EntryTotals,
   type Page,
   type PageQuery,
 } from '@fundbook/shared';
@@ -19,10 +13,10 @@ import type { Reader } from '../../common/database/database';
 import { containsText, pastCursor } from '../../common/database/expressions';
 import { cursorNumber, cursorText, readCursor, toPage } from '../../common/paging';
 import type { Caller } from '../../common/services';
-import { categoriesBeingCleared, matching, mayVisitManyRows } from '../../ledger/entry-filter';
+import { matching, mayVisitManyRows } from '../../ledger/entry-filter';
 import { loadEntry, selectEntries, withReceipts } from '../../ledger/entry-rows';
 import { fundIdOf, loadMemberFund } from '../../ledger/fund-access';
-import { SUMS, sumsOf, totalsWithin } from '../../ledger/totals/kept-totals';
+import { totalsWithin } from '../../ledger/totals/kept-totals';
 
 export async function pageOfEntries(
   tx: Reader,
@@ -55,46 +49,6 @@ export function getEntry({ db, userId }: Caller, entryId: string): Promise<Entry
   return db.read(async (tx) => {
     const { revision } = await loadMemberFund(tx, userId, await fundIdOf(tx, 'entries', entryId), 'entry');
     return { ...(await loadEntry(tx, entryId)), revision };
-  });
-}
-
-async function sumKeptTotals(tx: Reader, fundId: string, filter: EntryFilter) {
-  const [{ dimension, key } = { dimension: 'fund' as const, key: '' }] = keysOfFilter(filter);
-  const alike = dimension === 'category' && !key ? await categoriesBeingCleared(tx, fundId) : [];
-  return totalsWithin(tx, fundId, dimension, filter)
-    .select(SUMS)
-    .where('key', 'in', [key, ...alike])
-    .executeTakeFirstOrThrow();
-}
-
-async function sumEntries(tx: Reader, fundId: string, filter: EntryFilter) {
-  const sumFor = (kind: string) => sql<bigint>`coalesce(sum(amount) filter (where kind = ${kind}), 0)`;
-  const countFor = (kind: string) => sql<bigint>`count(*) filter (where kind = ${kind})`;
-  return tx
-    .selectFrom('entries')
-    .select([
-      sumFor('income').as('income'),
-      sumFor('expense').as('expense'),
-      countFor('income').as('incomeCount'),
-      countFor('expense').as('expenseCount'),
-    ])
-    .where(await matching(tx, fundId, filter))
-    .executeTakeFirstOrThrow();
-}
-
-export function totalEntries(
-  { db, userId }: Caller,
-  fundId: string,
-  filter: EntryFilter,
-): Promise<EntryTotals> {
-  const { kind } = filter;
-  // A product's kept total is its share of each entry, and these sums are of whole entries.
-  const isKept = !filter.q && !filter.deleted && !filter.product && keysOfFilter(filter).length <= 1;
-  return (isKept ? db.read : db.scan)(async (tx) => {
-    const { revision } = await loadMemberFund(tx, userId, fundId);
-    const sums = sumsOf(await (isKept ? sumKeptTotals : sumEntries)(tx, fundId, filter));
-    const flow = kind ? flowOf(kind, sums[kind]) : sums;
-    return { ...flowToAmounts(flow), count: kind ? sums[`${kind}Count`] : countOf(sums), revision };
   });
 }
 

@@ -1,6 +1,7 @@
 import { entryRoutes } from '@fundbook/shared';
 import { markingRepeat, routesTagged, type Api } from '../../common/http/api';
-import { getEntry, listEntries, listPastNames, totalEntries } from './reads';
+import { getEntry, listEntries, listPastNames } from './reads';
+import { totalEntries } from './totals';
 import { createEntry, deleteEntry, editEntry, restoreEntry } from './writes';
 
 export function serveEntries(api: Api): void {
@@ -15,13 +16,13 @@ export function serveEntries(api: Api): void {
   on(entryRoutes.create, async ({ caller, params, body, headers }, reply) =>
     markingRepeat(reply, await createEntry(caller, params.id, body, headers['idempotency-key'])),
   );
-  on(entryRoutes.edit, ({ caller, params, body, headers }) =>
-    editEntry(caller, params.id, body, headers['idempotency-key']),
+  on(entryRoutes.edit, ({ caller, params, query, body, headers }) =>
+    editEntry(caller, params.id, { ...query, ...body }, headers['idempotency-key']),
   );
   on(entryRoutes.remove, ({ caller, params, query, headers }) =>
-    deleteEntry(caller, params.id, query.version, headers['idempotency-key']),
+    deleteEntry(caller, params.id, query, headers['idempotency-key']),
   );
-  on(entryRoutes.restore, ({ caller, params, body, headers }) =>
-    restoreEntry(caller, params.id, body.version, headers['idempotency-key']),
+  on(entryRoutes.restore, ({ caller, params, query, body, headers }) =>
+    restoreEntry(caller, params.id, { ...query, ...body }, headers['idempotency-key']),
   );
 }

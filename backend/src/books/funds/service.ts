@@ -14,6 +14,8 @@ import * as z from 'zod';
 import { isPremium, lockUser } from '../../ledger/users';
 import { recordEvent } from '../../ledger/events';
 import { seedCategories } from '../categories/service';
+import { recordOpening, seedFirstPlace } from '../../ledger/places';
+import { closeBooks } from '../../ledger/closing';
 import { instantFrom } from '../../common/clock';
 import type { Reader, Writer } from '../../common/database/database';
 import { pastCursor } from '../../common/database/expressions';
@@ -86,7 +88,7 @@ function fundReader({ userId }: Caller) {
 
 export const getFund = (caller: Caller, fundId: string) => fundReader(caller)(caller.db.direct, fundId);
 
-export function createFund(caller: Caller, input: FundInput): Promise<Fund> {
+export function createFund(caller: Caller, { opening, ...input }: FundInput): Promise<Fund> {
   const { userId, clock } = caller;
   return createOnce(caller, fundReader(caller), async (tx) => {
     await requireRoomForFund(tx, caller, await lockUser(tx, userId));
@@ -112,8 +114,10 @@ export function createFund(caller: Caller, input: FundInput): Promise<Fund> {
     await tx.insertInto('memberships').values({ fundId: id, userId, role: 'owner', joinedAt: now }).execute();
     await addPersonForUser(tx, id, userId);
     await seedCategories(tx, caller, id);
+    await seedFirstPlace(tx, caller, id);
     const fund = await lockFund(tx, caller, id);
     await recordEvent(tx, fund, { type: 'fund_created', fund: describe(fund), previous: null });
+    await recordOpening(tx, caller, { fundId: id, placeId: id }, opening);
     return id;
   });
 }
@@ -135,6 +139,7 @@ export function editFund(caller: Caller, fundId: string, patch: FundPatch): Prom
       await updateFund(tx, fund, next);
       await recordEvent(tx, fund, { type: 'fund_changed', fund: next, previous });
     }
+    if (patch.closedThrough !== undefined) await closeBooks(tx, fund, patch.closedThrough);
     return fundId;
   });
 }

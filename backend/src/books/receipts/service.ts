@@ -1,5 +1,6 @@
 import { LIMITS, entryChangeBy, msg, snapshotOf, type AddedReceipt, type Entry } from '@fundbook/shared';
 import { createHash, randomUUID } from 'node:crypto';
+import { requireOpen } from '../../ledger/closing';
 import { eventsByKey, keyInUse, readEvent, recordEvent } from '../../ledger/events';
 import type { Reader } from '../../common/database/database';
 import { Refusal, invalidField, notFound } from '../../common/errors';
@@ -111,6 +112,7 @@ export async function removeReceipt(caller: Caller, id: string, key?: string): P
 
     const entry = await loadEntry(tx, row.entryId);
     requirePermission(entryChangeBy(caller.userId, entry), fund);
+    requireOpen(fund, entry.date, { because: msg('Receipts can be added there, but not removed.') });
     await tx.deleteFrom('receipts').where('id', '=', row.id).execute();
     const receipt = toReceipt(row);
     await recordEvent(

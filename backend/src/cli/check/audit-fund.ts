@@ -4,6 +4,7 @@ import { pastCursor } from '../../common/database/expressions';
 import type { EntryRow, FundRow } from '../../common/database/tables';
 import { decodeRow } from '../../ledger/entry-rows';
 import { TOTAL_KEY } from '../../ledger/totals/kept-totals';
+import { auditMoves, auditPlaces } from './audit-places';
 import { FIGURES, type Difference, type Figures, type Worksheet } from './worksheet';
 
 export interface Audit {
@@ -96,6 +97,7 @@ async function auditMoney(tx: Reader, fund: FundRow, { sheet, report, count }: A
         report(`entry ${row.id} is for ${entry.amount}, but its line items add up to ${toAmount(ofLines)}`);
       }
     }
+    await auditMoves(tx, rows, report);
     sheet.addRecounted(tally.totals);
     count('entries', rows.length);
   }
@@ -144,4 +146,5 @@ export async function auditFund(tx: Reader, fundId: string, audit: Audit): Promi
   }
   await auditMembers(tx, fund, { ...audit, report });
   await auditMoney(tx, fund, { ...audit, report });
+  await auditPlaces(tx, fund, report);
 }

@@ -9,6 +9,7 @@ import { prepareForWriter } from './migrations/0005-writer';
 import { addHolds } from './migrations/0006-holds';
 import { closeOldInvites } from './migrations/0007-old-invites';
 import { addPeople } from './migrations/0008-people';
+import { addPlaces } from './migrations/0009-places';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -20,6 +21,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0006-holds': addHolds,
   '0007-old-invites': closeOldInvites,
   '0008-people': addPeople,
+  '0009-places': addPlaces,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

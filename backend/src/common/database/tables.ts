@@ -5,6 +5,7 @@ import type {
   FundStatus,
   FundType,
   Listing,
+  Reconciliation,
   Role,
   Total,
 } from '@fundbook/shared';
@@ -67,6 +68,9 @@ export interface FundRow {
   currencyFixed: Flag;
   description: string | null;
   status: FundStatus;
+  closedThrough: string | null;
+  /** No starting balance is dated after this, so a later entry is judged without reading any. */
+  openedOn: string | null;
   /** The sums of all its entries of each kind. */
   income: bigint;
   expense: bigint;
@@ -122,8 +126,21 @@ export interface CategoryRow {
   position: number;
 }
 
+export interface PlaceRow {
+  id: string;
+  fundId: string;
+  name: string;
+  retired: Flag;
+  position: number;
+}
+
+export interface ReconciliationRow extends Omit<Reconciliation, 'balance'> {
+  revision: number;
+  balance: bigint;
+}
+
 /** A column for each field of an entry's content, and these. */
-export interface EntryRow extends Omit<EntryContent, 'amount' | 'lineItems'> {
+export interface EntryRow extends Omit<EntryContent, 'amount' | 'lineItems' | 'otherSide'> {
   fundId: string;
   deleted: Flag;
   /** The fund's revision when the entry was added. */
@@ -132,6 +149,11 @@ export interface EntryRow extends Omit<EntryContent, 'amount' | 'lineItems'> {
   amount: bigint;
   /** JSON: a list of `{ product, qty, unitPrice }`. */
   lineItems: string;
+  /** JSON. */
+  otherSide: string | null;
+  moveId: string | null;
+  countedOn: string | null;
+  reconciliationId: string | null;
   searchText: string;
   /** Its beneficiary and products, folded, for the filters. */
   nameKeys: string;
@@ -148,7 +170,7 @@ export interface TotalRow extends Total {
 }
 
 /** Activity leaves these out. They only tell devices what to read again. */
-export type LoggedEvent = FundEvent | { type: 'member_renamed' };
+export type LoggedEvent = FundEvent | { type: 'member_renamed' } | { type: 'move_unlinked'; entryId: string };
 
 /** A fund's log, only ever added to. It is the activity feed, each entry's history and the idempotency record. */
 export interface EventRow {
@@ -259,6 +281,8 @@ export interface Tables {
   people: PersonRow;
   invites: InviteRow;
   categories: CategoryRow;
+  places: PlaceRow;
+  reconciliations: ReconciliationRow;
   entries: EntryRow;
   totals: TotalRow;
   events: EventRow;

@@ -17,6 +17,7 @@ import { decodeRow } from '../../ledger/entry-rows';
 import { loadMemberFund } from '../../ledger/fund-access';
 import { csvHeading, csvLines, type CsvFile } from './csv';
 import { categoryNames, memberNames } from './names';
+import { loadPlaceColumns } from './place-columns';
 import { spool, type Append } from './spool';
 
 const titles = () => [
@@ -46,7 +47,7 @@ async function writeEntries(
   tx: Reader,
   fund: FundRow,
   filter: EntryFilter,
-  language: Caller['language'],
+  { userId, language }: Pick<Caller, 'userId' | 'language'>,
   append: Append,
 ): Promise<void> {
   const categories = await categoryNames(tx, fund.id);
@@ -55,6 +56,7 @@ async function writeEntries(
     income: t('income|a cell in a file'),
     expense: t('expense|a cell in a file'),
   }));
+  const placeColumns = await loadPlaceColumns(tx, { userId, language }, fund.id, people);
   const entries = tx
     .selectFrom('entries')
     .selectAll()
@@ -66,7 +68,7 @@ async function writeEntries(
   // The cursor takes the place of `from`, or the database may seek to `from` again for every piece.
   const matchingAnyStart = await matching(tx, fund.id, { ...filter, from: undefined });
 
-  await append(csvHeading(inLanguage(language, titles)));
+  await append(csvHeading([...inLanguage(language, titles), ...placeColumns.titles]));
   for (let piece = entries; ;) {
     const rows = await piece.execute();
     const cells = rows
@@ -84,6 +86,7 @@ async function writeEntries(
         describeLines(row.lineItems),
         people.get(row.authorId) ?? null,
         row.id,
+        ...placeColumns.cellsOf(row),
       ]);
     await append(csvLines(cells));
     const last = rows[ENTRIES_PER_PIECE - 1];
@@ -127,7 +130,7 @@ export function createExporter() {
       spool((append) =>
         db.scan(async (tx) => {
           const fund = await loadMemberFund(tx, userId, fundId);
-          await writeEntries(tx, fund, filter, language, async (text) => {
+          await writeEntries(tx, fund, filter, { userId, language }, async (text) => {
             if (!isWanted()) throw new Refusal('invalid', msg('The download was cancelled.'));
             await append(text);
           });

@@ -119,6 +119,7 @@ test('rows are named, and ordered by size or by month', async () => {
   expect(await report(owner, fund, { from: '2026-05-02' })).toEqual({
     rows: [],
     revision: 6,
+    balances: { opening: '470.00', moved: '0.00', closing: '470.00' },
     totals: { income: '0.00', expense: '0.00', net: '0.00' },
   });
 });

@@ -17,6 +17,7 @@ import type { Reader } from '../../common/database/database';
 import type { Caller } from '../../common/services';
 import { loadMemberFund } from '../../ledger/fund-access';
 import { totalsWithin } from '../../ledger/totals/kept-totals';
+import { readBalances } from './balances';
 import { csvHeading, csvLines, type CsvFile } from './csv';
 import { categoryNames, memberNames } from './names';
 
@@ -58,7 +59,8 @@ function addUp({ db, userId, language }: Caller, fundId: string, query: ReportQu
       byId: await NAMES[query.group]?.(tx, fundId, language),
       none: inLanguage(language, () => REPORT_NONE_LABELS[query.group] ?? ''),
     };
-    return { fund, report: composeReport(await sumsOfGroups(tx, fundId, query), query, names) };
+    const report = composeReport(await sumsOfGroups(tx, fundId, query), query, names);
+    return { fund, report: { ...report, balances: await readBalances(tx, fundId, query) } };
   });
 }
 

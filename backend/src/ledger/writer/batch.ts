@@ -1,13 +1,30 @@
 import type { Entry, Step } from '@fundbook/shared';
 import { readByEach } from '../../common/database/chunks';
 import type { Writer } from '../../common/database/database';
-import type { CategoryRow, EntryRow, EventRow, FundRow, MembershipRow } from '../../common/database/tables';
-import { entryRowsById, loadReceipts, toEntry } from '../entry-rows';
+import type {
+  CategoryRow,
+  EntryRow,
+  EventRow,
+  FundRow,
+  MembershipRow,
+  PlaceRow,
+} from '../../common/database/tables';
+import {
+  entryRowsById,
+  fundsLinkedTo,
+  loadReceipts,
+  openingRowsOf,
+  readOtherSide,
+  toEntry,
+  type NamedEntryRow,
+} from '../entry-rows';
 import { eventsByKey } from '../events';
-import { lockFundRows } from '../fund-access';
+import { lockFundRows, type LockedFund, type MemberFund } from '../fund-access';
 import { nameOfUser } from '../users';
-import type { WriteRequest } from './changes';
+import type { EntryChange, WriteRequest } from './changes';
 import { peopleNamedBy, type NamedPerson } from '../people';
+
+export type ActingFund = LockedFund & MemberFund;
 
 export interface BatchEntry {
   row: EntryRow;
@@ -26,6 +43,8 @@ export const pairKey = (first: string, second: string | null) => `${first} ${sec
 export class Batch {
   readonly accepted: Accepted[] = [];
   private undo: (() => void)[] = [];
+  /** Of every entry that has been a starting balance in this batch. */
+  private readonly openingIds = new Set<string>();
 
   constructor(
     readonly funds: Map<string, FundRow>,
@@ -37,13 +56,32 @@ export class Batch {
     /** By fund and any id that names them. */
     readonly people: Map<string, NamedPerson>,
     readonly categories: Map<string, CategoryRow>,
-  ) {}
+    /** By fund and place. First places are not read. */
+    readonly places: Map<string, PlaceRow>,
+  ) {
+    for (const { row } of entries.values()) if (row.nature === 'opening') this.openingIds.add(row.id);
+  }
+
+  /** A fund as the actor stands in it, or undefined if they are no member. */
+  fundFor({ actorId, now }: Pick<LockedFund, 'actorId' | 'now'>, fundId: string): ActingFund | undefined {
+    const [fund, membership] = [this.funds.get(fundId), this.members.get(pairKey(fundId, actorId))];
+    return fund && membership && !membership.leftAt
+      ? { ...fund, role: membership.role, actorId, now }
+      : undefined;
+  }
+
+  openingsOf(fundId: string): Entry[] {
+    return [...this.openingIds]
+      .flatMap((id) => this.entries.get(id)?.entry ?? [])
+      .filter((entry) => entry.fundId === fundId);
+  }
 
   accept(change: Accepted, entry: Entry, fund: FundRow): void {
     const { row, event } = change;
     this.put(this.funds, fund.id, fund);
     this.put(this.entries, row.id, { row, entry });
     if (event.idempotencyKey) this.put(this.keyedEvents, pairKey(event.actorId, event.idempotencyKey), event);
+    if (row.nature === 'opening') this.openingIds.add(row.id);
     this.accepted.push(change);
     this.undo.push(() => this.accepted.pop());
   }
@@ -68,11 +106,44 @@ export class Batch {
 
 const mapBy = <T>(rows: T[], keyOf: (row: T) => string) => new Map(rows.map((row) => [keyOf(row), row]));
 
+const sentWith = (change: EntryChange) => (change.type === 'entry_added' ? change.input : change.edits);
+
+/** A move's two funds are locked together. */
+async function fundIdsOf(tx: Writer, changes: EntryChange[]): Promise<string[]> {
+  const ids = new Set(changes.map(({ fundId }) => fundId));
+  const unread: string[] = [];
+  for (const change of changes) {
+    const otherId = change.type === 'entry_added' ? change.to?.fundId : change.otherFundId;
+    if (otherId) ids.add(otherId);
+    else if (change.type !== 'entry_added' && otherId === undefined) unread.push(change.entryId);
+  }
+  return [...new Set([...ids, ...(await fundsLinkedTo(tx, unread))])];
+}
+
+/** Adds the other sides of moves, and the starting balances if a change may meet one. A plain entry reads neither. */
+async function withRelatedRows(tx: Writer, funds: FundRow[], changes: EntryChange[], named: NamedEntryRow[]) {
+  const otherSides = await entryRowsById(
+    tx,
+    named.map((row) => row.moveId && readOtherSide(row)?.entryId),
+  );
+  const contents = [...named, ...changes.map(sentWith)];
+  const opened = funds.filter(
+    ({ openedOn }) =>
+      openedOn &&
+      contents.some((content) => content?.nature === 'opening' || (content?.date ?? openedOn) < openedOn),
+  );
+  const openings = await openingRowsOf(
+    tx,
+    opened.map(({ id }) => id),
+  );
+  return [...named, ...otherSides, ...openings];
+}
+
 /** Locks the requests' funds, and reads what they refer to with one statement for each table. */
 export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<Batch> {
   const changes = requests.flatMap((request) => request.changes);
   const actorIds = [...new Set(requests.map(({ caller }) => caller.userId))];
-  const fundIds = [...new Set(changes.map(({ fundId }) => fundId))];
+  const fundIds = await fundIdsOf(tx, changes);
   const funds = await lockFundRows(tx, fundIds, actorIds);
 
   const events = await eventsByKey(
@@ -80,19 +151,26 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
     actorIds,
     changes.map(({ key }) => key),
   );
-  const rows = await entryRowsById(tx, [
+  const named = await entryRowsById(tx, [
     ...changes.map((change) => (change.type === 'entry_added' ? change.input.id : change.entryId)),
     ...events.map(({ entryId }) => entryId),
   ]);
+  const rows = await withRelatedRows(tx, funds, changes, named);
   const receiptsOf = await loadReceipts(tx, rows);
-  const entries = rows.map((row) => ({ row, entry: toEntry(row, receiptsOf(row.id)) }));
+  const entries = rows.map(({ authorName, memberName, categoryName, ...row }) => ({
+    row,
+    entry: toEntry({ ...row, authorName, memberName, categoryName }, receiptsOf(row.id)),
+  }));
 
-  const contents = [
-    ...rows,
-    ...changes.map((change) => (change.type === 'entry_added' ? change.input : change.edits)),
-  ];
+  const contents = [...rows, ...changes.map(sentWith)];
+  const placeIds = [
+    ...contents,
+    ...changes.map((change) => (change.type === 'entry_added' ? change.to : change.edits?.otherSide)),
+  ]
+    .map((content) => content?.placeId)
+    .filter((id) => id && !fundIds.includes(id));
   const userIds = [...actorIds, ...rows.map((row) => row.authorId)];
-  const personIds = [...userIds, ...contents.map((content) => content?.memberId)];
+  const personIds = [...userIds, ...placeIds, ...contents.map((content) => content?.memberId)];
   const people = await peopleNamedBy(tx, fundIds, personIds);
   const members = await readByEach(userIds, (ids) =>
     tx
@@ -107,6 +185,9 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
     contents.map((content) => content?.categoryId),
     (ids) => tx.selectFrom('categories').selectAll().where('id', 'in', ids).execute(),
   );
+  const places = await readByEach(placeIds, (ids) =>
+    tx.selectFrom('places').selectAll().where('id', 'in', ids).execute(),
+  );
 
   return new Batch(
     mapBy(funds, ({ id }) => id),
@@ -115,5 +196,6 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
     mapBy(members, ({ fundId, userId }) => pairKey(fundId, userId)),
     mapBy(people, ({ fundId, askedId }) => pairKey(fundId, askedId)),
     mapBy(categories, ({ id }) => id),
+    mapBy(places, ({ fundId, id }) => pairKey(fundId, id)),
   );
 }

@@ -1,9 +1,13 @@
-import type { EntryEdits, EntryInput, EntryWrite } from '@fundbook/shared';
+import type { Entry, EntryEdits, EntryInput, EntryWrite, MoveInput } from '@fundbook/shared';
 import type { Caller } from '../../common/services';
+
+export type MoveTarget = MoveInput['to'] & { amount?: MoveInput['toAmount'] };
 
 export interface Addition {
   type: 'entry_added';
   input: EntryInput;
+  /** Makes it a move. See `moveChange`. */
+  to?: MoveTarget;
 }
 
 export interface Amendment {
@@ -11,6 +15,10 @@ export interface Amendment {
   entryId: string;
   version: number;
   edits?: EntryEdits;
+  /** Changes this side of a move and unlinks the other. */
+  alone?: boolean | undefined;
+  /** The fund of a move's other side, or null for none. A caller that has read it saves the writer a statement. */
+  otherFundId?: string | null;
 }
 
 export type EntryChange = (Addition | Amendment) & { fundId: string; key?: string | undefined };
@@ -22,4 +30,11 @@ export interface WriteRequest {
 }
 
 /** `revision` is the one at which the change took effect, which for a repeat lies in the past. */
-export type Written = EntryWrite & { isRepeat?: true };
+export type Written = EntryWrite & { isRepeat?: true; otherEntry?: Entry | undefined };
+
+/** A move is one change, which makes both of its entries. */
+export function moveChange({ from, to, toAmount, ...fields }: MoveInput, key?: string): EntryChange {
+  const { fundId, entryId: id, ...place } = from;
+  const input = { ...fields, ...place, id, kind: 'expense' } as const;
+  return { type: 'entry_added', fundId, key, input, to: { ...to, amount: toAmount } };
+}

@@ -9,8 +9,8 @@ import type { EntryChange } from './changes';
 export function hashOf(change: EntryChange): string {
   const subject =
     change.type === 'entry_added'
-      ? change.input
-      : { ...change.edits, id: change.entryId, version: change.version };
+      ? { ...change.input, to: change.to }
+      : { ...change.edits, id: change.entryId, version: change.version, alone: change.alone };
   const fields = Object.entries(subject)
     .filter(([, value]) => value !== undefined)
     .sort(([a], [b]) => (a < b ? -1 : 1));
@@ -21,6 +21,7 @@ export function hashOf(change: EntryChange): string {
 function wouldHaveMade(change: EntryChange, row: EventRow, authorId: string): boolean {
   const event = readEvent(row);
   if (!isEntryEvent(event) || event.type !== change.type || row.fundId !== change.fundId) return false;
+  if (change.type === 'entry_added' && change.to) return false;
   const { snapshot, previous } = event;
   const isSameEntry =
     change.type === 'entry_added'
@@ -30,6 +31,7 @@ function wouldHaveMade(change: EntryChange, row: EventRow, authorId: string): bo
     change.type === 'entry_added'
       ? newContent(change.input, authorId)
       : editedContent(previous ?? snapshot, change.edits ?? {}, authorId);
+  content.placeId ||= change.fundId;
   // With no hash, a category that had been deleted on arrival cannot be told from none.
   if (!row.requestHash && !snapshot.categoryId) content.categoryId = null;
   return isSameEntry && Object.keys(editsBetween(snapshot, content)).length === 0;
@@ -48,7 +50,8 @@ export function findRepeated(batch: Batch, actorId: string, change: EntryChange)
     return { entry, revision: event.revision };
   }
   const entry = change.type === 'entry_added' && batch.entries.get(change.input.id ?? '')?.entry;
-  return entry && entry.fundId === change.fundId && entry.authorId === actorId
+  const isAlike = entry && (entry.nature === 'move') === 'to' in change;
+  return isAlike && entry.fundId === change.fundId && entry.authorId === actorId
     ? { entry, revision: entry.position }
     : undefined;
 }

@@ -8,7 +8,8 @@ import { insertEvents } from '../events';
 import { addToTotals } from '../totals/kept-totals';
 import { loadBatch, type Batch } from './batch';
 import type { WriteRequest, Written } from './changes';
-import { decide, idInUse } from './decide';
+import { decide } from './decide';
+import { idInUse } from './proposals';
 
 async function storeEntries(tx: Writer, { accepted }: Batch): Promise<void> {
   const newIds = new Set(accepted.flatMap(({ before, row }) => (before ? [] : row.id)));
@@ -46,6 +47,7 @@ async function storeFigures(tx: Writer, { accepted, funds }: Batch): Promise<voi
           expense: ref('excluded.expense'),
           balance: ref('excluded.balance'),
           currencyFixed: ref('excluded.currencyFixed'),
+          openedOn: ref('excluded.openedOn'),
           updatedAt: ref('excluded.updatedAt'),
         })),
       )

@@ -35,7 +35,8 @@ export function listActivity(
     await loadMemberFund(tx, userId, fundId);
     const rows = await selectEvents(tx, query)
       .where('fundId', '=', fundId)
-      .where('type', '!=', 'member_renamed')
+      // Whoever unlinks a move may be no member here.
+      .where('type', 'not in', ['member_renamed', 'move_unlinked'])
       .execute();
     const page = mapPage(
       toPage(rows, query.limit, (last) => last.revision),

@@ -12,7 +12,7 @@ import { readChangedParts } from './parts';
 const REGROUPING: EventRow['type'][] = ['category_deleted'];
 
 function stepsOf(row: EventRow): FundChanges['steps'] {
-  const event = row.entryId ? readEvent(row) : undefined;
+  const event = row.type.startsWith('entry_') ? readEvent(row) : undefined;
   if (!event || !isEntryEvent(event)) return [];
   const { snapshot: after, previous } = event;
   const before = event.type === 'entry_added' ? null : (previous ?? { ...after, deleted: !after.deleted });
@@ -32,6 +32,8 @@ export async function readChanges(tx: Reader, fund: FundRow, since: number, most
     .execute();
   const newer = events.filter(({ revision }) => revision > since);
   const eventTypes = [...new Set(newer.map(({ type }) => type))];
+  // A reconciliation marks thousands of entries at a stroke, so the reader starts afresh.
+  if (eventTypes.some((type) => type.startsWith('reconciliation_'))) return undefined;
   const common = {
     marker: markerOf(fund.id, fund.revision, events.find(({ revision }) => revision === fund.revision)?.at),
     since,

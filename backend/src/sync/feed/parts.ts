@@ -1,5 +1,6 @@
 import { fundChangesSchema, fundPartsSchema, type FundParts } from '@fundbook/shared';
 import { categoriesOf } from '../../books/categories/service';
+import { readFundPlaces } from '../../ledger/places';
 import type { Reader } from '../../common/database/database';
 import { selectMembers } from '../../sharing/members/service';
 import { readPeople } from '../../ledger/people';
@@ -16,6 +17,7 @@ const SOURCES: { [Name in keyof FundParts]: PartSource<FundParts[Name]> } = {
     read: (tx, fundId) => selectMembers(tx, fundId).orderBy('joinedAt').orderBy('userId').execute(),
   },
   people: { changedBy: /^(member|people|person)_/, read: readPeople },
+  places: { changedBy: /^(place|reconciliation)_/, read: readFundPlaces },
   categories: {
     changedBy: /^category_/,
     read: (tx, fundId) => categoriesOf(tx, fundId).orderBy('position').execute(),

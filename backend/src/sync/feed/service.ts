@@ -15,7 +15,7 @@ import { pageOfEntries } from '../../books/entries/reads';
 import { toFund } from '../../books/funds/service';
 import type { Reader } from '../../common/database/database';
 import type { Caller } from '../../common/services';
-import { entryRowsById, withReceipts } from '../../ledger/entry-rows';
+import { entryRowsById, openingRowsOf, withReceipts } from '../../ledger/entry-rows';
 import { eventsByKey } from '../../ledger/events';
 import { fundsOf, loadMemberFund, type MemberFund } from '../../ledger/fund-access';
 import { requireReleased } from '../../ledger/hold';
@@ -55,12 +55,13 @@ async function readStart(
   const latest = lacksLatest
     ? (await pageOfEntries(tx, fund.id, { to: today, limit: LATEST_ENTRIES })).items
     : [];
+  const openings = fund.openedOn ? await withReceipts(tx, await openingRowsOf(tx, [fund.id])) : [];
   return {
     fund: toFund(fund),
     parts: await readAllParts(tx, fund.id),
     totals: await readHeldTotals(tx, fund.id, today),
     newest,
-    others: [...latest, ...asked.filter(({ fundId }) => fundId === fund.id)],
+    others: [...latest, ...openings, ...asked.filter(({ fundId }) => fundId === fund.id)],
   };
 }
 

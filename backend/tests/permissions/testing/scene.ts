@@ -47,12 +47,16 @@ export async function newScene(cast, status) {
     owner.ok('PATCH', `${at}/members/${viewer.id}`, { role: 'viewer' }),
     owner.ok('DELETE', `${at}/members/${former.id}`),
   ]);
+  const place = await owner.ok('POST', `${at}/places`, { name: 'Tin' });
+  const statement = { placeId: place.id, date: '2027-01-01', balance: '0', entryIds: [] };
+  const reconciliation = await owner.ok('POST', `${at}/reconciliations`, statement);
   const { revision } = await owner.ok('PATCH', at, { status });
 
   return {
     ...cast,
     ...{ fund, at, code, categoryId, ownersEntry, editorsEntry, editorsDeleted, formersDeleted },
     ...{ ownersReceipt, editorsReceipt },
+    ...{ place, reconciliation },
     isUntouched: async () => (await owner.get(at)).body.revision === revision,
     newListing: async () => withImage(await publishListing(owner)),
     newDraft: async () => withImage(await draftListing(owner)),
@@ -73,7 +77,12 @@ const USUAL_IDS = {
 export const valueIn = async (scene, part) => (typeof part === 'function' ? part(scene) : part);
 
 export async function pathOf(scene, pattern, { id, userId = scene.viewer.id, query }) {
-  const params = { id: id ?? USUAL_IDS[pattern.split('/')[1]], userId, code: scene.code };
+  const params = {
+    id: id ?? USUAL_IDS[pattern.split('/')[1]],
+    userId,
+    code: scene.code,
+    placeId: scene.place.id,
+  };
   let path = pattern;
   for (const [param, name] of pattern.matchAll(/:(\w+)/g)) {
     const value = await valueIn(scene, params[name]);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PASSWORD, imageForm } from '../../../src/testing/client';
 import { LISTING, plainPhoto } from '../../../src/testing/market';
+import { moveOf } from '../../../src/testing/places';
 
 /** The table's columns. `former` was an editor and has been removed; `stranger` owns another fund. */
 export const CALLERS = ['owner', 'editor', 'viewer', 'former', 'stranger', 'signedOut'];
@@ -98,6 +99,17 @@ export const TABLE = [
   ['POST /funds/:id/categories',         '201 201 403 404 404 401', 'arc arc 403 404 404 401', { body: { name: 'Lift' } }],
   ['PATCH /categories/:id',              '200 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { name: 'Meals' } }],
   ['DELETE /categories/:id',             '204 403 403 404 404 401', 'arc 403 403 404 404 401'],
+
+  ['GET /funds/:id/places',              MEMBERS_READ,              'same'],
+  ['POST /funds/:id/places',             '201 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { name: 'Cash' } }],
+  ['PATCH /funds/:id/places/:placeId',   '200 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { name: 'Safe' } }],
+  ['DELETE /funds/:id/places/:placeId',  '204 403 403 404 404 401', 'arc 403 403 404 404 401'],
+  ['POST /moves',                        '201 201 403 404 404 401', 'arc arc 403 404 404 401', { body: ({ fund, place }) => moveOf('5', { fundId: fund.id }, { fundId: fund.id, placeId: place.id }) }],
+  ['POST /moves',                        '201 404 403 404 404 401', 'arc arc 403 404 404 401', { about: "to the owner's other fund", body: ({ fund, otherFund }) => moveOf('5', { fundId: fund.id }, { fundId: otherFund.id }) }],
+  ['POST /moves',                        '201 404 404 404 404 401', 'arc 404 404 404 404 401', { about: "from the owner's other fund", body: ({ fund, otherFund }) => moveOf('5', { fundId: otherFund.id }, { fundId: fund.id }) }],
+  ['GET /funds/:id/reconciliations',     MEMBERS_READ,              'same'],
+  ['POST /funds/:id/reconciliations',    '201 201 403 404 404 401', 'arc arc 403 404 404 401', { body: ({ fund }) => ({ placeId: fund.id, date: '2027-01-05', balance: '0', entryIds: [] }) }],
+  ['DELETE /reconciliations/:id',        '204 403 403 404 404 401', 'arc 403 403 404 404 401', { id: (scene) => scene.reconciliation.id }],
 
   ['GET /funds/:id/members',             MEMBERS_READ,              'same'],
   ['GET /funds/:id/members',             MEMBERS_READ,              'same', { about: 'former ones', query: 'former=true' }],

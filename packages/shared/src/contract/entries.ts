@@ -1,4 +1,5 @@
 import {
+  aloneQuery,
   pastNameQuery,
   pastNameSchema,
   entryAsOfSchema,
@@ -71,6 +72,7 @@ export const entryRoutes = {
     summary: 'Edit an entry',
     params: idParams,
     keyed: true,
+    query: aloneQuery,
     body: entryPatch,
     reply: entryWriteSchema,
   },
@@ -89,6 +91,7 @@ export const entryRoutes = {
     summary: 'Restore a deleted entry',
     params: idParams,
     keyed: true,
+    query: aloneQuery,
     body: entryVersionInput,
     reply: entryWriteSchema,
   },

@@ -27,10 +27,20 @@ import {
 import { receiptSchema } from './receipt';
 
 const entryKindSchema = choiceField(['income', 'expense']);
+const natureSchema = choiceField(['ordinary', 'opening', 'move']);
 const lineSchema = z.object({ product: z.string(), qty: z.string(), unitPrice: z.string() });
 
 export const linesSchema = z.array(lineSchema);
 const optionalText = z.string().nullable().default(null);
+
+/** It never holds the fund's name, which only that fund's members may learn. */
+export const otherSideSchema = z.object({
+  entryId: z.string(),
+  fundId: z.string(),
+  placeId: z.string(),
+  /** Null unless that fund is in another currency. */
+  amount: moneySchema.nullable(),
+});
 
 /** What a person records, and so what an edit can change. A field's default also fills it in all that was stored before it. */
 export const entryContentSchema = z.object({
@@ -43,11 +53,20 @@ export const entryContentSchema = z.object({
   invoiceNo: optionalText,
   note: optionalText,
   lineItems: linesSchema.default([]),
+  /** All count in the balance, and only ordinary entries are income or expense. */
+  nature: natureSchema.default('ordinary'),
+  /** Blank, until it is filled in, for the fund's first place. */
+  placeId: z.string().default(''),
+  /** Where a move's money came from or went. */
+  otherSide: otherSideSchema.nullable().default(null),
 });
 
 /** One version of an entry. It keeps the category's name of the time, which may since have gone. */
 export const entrySnapshotSchema = entryContentSchema.extend({
   categoryName: z.string().nullable(),
+  /** Shared by the two sides of a move, while they are linked. */
+  moveId: optionalText,
+  reconciliationId: optionalText,
   deleted: z.boolean(),
   version: z.int(),
 });
@@ -60,6 +79,8 @@ export const entrySchema = entrySnapshotSchema.extend({
   memberName: z.string(),
   lineItems: z.array(lineSchema.extend({ id: z.string(), entryId: z.string() })),
   receipts: z.array(receiptSchema),
+  /** The date that a starting balance had before entries inside it moved it back. */
+  countedOn: optionalText,
   /** Orders the entries of one day by creation. */
   position: z.int(),
   createdAt: instantSchema,
@@ -87,6 +108,20 @@ const linesInput = z
   })
   .meta({ description: 'Each has product, qty and unitPrice. They decide the amount.' });
 
+export const entryIdField = z
+  .guid({ error: msg('Must be a UUID') })
+  .toLowerCase()
+  .optional();
+export const expectedCurrencyField = currencyField
+  .optional()
+  .meta({ description: "Refuses the entry unless this is the fund's currency" });
+export const placeIdField = optionalTextField(64).meta({
+  description: "A place, or a person for their pocket; by default the fund's first place",
+});
+export const beforeOpeningField = choiceField(['inside', 'extra'])
+  .optional()
+  .meta({ description: "Needed when the date is before the place's starting balance" });
+
 const entryFields = z.object({
   kind: entryKindSchema,
   amount: amountField.optional(),
@@ -96,6 +131,9 @@ const entryFields = z.object({
     .nullable()
     .optional()
     .meta({ description: 'Whose payment it was; by default the author' }),
+  nature: choiceField(['ordinary', 'opening']).optional(),
+  placeId: placeIdField,
+  beforeOpening: beforeOpeningField,
   beneficiary: optionalTextField(LIMITS.shortText),
   invoiceNo: optionalTextField(LIMITS.label),
   note: optionalTextField(LIMITS.longText),
@@ -121,32 +159,39 @@ function withoutOverruledAmount(body: unknown): unknown {
 export const entryInput = z.preprocess(
   withoutOverruledAmount,
   entryFields
-    .extend({
-      id: z
-        .guid({ error: msg('Must be a UUID') })
-        .toLowerCase()
-        .optional(),
-      currency: currencyField
-        .optional()
-        .meta({ description: "Refuses the entry unless this is the fund's currency" }),
-    })
+    .extend({ id: entryIdField, currency: expectedCurrencyField })
     .refine((entry) => entry.amount !== undefined || entry.lineItems?.length, {
       path: ['amount'],
       error: msg('Enter an amount'),
     }),
 );
+
+const ALONE = { description: 'Changes this side of a move between funds, and unlinks the other' };
+export const entryVersionInput = z.object({
+  version: versionField,
+  alone: z.boolean().optional().meta(ALONE),
+});
+export const aloneQuery = z.object({ alone: flagField.optional().meta(ALONE) });
+export const entryVersionQuery = aloneQuery.extend({ version: wholeNumberField(0) });
 export const entryPatch = z.preprocess(
   withoutOverruledAmount,
-  entryFields.partial().extend({ version: versionField }),
+  entryFields.partial().extend({
+    ...entryVersionInput.shape,
+    nature: natureSchema.optional(),
+    otherSide: z.object({ placeId: placeIdField, amount: amountField.nullish() }).nullish(),
+  }),
 );
-export const entryVersionInput = z.object({ version: versionField });
-export const entryVersionQuery = z.object({ version: wholeNumberField(0) });
 
 /** As a `categoryId` filter, matches the entries that have no category. */
 export const NO_CATEGORY = 'none';
 
 const filterFields = z.object({
-  kind: entryKindSchema.optional(),
+  kind: entryKindSchema
+    .optional()
+    .meta({ description: 'Matches ordinary entries, unless `nature` is given' }),
+  nature: natureSchema.optional(),
+  placeId: idField.optional(),
+  unreconciled: flagField.optional(),
   categoryId: idField.optional().meta({ description: `"${NO_CATEGORY}" matches uncategorised entries` }),
   memberId: idField.optional(),
   beneficiary: textField(1, LIMITS.shortText).optional(),
@@ -167,10 +212,18 @@ const asOfFields = { balance: moneySchema, revision: z.int() };
 export const entryAsOfSchema = entrySchema.extend({ revision: asOfFields.revision });
 export const entryWriteSchema = z.object({ entry: entrySchema, ...asOfFields });
 export const entryPageSchema = pageOf(entrySchema).extend(asOfFields);
-export const entryTotalsSchema = flowSchema.extend({ count: z.int(), revision: z.int() });
+export const entryTotalsSchema = flowSchema.extend({
+  /** The net of the starting balances, and of the moves, that match. */
+  opening: moneySchema,
+  moved: moneySchema,
+  count: z.int(),
+  revision: z.int(),
+});
 export const pastNameSchema = z.object({ name: z.string() });
 
 export type EntryKind = z.infer<typeof entryKindSchema>;
+export type Nature = z.infer<typeof natureSchema>;
+export type BeforeOpening = NonNullable<z.infer<typeof beforeOpeningField>>;
 export type Line = z.infer<typeof lineSchema>;
 export type EntryContent = z.infer<typeof entryContentSchema>;
 export type EntrySnapshot = z.infer<typeof entrySnapshotSchema>;
@@ -178,7 +231,7 @@ export type Entry = z.infer<typeof entrySchema>;
 export type EntryAsOf = z.infer<typeof entryAsOfSchema>;
 export type EntryInput = z.output<typeof entryInput>;
 export type EntryPatch = z.output<typeof entryPatch>;
-export type EntryEdits = Omit<EntryPatch, 'version'>;
+export type EntryEdits = Omit<EntryPatch, 'version' | 'alone'>;
 export type EntryFilter = z.output<typeof entryFilterQuery>;
 export type EntryListQuery = z.output<typeof entryListQuery>;
 export type EntryWrite = z.infer<typeof entryWriteSchema>;

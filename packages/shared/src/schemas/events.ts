@@ -3,7 +3,9 @@ import { categorySchema } from './category';
 import { entrySnapshotSchema } from './entry';
 import { idField, instantSchema } from './fields';
 import { fundSchema, roleSchema } from './fund';
+import { placeEventSchema } from './place';
 import { receiptSchema } from './receipt';
+import { closingEventSchema, reconciliationEventSchema } from './reconciliation';
 import { personEventSchema } from './person';
 
 const categorySnapshot = categorySchema.pick({ name: true, kind: true });
@@ -28,6 +30,9 @@ export const entryEventSchema = z.object({
 /** What a fund's log stores. People appear by id alone, so a deleted account leaves no name in it. */
 export const fundEventSchema = z.discriminatedUnion('type', [
   entryEventSchema,
+  placeEventSchema,
+  reconciliationEventSchema,
+  closingEventSchema,
   personEventSchema,
   z.object({
     type: z.enum(['receipt_added', 'receipt_removed']),

@@ -4,6 +4,7 @@ import { entrySchema, entrySnapshotSchema } from './entry';
 import { dayField, idField, moneySchema, wholeNumberField } from './fields';
 import { fundSchema } from './fund';
 import { memberSchema } from './member';
+import { fundPlaceSchema } from './place';
 import { totalSchema } from './total';
 import { fundPersonSchema } from './person';
 
@@ -13,6 +14,7 @@ export const fundPartsSchema = z.object({
   members: z.array(memberSchema.omit({ paidIn: true, paidOut: true })),
   people: z.array(fundPersonSchema),
   categories: z.array(categorySchema.omit({ entryCount: true })),
+  places: z.array(fundPlaceSchema),
 });
 
 const appliedKeySchema = z.object({ key: z.string(), revision: z.int() });
@@ -45,7 +47,7 @@ const fundStartSchema = z.object({
   totals: z.array(totalSchema),
   /** The first page of its entries. */
   newest: z.object({ items: z.array(entrySchema), nextCursor: z.string().nullable() }),
-  /** Those asked for by id, and the latest up to today, where that page lacks them. */
+  /** Its starting balances, those asked for by id, and the latest up to today where that page lacks them. */
   others: z.array(entrySchema),
 });
 

@@ -98,6 +98,7 @@ function decimalField(rule: DecimalRule) {
 }
 
 export const amountField = decimalField({ places: PLACES.amount, leastPlaces: 2 });
+export const balanceField = decimalField({ places: PLACES.amount, leastPlaces: 2, mayBeNegative: true });
 export const qtyField = decimalField({ places: PLACES.qty, leastPlaces: 0 });
 export const unitPriceField = decimalField({ places: PLACES.unitPrice, leastPlaces: 2, mayBeNegative: true });
 

@@ -3,11 +3,13 @@ import { LIMITS } from '../limits';
 import {
   choiceField,
   currencyField,
+  dayField,
   instantSchema,
   moneySchema,
   optionalTextField,
   textField,
 } from './fields';
+import { openingField } from './place';
 
 export const FUND_TYPES = ['personal', 'household', 'business', 'project', 'shared'] as const;
 export const roleSchema = choiceField(['owner', 'editor', 'viewer']);
@@ -23,6 +25,8 @@ export const fundSchema = z.object({
   currencyFixed: z.boolean(),
   description: z.string().nullable(),
   status: fundStatusSchema,
+  /** Nothing dated on or before this day can change. */
+  closedThrough: z.string().nullable(),
   balance: moneySchema,
   /** Grows with every change to the fund or to anything in it. */
   revision: z.int(),
@@ -32,13 +36,16 @@ export const fundSchema = z.object({
   updatedAt: instantSchema,
 });
 
-export const fundInput = z.object({
+const fundFields = z.object({
   name: textField(1, 60),
   type: choiceField(FUND_TYPES),
   currency: currencyField,
   description: optionalTextField(LIMITS.longText),
 });
-export const fundPatch = fundInput.extend({ status: fundStatusSchema }).partial();
+export const fundInput = fundFields.extend({ opening: openingField });
+export const fundPatch = fundFields
+  .extend({ status: fundStatusSchema, closedThrough: dayField.nullable() })
+  .partial();
 
 export type Fund = z.infer<typeof fundSchema>;
 export type FundType = Fund['type'];

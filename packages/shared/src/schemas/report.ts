@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { DayRange } from '../dates';
 import { labels, msg } from '../language';
-import { choiceField, dayRangeFields, flowSchema, rangeInOrder } from './fields';
+import { choiceField, dayRangeFields, flowSchema, moneySchema, rangeInOrder } from './fields';
 
 export const REPORT_GROUPS = ['category', 'beneficiary', 'member', 'product', 'month'] as const;
 
@@ -17,6 +17,8 @@ export const reportSchema = z.object({
   /** `key` is null for the entries that have no category, beneficiary or product. */
   rows: z.array(flowSchema.extend({ key: z.string().nullable(), label: z.string(), count: z.int() })),
   totals: flowSchema,
+  /** opening + income − expense + moved = closing. `opening` holds the starting balances inside the range too. */
+  balances: z.object({ opening: moneySchema, moved: moneySchema, closing: moneySchema }),
   revision: z.int(),
 });
 
@@ -24,6 +26,7 @@ export type ReportQuery = Omit<z.output<typeof reportQuery>, 'format'>;
 export type ReportGroup = ReportQuery['group'];
 export type ReportAsOf = z.infer<typeof reportSchema>;
 export type Report = Omit<ReportAsOf, 'revision'>;
+export type Balances = Report['balances'];
 export type ReportRow = Omit<Report['rows'][number], 'count'>;
 
 export const REPORT_GROUP_NAMES: Record<ReportGroup, string> = labels({

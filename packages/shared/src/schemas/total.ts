@@ -10,7 +10,7 @@ const hundredthsSchema = z.codec(z.string().regex(/^-?\d+\.\d\d$/), z.bigint(), 
 });
 
 export const totalSchema = z.object({
-  dimension: z.enum(['fund', 'category', 'member', 'beneficiary', 'product']),
+  dimension: z.enum(['fund', 'category', 'member', 'beneficiary', 'product', 'place', 'opening', 'move']),
   grain: z.enum(GRAINS),
   period: z.string(),
   key: z.string(),

@@ -1,6 +1,5 @@
-import { t, type EntryEvent, type EntrySnapshot } from '@fundbook/shared';
-import { changeLines, entryTitle, signedAmount } from '@/components/entry-facts/wording';
-import { KIND_LABELS } from '@/constants/labels';
+import { t, type EntryEvent, type EntryKind, type EntrySnapshot } from '@fundbook/shared';
+import { changeLines, entryTitle, routeText, signedAmount, sortOf } from '@/components/entry-facts/wording';
 import { dayText, dotted, moneyText } from '@/lib/i18n/format';
 import type { EventOf, Setting, Tellers, Telling, TypesOf } from './telling';
 
@@ -12,31 +11,52 @@ const ICONS = {
 } as const;
 
 /** The sentence has already said its kind. */
-const ownTitle = (entry: EntrySnapshot) => entryTitle(entry) !== KIND_LABELS[entry.kind] && entryTitle(entry);
+const ownTitle = (entry: EntrySnapshot) => entryTitle(entry) !== sortOf(entry) && entryTitle(entry);
 
-function entrySentence({ type, snapshot }: EntryEvent, actor: string): string {
-  const isIncome = snapshot.kind === 'income';
-  switch (type) {
-    case 'entry_added':
-      return isIncome ? t('{actor} added income', { actor }) : t('{actor} added an expense', { actor });
-    case 'entry_changed':
-      return isIncome ? t('{actor} changed income', { actor }) : t('{actor} changed an expense', { actor });
-    case 'entry_deleted':
-      return isIncome ? t('{actor} deleted income', { actor }) : t('{actor} deleted an expense', { actor });
-    case 'entry_restored':
-      return isIncome ? t('{actor} restored income', { actor }) : t('{actor} restored an expense', { actor });
-  }
-}
+const SENTENCES: Record<
+  EntryKind | 'opening' | 'move',
+  Record<EntryEvent['type'], (actor: string) => string>
+> = {
+  income: {
+    entry_added: (actor) => t('{actor} added income', { actor }),
+    entry_changed: (actor) => t('{actor} changed income', { actor }),
+    entry_deleted: (actor) => t('{actor} deleted income', { actor }),
+    entry_restored: (actor) => t('{actor} restored income', { actor }),
+  },
+  expense: {
+    entry_added: (actor) => t('{actor} added an expense', { actor }),
+    entry_changed: (actor) => t('{actor} changed an expense', { actor }),
+    entry_deleted: (actor) => t('{actor} deleted an expense', { actor }),
+    entry_restored: (actor) => t('{actor} restored an expense', { actor }),
+  },
+  opening: {
+    entry_added: (actor) => t('{actor} added a starting balance', { actor }),
+    entry_changed: (actor) => t('{actor} changed a starting balance', { actor }),
+    entry_deleted: (actor) => t('{actor} deleted a starting balance', { actor }),
+    entry_restored: (actor) => t('{actor} restored a starting balance', { actor }),
+  },
+  move: {
+    entry_added: (actor) => t('{actor} added a move', { actor }),
+    entry_changed: (actor) => t('{actor} changed a move', { actor }),
+    entry_deleted: (actor) => t('{actor} deleted a move', { actor }),
+    entry_restored: (actor) => t('{actor} restored a move', { actor }),
+  },
+};
 
-function tellEntry(event: EntryEvent, { fundId, actorId, actor, whom, nameOf }: Setting): Telling {
+function tellEntry(event: EntryEvent, { fundId, actorId, actor, whom, nameOf, placeOf }: Setting): Telling {
   const { type, entryId, snapshot, previous } = event;
   const whose = snapshot.memberId !== actorId && t('for {name}', { name: whom(snapshot.memberId) });
   return {
     icon: ICONS[type],
-    sentence: entrySentence(event, actor),
+    sentence: SENTENCES[snapshot.nature === 'ordinary' ? snapshot.kind : snapshot.nature][type](actor),
     details: [
-      dotted(ownTitle(snapshot), dayText(snapshot.date), whose),
-      ...(previous ? changeLines(previous, snapshot, nameOf) : []),
+      dotted(
+        ownTitle(snapshot),
+        routeText({ ...snapshot, fundId }, placeOf),
+        dayText(snapshot.date),
+        snapshot.nature === 'ordinary' && whose,
+      ),
+      ...(previous ? changeLines(previous, snapshot, nameOf, placeOf) : []),
     ],
     money: { value: signedAmount(snapshot), isVoid: type === 'entry_deleted' },
     opens: `/fund/${fundId}/entry/${entryId}`,

@@ -1,9 +1,11 @@
 import { fundEventSchema, t, type Activity } from '@fundbook/shared';
 import type { NameOf } from '@/hooks/data/people';
+import type { PlaceOf } from '@/hooks/data/places';
 import { CATEGORY_TELLERS } from './categories';
 import { ENTRY_TELLERS } from './entries';
 import { FUND_TELLERS } from './funds';
 import { MEMBER_TELLERS } from './members';
+import { PLACE_TELLERS } from './places';
 import type { EventOf, EventType, Setting, Tellers, Telling } from './telling';
 import { PEOPLE_TELLERS } from './people';
 
@@ -13,6 +15,7 @@ const TELLERS: Tellers<EventType> = {
   ...PEOPLE_TELLERS,
   ...CATEGORY_TELLERS,
   ...FUND_TELLERS,
+  ...PLACE_TELLERS,
 };
 
 const tell = <Type extends EventType>(type: Type, event: EventOf<Type>, setting: Setting) =>
@@ -20,7 +23,7 @@ const tell = <Type extends EventType>(type: Type, event: EventOf<Type>, setting:
 
 export function tellActivity(
   { event, actorId, actorName, names }: Activity,
-  reader: { fundId: string; userId: string; nameOf: NameOf },
+  reader: { fundId: string; userId: string; nameOf: NameOf; placeOf: PlaceOf },
 ): Telling {
   const actor = reader.nameOf(actorId, actorName);
   const known = fundEventSchema.safeParse(event).data;
@@ -33,5 +36,12 @@ export function tellActivity(
   const nameOf = (userId: string) => reader.nameOf(userId, names[userId]);
   const whom = (userId: string) =>
     userId === reader.userId ? t('you|the object of a sentence') : nameOf(userId);
-  return tell(known.type, known, { fundId: reader.fundId, actorId, actor, whom, nameOf });
+  return tell(known.type, known, {
+    fundId: reader.fundId,
+    actorId,
+    actor,
+    whom,
+    nameOf,
+    placeOf: reader.placeOf,
+  });
 }

@@ -2,6 +2,7 @@ import type { FundEvent } from '@fundbook/shared';
 import type { Href } from 'expo-router';
 import type { IconName } from '@/components/ui';
 import type { NameOf } from '@/hooks/data/people';
+import type { PlaceOf } from '@/hooks/data/places';
 
 /** One event as its row shows it: "Amina changed an expense", over "Amount 120.50 → 125.00". */
 export interface Telling {
@@ -21,6 +22,7 @@ export interface Setting {
   /** Its object: a name, or "you". */
   whom(userId: string): string;
   nameOf: NameOf;
+  placeOf: PlaceOf;
 }
 
 export type EventType = FundEvent['type'];
