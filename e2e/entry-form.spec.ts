@@ -229,10 +229,11 @@ test('on a laptop the form follows Tab in its visual order, takes dropped and pa
   await page.keyboard.press('Control+Shift+Enter');
   await expect(field(page, 'Amount')).toBeFocused();
   await page.keyboard.type('8');
+  await chip(page, 'Food').press('Space');
   await button(page, 'Invoice number').press('Enter');
   await page.keyboard.type('A-17\n');
   await expect.poll(onServer).toMatchObject([
-    { amount: '8.00', invoiceNo: 'A-17', receipts: [] },
+    { amount: '8.00', categoryName: 'Food', invoiceNo: 'A-17', receipts: [] },
     { amount: '7.00', note: 'One\nTwo', receipts: [{ width: 200 }, { width: 200 }] },
   ]);
 });
@@ -291,6 +292,46 @@ test("an edit's draft can be dropped, and still conflicts with what was saved me
   await expect.poll(onServer).toMatchObject([{ amount: '11.00', note: 'Theirs' }]);
 });
 
+test('an entry that a filter hides is confirmed, the filter stays, and a discarded form leaves no draft', async ({
+  open,
+}) => {
+  const shop = await owner.createFund({ name: 'Shop', type: 'business' });
+  await owner.addEntry(shop, { kind: 'income', date: today() });
+  const page = await open(owner, `/fund/${shop.id}?kind=income`);
+  await button(page, 'Add entry').click();
+  for (const [product, save] of [
+    ['Flour', 'Save and add another'],
+    ['Yeast', 'Save'],
+  ]) {
+    await expect(field(page, 'Product')).toHaveValue('');
+    await field(page, 'Product').fill(product);
+    await field(page, 'Unit price').fill('3');
+    await button(page, save).click();
+  }
+  await expect(page.getByRole('status')).toHaveText('Saved −$3.00');
+  await expect(page).toHaveURL(`/fund/${shop.id}?kind=income`);
+  await expect.poll(() => onServer(shop)).toHaveLength(3);
+  await expect(rows(page)).toHaveCount(1);
+
+  await button(page, 'Add entry').click();
+  await field(page, 'Amount').fill('9');
+  await expect.poll(() => drafts(page)).toHaveLength(1);
+  await button(page, 'Cancel').click();
+  await button(page, 'Discard').click();
+  await expect.poll(() => drafts(page)).toEqual([]);
+});
+
+test('the form reads numbers by the currency of its fund', async ({ open }) => {
+  const dinars = await owner.createFund({ name: 'Kuwait', currency: 'KWD' });
+  const page = await open(owner, newEntry(dinars));
+  await field(page, 'Amount').fill('4,500');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText(/4\.5.*4,?500|4,?500.*4\.5/);
+  await field(page, 'Amount').fill('12.500');
+  await button(page, 'Save').click();
+  await expect.poll(() => onServer(dinars)).toMatchObject([{ amount: '12.50' }]);
+});
+
 test('a new fund whose reply is lost is made once', async ({ open }) => {
   const page = await open(owner, '/fund/new');
   await field(page, 'Name').fill('Shop');
@@ -300,7 +341,9 @@ test('a new fund whose reply is lost is made once', async ({ open }) => {
   expect(await owner.listAll('/funds')).toHaveLength(2);
 });
 
-test('the Fund form sends only what was changed, also when it archives', async ({ open }) => {
+test('the Fund form sends only what was changed, also when it archives, and takes either apostrophe to delete', async ({
+  open,
+}) => {
   const page = await open(owner, `/fund/${fund.id}/edit`);
   await field(page, 'Description').fill('Closed in May');
   await owner.ok('PATCH', `/funds/${fund.id}`, { name: "Miller's Yard" });
@@ -309,4 +352,10 @@ test('the Fund form sends only what was changed, also when it archives', async (
   await expect
     .poll(() => owner.ok('GET', `/funds/${fund.id}`))
     .toMatchObject({ name: "Miller's Yard", description: 'Closed in May', status: 'archived' });
+
+  await page.goto(`/fund/${fund.id}/edit`);
+  await button(page, 'Delete fund').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('miller’s yard');
+  await button(page, 'Delete for good').click();
+  await expect.poll(() => owner.listAll('/funds')).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
-import { deleteAccount } from '@/context/session';
+import { deleteAccount, useSession } from '@/context/session';
 import { killApp, openApp, openFund, press, type } from './app';
 import { filesIn, pickedPhoto } from './photos';
 import * as picker from './stand-ins/image-picker';
@@ -42,7 +42,7 @@ test('a draft and its photo outlast the app being killed, and go once the entry 
 
 test('a draft and its photo go with the account', async () => {
   await beginEntryWithPhoto();
-  await act(() => deleteAccount());
+  await deleteAccount(useSession.getState().account.sync.api);
   expect(await storedDrafts()).toEqual([]);
   expect(filesIn(Paths.document)).toEqual([]);
 });

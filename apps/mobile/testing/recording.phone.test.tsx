@@ -1,4 +1,5 @@
 import { RequestFailure } from '@fundbook/api-client';
+import { receiptRoutes } from '@fundbook/shared';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
@@ -44,7 +45,9 @@ test("going back, by Android's button too, asks before typed input is thrown awa
 
 test("reads the server's refusal where an image was asked for", async () => {
   await openFund();
-  const reading = useSession.getState().account.sync.api.receipts.image(crypto.randomUUID());
+  const reading = useSession
+    .getState()
+    .account.sync.api.download(receiptRoutes.file, { params: { id: crypto.randomUUID() } });
   await expect(reading).rejects.toThrow(RequestFailure);
   await expect(reading).rejects.toMatchObject({ code: 'not_found' });
 });

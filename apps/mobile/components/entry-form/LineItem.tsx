@@ -74,7 +74,7 @@ export function LineItem({ form, fund, row, onRemove }: EntryFieldProps & { row:
             name={`${name}.unitPrice`}
             rule={typedPriceField(fund.currency)}
             label={t('Unit price')}
-            selectTextOnFocus
+            selectTextOnFocus={line.unitPrice !== ''}
             onFocus={() => (isPriceOwn.current = true)}
           />
         </Column>
