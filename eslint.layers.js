@@ -9,15 +9,15 @@ const LAYERS = {
   'backend/src/accounts': 'billing profile sign-in',
   'backend/src/insight': 'dashboard reports',
   'backend/src/market': 'messages listings',
-  'backend/src/sharing': 'activity members',
+  'backend/src/sharing': 'activity members people dues',
   'backend/src/books': 'funds receipts entries categories',
   'backend/src/sync': 'live feed',
   'apps/mobile': 'app rarer-screens components hooks context lib constants',
   'apps/mobile/components':
-    'shell settings auth language dashboard funds entries entry-form activity members reports ledger sync fund-gate entry-facts receipts charts ui',
+    'shell settings auth language dashboard funds entries entry-form activity members people dues reports ledger sync fund-gate entry-facts receipts charts ui',
   'apps/mobile/hooks': 'data screen',
   'apps/mobile/lib': 'billing sync i18n platform',
-  'packages/shared/src': 'contract schemas language',
+  'packages/shared/src': 'contract dues schemas language',
 };
 
 function zonesIn([parent, line]) {

@@ -30,7 +30,9 @@ export class Refusal extends Error {
 const NOT_FOUND = {
   address: msg('This address was not found.'),
   category: msg('This category was not found.'),
+  charge: msg('This charge was not found.'),
   conversation: msg('This conversation was not found.'),
+  dues: msg('These dues were not found.'),
   entry: msg('This entry was not found.'),
   fund: msg('This fund was not found.'),
   image: msg('This image was not found.'),

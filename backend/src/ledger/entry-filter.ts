@@ -4,6 +4,7 @@ import type { Reader } from '../common/database/database';
 import { containsLiteral, containsText } from '../common/database/expressions';
 import type { Tables } from '../common/database/tables';
 import { nameKeyMark } from './entry-rows';
+import { ownIdOf } from './people';
 
 const entry = expressionBuilder<Tables, 'entries'>();
 const IN_A_LATER_PLACE = entry('entries.placeId', '!=', entry.ref('entries.fundId'));
@@ -62,6 +63,16 @@ async function countsIn(
   }
 }
 
+/** The filter with a person, or their pocket, named by their own id. A user's id or an old one may be given. */
+export async function withOwnIds(tx: Reader, fundId: string, filter: EntryFilter): Promise<EntryFilter> {
+  const { memberId, placeId } = filter;
+  return {
+    ...filter,
+    memberId: memberId && (await ownIdOf(tx, fundId, memberId)),
+    placeId: placeId && (await ownIdOf(tx, fundId, placeId)),
+  };
+}
+
 /** The SQL twin of `matcherOf`, which a device applies to the entries that it holds. */
 export async function matching(
   tx: Reader,
@@ -81,7 +92,8 @@ export async function matching(
     to && entry('entries.date', '<=', to),
     q && containsText('entries.searchText', q),
   ];
-  for (const total of keysOfFilter(filter)) conditions.push(...(await countsIn(tx, fundId, total, deleted)));
+  for (const total of keysOfFilter(await withOwnIds(tx, fundId, filter)))
+    conditions.push(...(await countsIn(tx, fundId, total, deleted)));
   return entry.and(conditions.filter((condition) => typeof condition === 'object'));
 }
 

@@ -59,6 +59,17 @@ export async function loadPerson(tx: Reader, fundId: string, id: string): Promis
   return person;
 }
 
+/** The id that entries hold for whomever or whatever this id names. */
+export async function ownIdOf(tx: Reader, fundId: string, id: string): Promise<string> {
+  const row = await tx
+    .selectFrom('people')
+    .select('mergedInto')
+    .where('fundId', '=', fundId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row?.mergedInto ?? id;
+}
+
 export async function readPeople(tx: Reader, fundId: string): Promise<FundPerson[]> {
   const rows = await selectPeople(tx)
     .select('mergedInto')
@@ -74,8 +85,14 @@ export async function readPeople(tx: Reader, fundId: string): Promise<FundPerson
   return [...people.values()];
 }
 
+/** How an event names people: the first few by id, and how many there are. */
+export function someOf(ids: string[]) {
+  const distinct = [...new Set(ids)];
+  return { personIds: distinct.slice(0, NAMED_IN_AN_EVENT), count: distinct.length };
+}
+
 export function recordPersonEvent(tx: Writer, fund: LockedFund, type: PersonEvent['type'], ids: string[]) {
-  return recordEvent(tx, fund, { type, personIds: ids.slice(0, NAMED_IN_AN_EVENT), count: ids.length });
+  return recordEvent(tx, fund, { type, ...someOf(ids) });
 }
 
 /** A member is a person under their user's id, and goes by their account's name. */

@@ -25,6 +25,8 @@ import { serveMessages } from '../market/messages/routes';
 import { servePlaces } from '../books/places/routes';
 import { serveReceipts } from '../books/receipts/routes';
 import { serveReports } from '../insight/reports/routes';
+import { serveDues } from '../sharing/dues/routes';
+import { servePeople } from '../sharing/people/routes';
 
 const DOMAINS: ((api: Api, services: Services) => void)[] = [
   serveSignIn,
@@ -35,6 +37,8 @@ const DOMAINS: ((api: Api, services: Services) => void)[] = [
   servePlaces,
   serveMembers,
   serveInvites,
+  servePeople,
+  serveDues,
   serveActivity,
   serveReceipts,
   serveDashboard,

@@ -2,6 +2,7 @@ import { clearCategoryJob } from '../books/categories/clearing-job';
 import { eraseFundsJob } from '../books/funds/erasing';
 import type { JobType } from '../common/jobs/job';
 import { indexListingsJob } from '../market/listings/search-text';
+import { mergePeopleJob } from '../sharing/people/merging';
 
 /** The jobs that the server resumes and finishes in the background. */
-export const BACKGROUND_JOBS: JobType[] = [clearCategoryJob, indexListingsJob, eraseFundsJob];
+export const BACKGROUND_JOBS: JobType[] = [mergePeopleJob, clearCategoryJob, indexListingsJob, eraseFundsJob];

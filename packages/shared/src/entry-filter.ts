@@ -10,14 +10,14 @@ export function entrySearchText(entry: EntryContent): string {
 }
 
 export interface TotalKey {
-  dimension: Dimension;
+  dimension: Exclude<Dimension, 'payment'>;
   key: string;
 }
 
 /** The totals that an entry must count in to pass the filter. */
 export function keysOfFilter(filter: EntryFilter): TotalKey[] {
   const named = (name?: string, isWithout?: boolean) => (isWithout ? '' : name ? nameKeyOf(name) : undefined);
-  const keys: [Dimension, string | undefined][] = [
+  const keys: [TotalKey['dimension'], string | undefined][] = [
     ['category', filter.categoryId === NO_CATEGORY ? '' : filter.categoryId],
     ['member', filter.memberId],
     ['place', filter.placeId],

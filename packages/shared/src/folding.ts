@@ -60,3 +60,7 @@ export function holdsWords(searchText: string, words: string[]): boolean {
 /** A phrase of our own, in each language that someone may type it in. */
 export const inEveryLanguage = (write: () => string): string[] =>
   [...LANGUAGE_NAMES.keys()].map((code) => inLanguage({ ...ENGLISH, code }, write));
+
+/** Sorts as people expect, whatever their locale: "Flat 2" before "Flat 10". */
+export const naturalKey = (name: string): string =>
+  searchable(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));

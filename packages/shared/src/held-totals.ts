@@ -19,16 +19,17 @@ export function heldRanges(today: Day): TotalsRange[] {
   const day = shiftDay(today, -DAYS_SET_BACK);
   const month = monthOf(day);
   /** All time, and the days that may lie ahead, which `sumsUpTo` takes off. */
-  const upToAnyDay = (dimension: Dimension): TotalsRange[] => [
-    { dimension, grain: 'year' },
+  const upToAnyDay = (dimension: Dimension, grain: Grain = 'all'): TotalsRange[] => [
+    { dimension, grain },
     { dimension, grain: 'day', from: shiftDay(day, 1) },
   ];
   return [
     { dimension: 'fund', grain: 'month', from: shiftMonth(month, 1 - CHART_MONTHS) },
     { dimension: 'fund', grain: 'day', from: firstDayOf(shiftMonth(month, -1)) },
     { dimension: 'category', grain: 'month', from: month },
-    ...upToAnyDay('category'),
+    ...upToAnyDay('category', 'year'),
     ...upToAnyDay('member'),
+    ...upToAnyDay('payment'),
     { dimension: 'place', grain: 'month', from: shiftMonth(month, 1 - CHART_MONTHS) },
     ...upToAnyDay('place'),
   ];
@@ -43,9 +44,12 @@ export function isWithin(total: Total, { dimension, grain, from, to }: TotalsRan
   );
 }
 
-export function isHeldOn(today: Day): (total: Total) => boolean {
+/** Payments are held only for the categories that pay dues. */
+export function isHeldOn(today: Day, duesCategoryIds: string[]): (total: Total) => boolean {
   const ranges = heldRanges(today);
-  return (total) => countOf(total) > 0 && ranges.some((range) => isWithin(total, range));
+  const isWanted = ({ dimension, key }: Total) =>
+    dimension !== 'payment' || duesCategoryIds.some((id) => key.startsWith(id));
+  return (total) => countOf(total) > 0 && isWanted(total) && ranges.some((range) => isWithin(total, range));
 }
 
 export function sumWithin(totals: Total[], range: TotalsRange): Sums {

@@ -15,6 +15,10 @@ export const LIMITS = {
   reconciledAtOnce: 5000,
   people: 2000,
   duesPlans: 50,
+  charges: 5000,
+  /** A fund's rates and the lines of its one-off charges, together. */
+  duesLines: 100_000,
+  entriesTogether: 1000,
   receipts: 5,
   pageSize: 50,
   largestPage: 200,

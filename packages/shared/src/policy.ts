@@ -24,6 +24,9 @@ const RULES = {
   managePlaces: { least: 'owner', only: msg('Only the owner can add or change places.') },
   reconcile: { least: 'editor', only: msg('Only the owner and editors can reconcile.') },
   undoReconciliation: { least: 'owner', only: msg('Only the owner can undo a reconciliation.') },
+  addPerson: { least: 'editor', only: msg('Only the owner and editors can add people.') },
+  changePerson: { least: 'owner', only: msg('Only the owner can rename, retire or merge people.') },
+  changeDues: { least: 'owner', only: msg('Only the owner can change dues and charges.') },
   editFund: { least: 'owner', only: msg('Only the owner can edit this fund.') },
   unarchive: {
     least: 'owner',

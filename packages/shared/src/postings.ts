@@ -16,6 +16,14 @@ export interface Posting {
   amount: Hundredths;
 }
 
+/** Income is also kept by category and person, so that marking a category `paysDues` needs no recount. */
+export const paymentKey = (categoryId: string, personId: string) => `${categoryId} ${personId}`;
+
+export function readPaymentKey(key: string) {
+  const [categoryId = '', personId = ''] = key.split(' ');
+  return { categoryId, personId };
+}
+
 /** Every total that an entry counts in. The kept totals, `check` and the device's figures all follow from this. */
 export function postingsOf(entry: CountedEntry): Posting[] {
   if (entry.deleted) return [];
@@ -42,6 +50,9 @@ export function postingsOf(entry: CountedEntry): Posting[] {
     byId('fund', ''),
     byId('category', entry.categoryId ?? ''),
     byId('member', entry.memberId),
+    ...(kind === 'income' && entry.categoryId
+      ? [byId('payment', paymentKey(entry.categoryId, entry.memberId))]
+      : []),
     byName('beneficiary', entry.beneficiary ?? ''),
     ...(products.length > 0 ? products : [byId('product', '')]),
   ];

@@ -13,13 +13,15 @@ export const NO_SUMS: Sums = { income: 0n, expense: 0n, incomeCount: 0, expenseC
 export interface Total extends Sums {
   dimension: Dimension;
   grain: Grain;
-  /** `2027`, `2027-01` or `2027-01-06`. */
+  /** `2027`, `2027-01` or `2027-01-06`, and empty for all time. */
   period: string;
   key: string;
   label: string;
 }
 
-const PERIOD_LENGTHS: Record<Grain, number> = { year: 4, month: 7, day: 10 };
+const PERIOD_LENGTHS: Record<Grain, number> = { all: 0, year: 4, month: 7, day: 10 };
+/** These have a key for each person, so adding up their years at every read would cost too much. */
+const KEPT_FOR_ALL_TIME: Dimension[] = ['member', 'payment', 'place'];
 const COUNTERS = { income: 'incomeCount', expense: 'expenseCount' } as const;
 
 export const countOf = (sums: Sums): number => sums.incomeCount + sums.expenseCount;
@@ -59,6 +61,7 @@ export class Tally {
       const { dimension, key, label, kind, amount } = posting;
       const byPeriod = this.seriesOf(posting);
       for (const grain of GRAINS) {
+        if (grain === 'all' && !KEPT_FOR_ALL_TIME.includes(dimension)) continue;
         const period = entry.date.slice(0, PERIOD_LENGTHS[grain]);
         let total = byPeriod.get(period);
         if (!total) {

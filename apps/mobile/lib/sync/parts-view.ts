@@ -2,6 +2,7 @@ import {
   NO_SUMS,
   alphabetical,
   countOf,
+  personFinder,
   sumsByKeyWithin,
   toAmount,
   type Category,
@@ -11,10 +12,11 @@ import type { FundView } from './overlay';
 
 /** Members, then former members. */
 export function viewMembers({ replica, totals }: FundView): Member[] {
-  const paid = sumsByKeyWithin(totals, { dimension: 'member', grain: 'year' });
+  const paid = sumsByKeyWithin(totals, { dimension: 'member', grain: 'all' });
+  const personOf = personFinder(replica.parts.people);
   return replica.parts.members
     .map((member) => {
-      const { income, expense } = paid.get(member.userId) ?? NO_SUMS;
+      const { income, expense } = paid.get(personOf(member.userId)?.id ?? '') ?? NO_SUMS;
       return { ...member, paidIn: toAmount(income), paidOut: toAmount(expense) };
     })
     .sort((a, b) => Number(a.leftAt !== null) - Number(b.leftAt !== null));

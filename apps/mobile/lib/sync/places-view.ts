@@ -22,6 +22,6 @@ export function viewPlaces({ replica: { parts }, totals }: FundView): Place[] {
   return placesWithBalances(
     parts.places,
     parts.people,
-    sumsByKeyWithin(totals, { dimension: 'place', grain: 'year' }),
+    sumsByKeyWithin(totals, { dimension: 'place', grain: 'all' }),
   );
 }

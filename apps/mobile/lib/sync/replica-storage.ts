@@ -1,28 +1,11 @@
-import {
-  entrySchema,
-  fundPartsSchema,
-  fundSchema,
-  isStartingBalance,
-  totalsCodec,
-  type Entry,
-} from '@fundbook/shared';
+import { isStartingBalance, type Entry } from '@fundbook/shared';
 import * as z from 'zod';
 import type { Device } from '@/lib/platform/device';
 import type { ChangeStore } from './change-store';
 import { entryIdsOf } from './pending-change';
 import { UNFILTERED, isUpTo, mergedEntries, type Replica } from './replica';
 import type { Replicas } from './replicas';
-
-/** A replica that does not fit this is simply read again from the server. */
-const storedReplicaSchema = z.object({
-  fund: fundSchema,
-  marker: z.string(),
-  parts: fundPartsSchema,
-  totals: totalsCodec,
-  totalsDay: z.string(),
-  entries: z.array(entrySchema),
-  end: z.object({ date: z.string(), position: z.int(), cursor: z.string().optional() }).nullable(),
-});
+import { readReplica, writeReplica } from './replica-format';
 
 export const ENTRIES_KEPT = 500;
 /** For all funds' entries. It is about a third of AsyncStorage, and the rest is the queue's. */
@@ -81,13 +64,10 @@ export class ReplicaStorage {
 
   /** All the funds or none, since a total of only some would mislead. */
   async load(): Promise<void> {
-    const read = async (key: string) =>
-      JSON.parse((await this.device.storage.multiGet([key]))[0]?.[1] ?? 'null');
+    const read = async (key: string) => (await this.device.storage.multiGet([key]))[0]?.[1] ?? 'null';
     try {
-      const fundIds = z.array(z.string()).parse(await read(this.indexKey));
-      const stored = z
-        .array(storedReplicaSchema)
-        .parse(await Promise.all(fundIds.map((id) => read(this.keyOf(id)))));
+      const fundIds = z.array(z.string()).parse(JSON.parse(await read(this.indexKey)));
+      const stored = (await Promise.all(fundIds.map((id) => read(this.keyOf(id))))).map(readReplica);
       this.replicas.put(
         stored.map(({ end, ...rest }) => ({
           ...rest,
@@ -164,15 +144,7 @@ export class ReplicaStorage {
       );
       const source = `${marker} ${entries.map(({ position }) => position)}`;
       if (this.stored.get(fund.id) === source) return [];
-      const json = JSON.stringify({
-        fund,
-        marker,
-        parts,
-        totals: totalsCodec.encode(totals),
-        totalsDay,
-        entries,
-        end,
-      });
+      const json = writeReplica({ fund, marker, parts, totals, totalsDay, entries, end });
       return { id: fund.id, source, json };
     });
     const revisions = new Map(replicas.map(({ fund }) => [fund.id, fund.revision]));

@@ -1,5 +1,6 @@
 import {
   Tally,
+  duesCategoryIds,
   isHeldOn,
   isUnfiltered,
   newestFirst,
@@ -69,13 +70,17 @@ export function renamerFor({ members, people, categories }: FundParts) {
     const categoryId = categoryName === null ? null : entry.categoryId;
     const authorName = authors.get(entry.authorId) ?? '';
     const { id: memberId = entry.memberId, name: memberName = '' } = personOf(entry.memberId) ?? {};
+    const placeId = personOf(entry.placeId)?.id ?? entry.placeId;
     const isCurrent =
+      placeId === entry.placeId &&
       categoryId === entry.categoryId &&
       categoryName === entry.categoryName &&
       authorName === entry.authorName &&
       memberId === entry.memberId &&
       memberName === entry.memberName;
-    return isCurrent ? entry : { ...entry, categoryId, categoryName, authorName, memberId, memberName };
+    return isCurrent
+      ? entry
+      : { ...entry, categoryId, categoryName, authorName, memberId, memberName, placeId };
   };
 }
 
@@ -129,7 +134,9 @@ export function advancedReplica(replica: Replica, changes: FundChanges, today: D
   const steps = [...replica.steps, ...fresh];
   return {
     ...next,
-    totals: new Tally(replica.totals).follow(fresh).totals.filter(isHeldOn(today)),
+    totals: new Tally(replica.totals)
+      .follow(fresh)
+      .totals.filter(isHeldOn(today, duesCategoryIds(parts.categories))),
     totalsDay: today > replica.totalsDay ? today : replica.totalsDay,
     steps: steps.slice(-STEPS_KEPT),
     stepsSince: steps.at(-STEPS_KEPT - 1)?.revision ?? replica.stepsSince,

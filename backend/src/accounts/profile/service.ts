@@ -10,6 +10,7 @@ import { indexListings } from '../../market/listings/search-text';
 import { endMembership } from '../../sharing/members/roster';
 import { endSessions } from '../sign-in/sessions';
 import { loadUser, lockUser, toUser } from '../../ledger/users';
+import { forgetNamesOf } from '../../sharing/people/rows';
 
 export async function getAccount({ db, userId, clock }: Caller): Promise<User> {
   return toUser(await loadUser(db.direct, userId), clock);
@@ -65,6 +66,7 @@ export async function deleteAccount(caller: Caller): Promise<void> {
       );
     }
     for (const fund of funds.filter(({ ownerId }) => ownerId !== userId)) {
+      await forgetNamesOf(tx, fund.id, userId);
       if (!(await endMembership(tx, fund, userId))) await recordEvent(tx, fund, { type: 'member_renamed' });
     }
     await endSessions(tx, userId);

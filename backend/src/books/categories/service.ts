@@ -1,5 +1,4 @@
 import {
-  LIMITS,
   caseless,
   countOf,
   inLanguage,
@@ -12,18 +11,19 @@ import {
   type PageQuery,
   type Sums,
 } from '@fundbook/shared';
-import { randomUUID } from 'node:crypto';
 import { requireOpen } from '../../ledger/closing';
 import { recordEvent } from '../../ledger/events';
 import type { Reader, Writer } from '../../common/database/database';
 import type { CategoryRow } from '../../common/database/tables';
-import { Refusal, invalidField, notFound } from '../../common/errors';
+import { Refusal, notFound } from '../../common/errors';
 import { cursorNumber, mapPage, readCursor, toPage } from '../../common/paging';
 import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { requirePermission, fundIdOf, lockFund, loadMemberFund } from '../../ledger/fund-access';
 import { sumsByKey } from '../../ledger/totals/kept-totals';
 import { clearCategoryJob } from './clearing-job';
+import { setPaysDues } from './paying-dues';
+import { categoriesOf, describe, insertCategory, newRow, requireFreeName, toFundCategory } from './rows';
 
 const seeds = (): CategoryInput[] => [
   { name: t('Food'), kind: 'expense' },
@@ -35,28 +35,8 @@ const seeds = (): CategoryInput[] => [
   { name: t('Other'), kind: 'both' },
 ];
 
-function newRow(fundId: string, { name, kind }: CategoryInput, position: number): CategoryRow {
-  return { id: randomUUID(), fundId, name, nameKey: caseless(name), kind, position };
-}
-
 function toCategory(row: CategoryRow, sums?: Sums): Category {
-  return { ...row, entryCount: sums ? countOf(sums) : 0 };
-}
-
-const describe = ({ name, kind }: CategoryRow) => ({ name, kind });
-
-export function categoriesOf(tx: Reader, fundId: string) {
-  return tx
-    .selectFrom('categories')
-    .selectAll()
-    .where('fundId', '=', fundId)
-    .where('nameKey', 'is not', null);
-}
-
-function requireFreeName(others: CategoryRow[], name: string): void {
-  if (!others.some(({ nameKey }) => nameKey === caseless(name))) return;
-  const message = msg('This fund already has a category with this name');
-  throw new Refusal('taken', message, { fields: { name: message } });
+  return { ...toFundCategory(row), entryCount: sums ? countOf(sums) : 0 };
 }
 
 /** Seeds take the positions below zero; later categories take the revision that added them. */
@@ -100,18 +80,8 @@ export function addCategory(caller: Caller, fundId: string, input: CategoryInput
   return createOnce(caller, read, async (tx) => {
     const fund = await lockFund(tx, caller, fundId);
     requirePermission('addCategory', fund);
-    const others = await categoriesOf(tx, fundId).execute();
-    requireFreeName(others, input.name);
-    if (others.length >= LIMITS.categories) {
-      throw invalidField(
-        'name',
-        msg('A fund can have at most {most} categories', { most: LIMITS.categories }),
-      );
-    }
-    const row = newRow(fundId, input, fund.revision + 1);
-    await tx.insertInto('categories').values(row).execute();
-    await recordEvent(tx, fund, { type: 'category_added', category: describe(row), previous: null });
-    return row.id;
+    if (input.paysDues) requirePermission('changeDues', fund);
+    return insertCategory(tx, fund, input);
   });
 }
 
@@ -127,7 +97,7 @@ async function lockCategory(tx: Writer, caller: Caller, id: string) {
 export function editCategory(caller: Caller, id: string, patch: CategoryPatch): Promise<Category> {
   return caller.db.write(async (tx) => {
     const { fund, category, others } = await lockCategory(tx, caller, id);
-    const { name = category.name, kind = category.kind } = patch;
+    const { name = category.name, kind = category.kind, paysDues = category.paysDues === 1 } = patch;
     requireFreeName(others, name);
     if (name !== category.name || kind !== category.kind) {
       await tx
@@ -141,13 +111,17 @@ export function editCategory(caller: Caller, id: string, patch: CategoryPatch): 
         previous: describe(category),
       });
     }
-    return toCategory({ ...category, name, kind }, (await sumsByKey(tx, fund.id, 'category')).get(id));
+    const edited = { ...category, name, kind };
+    await setPaysDues(tx, fund, edited, paysDues);
+    return { ...toCategory(edited, (await sumsByKey(tx, fund.id, 'category')).get(id)), paysDues };
   });
 }
 
 export async function removeCategory(caller: Caller, id: string): Promise<void> {
   const jobId = await caller.db.write(async (tx) => {
     const { fund, category } = await lockCategory(tx, caller, id);
+    if (category.paysDues)
+      throw new Refusal('invalid', msg('Income in this category counts as dues, so it cannot be deleted.'));
     const { closedThrough: to } = fund;
     if (to && (await sumsByKey(tx, fund.id, 'category', { to })).has(id))
       requireOpen(fund, to, { because: msg('This category has entries there, so it cannot be deleted.') });

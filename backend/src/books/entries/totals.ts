@@ -16,14 +16,14 @@ import {
 import { sql } from 'kysely';
 import type { Reader } from '../../common/database/database';
 import type { Caller } from '../../common/services';
-import { categoriesBeingCleared, matching } from '../../ledger/entry-filter';
+import { categoriesBeingCleared, matching, withOwnIds } from '../../ledger/entry-filter';
 import { loadMemberFund } from '../../ledger/fund-access';
 import { SUMS, sumsOf, totalsWithin } from '../../ledger/totals/kept-totals';
 
 type SumsByNature = Partial<Record<Nature, Sums>>;
 
 async function sumKeptTotals(tx: Reader, fundId: string, filter: EntryFilter): Promise<SumsByNature> {
-  const [total] = keysOfFilter(filter);
+  const [total] = keysOfFilter(await withOwnIds(tx, fundId, filter));
   const alike = total?.dimension === 'category' && !total.key ? await categoriesBeingCleared(tx, fundId) : [];
   async function sum(dimension: Dimension): Promise<Sums> {
     const all = totalsWithin(tx, fundId, dimension, filter).select(SUMS);

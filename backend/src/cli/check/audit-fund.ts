@@ -6,6 +6,7 @@ import { decodeRow } from '../../ledger/entry-rows';
 import { TOTAL_KEY } from '../../ledger/totals/kept-totals';
 import { auditMoves, auditPlaces } from './audit-places';
 import { FIGURES, type Difference, type Figures, type Worksheet } from './worksheet';
+import { auditPeople } from './audit-people';
 
 export interface Audit {
   sheet: Worksheet;
@@ -80,7 +81,7 @@ function describeDifference({
     expenseCount && `${expenseCount} in its count of expense entries`,
   ];
   const name = dimension === 'fund' ? 'the fund' : `${dimension} ${JSON.stringify(key)}`;
-  return `the total of ${name} for ${period} is off by ${parts.filter(Boolean).join(' and ')}`;
+  return `the total of ${name} for ${period || 'all time'} is off by ${parts.filter(Boolean).join(' and ')}`;
 }
 
 async function auditMoney(tx: Reader, fund: FundRow, { sheet, report, count }: Audit): Promise<void> {
@@ -145,6 +146,7 @@ export async function auditFund(tx: Reader, fundId: string, audit: Audit): Promi
     report('it is held by a job that does not exist');
   }
   await auditMembers(tx, fund, { ...audit, report });
+  await auditPeople(tx, fundId, report);
   await auditMoney(tx, fund, { ...audit, report });
   await auditPlaces(tx, fund, report);
 }

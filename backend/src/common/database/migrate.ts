@@ -10,6 +10,7 @@ import { addHolds } from './migrations/0006-holds';
 import { closeOldInvites } from './migrations/0007-old-invites';
 import { addPeople } from './migrations/0008-people';
 import { addPlaces } from './migrations/0009-places';
+import { addDues } from './migrations/0010-dues';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -22,6 +23,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0007-old-invites': closeOldInvites,
   '0008-people': addPeople,
   '0009-places': addPlaces,
+  '0010-dues': addDues,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

@@ -6,6 +6,7 @@ import type {
   FundType,
   Listing,
   Reconciliation,
+  PlanTerms,
   Role,
   Total,
 } from '@fundbook/shared';
@@ -107,12 +108,44 @@ export interface PersonRow {
   mergedInto: string | null;
 }
 
+interface DuesPlanRow extends PlanTerms {
+  id: string;
+  fundId: string;
+  position: number;
+}
+
+interface RateRow {
+  fundId: string;
+  personId: string;
+  planId: string;
+  /** A day, or '' for the plan's start. */
+  holdsFrom: string;
+  amount: bigint;
+}
+
+interface ChargeRow {
+  id: string;
+  fundId: string;
+  label: string;
+  date: string;
+  position: number;
+}
+
+interface ChargeLineRow {
+  fundId: string;
+  personId: string;
+  chargeId: string;
+  amount: bigint;
+}
+
 export interface InviteRow {
   code: string;
   fundId: string;
   role: 'editor' | 'viewer';
   revision: number;
   usedCount: number;
+  /** Whom a personal invite makes the one who uses it. */
+  personId: string | null;
   expiresAt: string;
 }
 
@@ -123,6 +156,7 @@ export interface CategoryRow {
   /** The caseless name, or null once deleted: a queued entry may still arrive for it. */
   nameKey: string | null;
   kind: Category['kind'];
+  paysDues: Flag;
   position: number;
 }
 
@@ -279,6 +313,10 @@ export interface Tables {
   funds: FundRow;
   memberships: MembershipRow;
   people: PersonRow;
+  duesPlans: DuesPlanRow;
+  rates: RateRow;
+  charges: ChargeRow;
+  chargeLines: ChargeLineRow;
   invites: InviteRow;
   categories: CategoryRow;
   places: PlaceRow;

@@ -4,6 +4,7 @@ import { routesTagged, type Api } from '../../common/http/api';
 import type { CsvFile } from './csv';
 import { createExporter } from './export';
 import { getReport, getReportCsv } from './service';
+import { exportArrears } from './arrears';
 
 /** A reader who takes nothing for this long is dropped, which frees the export's file. */
 const STALLED_MS = 60_000;
@@ -28,6 +29,9 @@ export function serveReports(api: Api): void {
     format === 'csv'
       ? sendCsv(reply, await getReportCsv(caller, params.id, query))
       : getReport(caller, params.id, query),
+  );
+  on(reportRoutes.exportArrears, async ({ caller, params, query }, reply) =>
+    sendCsv(reply, await exportArrears(caller, params.id, query.today)),
   );
   on(reportRoutes.exportEntries, async ({ caller, params, query }, reply) =>
     sendCsv(reply, await exportEntries(caller, params.id, query, () => !reply.raw.destroyed)),

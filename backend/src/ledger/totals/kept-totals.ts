@@ -1,5 +1,8 @@
 import {
   searchable,
+  shiftDay,
+  subtractSums,
+  type Day,
   type DayRange,
   type Dimension,
   type Sums,
@@ -8,7 +11,7 @@ import {
   type TotalsRange,
 } from '@fundbook/shared';
 import { sql, type Expression } from 'kysely';
-import { statementChunks } from '../../common/database/chunks';
+import { readByEach, statementChunks } from '../../common/database/chunks';
 import type { Reader, Writer } from '../../common/database/database';
 import { spansCovering, type Span } from './spans';
 
@@ -94,6 +97,32 @@ export async function sumsByKey(
     .groupBy('key')
     .execute();
   return new Map(rows.map((row) => [row.key, sumsOf(row)]));
+}
+
+/** The sums of a dimension that is kept for all time, for these keys or for all, less whatever lies after `to`. */
+export async function sumsThrough(
+  tx: Reader,
+  fundId: string,
+  dimension: 'member' | 'payment' | 'place',
+  { keys, to }: { keys?: string[] | undefined; to?: Day },
+): Promise<Map<string, Sums>> {
+  const ever = tx
+    .selectFrom('totals')
+    .select(['key', 'income', 'expense', 'incomeCount', 'expenseCount'])
+    .where('fundId', '=', fundId)
+    .where('dimension', '=', dimension)
+    .where('grain', '=', 'all')
+    .where('period', '=', '');
+  const rows = await (keys
+    ? readByEach(keys, (some) => ever.where('key', 'in', some).execute())
+    : ever.execute());
+  const sums = new Map<string, Sums>(rows.map((row) => [row.key, row]));
+  if (!to || sums.size === 0) return sums;
+  for (const [key, later] of await sumsByKey(tx, fundId, dimension, { from: shiftDay(to, 1) })) {
+    const all = sums.get(key);
+    if (all) sums.set(key, subtractSums(all, later));
+  }
+  return sums;
 }
 
 /** Runs of several funds' totals, by fund. With `joinDays`, each run of days comes as one total a key. */

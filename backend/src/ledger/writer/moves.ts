@@ -54,7 +54,8 @@ function bothSides(batch: Batch, proposal: Proposal, otherFund: ActingFund): Sid
   if (!asked.otherSide) return [proposal];
   const field = proposal.before ? 'otherSide.placeId' : 'to.placeId';
   const placeId = resolvePlace(batch, otherFund.id, asked.otherSide.placeId, field);
-  if (otherFund.id === fund.id && placeId === asked.placeId)
+  // A merge can make two pockets one, and a move between them can still be deleted.
+  if (otherFund.id === fund.id && placeId === asked.placeId && !proposal.deleted)
     throw invalidField(field, msg('Choose two different places'));
 
   const content = { ...asked, otherSide: { ...asked.otherSide, placeId } };

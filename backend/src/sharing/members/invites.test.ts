@@ -18,6 +18,7 @@ test('a code has 8 characters without look-alikes, is previewed, and is reusable
     role: 'viewer',
     isMember: false,
     obstacle: null,
+    personName: null,
     expiresAt: expect.any(String),
   });
 

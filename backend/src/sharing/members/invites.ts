@@ -4,8 +4,8 @@ import {
   LIMITS,
   msg,
   type Fund,
-  type GrantedRole,
   type Invite,
+  type InviteInput,
   type InvitePreview,
   type Page,
   type PageQuery,
@@ -29,6 +29,8 @@ import {
 } from '../../ledger/fund-access';
 import { toFund } from '../../books/funds/service';
 import { hasRoomForMember, requireRoomForMember, startMembership } from './roster';
+import { nameOfPerson } from '../../ledger/people';
+import { becomeInvitedPerson, personToInvite } from '../people/joining';
 
 const invalidInvite = () => new Refusal('invite_invalid', msg('Invite invalid or expired'));
 
@@ -38,12 +40,14 @@ async function findUsable(tx: Reader, caller: Caller, code: string) {
     .selectFrom('invites')
     .innerJoin('funds', 'funds.id', 'invites.fundId')
     .selectAll('invites')
-    .select('funds.name as fundName')
+    .select(['funds.name as fundName', nameOfPerson('invites.fundId', 'invites.personId').as('personName')])
     .where('code', '=', code)
     .where('expiresAt', '>', instantFrom(caller.clock))
     .executeTakeFirst();
   if (!invite) return undefined;
   const membership = await findMembership(tx, invite.fundId, caller.userId);
+  // A personal invite works once. It stays, so that the member who used it can send their request again.
+  if (invite.personId && invite.usedCount > 0 && membership?.leftAt !== null) return undefined;
   if (!membership?.leftAt) return { ...invite, ownRole: membership?.role };
   return invite.revision < (membership.leftAtRevision ?? 0) ? undefined : { ...invite, ownRole: undefined };
 }
@@ -71,6 +75,7 @@ export function listInvites(
       .selectAll()
       .where('fundId', '=', fundId)
       .where('expiresAt', '>', instantFrom(caller.clock))
+      .where((invite) => invite('personId', 'is', null).or('usedCount', '=', 0))
       .orderBy('revision', 'desc')
       .limit(limit + 1);
     if (before !== undefined) open = open.where('revision', '<', before);
@@ -78,7 +83,11 @@ export function listInvites(
   });
 }
 
-export function createInvite(caller: Caller, fundId: string, role: GrantedRole): Promise<Invite> {
+export function createInvite(
+  caller: Caller,
+  fundId: string,
+  { role, personId }: InviteInput,
+): Promise<Invite> {
   async function read(tx: Reader, code: string) {
     requirePermission('manageInvites', await loadMemberFund(tx, caller.userId, fundId));
     return tx
@@ -99,6 +108,7 @@ export function createInvite(caller: Caller, fundId: string, role: GrantedRole):
       role,
       revision: await recordEvent(tx, fund, { type: 'invite_created', role }),
       usedCount: 0,
+      personId: personId ? await personToInvite(tx, fundId, personId) : null,
       expiresAt,
     };
     await tx.insertInto('invites').values(invite).execute();
@@ -107,7 +117,8 @@ export function createInvite(caller: Caller, fundId: string, role: GrantedRole):
 }
 
 export async function previewInvite(caller: Caller, code: string): Promise<InvitePreview> {
-  const invite = await guessInvite(caller, code);
+  const found = await guessInvite(caller, code);
+  const invite = { ...found, personName: found.personName || null };
   if (invite.ownRole) return { ...invite, isMember: true, obstacle: null };
   const obstacle = await caller.db.read(async (tx) => {
     const fund = await tx
@@ -148,12 +159,13 @@ export async function joinFund(caller: Caller, code: string): Promise<Fund> {
 
     if (fund.status === 'archived') throw denied(ARCHIVED_DENIAL);
     await requireRoomForMember(tx, fund, caller.clock);
-    await startMembership(tx, fund, caller.userId, invite.role);
     await tx
       .updateTable('invites')
       .set({ usedCount: invite.usedCount + 1 })
       .where('code', '=', code)
       .execute();
+    await startMembership(tx, fund, caller.userId, invite.role);
+    if (invite.personId) await becomeInvitedPerson(tx, fund, caller.userId, invite.personId);
     return toFund({ ...fund, role: invite.role });
   });
 }

@@ -6,7 +6,7 @@ import type { Writer } from '../../common/database/database';
 import type { FundRow, MembershipRow, UserRow } from '../../common/database/tables';
 import { Refusal } from '../../common/errors';
 import { findMembership, updateFund, type LockedFund } from '../../ledger/fund-access';
-import { addPersonForUser } from '../../ledger/people';
+import { becomeOwnPerson } from '../people/joining';
 
 export async function updateMembership(
   tx: Writer,
@@ -50,7 +50,7 @@ export async function startMembership(
     .values({ fundId: fund.id, userId, ...current })
     .onConflict((conflict) => conflict.columns(['fundId', 'userId']).doUpdateSet(current))
     .execute();
-  await addPersonForUser(tx, fund.id, userId);
+  await becomeOwnPerson(tx, fund.id, userId);
   await updateFund(tx, fund, { memberCount: fund.memberCount + 1 });
   const type = userId === fund.actorId ? 'member_joined' : 'member_added';
   await recordEvent(tx, fund, { type, userId, role, previousRole: null });

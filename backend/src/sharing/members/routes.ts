@@ -20,7 +20,7 @@ export function serveMembers(api: Api): void {
 export function serveInvites(api: Api): void {
   const on = routesTagged(api, 'Invites');
   on(inviteRoutes.list, ({ caller, params, query }) => listInvites(caller, params.id, query));
-  on(inviteRoutes.create, ({ caller, params, body }) => createInvite(caller, params.id, body.role));
+  on(inviteRoutes.create, ({ caller, params, body }) => createInvite(caller, params.id, body));
   on(inviteRoutes.preview, ({ caller, params }) => previewInvite(caller, params.code));
   on(inviteRoutes.revoke, ({ caller, params }) => revokeInvite(caller, params.code));
   on(inviteRoutes.join, ({ caller, params }) => joinFund(caller, params.code));

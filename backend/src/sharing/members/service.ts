@@ -22,7 +22,7 @@ import { cursorText, mapPage, readCursor, toPage } from '../../common/paging';
 import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { requirePermission, findMembership, lockFund, loadMemberFund } from '../../ledger/fund-access';
-import { sumsByKey } from '../../ledger/totals/kept-totals';
+import { sumsThrough } from '../../ledger/totals/kept-totals';
 import { requireRoomForMember, endMembership, startMembership, updateMembership } from './roster';
 
 export function selectMembers(tx: Reader, fundId: string) {
@@ -30,11 +30,22 @@ export function selectMembers(tx: Reader, fundId: string) {
     .selectFrom('memberships')
     .selectAll()
     .select(nameOfUser('memberships.userId').as('displayName'))
+    .select((member) =>
+      member
+        .selectFrom('people')
+        .select('mergedInto')
+        .where('people.fundId', '=', fundId)
+        .whereRef('people.id', '=', 'memberships.userId')
+        .as('mergedInto'),
+    )
     .where('fundId', '=', fundId);
 }
 
-function toMember(row: MembershipRow & { displayName: string }, paid: Map<string, Flow>): Member {
-  const { income, expense } = paid.get(row.userId) ?? NO_FLOW;
+function toMember(
+  row: MembershipRow & { displayName: string; mergedInto: string | null },
+  paid: Map<string, Flow>,
+): Member {
+  const { income, expense } = paid.get(row.mergedInto ?? row.userId) ?? NO_FLOW;
   return { ...row, paidIn: toAmount(income), paidOut: toAmount(expense) };
 }
 
@@ -43,7 +54,7 @@ export async function loadMember(tx: Reader, fundId: string, userId: string): Pr
     .where('userId', '=', userId)
     .where('leftAt', 'is', null)
     .executeTakeFirstOrThrow(() => notFound('member'));
-  return toMember(row, await sumsByKey(tx, fundId, 'member'));
+  return toMember(row, await sumsThrough(tx, fundId, 'member', {}));
 }
 
 export function listMembers(
@@ -60,7 +71,7 @@ export function listMembers(
       .orderBy('userId')
       .limit(query.limit + 1);
     if (after) rows = rows.where(pastCursor(['joinedAt', 'userId'], 'asc', after));
-    const paid = await sumsByKey(tx, fundId, 'member');
+    const paid = await sumsThrough(tx, fundId, 'member', {});
     const page = toPage(await rows.execute(), query.limit, (last) => [last.joinedAt, last.userId]);
     return mapPage(page, (row) => toMember(row, paid));
   });

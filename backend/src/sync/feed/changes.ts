@@ -8,8 +8,13 @@ import type { MemberFund } from '../../ledger/fund-access';
 import { markerOf } from './markers';
 import { readChangedParts } from './parts';
 
-/** These move entries from one total to another without a step for each. */
-const REGROUPING: EventRow['type'][] = ['category_deleted'];
+/** These move entries from one total to another without a step for each, or change which totals a device holds. */
+const REGROUPING: EventRow['type'][] = [
+  'category_deleted',
+  'category_marked',
+  'people_merged',
+  'person_claimed',
+];
 
 function stepsOf(row: EventRow): FundChanges['steps'] {
   const event = row.type.startsWith('entry_') ? readEvent(row) : undefined;

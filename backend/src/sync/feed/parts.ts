@@ -1,9 +1,11 @@
 import { fundChangesSchema, fundPartsSchema, type FundParts } from '@fundbook/shared';
-import { categoriesOf } from '../../books/categories/service';
+import { categoriesOf, toFundCategory } from '../../books/categories/rows';
 import { readFundPlaces } from '../../ledger/places';
 import type { Reader } from '../../common/database/database';
 import { selectMembers } from '../../sharing/members/service';
 import { readPeople } from '../../ledger/people';
+import { readCharges, toFundCharge } from '../../sharing/dues/charge-rows';
+import { readPlans, toFundPlan } from '../../sharing/dues/plan-rows';
 
 interface PartSource<T> {
   /** The types of the events that change it. */
@@ -18,9 +20,18 @@ const SOURCES: { [Name in keyof FundParts]: PartSource<FundParts[Name]> } = {
   },
   people: { changedBy: /^(member|people|person)_/, read: readPeople },
   places: { changedBy: /^(place|reconciliation)_/, read: readFundPlaces },
+  duesPlans: {
+    changedBy: /^(dues_|people_merged|person_claimed)/,
+    read: async (tx, fundId) => (await readPlans(tx, fundId)).map(toFundPlan),
+  },
+  charges: {
+    changedBy: /^(charge_|people_merged|person_claimed)/,
+    read: async (tx, fundId) => (await readCharges(tx, fundId)).map(toFundCharge),
+  },
   categories: {
     changedBy: /^category_/,
-    read: (tx, fundId) => categoriesOf(tx, fundId).orderBy('position').execute(),
+    read: async (tx, fundId) =>
+      (await categoriesOf(tx, fundId).orderBy('position').execute()).map(toFundCategory),
   },
 };
 

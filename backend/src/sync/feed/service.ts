@@ -2,6 +2,7 @@ import {
   LATEST_ENTRIES,
   LIMITS,
   heldRanges,
+  isHeldOn,
   toAmount,
   totalsCodec,
   type Day,
@@ -11,6 +12,7 @@ import {
   type FeedsInput,
   type FundStart,
 } from '@fundbook/shared';
+import { readDuesCategoryIds } from '../../books/categories/paying-dues';
 import { pageOfEntries } from '../../books/entries/reads';
 import { toFund } from '../../books/funds/service';
 import type { Reader } from '../../common/database/database';
@@ -40,7 +42,8 @@ export function readFundFeed({ db, userId }: Caller, fundId: string, since: numb
 }
 
 async function readHeldTotals(tx: Reader, fundId: string, today: Day) {
-  return totalsCodec.encode((await readTotals(tx, [fundId], heldRanges(today))).get(fundId) ?? []);
+  const totals = (await readTotals(tx, [fundId], heldRanges(today))).get(fundId) ?? [];
+  return totalsCodec.encode(totals.filter(isHeldOn(today, await readDuesCategoryIds(tx, fundId))));
 }
 
 async function readStart(

@@ -9,6 +9,18 @@ import {
 
 const PEOPLE = ['owner', 'editor', 'viewer', 'former', 'stranger', 'friend'];
 
+export const duesFor = ({ personId }) => ({
+  name: 'Dues',
+  every: 'month',
+  startsOn: '2027-01-01',
+  rates: [{ personId, amount: '50' }],
+});
+export const chargeFor = ({ personId }) => ({
+  label: 'Roof',
+  date: '2027-01-05',
+  lines: [{ personId, amount: '200' }],
+});
+
 /** The table's callers, and a friend who shares another fund with the owner. No plan limit stands in their way. */
 export async function newCast(server) {
   const people = await Promise.all(PEOPLE.map((name) => server.signUp(name)));
@@ -50,6 +62,11 @@ export async function newScene(cast, status) {
   const place = await owner.ok('POST', `${at}/places`, { name: 'Tin' });
   const statement = { placeId: place.id, date: '2027-01-01', balance: '0', entryIds: [] };
   const reconciliation = await owner.ok('POST', `${at}/reconciliations`, statement);
+  const { id: personId } = await owner.ok('POST', `${at}/people`, { name: 'Flat 1' });
+  const [duesPlan, charge] = await Promise.all([
+    owner.ok('POST', `${at}/dues`, duesFor({ personId })),
+    owner.ok('POST', `${at}/charges`, chargeFor({ personId })),
+  ]);
   const { revision } = await owner.ok('PATCH', at, { status });
 
   return {
@@ -57,6 +74,7 @@ export async function newScene(cast, status) {
     ...{ fund, at, code, categoryId, ownersEntry, editorsEntry, editorsDeleted, formersDeleted },
     ...{ ownersReceipt, editorsReceipt },
     ...{ place, reconciliation },
+    ...{ personId, duesPlan, charge },
     isUntouched: async () => (await owner.get(at)).body.revision === revision,
     newListing: async () => withImage(await publishListing(owner)),
     newDraft: async () => withImage(await draftListing(owner)),
@@ -68,6 +86,8 @@ const USUAL_IDS = {
   funds: (scene) => scene.fund.id,
   entries: (scene) => scene.editorsEntry.id,
   receipts: (scene) => scene.editorsReceipt.id,
+  dues: (scene) => scene.duesPlan.id,
+  charges: (scene) => scene.charge.id,
   categories: (scene) => scene.categoryId,
   listings: async (scene) => (await scene.newListing()).id,
   conversations: async ({ owner, editor }) =>
@@ -81,6 +101,7 @@ export async function pathOf(scene, pattern, { id, userId = scene.viewer.id, que
     id: id ?? USUAL_IDS[pattern.split('/')[1]],
     userId,
     code: scene.code,
+    personId: scene.personId,
     placeId: scene.place.id,
   };
   let path = pattern;

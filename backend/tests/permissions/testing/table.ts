@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PASSWORD, imageForm } from '../../../src/testing/client';
 import { LISTING, plainPhoto } from '../../../src/testing/market';
 import { moveOf } from '../../../src/testing/places';
+import { chargeFor, duesFor } from './scene';
 
 /** The table's columns. `former` was an editor and has been removed; `stranger` owns another fund. */
 export const CALLERS = ['owner', 'editor', 'viewer', 'former', 'stranger', 'signedOut'];
@@ -121,6 +122,23 @@ export const TABLE = [
   ['DELETE /funds/:id/members/:userId',  'own 403 403 404 404 401', 'same', { about: 'the owner', userId: (scene) => scene.owner.id }],
   ['GET /funds/:id/members/:userId/transfer', '200 403 403 404 404 401', 'same'],
   ['POST /funds/:id/transfer',           '200 403 403 404 404 401', 'same', { body: (scene) => ({ userId: scene.editor.id }) }],
+
+  ['GET /funds/:id/people',              MEMBERS_READ,              'same'],
+  ['GET /funds/:id/people/:personId',    MEMBERS_READ,              'same'],
+  ['GET /funds/:id/arrears',             MEMBERS_READ,              'same'],
+  ['POST /funds/:id/people',             '201 201 403 404 404 401', 'arc arc 403 404 404 401', { body: { name: 'Flat 2' } }],
+  ['POST /funds/:id/people-lists',       '201 201 403 404 404 401', 'arc arc 403 404 404 401', { body: { names: ['Flat 1', 'Flat 2'] } }],
+  ['PATCH /funds/:id/people/:personId',  '200 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { name: 'The Mews' } }],
+  ['DELETE /funds/:id/people/:personId', '204 403 403 404 404 401', 'arc 403 403 404 404 401'],
+  ['POST /funds/:id/people/:personId/merge', '200 403 403 404 404 401', 'arc 403 403 404 404 401', { body: (scene) => ({ into: scene.editor.id }) }],
+  ['GET /funds/:id/dues',                MEMBERS_READ,              'same'],
+  ['POST /funds/:id/dues',               '201 403 403 404 404 401', 'arc 403 403 404 404 401', { body: duesFor }],
+  ['PATCH /dues/:id',                    '200 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { every: 'year' } }],
+  ['DELETE /dues/:id',                   '204 403 403 404 404 401', 'arc 403 403 404 404 401'],
+  ['GET /funds/:id/charges',             MEMBERS_READ,              'same'],
+  ['POST /funds/:id/charges',            '201 403 403 404 404 401', 'arc 403 403 404 404 401', { body: chargeFor }],
+  ['PATCH /charges/:id',                 '200 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { label: 'Lift' } }],
+  ['DELETE /charges/:id',                '204 403 403 404 404 401', 'arc 403 403 404 404 401'],
 
   ['GET /funds/:id/invites',             '200 403 403 404 404 401', 'same'],
   ['POST /funds/:id/invites',            '201 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { role: 'editor' } }],

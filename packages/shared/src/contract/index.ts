@@ -8,6 +8,7 @@ export * from './funds';
 export * from './listings';
 export * from './members';
 export * from './messages';
+export * from './people';
 export * from './places';
 export * from './receipts';
 export * from './reports';

@@ -2,6 +2,7 @@ import { idParams, pageOf, pageQuery } from '../schemas/fields';
 import { fundSchema } from '../schemas/fund';
 import {
   candidateSchema,
+  inviteInput,
   inviteParams,
   invitePreviewSchema,
   inviteSchema,
@@ -88,7 +89,7 @@ export const inviteRoutes = {
     path: '/funds/:id/invites',
     summary: 'Create an invite',
     params: idParams,
-    body: roleInput,
+    body: inviteInput,
     creates: true,
     reply: inviteSchema,
   },

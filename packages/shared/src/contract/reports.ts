@@ -1,5 +1,6 @@
 import { entryFilterQuery } from '../schemas/entry';
 import { idParams } from '../schemas/fields';
+import { todayQuery } from '../schemas/person';
 import { reportQuery, reportSchema } from '../schemas/report';
 import { NO_JSON, type Routes } from './route';
 
@@ -21,6 +22,16 @@ export const reportRoutes = {
     params: idParams,
     description: 'Oldest first. Expenses are negative, so the amounts add up to the net.',
     query: entryFilterQuery,
+    produces: ['text/csv'],
+    reply: NO_JSON,
+  },
+  exportArrears: {
+    method: 'GET',
+    path: '/funds/:id/arrears',
+    summary: 'Export who owes what as CSV',
+    params: idParams,
+    description: 'Everyone who was charged or has paid, those who owe most first. The last row is the total.',
+    query: todayQuery,
     produces: ['text/csv'],
     reply: NO_JSON,
   },

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { msg } from '../language';
 import { LIMITS } from '../limits';
 import { choiceField, textField } from './fields';
 
@@ -9,10 +10,15 @@ export const categorySchema = z.object({
   fundId: z.string(),
   name: z.string(),
   kind: categoryKindSchema,
+  paysDues: z.boolean().meta({ description: "Its income counts against its person's charges" }),
   entryCount: z.int(),
 });
 
-const categoryFields = z.object({ name: textField(1, LIMITS.label), kind: categoryKindSchema });
+const categoryFields = z.object({
+  name: textField(1, LIMITS.label),
+  kind: categoryKindSchema,
+  paysDues: z.boolean({ error: msg('Use true or false') }).optional(),
+});
 export const categoryInput = categoryFields.extend({ kind: categoryKindSchema.default('both') });
 export const categoryPatch = categoryFields.partial();
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { categorySchema } from './category';
+import { chargeEventSchema, duesEventSchema } from './dues';
 import { entrySnapshotSchema } from './entry';
 import { idField, instantSchema } from './fields';
 import { fundSchema, roleSchema } from './fund';
@@ -34,6 +35,8 @@ export const fundEventSchema = z.discriminatedUnion('type', [
   reconciliationEventSchema,
   closingEventSchema,
   personEventSchema,
+  duesEventSchema,
+  chargeEventSchema,
   z.object({
     type: z.enum(['receipt_added', 'receipt_removed']),
     entryId: z.string(),
@@ -55,7 +58,13 @@ export const fundEventSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.enum(['invite_created', 'invite_revoked']), role: roleSchema }),
   z.object({
-    type: z.enum(['category_added', 'category_changed', 'category_deleted']),
+    type: z.enum([
+      'category_added',
+      'category_changed',
+      'category_deleted',
+      'category_marked',
+      'category_unmarked',
+    ]),
     category: categorySnapshot,
     previous: categorySnapshot.nullable(),
   }),

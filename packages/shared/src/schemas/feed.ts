@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { categorySchema } from './category';
+import { fundChargeSchema, fundPlanSchema } from './dues';
 import { entrySchema, entrySnapshotSchema } from './entry';
 import { dayField, idField, moneySchema, wholeNumberField } from './fields';
 import { fundSchema } from './fund';
@@ -13,6 +14,9 @@ export const fundPartsSchema = z.object({
   /** Former ones too. */
   members: z.array(memberSchema.omit({ paidIn: true, paidOut: true })),
   people: z.array(fundPersonSchema),
+  duesPlans: z.array(fundPlanSchema),
+  /** Newest first. */
+  charges: z.array(fundChargeSchema),
   categories: z.array(categorySchema.omit({ entryCount: true })),
   places: z.array(fundPlaceSchema),
 });

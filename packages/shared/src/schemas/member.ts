@@ -61,17 +61,27 @@ export const joinInput = z.object({
     ),
 });
 
+export const inviteInput = roleInput.extend({
+  personId: idField
+    .nullish()
+    .meta({ description: 'Makes it a personal invite: used once, by whoever is this person' }),
+});
+export type InviteInput = z.output<typeof inviteInput>;
+
 export const inviteSchema = z.object({
   code: z.string(),
   fundId: z.string(),
   role: grantedRoleSchema,
   expiresAt: instantSchema,
   usedCount: z.int(),
+  personId: z.string().nullable(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
 export const invitePreviewSchema = inviteSchema.pick({ fundId: true, role: true, expiresAt: true }).extend({
   fundName: z.string(),
+  /** Whom a personal invite makes its user. */
+  personName: z.string().nullable(),
   isMember: z.boolean(),
   /** The error that joining would meet now. */
   obstacle: z.enum(['fund_full', 'fund_archived']).nullable(),

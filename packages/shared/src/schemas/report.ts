@@ -51,9 +51,14 @@ const NAME_LETTERS = 40;
  * Such as "Home-by-category-from-2027-01-01.csv", or "Home-entries.csv" without a group. Only letters and
  * digits of the fund's name are kept, so it is safe in a path and in a header.
  */
-export function csvFileName(fundName: string, { group, from, to }: DayRange & Partial<ReportQuery>): string {
+function fileName(fundName: string, ...parts: (string | undefined)[]): string {
   const letters = [...fundName].slice(0, NAME_LETTERS).join('');
   const words = letters.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Fund'];
-  const parts = [...words, group ? `by-${group}` : 'entries', from && `from-${from}`, to && `to-${to}`];
-  return `${parts.filter(Boolean).join('-')}.csv`;
+  return `${[...words, ...parts].filter(Boolean).join('-')}.csv`;
 }
+
+export function csvFileName(fundName: string, { group, from, to }: DayRange & Partial<ReportQuery>): string {
+  return fileName(fundName, group ? `by-${group}` : 'entries', from && `from-${from}`, to && `to-${to}`);
+}
+
+export const arrearsFileName = (fundName: string, today: string) => fileName(fundName, 'arrears', today);

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { toAmount, toHundredths } from '../money';
 
-export const GRAINS = ['year', 'month', 'day'] as const;
+export const GRAINS = ['all', 'year', 'month', 'day'] as const;
 
 /** A decimal string on the wire and in a device's storage, and hundredths in code. */
 const hundredthsSchema = z.codec(z.string().regex(/^-?\d+\.\d\d$/), z.bigint(), {
@@ -10,7 +10,17 @@ const hundredthsSchema = z.codec(z.string().regex(/^-?\d+\.\d\d$/), z.bigint(), 
 });
 
 export const totalSchema = z.object({
-  dimension: z.enum(['fund', 'category', 'member', 'beneficiary', 'product', 'place', 'opening', 'move']),
+  dimension: z.enum([
+    'fund',
+    'category',
+    'member',
+    'payment',
+    'beneficiary',
+    'product',
+    'place',
+    'opening',
+    'move',
+  ]),
   grain: z.enum(GRAINS),
   period: z.string(),
   key: z.string(),

@@ -26,6 +26,14 @@ export const CATEGORY_TELLERS: Tellers<TypesOf<'category'>> = {
     details: [isolated(category.name)],
   }),
   category_changed: tellChange,
+  category_marked: ({ category: { name } }, { actor }) => ({
+    icon,
+    sentence: t('{actor} made income in {name} count as dues', { actor, name }),
+  }),
+  category_unmarked: ({ category: { name } }, { actor }) => ({
+    icon,
+    sentence: t('{actor} stopped counting income in {name} as dues', { actor, name }),
+  }),
   category_deleted: ({ category }, { actor }) => ({
     icon,
     sentence: t('{actor} deleted a category', { actor }),

@@ -1,4 +1,4 @@
-import { fundEventSchema, t, type Activity } from '@fundbook/shared';
+import { fundEventSchema, shownName, t, type Activity } from '@fundbook/shared';
 import type { NameOf } from '@/hooks/data/people';
 import type { PlaceOf } from '@/hooks/data/places';
 import { CATEGORY_TELLERS } from './categories';
@@ -8,11 +8,13 @@ import { MEMBER_TELLERS } from './members';
 import { PLACE_TELLERS } from './places';
 import type { EventOf, EventType, Setting, Tellers, Telling } from './telling';
 import { PEOPLE_TELLERS } from './people';
+import { DUES_TELLERS } from './dues';
 
 const TELLERS: Tellers<EventType> = {
   ...ENTRY_TELLERS,
   ...MEMBER_TELLERS,
   ...PEOPLE_TELLERS,
+  ...DUES_TELLERS,
   ...CATEGORY_TELLERS,
   ...FUND_TELLERS,
   ...PLACE_TELLERS,
@@ -36,7 +38,9 @@ export function tellActivity(
   const nameOf = (userId: string) => reader.nameOf(userId, names[userId]);
   const whom = (userId: string) =>
     userId === reader.userId ? t('you|the object of a sentence') : nameOf(userId);
+  const nameInBooks = (id: string) => shownName(names[id] ?? '');
   return tell(known.type, known, {
+    nameInBooks,
     fundId: reader.fundId,
     actorId,
     actor,

@@ -22,6 +22,8 @@ export interface Setting {
   /** Its object: a name, or "you". */
   whom(userId: string): string;
   nameOf: NameOf;
+  /** A person's name, even if they are the reader or have been merged away. */
+  nameInBooks(personId: string): string;
   placeOf: PlaceOf;
 }
 

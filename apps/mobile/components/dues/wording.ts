@@ -1,0 +1,106 @@
+import {
+  Recurrence,
+  calendarText,
+  labels,
+  monthOf,
+  msg,
+  periodAt,
+  sumOf,
+  t,
+  unpaidCharges,
+  type DatedCharge,
+  type Day,
+  type DuesAccount,
+  type Interval,
+  type Period,
+  type PeriodState,
+  type PlanTerms,
+} from '@fundbook/shared';
+import { dayText, dotted, moneyText, monthText, rangeText, shortDayText } from '@/lib/i18n/format';
+
+export const INTERVAL_LABELS = labels<Interval>({
+  week: msg('Weekly'),
+  month: msg('Monthly'),
+  quarter: msg('Quarterly'),
+  year: msg('Yearly'),
+});
+
+export const STATE_LABELS = labels<PeriodState>({
+  paid: msg('Paid'),
+  part: msg('Part paid'),
+  due: msg('Due'),
+  ahead: msg('Paid ahead'),
+  coming: msg('Not due yet'),
+  none: msg('Not charged'),
+});
+
+export const peopleCount = (count: number) =>
+  t('{count, plural, one {# person} other {# people}}', { count });
+
+export const planTermsText = ({ every, startsOn, endsOn }: PlanTerms) =>
+  dotted(INTERVAL_LABELS[every], rangeText({ from: startsOn, to: endsOn ?? undefined }));
+
+/** "January 2027" or "2027" for a period that is one, and otherwise its days. */
+export function periodText(period: Period, every: Interval): string {
+  if (every === 'month' && period.from.endsWith('-01')) return monthText(monthOf(period.from));
+  if (every === 'year' && period.from.endsWith('-01-01'))
+    return calendarText(period.from, { year: 'numeric' });
+  return t('{from} – {to}', { from: shortDayText(period.from, period.to), to: dayText(period.to) });
+}
+
+/** The two short lines over a column of the grid. */
+export function periodHeading({ from }: Period, every: Interval): [string, string] {
+  const [month, year] = [calendarText(from, { month: 'short' }), calendarText(from, { year: 'numeric' })];
+  if (every === 'week') return [calendarText(from, { day: 'numeric' }), month];
+  return every === 'year' ? [year, month] : [month, year];
+}
+
+export function standingText({ arrears, owingSince }: DuesAccount, currency: string): string {
+  if (owingSince)
+    return t('Owes {amount} since {day}', {
+      amount: moneyText(arrears, currency),
+      day: shortDayText(owingSince),
+    });
+  return arrears < 0n
+    ? t('{amount} in credit', { amount: moneyText(-arrears, currency) })
+    : t('Owes nothing');
+}
+
+/** What a charge is for: its period, or the day of a one-off. */
+export function chargeTimeText({ date, every }: DatedCharge): string {
+  return every ? periodText(periodAt(new Recurrence(date, every), 0), every) : dayText(date);
+}
+
+/** Up to this many periods of a plan are listed one by one. */
+const PERIODS_LISTED = 6;
+
+export function reminderText(
+  name: string,
+  fund: { name: string; currency: string },
+  account: DuesAccount,
+  today: Day,
+) {
+  const unpaid = unpaidCharges(account, today);
+  const line = (label: string, time: string, amount: bigint) =>
+    t('• {label}, {time}: {amount}', { label, time, amount: moneyText(amount, fund.currency) });
+  const bySource = new Map<string, DatedCharge[]>(unpaid.map(({ sourceId }) => [sourceId, []]));
+  for (const charge of unpaid) bySource.get(charge.sourceId)?.push(charge);
+  const lines = unpaid.flatMap((charge) => {
+    const alike = bySource.get(charge.sourceId) ?? [];
+    if (alike.length <= PERIODS_LISTED) return line(charge.label, chargeTimeText(charge), charge.amount);
+    if (charge !== alike[0]) return [];
+    const span = t('{from} – {to}', {
+      from: chargeTimeText(charge),
+      to: chargeTimeText(alike.at(-1) ?? charge),
+    });
+    return line(charge.label, span, sumOf(alike.map(({ amount }) => amount)));
+  });
+  const amount = moneyText(account.arrears, fund.currency);
+  return [
+    t('Hello {name},', { name }),
+    [t('A friendly reminder from {fund} that {amount} is due:', { fund: fund.name, amount }), ...lines].join(
+      '\n',
+    ),
+    t('If you have paid already, please let us know. Thank you.'),
+  ].join('\n\n');
+}

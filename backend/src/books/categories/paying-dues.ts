@@ -1,0 +1,71 @@
+import { inLanguage, isNamedDues, msg, t } from '@fundbook/shared';
+import type { Reader, Writer } from '../../common/database/database';
+import type { CategoryRow } from '../../common/database/tables';
+import { invalidField } from '../../common/errors';
+import type { Caller } from '../../common/services';
+import { requireOpen } from '../../ledger/closing';
+import { recordEvent } from '../../ledger/events';
+import type { LockedFund } from '../../ledger/fund-access';
+import { sumsByKey } from '../../ledger/totals/kept-totals';
+import { categoriesOf, describe, insertCategory } from './rows';
+
+export async function readDuesCategoryIds(tx: Reader, fundId: string): Promise<string[]> {
+  return (await categoriesOf(tx, fundId).where('paysDues', '=', 1).execute()).map(({ id }) => id);
+}
+
+async function hasChargedBy(tx: Reader, fundId: string, day: string): Promise<boolean> {
+  const plans = tx
+    .selectFrom('duesPlans')
+    .select('id')
+    .where('fundId', '=', fundId)
+    .where('startsOn', '<=', day);
+  const charges = tx.selectFrom('charges').select('id').where('fundId', '=', fundId).where('date', '<=', day);
+  return (await plans.unionAll(charges).limit(1).execute()).length > 0;
+}
+
+/** The mark counts for all of a category's past, and so must not change the arrears of a closed period. */
+export async function setPaysDues(
+  tx: Writer,
+  fund: LockedFund,
+  category: CategoryRow,
+  paysDues: boolean,
+): Promise<void> {
+  if (paysDues === (category.paysDues === 1)) return;
+  const to = fund.closedThrough;
+  if (to && (await hasChargedBy(tx, fund.id, to))) {
+    const closed = (await sumsByKey(tx, fund.id, 'category', { to })).get(category.id);
+    if (closed?.income)
+      requireOpen(fund, to, { because: msg('This would change the arrears of that time.') });
+  }
+  await tx
+    .updateTable('categories')
+    .set({ paysDues: paysDues ? 1 : 0 })
+    .where('id', '=', category.id)
+    .execute();
+  await recordEvent(tx, fund, {
+    type: paysDues ? 'category_marked' : 'category_unmarked',
+    category: describe(category),
+    previous: null,
+  });
+}
+
+/** A fund that charges needs a category for payments: the chosen one, one called Dues, or a new one. */
+export async function ensureDuesCategory(
+  tx: Writer,
+  { language }: Pick<Caller, 'language'>,
+  fund: LockedFund,
+  chosenId?: string,
+): Promise<void> {
+  const all = await categoriesOf(tx, fund.id).execute();
+  const chosen = all.find(({ id }) => id === chosenId);
+  if (chosenId && !chosen) throw invalidField('categoryId', msg('Choose a category of this fund'));
+  if (all.some(({ paysDues }) => paysDues)) return;
+  const category = chosen ?? inLanguage(language, () => all.find(isNamedDues));
+  if (category) await setPaysDues(tx, fund, category, true);
+  else
+    await insertCategory(tx, fund, {
+      name: inLanguage(language, () => t('Dues')),
+      kind: 'income',
+      paysDues: true,
+    });
+}

@@ -1,0 +1,6 @@
+export * from './arrears';
+export * from './charges';
+export * from './grid';
+export * from './pasted-list';
+export * from './payments';
+export * from './rates';
