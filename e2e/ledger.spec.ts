@@ -81,7 +81,7 @@ test('filters and the search live in the address, and a deleted category’s fil
   await expect(group(page, 'Filtered totals')).toBeHidden();
 });
 
-test('a report’s rows open their entries, and a user’s "None" is not the built-in one', async ({ open }) => {
+test('a report’s rows and a member’s totals open their entries, and a user’s "None" is not the built-in one', async ({ open }) => {
   const lineItems = [{ product: 'Paint', qty: '2', unitPrice: '4' }];
   await owner.addEntry(fund, { date: '2026-12-01', beneficiary: 'None', lineItems });
   await owner.addEntry(fund, { date: '2026-12-02', note: 'Nameless', amount: '3' });
@@ -105,6 +105,12 @@ test('a report’s rows open their entries, and a user’s "None" is not the bui
   await radio(page, 'Month').click();
   await button(page, 'November 2026').click();
   await expect(rows(page)).toHaveText([/Grant/]);
+
+  await button(page, 'Back').click();
+  await tab(page, 'Members').click();
+  await shown(page).getByTestId('member-row').first().click();
+  await group(page, 'Paid in').getByRole('button').click();
+  await expect(group(page, 'Filtered totals')).toContainText(/1 entry matches.*\+\$1,000\.00/);
 });
 
 test('a fund’s type chooses its first step, and an archived fund offers no restoring', async ({ open }) => {

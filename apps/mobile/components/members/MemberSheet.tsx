@@ -1,5 +1,6 @@
 import { localDayOf, may, t, type Member } from '@fundbook/shared';
-import { Button, Inline, Money, OfflineNote, Sheet, Text, Tile } from '@/components/ui';
+import { openEntries } from '@/components/ledger/links';
+import { Button, Card, Figure, Inline, OfflineNote, Sheet, Text } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import type { Membership } from './membership-actions';
 import { dayText, dotted } from '@/lib/i18n/format';
@@ -44,6 +45,10 @@ export function MemberSheet({ fund, member, name, membership, onClose }: MemberS
   ] as const;
   const isBusy = Object.values(membership).some((change) => change.isBusy);
   const allowed = actions.filter(({ action }) => isOtherMember && may(action, fund));
+  const totals = [
+    { kind: 'income', label: t('Paid in'), value: member.paidIn },
+    { kind: 'expense', label: t('Paid out'), value: member.paidOut },
+  ] as const;
 
   return (
     <Sheet title={name} onClose={onClose}>
@@ -54,12 +59,16 @@ export function MemberSheet({ fund, member, name, membership, onClose }: MemberS
         )}
       </Text>
       <Inline align="stretch">
-        <Tile label={t('Paid in')}>
-          <Money variant="figure" value={member.paidIn} currency={fund.currency} />
-        </Tile>
-        <Tile label={t('Paid out')}>
-          <Money variant="figure" value={member.paidOut} currency={fund.currency} />
-        </Tile>
+        {totals.map(({ kind, ...total }) => (
+          <Card key={kind} style={{ flex: 1 }}>
+            <Figure {...total} variant="figure" currency={fund.currency} onPress={() => {
+                onClose();
+                openEntries(fund.id, { kind, memberId: userId });
+              }}>
+              <Text variant="badge" tone="link">{t('See entries')}</Text>
+            </Figure>
+          </Card>
+        ))}
       </Inline>
       <Text tone="secondary">{leftAt ? t('Their entries stay in the books.') : ROLE_POWERS[role]}</Text>
       {allowed.length > 0 && <OfflineNote />}

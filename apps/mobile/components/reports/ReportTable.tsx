@@ -17,6 +17,7 @@ interface Table {
 
 /** About the width of a digit in a figure. */
 const DIGIT = 7.5;
+const UNSEEN = /\p{Cf}/gu;
 const ONE_LINE_FROM = 620;
 
 const figuresOf = ({ income, expense, net }: Amounts) => [
@@ -30,7 +31,7 @@ export function useReportTable(totals: Amounts | undefined, currency: string): T
   if (width >= ONE_LINE_FROM) return { currency, figures: 'after' };
   const column = (width - 2 * SPACE.gutter - 2 * SPACE.tiles) / 3;
   const isTooLong = (totals ? figuresOf(totals) : []).some(
-    ({ value }) => moneyText(value, currency, { signed: true }).length * DIGIT > column,
+    ({ value }) => moneyText(value, currency, { signed: true }).replace(UNSEEN, '').length * DIGIT > column,
   );
   return { currency, figures: isTooLong ? 'stacked' : 'under' };
 }

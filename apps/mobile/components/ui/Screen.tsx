@@ -2,7 +2,7 @@ import { use, useState, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '@/constants/theme';
-import { FrameContext, PaneContext, useCoveredProps } from '@/hooks/screen/layout';
+import { FrameContext, PaneContext, useCoveredProps, useIsWide } from '@/hooks/screen/layout';
 import { themedStyles } from '@/hooks/screen/theme';
 import { ADD_BUTTON_ROOM } from './Button';
 import { AboveKeyboard, FieldScroller } from './KeyboardRoom';
@@ -47,7 +47,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
   const frame = use(FrameContext);
-  const isPanel = use(PaneContext)?.place === 'panel';
+  const pane = use(PaneContext);
+  const isPanel = pane?.place === 'panel';
+  const isBesideSidebar = useIsWide() && pane !== null && !isPanel;
+  const column = [COLUMN, isBesideSidebar && styles.underTitle];
   // A tab bar keeps clear of the home bar by itself.
   const bottom = frame && !frame.isAbove ? 0 : insets.bottom;
 
@@ -61,7 +64,7 @@ export function Screen({
       {!frame?.isAbove && <ScreenHeader {...header} />}
       <View role={isPanel ? undefined : 'main'} style={[styles.fill, { marginBottom: footer ? 0 : bottom }]}>
         {strip}
-        <View style={[styles.fill, !spreads && COLUMN]}>
+        <View style={[styles.fill, !spreads && [column, isBesideSidebar && list && styles.edged]]}>
           {frame?.isAbove && <ScreenToolbar {...header} />}
           {list ? (
             children
@@ -78,7 +81,7 @@ export function Screen({
         </View>
         {footer && (
           <View style={[styles.footer, { paddingBottom: bottom }]}>
-            <View style={styles.footerContent}>{footer}</View>
+            <View style={[column, styles.footerContent]}>{footer}</View>
           </View>
         )}
       </View>
@@ -89,10 +92,11 @@ export function Screen({
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  underTitle: { maxWidth: 810, alignSelf: 'flex-start' },
+  edged: { borderEndWidth: 1, borderColor: colors.cardBorder },
   content: { padding: SPACE.gutter, gap: SPACE.cards },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.cardBorder },
   footerContent: {
-    ...COLUMN,
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.cards,
     gap: SPACE.tiles,
