@@ -81,7 +81,9 @@ test('filters and the search live in the address, and a deleted category’s fil
   await expect(group(page, 'Filtered totals')).toBeHidden();
 });
 
-test('a report’s rows and a member’s totals open their entries, and a user’s "None" is not the built-in one', async ({ open }) => {
+test('a report’s rows and a member’s totals open their entries, and a user’s "None" is not the built-in one', async ({
+  open,
+}) => {
   const lineItems = [{ product: 'Paint', qty: '2', unitPrice: '4' }];
   await owner.addEntry(fund, { date: '2026-12-01', beneficiary: 'None', lineItems });
   await owner.addEntry(fund, { date: '2026-12-02', note: 'Nameless', amount: '3' });

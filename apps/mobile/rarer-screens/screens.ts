@@ -2,6 +2,9 @@
 // of them share would be loaded up front.
 export { ActivityFeed } from '@/components/activity/ActivityFeed';
 export { Categories } from '@/components/categories/Categories';
+export { EntryDetail } from '@/components/entries/EntryDetail';
+export { EditEntry } from '@/components/entry-form/EditEntry';
+export { DuplicateEntry, EntryFromAddress } from '@/components/entry-form/NewEntryRoutes';
 export { FundForm } from '@/components/funds/FundForm';
 export { DeletedEntries } from '@/components/ledger/DeletedEntries';
 export { JoinRoute } from '@/components/members/JoinFund';
@@ -20,3 +23,4 @@ export { EditProfile } from '@/components/settings/EditProfile';
 export { NewRecoveryCode } from '@/components/settings/NewRecoveryCode';
 export { Settings } from '@/components/settings/Settings';
 export { Subscription } from '@/components/subscription/Subscription';
+export { PendingChanges } from '@/components/sync/PendingChanges';

@@ -1,1 +1,3 @@
-export { PendingChanges as default } from '@/components/sync/PendingChanges';
+import { rarer } from '@/rarer-screens';
+
+export default rarer((screens) => screens.PendingChanges);

@@ -47,7 +47,12 @@ export function FundFigures({ fund }: { fund: ShownFund }) {
   const isWide = useIsWide();
   const today = useToday();
   const balance = (
-    <Figure label={t('Balance')} variant={isWide ? 'figure' : 'hero'} value={fund.balance} currency={currency}>
+    <Figure
+      label={t('Balance')}
+      variant={isWide ? 'figure' : 'hero'}
+      value={fund.balance}
+      currency={currency}
+    >
       <TodaysBalance {...fund} />
       {waiting.net !== 0n && !isWide && (
         <Text variant="meta">

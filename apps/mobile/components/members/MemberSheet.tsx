@@ -61,11 +61,18 @@ export function MemberSheet({ fund, member, name, membership, onClose }: MemberS
       <Inline align="stretch">
         {totals.map(({ kind, ...total }) => (
           <Card key={kind} style={{ flex: 1 }}>
-            <Figure {...total} variant="figure" currency={fund.currency} onPress={() => {
+            <Figure
+              {...total}
+              variant="figure"
+              currency={fund.currency}
+              onPress={() => {
                 onClose();
                 openEntries(fund.id, { kind, memberId: userId });
-              }}>
-              <Text variant="badge" tone="link">{t('See entries')}</Text>
+              }}
+            >
+              <Text variant="badge" tone="link">
+                {t('See entries')}
+              </Text>
             </Figure>
           </Card>
         ))}

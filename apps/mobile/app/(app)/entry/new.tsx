@@ -1,8 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { NewEntry } from '@/components/entry-form/NewEntry';
-import { prefillFromAddress } from '@/components/entry-form/prefill';
+import { rarer } from '@/rarer-screens';
 
-export default function NewEntryRoute() {
-  const { fund, ...fields } = useLocalSearchParams<{ fund: string }>();
-  return <NewEntry key={JSON.stringify([fund, fields])} fundId={fund} prefill={prefillFromAddress(fields)} />;
-}
+export default rarer((screens) => screens.EntryFromAddress);

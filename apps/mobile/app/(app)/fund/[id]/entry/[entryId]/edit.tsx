@@ -1,5 +1,9 @@
 import { msg } from '@fundbook/shared';
 import { entryRoute } from '@/components/entries/EntryRoute';
-import { EditEntry } from '@/components/entry-form/EditEntry';
+import { rarer } from '@/rarer-screens';
 
-export default entryRoute(msg('Edit entry'), EditEntry, { isForm: true });
+export default entryRoute(
+  msg('Edit entry'),
+  rarer((screens) => screens.EditEntry),
+  { isForm: true },
+);
