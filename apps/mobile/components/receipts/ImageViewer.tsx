@@ -1,6 +1,6 @@
-import { t } from '@fundbook/shared';
+import { isRightToLeft, t } from '@fundbook/shared';
 import { useRef, useState } from 'react';
-import { Image, Modal, ScrollView, View, useWindowDimensions, type ScrollViewProps } from 'react-native';
+import { Image, Modal, Platform, ScrollView, View, useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Inline, Text } from '@/components/ui';
 import { PALETTES, SPACE } from '@/constants/theme';
@@ -12,9 +12,11 @@ const BAR_HEIGHT = 56;
 /** Scrolls to the middle whenever its content changes size: a photo of another shape leaves the corners empty. */
 function FromMiddle({ room, ...props }: ScrollViewProps & { room: { width: number; height: number } }) {
   const scroller = useRef<ScrollView>(null);
+  // A mirrored page counts down from zero.
+  const towardsEnd = Platform.OS === 'web' && isRightToLeft() ? -1 : 1;
   const centre = (width: number, height: number) =>
     scroller.current?.scrollTo({
-      ...(props.horizontal ? { x: (width - room.width) / 2 } : { y: (height - room.height) / 2 }),
+      ...(props.horizontal ? { x: (towardsEnd * (width - room.width)) / 2 } : { y: (height - room.height) / 2 }),
       animated: false,
     });
   return <ScrollView ref={scroller} tabIndex={0} onContentSizeChange={centre} {...props} />;
