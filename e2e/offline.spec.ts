@@ -1,5 +1,6 @@
 import { PASSWORD } from '../backend/src/testing/client';
 import { expect, test, today } from './support/fixtures';
+import { goOffline, stored } from './support/offline';
 import { balance, button, expectAccessible, field, group, record, rows, shown } from './support/screens';
 
 let owner, editor, fund;
@@ -9,19 +10,12 @@ test.beforeEach(async ({ signUp }) => {
   await owner.admit(fund, editor);
 });
 const onServer = () => owner.listAll(`/funds/${fund.id}/entries`);
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
-
-async function goOffline(page) {
-  await expect.poll(() => stored(page)).toMatch(new RegExp(`cache\\.[\\w-]+\\.${fund.id}`));
-  await page.context().setOffline(true);
-  await expect(shown(page)).toContainText('Offline');
-}
 
 test('acceptance 8: an expense added offline shows with its badge, which clears once it has synced', async ({
   open,
 }) => {
   const page = await open(owner, `/fund/${fund.id}`);
-  await goOffline(page);
+  await goOffline(page, fund);
   await record(page, { Amount: '64', Beneficiary: 'Hardware shop' });
   await expect(shown(page)).toContainText('Offline – will sync');
   await expect(rows(page)).toHaveText([/Hardware shop.*Waiting to sync/]);
@@ -47,7 +41,7 @@ test('with no connection the app starts signed in, with a fund that was never op
   await owner.addEntry(fund, { amount: '9', beneficiary: 'Mistake' });
   const page = await open(owner, '/', { serviceWorkers: 'allow' });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await goOffline(page);
+  await goOffline(page, fund);
   await page.reload();
   await shown(page).getByTestId('fund-card').click();
 
@@ -93,7 +87,7 @@ test("a conflict shows the user's copy beside the server's, and re-applying keep
 test('a refused change stops counting, and can be read, corrected and sent', async ({ open }) => {
   const setRole = (role) => owner.ok('PATCH', `/funds/${fund.id}/members/${editor.id}`, { role });
   const page = await open(editor, `/fund/${fund.id}`);
-  await goOffline(page);
+  await goOffline(page, fund);
   await record(page, { Amount: '30', Note: 'Paint for the hall' });
   await setRole('viewer');
   await page.context().setOffline(false);
@@ -138,7 +132,7 @@ test('two tabs share one queue, and each change arrives once', async ({ open }) 
   const two = await one.context().newPage();
   await two.goto(`/fund/${fund.id}`);
   await expect(balance(two)).toBeVisible();
-  await goOffline(one);
+  await goOffline(one, fund);
   await record(one, { Amount: '1' });
   await record(two, { Amount: '2' });
   for (const tab of [one, two]) await expect(balance(tab)).toContainText('−$3.00');
@@ -153,7 +147,7 @@ test('two tabs share one queue, and each change arrives once', async ({ open }) 
 
 test('the queue outlasts an ended sign-in, and is sent at the next', async ({ open }) => {
   const page = await open(owner, `/fund/${fund.id}`);
-  await goOffline(page);
+  await goOffline(page, fund);
   await record(page, { Amount: '8' });
   await owner.ok('POST', '/account/password', { currentPassword: PASSWORD, password: 'a new password' });
   await page.context().setOffline(false);
@@ -182,7 +176,7 @@ test('signing out offline signs out the other tabs, and the server once it can b
   const two = await one.context().newPage();
   await two.goto('/settings');
   await expect(button(two, 'Sign out')).toBeVisible();
-  await goOffline(one);
+  await goOffline(one, fund);
   await button(two, 'Sign out').click();
   await expect(button(one, 'Sign in')).toBeVisible();
   await one.context().setOffline(false);
@@ -192,7 +186,7 @@ test('signing out offline signs out the other tabs, and the server once it can b
 
 test('discarding a failed new entry from its own screen leads back to the fund', async ({ open }) => {
   const page = await open(editor, `/fund/${fund.id}`);
-  await goOffline(page);
+  await goOffline(page, fund);
   await record(page, { Amount: '30' });
   await rows(page).click();
   await owner.ok('PATCH', `/funds/${fund.id}`, { currency: 'JPY' });
@@ -206,7 +200,7 @@ test('discarding a failed new entry from its own screen leads back to the fund',
 test('offline, a search narrows the entries that the device holds', async ({ open }) => {
   for (const beneficiary of ['Baker', 'Plumber']) await owner.addEntry(fund, { beneficiary });
   const page = await open(owner, `/fund/${fund.id}`);
-  await goOffline(page);
+  await goOffline(page, fund);
   await button(page, 'Search').click();
   await page.getByLabel('Search entries').fill('plumb');
   await expect(rows(page)).toHaveText([/Plumber/]);

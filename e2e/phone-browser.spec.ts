@@ -3,7 +3,10 @@ import { expect, test } from './support/fixtures';
 import { goOffline } from './support/offline';
 import { button, record, shown } from './support/screens';
 
-test('the app can be installed, and asks the browser to keep its storage once a change must wait', async ({ open, signUp }) => {
+test('the app can be installed, and asks the browser to keep its storage once a change must wait', async ({
+  open,
+  signUp,
+}) => {
   const person = await signUp();
   const fund = await person.createFund();
   const refuseToPersist = (page) =>
@@ -27,13 +30,19 @@ test('the app can be installed, and asks the browser to keep its storage once a 
   expect(await timesAsked()).toBe(0);
   await record(page, { Amount: '3' });
   await expect.poll(timesAsked).toBe(1);
-  await shown(page).getByRole('button', { name: /will sync/ }).click();
+  await shown(page)
+    .getByRole('button', { name: /will sync/ })
+    .click();
   await expect(shown(page)).toContainText('A browser may clear these');
   expect(await timesAsked()).toBe(1);
 });
 
 test("on a phone, an invite's page passes the invite and its server to the app", async ({ open, server }) => {
-  const page = await open(null, '/join/K7MD4QXP', { hasTouch: true, isMobile: true, tolerate: /Failed to launch 'fundbook:/ });
+  const page = await open(null, '/join/K7MD4QXP', {
+    hasTouch: true,
+    isMobile: true,
+    tolerate: /Failed to launch 'fundbook:/,
+  });
   const chromium = await page.context().newCDPSession(page);
   await chromium.send('Page.enable');
   const requested = new Promise((resolve) => chromium.once('Page.frameRequestedNavigation', resolve));

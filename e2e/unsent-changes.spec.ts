@@ -22,7 +22,9 @@ async function openOffline(open, options) {
   return page;
 }
 
-test('each conflict names its entry and what Re-apply does, and a double tap settles one', async ({ open }) => {
+test('each conflict names its entry and what Re-apply does, and a double tap settles one', async ({
+  open,
+}) => {
   const names = ['Window', 'Roof', 'Gutter', 'Same'];
   const entries = [];
   for (const beneficiary of names) entries.push(await editor.addEntry(fund, { beneficiary }));
@@ -47,7 +49,9 @@ test('each conflict names its entry and what Re-apply does, and a double tap set
   await expect(button(page, 'Re-apply')).toHaveCount(2);
   // The next banner has the same shape, so its button comes to lie under the second tap.
   await button(page, 'Re-apply').first().dblclick({ delay: 150 });
-  await expect.poll(async () => (await entriesOf(fund)).map(({ amount }) => amount)).toEqual(['20.00', '20.00', '15.00', '20.00']);
+  await expect
+    .poll(async () => (await entriesOf(fund)).map(({ amount }) => amount))
+    .toEqual(['20.00', '20.00', '15.00', '20.00']);
   await expect(shown(page)).toContainText(/Conflicts · 1.*“Gutter”/);
 });
 
@@ -119,7 +123,9 @@ test('a change that the server may have is not said to be gone for good', async 
 });
 
 test('a queued photo can be zoomed and removed, and one past the fifth says so', async ({ open }) => {
-  const wide = await sharp({ create: { width: 800, height: 200, channels: 3, background: 'white' } }).jpeg().toBuffer();
+  const wide = await sharp({ create: { width: 800, height: 200, channels: 3, background: 'white' } })
+    .jpeg()
+    .toBuffer();
   const { id } = await editor.addEntry(fund);
   const page = await openOffline(open);
   await rows(page).click();
@@ -132,7 +138,9 @@ test('a queued photo can be zoomed and removed, and one past the fifth says so',
   await button(page, 'Receipt 1').click();
   await button(page, 'Zoom in').click();
   const clip = { x: 150, y: 420, width: 90, height: 60 };
-  await expect.poll(async () => (await sharp(await page.screenshot({ clip })).stats()).channels[0].min).toBeGreaterThan(240);
+  await expect
+    .poll(async () => (await sharp(await page.screenshot({ clip })).stats()).channels[0].min)
+    .toBeGreaterThan(240);
   await button(page, 'Close').click();
   await button(page, 'Remove receipt 3').click();
   await button(page, 'Discard for good').click();
@@ -151,7 +159,10 @@ test('a queued photo can be zoomed and removed, and one past the fifth says so',
 
 test('records that cannot be read are announced, and can be copied or discarded', async ({ open }) => {
   const page = await open(editor, `/fund/${fund.id}`, { permissions: ['clipboard-read', 'clipboard-write'] });
-  const records = ['{"format":1,"note":"Paint', '{"format":99}'].map((text, index) => [`fundbook.change.${editor.id}.odd${index}`, text]);
+  const records = ['{"format":1,"note":"Paint', '{"format":99}'].map((text, index) => [
+    `fundbook.change.${editor.id}.odd${index}`,
+    text,
+  ]);
   await page.evaluate((pairs) => pairs.forEach((pair) => localStorage.setItem(...pair)), records);
   await page.reload();
   await strip(page, '2 saved changes cannot be read').click();

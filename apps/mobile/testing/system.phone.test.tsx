@@ -5,7 +5,17 @@ import { shareAsync } from 'expo-sharing';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { appInviteLink } from '@/lib/platform/app-link';
 import { dropLeftPhotoCopies } from '@/lib/platform/photo-copies';
-import { SERVER, expectBalance, killApp, newPerson, openApp, openFund, press, submitSignIn, type } from './app';
+import {
+  SERVER,
+  expectBalance,
+  killApp,
+  newPerson,
+  openApp,
+  openFund,
+  press,
+  submitSignIn,
+  type,
+} from './app';
 import { filesIn, pickedPhoto } from './photos';
 import { dateDialog } from './stand-ins/date-dialog';
 import * as picker from './stand-ins/image-picker';
@@ -20,7 +30,8 @@ afterEach(() => {
 
 async function pickDate(date) {
   const picked = { timestamp: date.getTime(), utcOffset: 0 };
-  if (Platform.OS === 'android') dateDialog.open.mockResolvedValueOnce({ action: 'dateSetAction', ...picked });
+  if (Platform.OS === 'android')
+    dateDialog.open.mockResolvedValueOnce({ action: 'dateSetAction', ...picked });
   await press(/^Date: /);
   if (Platform.OS === 'android') return;
   await screen.findByRole('button', { name: 'Done' });
@@ -33,7 +44,10 @@ async function pickDate(date) {
 function roomAround(element) {
   while (element.type !== KeyboardAvoidingView) element = element.parent;
   const view = element.findByType('View');
-  fireEvent(view, 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 800 } } });
+  fireEvent(view, 'layout', {
+    persist() {},
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 800 } },
+  });
   return () => StyleSheet.flatten(view.props.style).paddingBottom;
 }
 
@@ -82,7 +96,10 @@ if (Platform.OS === 'android') {
     const { person, fund } = await openFund();
     await press('Add entry');
     await type('Amount', '86.40');
-    picker.launchCameraAsync.mockResolvedValueOnce({ canceled: false, assets: [await pickedPhoto({ width: 100, height: 90 })] });
+    picker.launchCameraAsync.mockResolvedValueOnce({
+      canceled: false,
+      assets: [await pickedPhoto({ width: 100, height: 90 })],
+    });
     await press('Camera');
     await waitFor(() => expect(filesIn(Paths.document)).toHaveLength(1));
     picker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
@@ -90,7 +107,10 @@ if (Platform.OS === 'android') {
     await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalledTimes(2));
     await killApp();
 
-    const [taken, leftOver] = [await pickedPhoto({ width: 200, height: 90 }), await pickedPhoto({ width: 9, height: 9 })];
+    const [taken, leftOver] = [
+      await pickedPhoto({ width: 200, height: 90 }),
+      await pickedPhoto({ width: 9, height: 9 }),
+    ];
     picker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [taken] });
     dropLeftPhotoCopies();
     openApp();

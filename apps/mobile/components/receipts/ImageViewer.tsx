@@ -1,6 +1,14 @@
 import { isRightToLeft, t } from '@fundbook/shared';
 import { useRef, useState } from 'react';
-import { Image, Modal, Platform, ScrollView, View, useWindowDimensions, type ScrollViewProps } from 'react-native';
+import {
+  Image,
+  Modal,
+  Platform,
+  ScrollView,
+  View,
+  useWindowDimensions,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Inline, Text } from '@/components/ui';
 import { PALETTES, SPACE } from '@/constants/theme';
@@ -16,7 +24,9 @@ function FromMiddle({ room, ...props }: ScrollViewProps & { room: { width: numbe
   const towardsEnd = Platform.OS === 'web' && isRightToLeft() ? -1 : 1;
   const centre = (width: number, height: number) =>
     scroller.current?.scrollTo({
-      ...(props.horizontal ? { x: (towardsEnd * (width - room.width)) / 2 } : { y: (height - room.height) / 2 }),
+      ...(props.horizontal
+        ? { x: (towardsEnd * (width - room.width)) / 2 }
+        : { y: (height - room.height) / 2 }),
       animated: false,
     });
   return <ScrollView ref={scroller} tabIndex={0} onContentSizeChange={centre} {...props} />;

@@ -27,9 +27,10 @@ export function FailedCard({ change, entry, onGone }: FailedCardProps) {
   const fund = useFundView(change.fund.id)?.fund;
   const nameOf = useNameOf(change.fund.id);
   const { photos, retry, discard } = useSettling(change, onGone);
-  const denial = fund && denialOf(entryChangeBy(user.id, entry), fund);
-  const mayWrite = denial === null;
   const isEntry = change.table === 'entries';
+  const isNew = isEntry && change.op === 'insert';
+  const denial = fund && denialOf(isNew ? 'addEntry' : entryChangeBy(user.id, entry), fund);
+  const mayWrite = denial === null;
   const address = `/fund/${change.fund.id}/entry/${entry.id}` as const;
 
   return (
@@ -57,9 +58,7 @@ export function FailedCard({ change, entry, onGone }: FailedCardProps) {
             onPress={() => router.push(address)}
           />
         )}
-        {!mayWrite && isEntry && change.op === 'insert' && !entry.deleted && (
-          <OtherFundButton change={change} onSent={onGone} />
-        )}
+        {!mayWrite && isNew && !entry.deleted && <OtherFundButton change={change} onSent={onGone} />}
         <Button
           kind="dangerLink"
           icon="trash"

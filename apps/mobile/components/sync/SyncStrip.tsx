@@ -1,8 +1,10 @@
 import { t } from '@fundbook/shared';
 import { router } from 'expo-router';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Inline, Tap, Text, type IconName } from '@/components/ui';
 import { COLUMN, SPACE, type Notice } from '@/constants/theme';
+import { PaneContext } from '@/hooks/screen/layout';
 import { useIsOnline } from '@/hooks/screen/online';
 import { useIsStorageAtRisk, useQueue } from '@/hooks/data/pending';
 import { useColors } from '@/hooks/screen/theme';
@@ -57,7 +59,8 @@ export function SyncStrip() {
   const notice = noticeFor(queue, useIsOnline());
   const hasChanges = Object.values(queue).some((changes) => changes.length > 0);
   useIsStorageAtRisk(hasChanges && notice !== undefined);
-  if (!notice) return null;
+  // The page beside a panel has the strip already.
+  if (!notice || use(PaneContext)?.place === 'panel') return null;
 
   const { text, tone, icon } = notice;
   const look = [styles.strip, { backgroundColor: colors[tone].fill, borderBottomColor: colors[tone].border }];

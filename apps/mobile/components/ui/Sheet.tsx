@@ -9,6 +9,7 @@ import { themedStyles } from '@/hooks/screen/theme';
 import { IconButton } from './Button';
 import { AboveKeyboard, FieldScroller } from './KeyboardRoom';
 import { Inline } from './Layout';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 const IOS_DISMISSAL_MS = 400;
@@ -73,6 +74,7 @@ export function Sheet({ title, onClose, top, flush, children }: SheetProps) {
           <FieldScroller contentContainerStyle={!flush && styles.content}>{children}</FieldScroller>
         </View>
       </AboveKeyboard>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,16 +1,17 @@
-import { t } from '@fundbook/shared';
+import { msg, t } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { useAccount } from '@/context/account';
-import { toast } from '@/context/toasts';
+import { dismissToast, toast, useToast } from '@/context/toasts';
 import { isInApp, useAddress } from '@/hooks/screen/address';
 import { useDiscardGuard } from '@/hooks/screen/navigation';
 import { DraftSlot, latestDraftAddress, type Draft } from '@/lib/platform/drafts';
 
 /** The addresses of the forms that are open. */
 const openForms = new Set<string>();
+const reminder = msg('What you were typing is not saved yet.');
 
 interface DraftOptions<Values> {
   /** The form's values, unfinished as they may be. A stored draft that does not fit is not used. */
@@ -63,6 +64,7 @@ export function useDraft<Values extends FieldValues & { photos?: string[] }, Out
     let isOpen = true;
     let unsubscribe: (() => void) | undefined;
     openForms.add(address);
+    if (useToast.getState()?.message === reminder()) dismissToast();
     void slot.load().then((draft) => {
       if (!isOpen) return slot.dropCopies();
       if (draft) restore(draft);
@@ -108,7 +110,7 @@ export function useDraftReminder(): void {
   useEffect(() => {
     void latestDraftAddress(userId).then((address) => {
       if (address && isInApp(address) && !openForms.has(address))
-        toast(t('What you were typing is not saved yet.'), {
+        toast(reminder(), {
           label: t('Continue'),
           run: () => router.navigate(address),
         });
