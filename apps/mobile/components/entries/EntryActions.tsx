@@ -1,4 +1,4 @@
-import { entryChangeBy, may, t, type Entry } from '@fundbook/shared';
+import { entryChangeBy, isClosed, may, t, type Entry } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { Button, Inline } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
@@ -12,16 +12,26 @@ export function EntryActions({ fund, entry }: { fund: ShownFund; entry: Entry })
   const mayChange = may(entryChangeBy(user.id, entry), fund);
   const open = (page: 'edit' | 'duplicate') => router.push(`/fund/${fund.id}/entry/${entry.id}/${page}`);
   const { remove, restore } = useDeletion(fund);
+  const isLocked = isClosed(fund, entry.date);
 
   if (entry.deleted)
-    return mayChange && <Button icon="undo" label={t('Restore')} onPress={() => restore.run(entry)} />;
+    return (
+      mayChange && !isLocked && <Button icon="undo" label={t('Restore')} onPress={() => restore.run(entry)} />
+    );
   return (
     <Inline wrap style={{ rowGap: SPACE.tiles }}>
-      {mayChange && <Button kind="secondary" icon="pencil" label={t('Edit')} onPress={() => open('edit')} />}
-      {may('addEntry', fund) && (
+      {mayChange && (
+        <Button
+          kind="secondary"
+          icon={isLocked ? 'paperclip' : 'pencil'}
+          label={isLocked ? t('Add a receipt') : t('Edit')}
+          onPress={() => open('edit')}
+        />
+      )}
+      {may('addEntry', fund) && entry.nature !== 'opening' && (
         <Button kind="secondary" icon="clone" label={t('Duplicate')} onPress={() => open('duplicate')} />
       )}
-      {mayChange && (
+      {mayChange && !isLocked && !entry.reconciliationId && (
         <Button
           kind="dangerLink"
           icon="trash"

@@ -4,14 +4,14 @@ import { ReceiptGallery } from '@/components/receipts/ReceiptGallery';
 import { ChangeCard } from '@/components/sync/ChangeCard';
 import { SyncStrip } from '@/components/sync/SyncStrip';
 import { Badge, Banner, Card, Fact, Inline, Money, Screen, Text, Tile } from '@/components/ui';
-import { KIND_LABELS } from '@/constants/labels';
 import { useAccount } from '@/context/account';
 import type { EntryRead } from '@/hooks/data/entries';
 import { goBack } from '@/hooks/screen/navigation';
 import { useNameOf } from '@/hooks/data/people';
-import { entryTitle } from '@/components/entry-facts/wording';
+import { entryTitle, sortOf } from '@/components/entry-facts/wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import type { ShownEntry } from '@/lib/sync/overlay';
+import { LockNote, NatureLink, PocketPrompt } from './BookNotes';
 import { EntryActions } from './EntryActions';
 import { EntryFacts } from '@/components/entry-facts/EntryFacts';
 import { HistoryCard } from './HistoryCard';
@@ -30,18 +30,27 @@ function Details({ fund, entry, read }: { fund: ShownFund; entry: ShownEntry; re
       {entry.deleted && (
         <Banner tone="warning" icon="trash" message={t('This entry is deleted, and counts in no total.')} />
       )}
-      <Tile hero label={KIND_LABELS[entry.kind]}>
-        <Money signed variant="hero" value={signedHundredths(entry)} currency={fund.currency} />
+      <Tile hero label={sortOf(entry)}>
+        <Money
+          signed
+          variant="hero"
+          tone={entry.nature === 'ordinary' ? undefined : 'text'}
+          value={signedHundredths(entry)}
+          currency={fund.currency}
+        />
         <Inline wrap>
           <Text variant="meta">{t('In {fund}', { fund: fund.name })}</Text>
           {entry.isWaiting && <Badge tone="warning" label={t('Waiting to sync')} />}
         </Inline>
       </Tile>
+      <LockNote {...{ fund, entry }} />
+      {!stuck && <PocketPrompt {...{ fund, entry }} />}
       {/* A new change would wait behind the stuck one, unseen. */}
       {!stuck && may('addEntry', fund) && <EntryActions fund={fund} entry={entry} />}
       <Card role="group" aria-label={t('Details')}>
         <EntryFacts entry={entry} nameOf={nameOf} withMember={hasOthers} />
         {hasOthers && <Fact label={t('Recorded by')} value={nameOf(entry.authorId, entry.authorName)} />}
+        {!stuck && <NatureLink {...{ fund, entry }} />}
       </Card>
       <LineItemsCard lines={entry.lineItems} currency={fund.currency} />
       <ReceiptGallery entry={entry} queued={read.queuedReceipts} />

@@ -20,7 +20,7 @@ import { dayText, dotted, moneyText } from '@/lib/i18n/format';
 import { lineChanges } from './line-changes';
 
 /** "Income" or "Expense", unless the entry is neither. */
-export function sortOf({ nature, kind }: EntryContent): string {
+export function sortOf({ nature, kind }: Pick<EntryContent, 'nature' | 'kind'>): string {
   if (nature === 'ordinary') return KIND_LABELS[kind];
   return nature === 'move' ? t('Move') : t('Starting balance');
 }
@@ -119,10 +119,3 @@ export function changeLines(
     return fromTo(label, of(before, nameOf, placeOf), of(after, nameOf, placeOf));
   });
 }
-
-export const ENTRY_VERBS = {
-  entry_added: 'added',
-  entry_changed: 'changed',
-  entry_deleted: 'deleted',
-  entry_restored: 'restored',
-} as const;

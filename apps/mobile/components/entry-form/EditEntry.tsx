@@ -14,14 +14,17 @@ import type { SavedEntry } from './saving';
 export function EditEntry({ entry, read }: { entry: ShownEntry; read: EntryRead }) {
   const { user, sync } = useAccount();
   // Held from the opening: if someone else saves meanwhile, this edit must conflict and not overwrite.
-  const [{ seen, isCorrection }] = useState({
+  const [{ seen, recorded, isCorrection }] = useState({
     seen: read.stuck.at(-1)?.payload.entry ?? entry,
+    recorded: read.stuck[0] ? (read.stuck[0].payload.before ?? undefined) : entry,
     isCorrection: read.stuck.length > 0,
   });
   const existingReceipts: ReceiptSource[] = [
     ...entry.receipts.map(({ id }) => ({ place: 'server' as const, id })),
     ...read.queuedReceipts.map(({ id }) => ({ place: 'queue' as const, id })),
   ];
+
+  const otherCurrency = sync.views.of(seen.otherSide?.fundId ?? '')?.fund.currency;
 
   function save(fund: FundLabel, { content, receipts, version }: SavedEntry) {
     if (isCorrection) return sync.outbox.revise(fund, seen, content, receipts);
@@ -32,8 +35,11 @@ export function EditEntry({ entry, read }: { entry: ShownEntry; read: EntryRead 
     <FundGate keepsOpen fundId={seen.fundId} title={t('Edit entry')} action={entryChangeBy(user.id, seen)}>
       {(fund, lostBecause) => (
         <EntryForm
-          {...{ fund, lostBecause, existingReceipts }}
-          start={formValuesOf(seen, fund, seen.version)}
+          {...{ fund, lostBecause, recorded, existingReceipts }}
+          start={{
+            ...formValuesOf(seen, fund, seen.version),
+            otherCurrency: otherCurrency ?? (seen.otherSide?.amount ? '' : fund.currency),
+          }}
           save={(saved) => save(fund, saved).then(() => seen.id)}
         />
       )}

@@ -1,32 +1,37 @@
-import { t } from '@fundbook/shared';
+import { t, type Entry } from '@fundbook/shared';
 import { useWatch } from 'react-hook-form';
-import { Chip, FormInput } from '@/components/ui';
+import { Chip, FormInput, Inline } from '@/components/ui';
 import { AmountField } from './AmountField';
+import { BeforeOpeningField } from './BeforeOpeningField';
 import { BeneficiaryField } from './BeneficiaryField';
 import { CategoryField } from './CategoryField';
 import { EntryDateField } from './EntryDateField';
 import type { EntryFieldProps } from './field-props';
 import { FieldRow } from './FieldRow';
 import { putsFirst } from './fund-types';
+import { GalleryChip } from './GalleryChip';
 import { KindField } from './KindField';
 import { BLANK_LINE } from './line-values';
 import { LineItemsField, type LineRows } from './LineItemsField';
 import { MemberField, usePayers } from './MemberField';
 import { MoreFields, type RareField } from './MoreFields';
+import { MoveFields } from './MoveFields';
+import { PlaceField } from './PlaceField';
 import { CameraButton, ReceiptsField, type FormReceipts } from './ReceiptsField';
 
 interface EntryFieldsProps extends EntryFieldProps {
   isNew: boolean;
+  recorded: Entry | undefined;
   lines: LineRows;
   receipts: FormReceipts;
   onSave(): void;
 }
 
 /** The Entry form's controls, in the order that the fund's type gives them. */
-export function EntryFields({ form, fund, isNew, lines, receipts, onSave }: EntryFieldsProps) {
+export function EntryFields({ form, fund, isNew, recorded, lines, receipts, onSave }: EntryFieldsProps) {
   const field = { form, fund };
   const { control } = form;
-  const memberId = useWatch({ control, name: 'memberId' });
+  const [memberId, nature] = useWatch({ control, name: ['memberId', 'nature'] });
   // A fund of one has nobody to ask about.
   const member = usePayers(field).some(({ userId }) => userId !== memberId) && <MemberField {...field} />;
   const lineItems = <LineItemsField {...field} lines={lines} />;
@@ -48,9 +53,9 @@ export function EntryFields({ form, fund, isNew, lines, receipts, onSave }: Entr
     },
   ];
 
-  return (
+  const head = (
     <>
-      <KindField key={fund.id} {...field} />
+      <KindField key={fund.id} {...field} isNew={isNew} />
       <AmountField
         {...field}
         autoFocus={isNew}
@@ -58,6 +63,28 @@ export function EntryFields({ form, fund, isNew, lines, receipts, onSave }: Entr
         onSubmit={onSave}
       />
       <ReceiptsField fundId={fund.id} receipts={receipts} />
+    </>
+  );
+  const beforeOpening = <BeforeOpeningField {...field} recorded={recorded} />;
+  const note = <FormInput control={control} name="note" label={t('Note')} multiline />;
+
+  if (nature !== 'ordinary') {
+    return (
+      <>
+        {head}
+        {nature === 'move' ? <MoveFields {...field} isNew={isNew} /> : <PlaceField {...field} />}
+        <EntryDateField {...field} />
+        {beforeOpening}
+        {note}
+        <Inline>
+          <GalleryChip receipts={receipts} />
+        </Inline>
+      </>
+    );
+  }
+  return (
+    <>
+      {head}
       <CategoryField {...field} />
       {putsFirst(fund, 'memberId') && member}
       {putsFirst(fund, 'lineItems') && lineItems}
@@ -66,18 +93,12 @@ export function EntryFields({ form, fund, isNew, lines, receipts, onSave }: Entr
         <EntryDateField {...field} />
         {!putsFirst(fund, 'memberId') && member}
       </FieldRow>
-      <FormInput control={control} name="note" label={t('Note')} multiline />
+      <PlaceField {...field} />
+      {beforeOpening}
+      {note}
       {!putsFirst(fund, 'lineItems') && lineItems}
       <MoreFields form={form} fields={rareFields}>
-        {receipts.hasRoom && (
-          <Chip
-            acts
-            icon="image"
-            label={t('Gallery')}
-            disabled={receipts.picker.isBusy}
-            onPress={() => receipts.picker.pick('gallery')}
-          />
-        )}
+        <GalleryChip receipts={receipts} />
         {lines.fields.length === 0 && (
           <Chip
             acts

@@ -1,11 +1,12 @@
-import { t } from '@fundbook/shared';
+import { isClosed, t, type Entry } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { useMemo, useState } from 'react';
+import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { DraftNote, Failure, FormKeys, Screen } from '@/components/ui';
 import { useDraft } from '@/hooks/data/drafts';
 import type { ReceiptSource } from '@/hooks/data/receipts';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
+import { ClosedEntryFields } from './ClosedEntryFields';
 import { EntryFields } from './EntryFields';
 import { entryFormSchema, formValuesSchema, type EntryFormValues } from './form-values';
 import { FundChoice } from './FundChoice';
@@ -16,6 +17,8 @@ import { useSaving, type SavedEntry } from './saving';
 interface EntryFormProps {
   fund: ShownFund;
   start: EntryFormValues;
+  /** The entry that is being changed, as the books have it. */
+  recorded?: Entry | undefined;
   existingReceipts?: ReceiptSource[];
   /** Why the user can no longer save. */
   lostBecause: string | undefined;
@@ -27,12 +30,15 @@ interface EntryFormProps {
 export function EntryForm({
   fund,
   start,
+  recorded,
   existingReceipts = [],
   lostBecause,
   onFundChange,
   save,
 }: EntryFormProps) {
   const isNew = start.version === 0;
+  // A closing that comes while the form is open must not hide what was typed.
+  const [wasClosed] = useState(recorded && isClosed(fund, recorded.date));
   const resolver = useMemo(() => zodResolver(entryFormSchema(fund.currency)), [fund.currency]);
   const form = useForm({ resolver, defaultValues: start });
   const draft = useDraft(form, {
@@ -43,17 +49,18 @@ export function EntryForm({
   });
   const lines = useFieldArray({ control: form.control, name: 'lineItems' });
   const receipts = useFormReceipts(form, existingReceipts);
-  const { submit, failure, savedCount } = useSaving({ form, fund, isNew, draft, save });
+  const { submit, failure, savedCount } = useSaving({ form, fund, isNew, recorded, draft, save });
 
   const disabled = Boolean(lostBecause) || receipts.picker.isBusy;
   const onSave = () => disabled || submit(false);
-  const onSaveAndAdd = isNew ? () => disabled || submit(true) : undefined;
+  const nature = useWatch({ control: form.control, name: 'nature' });
+  const onSaveAndAdd = isNew && nature === 'ordinary' ? () => disabled || submit(true) : undefined;
 
   return (
     <FormKeys {...{ onSave, onSaveAndAdd }}>
       <Screen
         kind="form"
-        title={isNew ? t('New entry') : t('Edit entry')}
+        title={nature === 'opening' ? t('Starting balance') : isNew ? t('New entry') : t('Edit entry')}
         parent={`/fund/${fund.id}`}
         actions={onFundChange && <FundChoice {...{ form, fund }} onChange={onFundChange} />}
         footer={
@@ -65,7 +72,11 @@ export function EntryForm({
         }
       >
         <DraftNote draft={draft} />
-        <EntryFields key={savedCount} {...{ form, fund, isNew, lines, receipts, onSave }} />
+        {wasClosed ? (
+          <ClosedEntryFields {...{ fund, receipts }} />
+        ) : (
+          <EntryFields key={savedCount} {...{ form, fund, isNew, recorded, lines, receipts, onSave }} />
+        )}
       </Screen>
     </FormKeys>
   );

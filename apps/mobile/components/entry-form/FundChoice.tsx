@@ -28,6 +28,9 @@ export function FundChoice({ form, fund, onChange }: EntryFieldProps & { onChang
     form.setValue('categoryId', null);
     form.setValue('isCategoryChosen', false);
     form.setValue('memberId', user.id);
+    form.setValue('placeId', '');
+    form.setValue('beforeOpening', null);
+    if (form.getValues('nature') === 'move') form.setValue('nature', 'ordinary');
     form.setValue('fundId', fundId, { shouldDirty: true });
     onChange(fundId);
   }

@@ -1,11 +1,14 @@
-import { editedContent, newContent, t, type EntryEdits } from '@fundbook/shared';
+import { editedContent, newContent, t, type Entry, type EntryEdits } from '@fundbook/shared';
 import { useState } from 'react';
 import { FundGate } from '@/components/fund-gate/FundGate';
 import { useAccount } from '@/context/account';
 import { useLastFund } from '@/hooks/data/last-fund';
 import { useToday } from '@/hooks/screen/today';
+import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { EntryForm } from './EntryForm';
-import { formValuesOf } from './form-values';
+import { formValuesOf, type EntryFormValues } from './form-values';
+import { moveOf, otherSideValues, useMoveEnds } from './move-ends';
+import type { SavedEntry } from './saving';
 
 export function NewEntry({ fundId: firstFundId, prefill }: { fundId: string; prefill: EntryEdits }) {
   const { user, sync } = useAccount();
@@ -13,16 +16,34 @@ export function NewEntry({ fundId: firstFundId, prefill }: { fundId: string; pre
   const lastFund = useLastFund();
   const blank = newContent({ kind: 'expense', date: useToday() }, user.id);
   const author = { id: user.id, name: user.displayName ?? '' };
+  const { ends, likeliestFrom } = useMoveEnds(fundId, [prefill.otherSide?.placeId ?? undefined]);
+
+  function startOf(fund: ShownFund): EntryFormValues {
+    const values = formValuesOf(editedContent(blank, prefill, user.id), fund);
+    if (values.nature !== 'move') return values;
+    const end =
+      ends.find(({ placeId }) => placeId === prefill.otherSide?.placeId) ?? likeliestFrom(values.placeId);
+    return { ...values, ...(end ? otherSideValues(fund, end) : { nature: 'ordinary' }) };
+  }
+
+  /** A move is queued in the fund that the money leaves. */
+  function add(fund: ShownFund, { content, receipts }: SavedEntry): Promise<Entry> {
+    const move = moveOf(fund.id, content);
+    if (!move) return sync.outbox.addEntry(fund, author, content, receipts);
+    const source = sync.views.of(move.from.fundId)?.fund;
+    if (!source) throw new Error(t('You are no longer a member of this fund.'));
+    return sync.outbox.addMove(source, author, move, receipts);
+  }
 
   return (
     <FundGate keepsOpen fundId={fundId} title={t('New entry')} action="addEntry">
       {(fund, lostBecause) => (
         <EntryForm
           {...{ fund, lostBecause }}
-          start={formValuesOf(editedContent(blank, prefill, user.id), fund)}
+          start={startOf(fund)}
           onFundChange={setFundId}
-          save={async ({ content, receipts }) => {
-            const { id } = await sync.outbox.addEntry(fund, author, content, receipts);
+          save={async (saved) => {
+            const { id } = await add(fund, saved);
             lastFund.remember(fund.id);
             return id;
           }}

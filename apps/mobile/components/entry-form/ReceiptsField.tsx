@@ -52,9 +52,12 @@ export function CameraButton({ receipts: { picker, hasRoom } }: { receipts: Form
 
 export function ReceiptsField({
   fundId,
+  keepsSaved,
   receipts: { shown, picker, remove },
 }: {
   fundId: string;
+  /** Those that the server has cannot be removed. */
+  keepsSaved?: boolean;
   receipts: FormReceipts;
 }) {
   const styles = useStyles();
@@ -76,15 +79,17 @@ export function ReceiptsField({
                   source={source}
                   label={t('Receipt {number}', { number })}
                 >
-                  <Tap
-                    aria-label={t('Remove receipt {number}', { number })}
-                    onPress={() => remove(source)}
-                    style={styles.remove}
-                  >
-                    <View style={styles.cross}>
-                      <Icon name="close" size={12} tone="onFill" />
-                    </View>
-                  </Tap>
+                  {!(keepsSaved && source.place === 'server') && (
+                    <Tap
+                      aria-label={t('Remove receipt {number}', { number })}
+                      onPress={() => remove(source)}
+                      style={styles.remove}
+                    >
+                      <View style={styles.cross}>
+                        <Icon name="close" size={12} tone="onFill" />
+                      </View>
+                    </Tap>
+                  )}
                   {number > most && <Badge tone="error" label={t('No room')} />}
                 </ReceiptThumbnail>
               );

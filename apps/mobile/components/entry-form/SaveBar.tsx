@@ -2,7 +2,7 @@ import { magnitude, t } from '@fundbook/shared';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button, Inline, Prompt, Text } from '@/components/ui';
-import { KIND_LABELS } from '@/constants/labels';
+import { sortOf } from '@/components/entry-facts/wording';
 import { moneyText } from '@/lib/i18n/format';
 import type { EntryFieldProps } from './field-props';
 import { totalOf, typedHundredths } from './form-values';
@@ -47,13 +47,20 @@ export function SaveBar({
   onSave,
   onSaveAndAdd,
 }: SaveBarProps) {
-  const [kind, amount, lineItems] = useWatch({ control, name: ['kind', 'amount', 'lineItems'] });
+  const [kind, nature, amount, lineItems] = useWatch({
+    control,
+    name: ['kind', 'nature', 'amount', 'lineItems'],
+  });
   const total = totalOf({ amount, lineItems }, currency);
   return (
     <Inline wrap gap="cards">
       <View role="group" aria-label={t('Total')} style={styles.total}>
-        <Text variant="meta">{KIND_LABELS[kind]}</Text>
-        <Text variant="name" tone={kind === 'income' ? 'income' : 'text'} style={styles.figure}>
+        <Text variant="meta">{sortOf({ nature, kind })}</Text>
+        <Text
+          variant="name"
+          tone={kind === 'income' && nature === 'ordinary' ? 'income' : 'text'}
+          style={styles.figure}
+        >
           {total === null ? '—' : moneyText(total, currency)}
         </Text>
       </View>

@@ -1,7 +1,8 @@
 import {
+  beforeOpeningField,
   contentOf,
-  entryInput,
   entryContentSchema,
+  entryInput,
   newContent,
   t,
   toHundredths,
@@ -13,6 +14,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { typedAmountField, typedDecimal } from '@/components/ui';
 import type { ReceiptEdits } from '@/lib/sync/outbox';
+import type { Answers } from '@/lib/sync/writes';
 import { putsFirst } from './fund-types';
 import {
   BLANK_LINE,
@@ -30,6 +32,9 @@ export const formValuesSchema = entryContentSchema.extend({
   version: z.int(),
   /** Until the user has chosen a category, a known beneficiary may bring its own. */
   isCategoryChosen: z.boolean(),
+  beforeOpening: beforeOpeningField.unwrap().nullable(),
+  /** Of a move's other side. */
+  otherCurrency: z.string(),
   photos: z.array(z.string()),
   removedReceiptIds: z.array(z.string()),
 });
@@ -37,7 +42,7 @@ export const formValuesSchema = entryContentSchema.extend({
 export type EntryFormValues = z.infer<typeof formValuesSchema>;
 
 export interface EntryFormResult {
-  content: EntryContent;
+  content: EntryContent & Answers;
   receipts: ReceiptEdits;
   /** The version on which the edit was begun, which a draft remembers. */
   version: number;
@@ -51,11 +56,15 @@ export function formValuesOf(
   fund: Pick<Fund, 'id' | 'type'>,
   version = 0,
 ): EntryFormValues {
+  const { otherSide } = content;
   const opensWithLine = version === 0 && content.lineItems.length === 0 && putsFirst(fund, 'lineItems');
   return {
     ...contentOf(content),
     amount: toHundredths(content.amount) > 0n ? typedDecimal(content.amount) : '',
     lineItems: opensWithLine ? [BLANK_LINE] : content.lineItems.map(lineValuesOf),
+    otherSide: otherSide && { ...otherSide, amount: otherSide.amount && typedDecimal(otherSide.amount) },
+    otherCurrency: '',
+    beforeOpening: null,
     fundId: fund.id,
     version,
     isCategoryChosen: content.categoryId !== null,
@@ -91,14 +100,30 @@ export function entryFormSchema(currency: string) {
       return data;
     }
 
+    const isOrdinary = values.nature === 'ordinary';
+    const move = values.nature === 'move' && values.otherSide;
     const rows = [...values.lineItems.entries()].filter(([, line]) => isFilled(line));
     const lineItems = rows.map(([row, line]) => read(lineSchema, line, 'lineItems', row) ?? line);
     const isAmountTyped = rows.length === 0 && values.amount.trim() !== '';
     const amount = isAmountTyped ? read(amountSchema, values.amount, 'amount') : undefined;
     if (!values.date) report(['date'], t('Choose a date'));
-    if (!values.memberId) report(['memberId'], t('Choose whose payment this is'));
+    if (!values.memberId && isOrdinary) report(['memberId'], t('Choose whose payment this is'));
 
-    const { data, error } = entryInput.safeParse({ ...values, amount, lineItems });
+    const otherAmount =
+      move && move.amount !== null
+        ? read(typedAmountField(values.otherCurrency || currency), move.amount, 'otherSide', 'amount')
+        : null;
+
+    const { data, error } = entryInput.safeParse({
+      ...values,
+      // What was typed before Move was chosen is out of sight.
+      ...(move && values.version === 0 && { beneficiary: null, invoiceNo: null, categoryId: null }),
+      amount,
+      lineItems,
+      memberId: values.memberId || undefined,
+      nature: move ? undefined : values.nature,
+      beforeOpening: values.beforeOpening ?? undefined,
+    });
     for (const { path, message } of error?.issues ?? []) {
       const [field, line, part] = path;
       if (field !== 'lineItems') report(path, message);
@@ -107,7 +132,11 @@ export function entryFormSchema(currency: string) {
     }
     if (!data) return z.NEVER;
     return {
-      content: newContent(data, values.memberId),
+      content: {
+        ...newContent(data, values.memberId),
+        ...(move && { nature: 'move', otherSide: { ...move, amount: otherAmount ?? null } }),
+        beforeOpening: data.beforeOpening,
+      },
       receipts: { added: values.photos, removedIds: values.removedReceiptIds },
       version: values.version,
     };

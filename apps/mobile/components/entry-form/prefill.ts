@@ -1,8 +1,8 @@
 import { contentOf, entryPatch, type EntryContent, type EntryEdits } from '@fundbook/shared';
 
-/** The entry fields in an address, named as in the API. One that cannot be read is left for the user to fill. */
+/** The entry fields in an address, named as in the API, and a move's `to`. One that cannot be read is left for the user to fill. */
 export function prefillFromAddress(params: Record<string, unknown>): EntryEdits {
-  const fields = Object.entries(params).map(
+  const fields = Object.entries({ ...params, otherSide: { placeId: params.to } }).map(
     ([name, value]) => entryPatch.safeParse({ [name]: value, version: 0 }).data,
   );
   return fields.reduce<EntryEdits>((prefill, field) => ({ ...prefill, ...field }), {});

@@ -1,14 +1,23 @@
-import { newContent, signedHundredths, t, type EntryContent } from '@fundbook/shared';
+import {
+  editsBetween,
+  newContent,
+  signedHundredths,
+  t,
+  type Entry,
+  type EntryContent,
+} from '@fundbook/shared';
 import { useRef, useState } from 'react';
 import { useAccount } from '@/context/account';
 import { absorbSecondTap } from '@/context/tap-shield';
 import { toast } from '@/context/toasts';
 import { useFundCategories } from '@/hooks/data/categories';
 import type { DraftGuard } from '@/hooks/data/drafts';
+import { useAskAboutOtherSide } from '@/hooks/data/other-side';
 import { sayRefused } from '@/hooks/data/pending';
 import { useSubmit } from '@/hooks/screen/actions';
 import { moneyText } from '@/lib/i18n/format';
 import type { NamedContent } from '@/lib/sync/writes';
+import { bookProblemOf } from './book-rules';
 import type { EntryFieldProps } from './field-props';
 import { formValuesOf, type EntryFormResult } from './form-values';
 import { usePayers } from './MemberField';
@@ -18,25 +27,34 @@ export type SavedEntry = EntryFormResult & { content: NamedContent };
 
 interface SavingOptions extends EntryFieldProps {
   isNew: boolean;
+  recorded: Entry | undefined;
   draft: DraftGuard;
   /** Answers the entry's id. */
   save(entry: SavedEntry): Promise<string>;
 }
 
 /** Saves the entry and confirms it, since the list may not show it. Then it closes the form or starts the next. */
-export function useSaving({ form, fund, isNew, draft, save }: SavingOptions) {
+export function useSaving({ form, fund, isNew, recorded, draft, save }: SavingOptions) {
   const { user, sync } = useAccount();
   const categories = useFundCategories(fund.id).data ?? [];
   const payers = usePayers({ form, fund });
   const goBackFrom = useWayBack(isNew);
+  const askAboutOtherSide = useAskAboutOtherSide();
   const isClosing = useRef(false);
   const [savedCount, setSavedCount] = useState(0);
 
-  function startNext({ kind, date, categoryId, memberId }: EntryContent) {
+  function startNext({ kind, date, categoryId, memberId, placeId }: EntryContent) {
     // A run of payments is seldom one person's, and a guess would credit them to the wrong one.
     const asksWhose = payers.length > 1 && (kind === 'income' || memberId !== user.id);
+    const isPocket = !sync.views.of(fund.id)?.replica.parts.places.some(({ id }) => id === placeId);
     form.reset({
-      ...formValuesOf(newContent({ kind, date, categoryId }, user.id), fund),
+      ...formValuesOf(
+        newContent(
+          { kind, date, categoryId, placeId: asksWhose && isPocket && kind === 'expense' ? null : placeId },
+          user.id,
+        ),
+        fund,
+      ),
       ...(asksWhose && { memberId: '' }),
       isCategoryChosen: false,
     });
@@ -49,17 +67,25 @@ export function useSaving({ form, fund, isNew, draft, save }: SavingOptions) {
     const categoryName = categories.find(({ id }) => id === content.categoryId)?.name ?? null;
     const payer = payers.find(({ userId }) => userId === content.memberId);
     // An address can name someone who is not in this fund.
-    if (!payer && payers.length > 0)
+    if (!payer && payers.length > 0 && content.nature === 'ordinary')
       return form.setError('memberId', { message: t('Choose whose payment this is') });
     const memberName = payer?.displayName ?? user.displayName ?? '';
-    const entryId = await save({ ...result, content: { ...content, categoryName, memberName } });
+    const problem = bookProblemOf(sync.views.of, fund.id, recorded, content);
+    if (problem) return form.setError(problem.field, { message: problem.message });
+    const isChanged = recorded && Object.keys(editsBetween(recorded, content)).length > 0;
+    const answers = isChanged ? await askAboutOtherSide(recorded, content.date) : {};
+    if (!answers) return;
+    const entryId = await save({ ...result, content: { ...content, ...answers, categoryName, memberName } });
 
     const amount = moneyText(signedHundredths(content), fund.currency, { signed: true });
-    toast(
-      content.memberId === user.id
-        ? t('Saved {amount}', { amount })
-        : t('Saved {amount} for {name}', { amount, name: memberName }),
-    );
+    if (content.nature === 'move')
+      toast(t('Moved {amount}', { amount: moneyText(content.amount, fund.currency) }));
+    else
+      toast(
+        content.memberId === user.id || content.nature === 'opening'
+          ? t('Saved {amount}', { amount })
+          : t('Saved {amount} for {name}', { amount, name: memberName }),
+      );
     void sync.outbox
       .outcomeFor(entryId)
       .then((outcome) => outcome === 'stuck' && sayRefused(t('Your change was not saved.')));

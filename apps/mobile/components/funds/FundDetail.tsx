@@ -17,6 +17,7 @@ import { themedStyles } from '@/hooks/screen/theme';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { EmptyFund } from './EmptyFund';
 import { FundFigures } from './FundFigures';
+import { PlaceStrip } from './PlaceStrip';
 
 export function FundDetail({ fund }: { fund: ShownFund }) {
   const styles = useStyles();
@@ -26,8 +27,9 @@ export function FundDetail({ fund }: { fund: ShownFund }) {
   const [filter, changeFilter] = useAddressState(entryFilterQuery);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
-  const hasChosen = chosenFields(filter).length > 0;
-  const isFiltered = hasChosen || Boolean(filter.q);
+  // The strip of places shows which of them is chosen.
+  const hasChosen = chosenFields(filter).some((field) => field !== 'placeId' || !isTab);
+  const isFiltered = hasChosen || Boolean(filter.q || filter.placeId);
   // Whatever narrows the list is on show.
   const showsSearch = isWide || isSearchOpen || Boolean(filter.q);
   const showsFilters = isWide || areFiltersOpen || hasChosen;
@@ -87,6 +89,13 @@ export function FundDetail({ fund }: { fund: ShownFund }) {
         alwaysBounceVertical={false}
       >
         {!isWide && !showsSearch && (isTab || !isFiltered) && <FundFigures fund={fund} />}
+        {isTab && (
+          <PlaceStrip
+            fund={fund}
+            chosenId={filter.placeId}
+            onChoose={(placeId) => changeFilter({ placeId })}
+          />
+        )}
         <View style={isWide && styles.tools}>
           {showsSearch && (
             <View style={[styles.search, isWide && styles.wideSearch]}>

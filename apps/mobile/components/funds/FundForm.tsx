@@ -14,7 +14,7 @@ import {
 } from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import {
   Banner,
   Button,
@@ -36,8 +36,10 @@ import { useFundChange } from '@/hooks/data/funds';
 import { useSubmit } from '@/hooks/screen/actions';
 import { useChangedFields } from '@/hooks/screen/changed-fields';
 import { useCarefulApi } from '@/hooks/screen/careful-api';
+import { useToday } from '@/hooks/screen/today';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { FundLifecycle } from './FundLifecycle';
+import { OPENING_NAMES, OPENING_SHAPE, OpeningFields, readOpening } from './OpeningFields';
 
 const TYPE_HINTS = labels<FundType>({
   personal: msg('Your own money, with the shortest entry form.'),
@@ -47,7 +49,16 @@ const TYPE_HINTS = labels<FundType>({
   shared: msg('A group’s money. Entries ask whose payment it was.'),
 });
 
-const draftShape = fundSchema.pick({ name: true, type: true, currency: true, description: true });
+const draftShape = fundSchema
+  .pick({ name: true, type: true, currency: true, description: true })
+  .extend(OPENING_SHAPE);
+
+const fundFormSchema = fundInput
+  .extend(OPENING_SHAPE)
+  .transform(({ openingAmount, openingDate, ...fund }, context) => ({
+    ...fund,
+    opening: readOpening({ openingAmount, openingDate }, fund.currency, context),
+  }));
 
 /** Creates a fund, or edits the one given. */
 export function FundForm({ fund }: { fund?: ShownFund }) {
@@ -55,15 +66,18 @@ export function FundForm({ fund }: { fund?: ShownFund }) {
   const api = useCarefulApi();
   const changeFund = useFundChange();
   const form = useForm({
-    resolver: zodResolver(fundInput),
+    resolver: zodResolver(fundFormSchema),
     defaultValues: {
       name: fund?.name ?? '',
       type: fund?.type ?? 'personal',
       currency: fund?.currency ?? user.defaultCurrency,
       description: fund?.description ?? '',
+      openingAmount: '',
+      openingDate: useToday(),
     },
   });
   const { control } = form;
+  const currency = useWatch({ control, name: 'currency' });
   const changedIn = useChangedFields(form);
   const draft = useDraft(form, { shape: draftShape });
 
@@ -128,6 +142,7 @@ export function FundForm({ fund }: { fund?: ShownFund }) {
                 />
               )}
             />
+            {!fund && <OpeningFields {...{ control, currency }} names={OPENING_NAMES} />}
             <FormInput
               control={control}
               name="description"

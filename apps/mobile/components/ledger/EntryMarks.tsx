@@ -18,12 +18,21 @@ export function ReceiptMark({ entry }: { entry: ShownEntry }) {
   );
 }
 
+export function ReconciledMark({ entry }: { entry: ShownEntry }) {
+  if (!entry.reconciliationId) return null;
+  return (
+    <Inline role="img" aria-label={t('Reconciled')}>
+      <Icon name="check-circle" size={13} tone="muted" />
+    </Inline>
+  );
+}
+
 interface EntryAmountProps extends Pick<TextProps, 'variant'> {
   entry: ShownEntry;
   currency: string;
 }
 
 export function EntryAmount({ entry, ...props }: EntryAmountProps) {
-  const tone = entry.isWaiting || entry.deleted ? 'secondary' : undefined;
+  const tone = entry.isWaiting || entry.deleted || entry.nature !== 'ordinary' ? 'secondary' : undefined;
   return <Money {...props} atEnd signed value={signedAmount(entry)} tone={tone} />;
 }

@@ -1,12 +1,12 @@
 import { t, type Hundredths } from '@fundbook/shared';
 import { memo } from 'react';
-import { entryTitle } from '@/components/entry-facts/wording';
+import { entryTitle, sortOf } from '@/components/entry-facts/wording';
 import { Badge, Column, Inline, Money, Tap, Text, figuresAtEnd } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/screen/theme';
 import { dotted, shortDayText } from '@/lib/i18n/format';
 import type { ShownEntry } from '@/lib/sync/overlay';
-import { EntryAmount, ReceiptMark } from './EntryMarks';
+import { EntryAmount, ReceiptMark, ReconciledMark } from './EntryMarks';
 import { openEntry } from './links';
 import { groupName } from './wording';
 
@@ -15,6 +15,10 @@ export interface EntryRowProps {
   currency: string;
   /** The member's name in a shared fund, or the fund's on the dashboard. */
   whose?: string;
+  /** Its place or pocket, in a fund that has several. */
+  where?: string;
+  /** A move's two ends. */
+  route?: string | null;
   runningBalance?: Hundredths | null;
   /** The id by which the arrow keys find it. */
   id?: string;
@@ -25,12 +29,16 @@ export interface EntryRowProps {
 export const EntryRow = memo(function EntryRow(row: EntryRowProps) {
   const { entry, currency, runningBalance = null } = row;
   const styles = useStyles();
-  const title = entryTitle(entry);
+  const direction = entry.kind === 'income' ? t('Moved in') : t('Moved out');
+  const title = entry.nature === 'move' && !entry.note ? direction : entryTitle(entry);
   const tone = row.isOpen ? 'secondary' : 'muted';
   const facts = dotted(
     shortDayText(entry.date),
     entry.categoryName !== title && entry.categoryName && groupName('category', entry.categoryName),
-    row.whose,
+    entry.nature !== 'ordinary' && ![sortOf(entry), direction].includes(title) && !row.route && sortOf(entry),
+    // A pocket's name says whose it is.
+    !(row.where && entry.placeId === entry.memberId) && row.whose,
+    row.route ?? row.where,
     entry.version > 1 && !entry.deleted && t('edited'),
   );
 
@@ -47,6 +55,7 @@ export const EntryRow = memo(function EntryRow(row: EntryRowProps) {
             {title}
           </Text>
           <ReceiptMark entry={entry} />
+          <ReconciledMark entry={entry} />
         </Inline>
         <Inline wrap>
           <Text variant="meta" tone={tone} numberOfLines={2} style={styles.shrinks}>

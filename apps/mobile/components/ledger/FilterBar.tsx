@@ -1,9 +1,24 @@
 import { t } from '@fundbook/shared';
 import { Chip, Inline } from '@/components/ui';
-import { CategoryFilter, DatesFilter, KindFilter, MemberFilter, type FilterProps } from './filters';
+import {
+  CategoryFilter,
+  DatesFilter,
+  KindFilter,
+  MemberFilter,
+  PlaceFilter,
+  type FilterProps,
+} from './filters';
 import { BeneficiaryFilter, ProductFilter } from './NameFilter';
 
-const FILTERS = [KindFilter, CategoryFilter, MemberFilter, DatesFilter, BeneficiaryFilter, ProductFilter];
+const FILTERS = [
+  KindFilter,
+  CategoryFilter,
+  MemberFilter,
+  PlaceFilter,
+  DatesFilter,
+  BeneficiaryFilter,
+  ProductFilter,
+];
 
 /** The fields that the chips have set. The search has a box of its own. */
 export const chosenFields = (filter: FilterProps['filter']) =>

@@ -16,6 +16,16 @@ export function FilteredTotals({ fund, filter }: { fund: ShownFund; filter: Entr
     { label: KIND_LABELS.expense, value: -totals.expense },
     { label: t('Net'), value: netOf(totals) },
   ];
+  const others = [
+    { label: t('Starting balance'), value: totals.opening },
+    { label: t('Moved'), value: totals.moved },
+  ].filter(({ value }) => value !== 0n);
+  // With these the net alone would pass for the place's balance.
+  if (others.length > 0)
+    figures.splice(2, 1, ...others, {
+      label: t('Total'),
+      value: netOf(totals) + totals.opening + totals.moved,
+    });
   return (
     <Inline wrap role="group" aria-label={t('Filtered totals')} style={styles.totals}>
       <View style={styles.count}>
@@ -28,9 +38,15 @@ export function FilteredTotals({ fund, filter }: { fund: ShownFund; filter: Entr
           </Text>
         )}
       </View>
-      <Inline style={styles.figures}>
+      <Inline wrap={others.length > 0} style={[styles.figures, { flexBasis: 127 * figures.length }]}>
         {figures.map((figure) => (
-          <Figure key={figure.label} {...figure} signed currency={fund.currency} style={styles.figure} />
+          <Figure
+            key={figure.label}
+            {...figure}
+            signed
+            currency={fund.currency}
+            style={[styles.figure, others.length > 0 && styles.wrapping]}
+          />
         ))}
       </Inline>
     </Inline>
@@ -45,6 +61,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.divider,
   },
   count: { flexGrow: 100, flexBasis: 200 },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
+  figures: { flexGrow: 1, flexShrink: 1, rowGap: SPACE.tight },
   figure: { flex: 1 },
+  wrapping: { minWidth: 108, maxWidth: 108 },
 }));

@@ -1,15 +1,32 @@
-import { t } from '@fundbook/shared';
+import { firstDayOf, isClosed, lastDayOf, t, type Fund, type Month } from '@fundbook/shared';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, SectionLabel, Tap, Text } from '@/components/ui';
+import { Icon, Inline, SectionLabel, Tap, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useColors } from '@/hooks/screen/theme';
+import { monthText, shortDayText } from '@/lib/i18n/format';
 
-export function LedgerHeading({ children }: { children: string }) {
+export function LedgerHeading({ children, end }: { children: string; end?: ReactNode }) {
   return (
     <View style={styles.heading}>
-      <SectionLabel>{children}</SectionLabel>
+      <SectionLabel end={end}>{children}</SectionLabel>
     </View>
   );
+}
+
+export function MonthHeading({ fund, month }: { fund: Fund; month: Month }) {
+  const { closedThrough } = fund;
+  const mark = closedThrough && isClosed(fund, firstDayOf(month)) && (
+    <Inline gap="tight">
+      <Icon name="lock" size={13} tone="muted" />
+      <Text variant="meta">
+        {isClosed(fund, lastDayOf(month))
+          ? t('Closed|of a month')
+          : t('Closed through {day}', { day: shortDayText(closedThrough) })}
+      </Text>
+    </Inline>
+  );
+  return <LedgerHeading end={mark}>{monthText(month)}</LedgerHeading>;
 }
 
 export function UpcomingFold({

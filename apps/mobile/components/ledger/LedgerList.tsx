@@ -1,17 +1,18 @@
 import { t, type EntryFilter } from '@fundbook/shared';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { routeText } from '@/components/entry-facts/wording';
 import { PagedList } from '@/components/ui';
 import { useLedger } from '@/hooks/data/entries';
 import { useNameOf, usePeople } from '@/hooks/data/people';
+import { useFundParts, usePlaceOf } from '@/hooks/data/places';
 import { useIsWide, usePaneWidth } from '@/hooks/screen/layout';
 import { useToday } from '@/hooks/screen/today';
-import { monthText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { columnsFor } from './columns';
 import { EntryRow } from './EntryRow';
 import { keyOf, withHeadings, type LedgerItem } from './ledger-items';
-import { LedgerHeading, UpcomingFold } from './LedgerHeadings';
+import { LedgerHeading, MonthHeading, UpcomingFold } from './LedgerHeadings';
 import { TableHead, TableRow } from './LedgerTable';
 import { useRowKeys } from './row-keys';
 
@@ -26,6 +27,9 @@ interface LedgerListProps {
 export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
   const ledger = useLedger(fund.id, filter);
   const nameOf = useNameOf(fund.id);
+  const placeOf = usePlaceOf(fund.id);
+  const hasPlaces = (useFundParts(fund.id)?.places.length ?? 0) > 1;
+  const usesPlaces = hasPlaces || Boolean(ledger.data?.some(({ entry }) => entry.placeId !== fund.id));
   const today = useToday();
   const hasOthers = Math.max(fund.memberCount, usePeople(fund.id).data?.length ?? 0) > 1;
   const isFiltered = Object.values(filter).some(Boolean);
@@ -38,8 +42,8 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
   const isWide = useIsWide();
   const width = usePaneWidth();
   const columns = useMemo(
-    () => (isWide ? columnsFor({ fund, hasOthers, isFiltered }, width) : null),
-    [isWide, fund, hasOthers, isFiltered, width],
+    () => (isWide ? columnsFor({ fund, hasOthers, usesPlaces, isFiltered }, width) : null),
+    [isWide, fund, hasOthers, usesPlaces, isFiltered, width],
   );
 
   const list = useRef<FlashListRef<LedgerItem>>(null);
@@ -48,7 +52,7 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
   useEffect(() => list.current?.scrollToTop(), [filterKey]);
 
   function renderItem({ item }: { item: LedgerItem }) {
-    if ('month' in item) return <LedgerHeading>{monthText(item.month)}</LedgerHeading>;
+    if ('month' in item) return <MonthHeading fund={fund} month={item.month} />;
     if ('upcoming' in item) {
       if (isFiltered) return <LedgerHeading>{t('Coming up')}</LedgerHeading>;
       return (
@@ -59,9 +63,11 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
         />
       );
     }
-    const { id, memberId, memberName } = item.entry;
-    const whose = hasOthers ? nameOf(memberId, memberName) : undefined;
-    const row = { ...item, ...keyedRow(id), currency: fund.currency, whose };
+    const { id, memberId, memberName, nature, placeId } = item.entry;
+    const where = hasPlaces || placeId !== fund.id ? placeOf(item.entry) : undefined;
+    const route = routeText(item.entry, placeOf);
+    const whose = hasOthers && nature === 'ordinary' ? nameOf(memberId, memberName) : undefined;
+    const row = { ...item, ...keyedRow(id), currency: fund.currency, whose, where, route };
     return columns ? <TableRow {...row} columns={columns} /> : <EntryRow {...row} />;
   }
 

@@ -1,10 +1,11 @@
 import { msg, t, type Phrase } from '@fundbook/shared';
 import type { ReactNode } from 'react';
+import { sortOf } from '@/components/entry-facts/wording';
 import { Badge, Money, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { dotted, shortDayText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
-import { EntryAmount, ReceiptMark } from './EntryMarks';
+import { EntryAmount, ReceiptMark, ReconciledMark } from './EntryMarks';
 import type { EntryRowProps } from './EntryRow';
 import { groupName } from './wording';
 
@@ -12,6 +13,7 @@ interface Table {
   fund: ShownFund;
   /** Someone other than the owner is, or was, a member. */
   hasOthers: boolean;
+  usesPlaces: boolean;
   isFiltered: boolean;
 }
 
@@ -40,10 +42,11 @@ const COLUMNS: LedgerColumn[] = [
     title: msg('Beneficiary'),
     width: 130,
     grow: 3,
-    cell: ({ entry }) => (
+    cell: ({ entry, route }) => (
       <>
-        {entry.beneficiary && <CellText>{entry.beneficiary}</CellText>}
+        {(route ?? entry.beneficiary) && <CellText>{route ?? entry.beneficiary}</CellText>}
         <ReceiptMark entry={entry} />
+        <ReconciledMark entry={entry} />
         {entry.isWaiting && <Badge tone="warning" label={t('Waiting to sync')} />}
       </>
     ),
@@ -59,7 +62,20 @@ const COLUMNS: LedgerColumn[] = [
     title: msg('Category'),
     width: 100,
     grow: 1,
-    cell: ({ entry }) => entry.categoryName && groupName('category', entry.categoryName),
+    cell: ({ entry }) =>
+      entry.nature === 'ordinary' ? (
+        entry.categoryName && groupName('category', entry.categoryName)
+      ) : (
+        <Badge label={sortOf(entry)} />
+      ),
+  },
+  {
+    title: msg('Place'),
+    width: 100,
+    grow: 1,
+    spare: 1,
+    isFor: ({ usesPlaces }) => usesPlaces,
+    cell: ({ where }) => where,
   },
   {
     title: msg('Member'),

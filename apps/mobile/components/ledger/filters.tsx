@@ -1,11 +1,13 @@
-import { NO_CATEGORY, t, type EntryFilter } from '@fundbook/shared';
+import { NO_CATEGORY, t, type EntryFilter, type EntryKind, type Nature } from '@fundbook/shared';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Chip, PickerSheet, RangeSheet, optionsOf, rangeName, type Option } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
 import { toast } from '@/context/toasts';
 import { useFundCategories } from '@/hooks/data/categories';
+import { useFundView } from '@/hooks/data/fund-view';
 import { useDashboard } from '@/hooks/data/funds';
 import { useNameOf, usePeople } from '@/hooks/data/people';
+import { usePlaceOf, usePlaces } from '@/hooks/data/places';
 import { useToday } from '@/hooks/screen/today';
 import { groupName } from './wording';
 
@@ -65,14 +67,31 @@ export function ChoiceFilter<T>({ label, options, value, onChange }: ChoiceFilte
   );
 }
 
-export function KindFilter({ filter, onChange }: FilterProps) {
+export function KindFilter({ fundId, filter: { kind, nature }, onChange }: FilterProps) {
+  const hasOthers = useFundView(fundId)?.entries.some((entry) => entry.nature !== 'ordinary') || nature;
+  const others = hasOthers ? optionsOf({ move: t('Move'), opening: t('Starting balance') }) : [];
   return (
-    <ChoiceFilter
+    <ChoiceFilter<EntryKind | Nature>
       label={t('Kind')}
-      options={optionsOf(KIND_LABELS)}
-      value={filter.kind}
-      onChange={(kind) => onChange({ kind })}
+      options={[...optionsOf(KIND_LABELS), ...others]}
+      value={nature ?? kind}
+      onChange={(chosen) =>
+        onChange(
+          chosen === 'income' || chosen === 'expense'
+            ? { kind: chosen, nature: undefined }
+            : { kind: undefined, nature: chosen },
+        )
+      }
     />
+  );
+}
+
+export function PlaceFilter({ fundId, filter: { placeId: value }, onChange }: FilterProps) {
+  const placeOf = usePlaceOf(fundId);
+  const ids = new Set([...usePlaces(fundId).map(({ id }) => id), ...(value ? [value] : [])]);
+  const options = [...ids].map((placeId) => ({ value: placeId, label: placeOf({ placeId }) }));
+  return (
+    <ChoiceFilter label={t('Place')} {...{ options, value }} onChange={(placeId) => onChange({ placeId })} />
   );
 }
 

@@ -26,6 +26,7 @@ import { useToday } from '@/hooks/screen/today';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { ExportSheet } from './ExportSheet';
 import { filterOf, labelled, within } from './report-rows';
+import { ReportBalances } from './ReportBalances';
 import { ReportChart } from './ReportChart';
 import { ReportLine, ReportTotal, useReportTable } from './ReportTable';
 
@@ -69,6 +70,7 @@ export function Reports({ fund, picker }: { fund: ShownFund; picker?: ReactNode 
         </Column>
       </Inline>
       {report && error && isOnline && <ReadFailure read={read} />}
+      {report && <ReportBalances report={report} currency={fund.currency} onOpen={open} />}
       {report && report.rows.length > 0 && (
         <>
           <ReportChart rows={report.rows} query={query} currency={fund.currency} onOpen={open} />

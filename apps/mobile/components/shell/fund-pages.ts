@@ -21,6 +21,13 @@ const pages = () =>
     { path: '/fund/[id]/members', label: t('Members'), icon: 'users', shownAs: 'tab' },
     { path: '/fund/[id]/reports', label: t('Reports'), icon: 'pie-chart', shownAs: 'tab' },
     {
+      path: '/fund/[id]/places',
+      label: t('Places'),
+      icon: 'bank',
+      shownAs: 'pill',
+      about: t('Bank, cash and pockets. Reconcile and close the books'),
+    },
+    {
       path: '/fund/[id]/activity',
       label: t('Activity'),
       icon: 'history',

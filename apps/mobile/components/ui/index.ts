@@ -1,3 +1,4 @@
+export * from './BalanceInput';
 export * from './Button';
 export * from './Card';
 export * from './Choices';

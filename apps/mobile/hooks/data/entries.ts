@@ -17,7 +17,7 @@ import { usePaged } from './paged';
 import { usePendingChanges } from './pending';
 
 /** For queries whose answers go into the replica. Only a regrouping drops some of those. */
-const KEPT_IN_REPLICA = { changedBy: ({ totals }: FundChanges) => totals !== undefined };
+export const KEPT_IN_REPLICA = { changedBy: ({ totals }: FundChanges) => totals !== undefined };
 
 /** A fund's entries with unsent changes laid over them. Keep `filter` the same object between renders. */
 export function useLedger(fundId: string, filter: EntryFilter) {

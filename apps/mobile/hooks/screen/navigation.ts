@@ -15,7 +15,7 @@ export function goBack(otherwise: Href = '/'): void {
 /** The `[id]` in this screen's address. */
 export const useRouteId = () => useLocalSearchParams<{ id: string }>().id;
 
-const askToDiscard = () =>
+export const askToDiscard = () =>
   ask({
     title: t('Discard what you typed?'),
     message: t('It has not been saved.'),

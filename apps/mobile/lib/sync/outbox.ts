@@ -67,8 +67,8 @@ export class Outbox {
   }
 
   /** `fund` is the one that the money leaves. Answers that side. */
-  addMove(fund: FundLabel, author: Author, move: MoveInput): Promise<Entry> {
-    return this.addEntry(fund, author, moveContent(move, author, this.device.newId()));
+  addMove(fund: FundLabel, author: Author, move: MoveInput, receipts = NO_RECEIPT_EDITS): Promise<Entry> {
+    return this.addEntry(fund, author, moveContent(move, author, this.device.newId()), receipts);
   }
 
   /** `seen` is the entry as it was shown when the user began, unsent changes included. Restores it if need be. */

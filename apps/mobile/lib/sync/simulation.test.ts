@@ -68,7 +68,8 @@ async function act({ device, person }, fund, reserve, roll) {
   if (choice < 6 || !target)
     return device.add({ amount, kind: roll(2) ? 'income' : 'expense', date: `2026-12-1${roll(9)}` });
   if (choice < 11) return device.edit(target.id, { amount });
-  if (choice < 13) return device.edit(target.id, { note: amount, kind: 'income' });
+  if (choice < 13)
+    return device.edit(target.id, { note: amount, kind: target.moveId ? target.kind : 'income' });
   if (choice < 15) {
     const deleted = await device.remove(target.id);
     return roll(2) && device.sync.outbox.restoreEntry(fund, deleted);

@@ -1,0 +1,17 @@
+import { t } from '@fundbook/shared';
+import { Chip } from '@/components/ui';
+import type { FormReceipts } from './ReceiptsField';
+
+export function GalleryChip({ receipts: { hasRoom, picker } }: { receipts: FormReceipts }) {
+  return (
+    hasRoom && (
+      <Chip
+        acts
+        icon="image"
+        label={t('Gallery')}
+        disabled={picker.isBusy}
+        onPress={() => picker.pick('gallery')}
+      />
+    )
+  );
+}
