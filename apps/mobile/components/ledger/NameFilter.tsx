@@ -1,7 +1,7 @@
 import { t } from '@fundbook/shared';
 import { Loaded, PickerSheet } from '@/components/ui';
 import { useReport } from '@/hooks/data/reports';
-import { FilterChip, type FilterProps } from './filters';
+import { SheetOpener, type FilterProps } from './filters';
 import { groupName } from './wording';
 
 /** Null stands for the entries that have no name, and undefined for all. */
@@ -35,7 +35,7 @@ function NameFilter(props: NameFilterProps) {
   const chosen =
     value === undefined ? undefined : t('{filter}: {name}', { filter: label, name: groupName(group, value) });
   return (
-    <FilterChip label={label} chosen={chosen} sheet={(close) => <NameSheet {...props} onClose={close} />} />
+    <SheetOpener label={label} chosen={chosen} sheet={(close) => <NameSheet {...props} onClose={close} />} />
   );
 }
 

@@ -17,14 +17,14 @@ export interface FilterProps {
   onChange(changes: EntryFilter): void;
 }
 
-interface FilterChipProps {
+interface SheetOpenerProps {
   label: string;
   /** The name of what is chosen, if anything is. */
   chosen: string | undefined;
   sheet(close: () => void): ReactNode;
 }
 
-export function FilterChip({ label, chosen, sheet }: FilterChipProps) {
+export function SheetOpener({ label, chosen, sheet }: SheetOpenerProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -52,7 +52,7 @@ export function ChoiceFilter<T>({ label, options, value, onChange }: ChoiceFilte
   if (value === undefined && options.length < 2) return null;
   const chosen = options.find((option) => option.value === value)?.label ?? label;
   return (
-    <FilterChip
+    <SheetOpener
       label={label}
       chosen={value === undefined ? undefined : chosen}
       sheet={(close) => (
@@ -141,7 +141,7 @@ export function MemberFilter({ fundId, filter, onChange }: FilterProps) {
 export function DatesFilter({ filter, onChange }: FilterProps) {
   const today = useToday();
   return (
-    <FilterChip
+    <SheetOpener
       label={t('Dates')}
       chosen={filter.from || filter.to ? rangeName(filter, today) : undefined}
       sheet={(close) => <RangeSheet value={filter} onChange={onChange} onClose={close} />}
