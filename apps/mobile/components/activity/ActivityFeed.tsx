@@ -1,4 +1,4 @@
-import { localDayOf, t, type Activity, type Day } from '@fundbook/shared';
+import { entryEventSchema, localDayOf, t, type Activity, type Day } from '@fundbook/shared';
 import { useMemo } from 'react';
 import { SyncStrip } from '@/components/sync/SyncStrip';
 import { Empty, PagedList, Screen, ListHeading } from '@/components/ui';
@@ -8,6 +8,12 @@ import { useToday } from '@/hooks/screen/today';
 import { relativeDayText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { ActivityRow } from './ActivityRow';
+
+/** A move within a fund is logged for each side, and told once. */
+function isSecondSide({ event }: Activity, fundId: string): boolean {
+  const entry = entryEventSchema.safeParse(event).data?.snapshot;
+  return entry?.otherSide?.fundId === fundId && entry.kind === 'income';
+}
 
 function withDayHeaders(events: Activity[]): (Day | Activity)[] {
   const days = new Set<Day>();
@@ -23,7 +29,7 @@ export function ActivityFeed({ fund }: { fund: ShownFund }) {
   const activity = useActivity(fund.id);
   const nameOf = useNameOf(fund.id);
   const today = useToday();
-  const data = useMemo(() => activity.data && withDayHeaders(activity.data), [activity.data]);
+  const data = useMemo(() => activity.data && withDayHeaders(activity.data.filter((item) => !isSecondSide(item, fund.id))), [activity.data, fund.id]);
   return (
     <Screen list title={t('Activity')} parent={`/fund/${fund.id}`} strip={<SyncStrip />}>
       <PagedList

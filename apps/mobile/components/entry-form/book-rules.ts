@@ -1,15 +1,4 @@
-import {
-  closedThroughPhrase,
-  comesBefore,
-  dayCounted,
-  editsBetween,
-  isClosed,
-  openingOf,
-  t,
-  type BeforeOpening,
-  type Entry,
-  type EntryContent,
-} from '@fundbook/shared';
+import { closedThroughPhrase, comesBefore, dayCounted, editsBetween, isClosed, may, openingOf, otherSideOf, t, type BeforeOpening, type Entry, type EntryContent } from '@fundbook/shared';
 import type { FundView } from '@/lib/sync/overlay';
 
 type Placed = Pick<EntryContent, 'date' | 'placeId' | 'nature' | 'otherSide'>;
@@ -67,6 +56,15 @@ export function bookProblemOf(
       field: 'amount',
       message: t('Reconciled. It keeps its amount, kind and place, and cannot be deleted.'),
     };
+  const { entryId, fundId: otherFundId = '' } = (recorded?.moveId && recorded.otherSide) || {};
+  const other = viewOf(otherFundId)?.entries.find(({ id }) => id === entryId);
+  const otherAfter = recorded && otherSideOf({ ...recorded, ...content });
+  const otherFund = viewOf(otherFundId)?.fund;
+  const isInReach = other && otherFund && may('addEntry', otherFund) && !isClosed(otherFund, other.date);
+  if (isInReach && other.reconciliationId && (other.amount !== otherAfter?.amount || other.placeId !== otherAfter.placeId)) {
+    const message = t('A side of this move is reconciled, so it keeps its amount and place until the owner undoes the reconciliation.');
+    return { field: 'amount', message };
+  }
 
   const opening = openingOf(viewOf(fundId)?.entries ?? [], content.placeId || fundId);
   if (content.nature === 'opening' && opening && !opening.deleted && opening.id !== recorded?.id)

@@ -12,7 +12,9 @@ import {
   type ButtonProps,
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+import { useFundView } from '@/hooks/data/fund-view';
 import { useOpening, usePlaceOf } from '@/hooks/data/places';
+import { useToday } from '@/hooks/screen/today';
 import { dayText, dotted } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { openNewMove, openNewOpening, openPocketMove, openReconcile } from '@/components/ledger/place-links';
@@ -41,6 +43,9 @@ export function PlaceCard({ fund, place, canMove, onEdit }: PlaceCardProps) {
   const name = usePlaceOf(fund.id)({ placeId });
   const opening = useOpening(fund.id, placeId);
   const balance = toHundredths(place.balance);
+  const today = useToday();
+  const oldest = useFundView(fund.id)?.entries.findLast((entry) => entry.placeId === placeId && !entry.deleted);
+  const firstDay = oldest && oldest.date < today ? oldest.date : today;
   const mayRecord = may('addEntry', fund);
 
   const offered: (Pick<ButtonProps, 'label' | 'onPress'> | false)[] = isPocket
@@ -57,7 +62,7 @@ export function PlaceCard({ fund, place, canMove, onEdit }: PlaceCardProps) {
         may('reconcile', fund) && { label: t('Reconcile'), onPress: () => openReconcile(fund.id, placeId) },
         (opening !== undefined || (mayRecord && !retired)) && {
           label: t('Starting balance'),
-          onPress: () => (opening ? openEntry(opening) : openNewOpening(fund.id, placeId)),
+          onPress: () => (opening ? openEntry(opening) : openNewOpening(fund.id, placeId, firstDay)),
         },
         may('managePlaces', fund) && { label: t('Edit'), onPress: onEdit },
       ];

@@ -105,7 +105,8 @@ export async function latestDraftAddress(userId: string): Promise<string | undef
   const drafts = await Promise.all(
     (await keysOf(userId)).map(async (key) => ({ key, savedAt: (await read(key))?.savedAt ?? 0 })),
   );
-  const recent = drafts.filter(({ savedAt }) => savedAt > Date.now() - RECENT_MS);
+  // A slot that is not named by an address, such as a statement's ticks, is meant to be left.
+  const recent = drafts.filter(({ key, savedAt }) => key.includes('/') && savedAt > Date.now() - RECENT_MS);
   return recent.sort((a, b) => b.savedAt - a.savedAt)[0]?.key.slice(prefixOf(userId).length);
 }
 

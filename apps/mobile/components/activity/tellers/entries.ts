@@ -46,19 +46,21 @@ const SENTENCES: Record<
 function tellEntry(event: EntryEvent, { fundId, actorId, actor, whom, nameOf, placeOf }: Setting): Telling {
   const { type, entryId, snapshot, previous } = event;
   const whose = snapshot.memberId !== actorId && t('for {name}', { name: whom(snapshot.memberId) });
+  // It leaves the balance as it is, so its amount has no sign.
+  const isWithinFund = snapshot.otherSide?.fundId === fundId;
   return {
     icon: ICONS[type],
     sentence: SENTENCES[snapshot.nature === 'ordinary' ? snapshot.kind : snapshot.nature][type](actor),
     details: [
       dotted(
         ownTitle(snapshot),
-        routeText({ ...snapshot, fundId }, placeOf),
+        isWithinFund && moneyText(snapshot.amount), routeText({ ...snapshot, fundId }, placeOf),
         dayText(snapshot.date),
         snapshot.nature === 'ordinary' && whose,
       ),
       ...(previous ? changeLines(previous, snapshot, nameOf, placeOf) : []),
     ],
-    money: { value: signedAmount(snapshot), isVoid: type === 'entry_deleted' },
+    money: isWithinFund ? undefined : { value: signedAmount(snapshot), isVoid: type === 'entry_deleted' || snapshot.nature !== 'ordinary' },
     opens: `/fund/${fundId}/entry/${entryId}`,
   };
 }

@@ -9,7 +9,7 @@ export interface Telling {
   icon: IconName;
   sentence: string;
   details?: string[];
-  /** Signed. A void one no longer counts in the balance. */
+  /** Signed. A void one counts as neither income nor expense. */
   money?: { value: string; isVoid?: boolean };
   opens?: Href;
 }
