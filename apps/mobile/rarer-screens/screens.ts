@@ -11,6 +11,8 @@ export { JoinRoute } from '@/components/members/JoinFund';
 export { Members } from '@/components/members/Members';
 export { Thread } from '@/components/messages/Thread';
 export { Threads } from '@/components/messages/Threads';
+export { Places } from '@/components/places/Places';
+export { Reconcile } from '@/components/reconcile/Reconcile';
 export { Reports } from '@/components/reports/Reports';
 export { ReportsTab } from '@/components/reports/ReportsTab';
 export { Market } from '@/components/services/Market';

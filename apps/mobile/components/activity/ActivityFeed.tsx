@@ -29,7 +29,10 @@ export function ActivityFeed({ fund }: { fund: ShownFund }) {
   const activity = useActivity(fund.id);
   const nameOf = useNameOf(fund.id);
   const today = useToday();
-  const data = useMemo(() => activity.data && withDayHeaders(activity.data.filter((item) => !isSecondSide(item, fund.id))), [activity.data, fund.id]);
+  const data = useMemo(
+    () => activity.data && withDayHeaders(activity.data.filter((item) => !isSecondSide(item, fund.id))),
+    [activity.data, fund.id],
+  );
   return (
     <Screen list title={t('Activity')} parent={`/fund/${fund.id}`} strip={<SyncStrip />}>
       <PagedList

@@ -31,9 +31,16 @@ export function BeforeOpeningField({
   } = useController({ control, name: 'beforeOpening' });
   if (nature === 'opening') {
     const isEarlier = (other: Entry) =>
-      other.placeId === (placeId || fund.id) && other.date < date && !other.deleted && other.id !== recorded?.id;
+      other.placeId === (placeId || fund.id) &&
+      other.date < date &&
+      !other.deleted &&
+      other.id !== recorded?.id;
     const message = t('This place has entries before this date. They count on top of the starting balance.');
-    return sync.views.of(fund.id)?.entries.some(isEarlier) && <Banner tone="warning" icon="flag-o" message={message} />;
+    return (
+      sync.views.of(fund.id)?.entries.some(isEarlier) && (
+        <Banner tone="warning" icon="flag-o" message={message} />
+      )
+    );
   }
   const openings = openingsAhead(sync.views.of, fund.id, recorded, { date, placeId, nature, otherSide });
   const [first] = openings;

@@ -1,4 +1,17 @@
-import { closedThroughPhrase, comesBefore, dayCounted, editsBetween, isClosed, may, openingOf, otherSideOf, t, type BeforeOpening, type Entry, type EntryContent } from '@fundbook/shared';
+import {
+  closedThroughPhrase,
+  comesBefore,
+  dayCounted,
+  editsBetween,
+  isClosed,
+  may,
+  openingOf,
+  otherSideOf,
+  t,
+  type BeforeOpening,
+  type Entry,
+  type EntryContent,
+} from '@fundbook/shared';
 import type { FundView } from '@/lib/sync/overlay';
 
 type Placed = Pick<EntryContent, 'date' | 'placeId' | 'nature' | 'otherSide'>;
@@ -61,8 +74,14 @@ export function bookProblemOf(
   const otherAfter = recorded && otherSideOf({ ...recorded, ...content });
   const otherFund = viewOf(otherFundId)?.fund;
   const isInReach = other && otherFund && may('addEntry', otherFund) && !isClosed(otherFund, other.date);
-  if (isInReach && other.reconciliationId && (other.amount !== otherAfter?.amount || other.placeId !== otherAfter.placeId)) {
-    const message = t('A side of this move is reconciled, so it keeps its amount and place until the owner undoes the reconciliation.');
+  if (
+    isInReach &&
+    other.reconciliationId &&
+    (other.amount !== otherAfter?.amount || other.placeId !== otherAfter.placeId)
+  ) {
+    const message = t(
+      'A side of this move is reconciled, so it keeps its amount and place until the owner undoes the reconciliation.',
+    );
     return { field: 'amount', message };
   }
 

@@ -44,7 +44,9 @@ export function PlaceCard({ fund, place, canMove, onEdit }: PlaceCardProps) {
   const opening = useOpening(fund.id, placeId);
   const balance = toHundredths(place.balance);
   const today = useToday();
-  const oldest = useFundView(fund.id)?.entries.findLast((entry) => entry.placeId === placeId && !entry.deleted);
+  const oldest = useFundView(fund.id)?.entries.findLast(
+    (entry) => entry.placeId === placeId && !entry.deleted,
+  );
   const firstDay = oldest && oldest.date < today ? oldest.date : today;
   const mayRecord = may('addEntry', fund);
 

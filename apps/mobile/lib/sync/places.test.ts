@@ -34,13 +34,21 @@ test('what a device shows offline of moves and corrections is what the server th
   device.goOnline();
   await eventually(() => expect(device.changes()).toEqual([]));
   expect({ places: await here.places(), ...(await here.report(query)) }).toMatchObject(shown);
-  expect([shown.balances, await there.balance()]).toEqual([{ opening: '120.00', moved: '-20.00', closing: '92.00' }, '17.00']);
+  expect([shown.balances, await there.balance()]).toEqual([
+    { opening: '120.00', moved: '-20.00', closing: '92.00' },
+    '17.00',
+  ]);
 });
 
 test('a queued change moves both funds, also when one side and the starting balance are too old to be in its list', async () => {
   const { owner, fund, reserve, here, there } = await twoFunds();
   const [out, into] = await recordMove(owner, '40', here.end(), there.end(), { date: '2026-07-01' });
-  await addInBulk(server, owner, fund, Array(700).fill({ kind: 'income', amount: '1.00', date: '2026-12-01' }));
+  await addInBulk(
+    server,
+    owner,
+    fund,
+    Array(700).fill({ kind: 'income', amount: '1.00', date: '2026-12-01' }),
+  );
   const device = await simulatedDevice(server.origin, owner, fund);
   await eventually(() => expect(device.isFundStored()).toBe(true));
   device.goOffline();
@@ -62,10 +70,13 @@ test('a refused change says what it lacks, and is taken once that is supplied', 
   await device.remove(out.id);
   await Promise.all([here.close('2026-01-31'), there.close('2027-01-31')]);
   device.goOnline();
-  await eventually(() => expect(device.unsent().map(({ status }) => status.needs)).toEqual(['date', 'beforeOpening', 'alone']));
+  await eventually(() =>
+    expect(device.unsent().map(({ status }) => status.needs)).toEqual(['date', 'beforeOpening', 'alone']),
+  );
 
   const lacking = [{ date: '2026-08-01' }, { beforeOpening: 'inside' }, { alone: true }];
-  for (const [index, change] of device.unsent().entries()) await device.sync.outbox.supply(change, lacking[index]);
+  for (const [index, change] of device.unsent().entries())
+    await device.sync.outbox.supply(change, lacking[index]);
   await eventually(() => expect(device.changes()).toEqual([]));
   expect([await here.balance(), await there.balance()]).toEqual(['99.00', '40.00']);
 });

@@ -48,7 +48,10 @@ test("a member's amounts in a category are read from the index alone", async () 
 test("a fund's starting balances are found without reading its other entries", async () => {
   const { direct } = server.services.db;
   let node;
-  const spy = { transformQuery: (query) => (node = query.node), transformResult: async ({ result }) => result };
+  const spy = {
+    transformQuery: (query) => (node = query.node),
+    transformResult: async ({ result }) => result,
+  };
   await openingRowsOf(direct.withPlugin(spy), ['fund']);
   const plan = await planOf({ compile: () => direct.getExecutor().compileQuery(node, {}) });
   expect(plan[0]).toContain('INDEX entries_opening');

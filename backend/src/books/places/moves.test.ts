@@ -101,6 +101,7 @@ test('once the other fund is deleted, this side stands alone', async () => {
 
 test("only a fund's members learn its name", async () => {
   const [out] = await move();
+  expect(JSON.stringify(await owner.ok('POST', '/feeds', { today: '2027-01-06' }))).not.toContain('Hidden');
   const paths = ['entries', 'activity', 'entry-changes?since=0', 'export'].map(
     (path) => `${here.at}/${path}`,
   );

@@ -7,7 +7,10 @@ test('half a move, a second starting balance, a lost place and a broken reconcil
   const site = await newInstallation();
   const server = await site.start();
   const owner = await signUpPerson(server.origin);
-  const [fund, gone] = [await owner.createFund({ opening: { amount: '9', date: '2027-01-01' } }), await owner.createFund()];
+  const [fund, gone] = [
+    await owner.createFund({ opening: { amount: '9', date: '2027-01-01' } }),
+    await owner.createFund(),
+  ];
   const books = booksOf(owner, fund);
   const cash = await books.addPlace('Cash');
   const [, into] = await recordMove(owner, '4', books.end(), books.end(cash));
@@ -21,7 +24,11 @@ test('half a move, a second starting balance, a lost place and a broken reconcil
 
   await site.withDatabase(async (db) => {
     await db.updateTable('entries').set({ version: 2 }).where('id', '=', into.id).execute();
-    await db.updateTable('entries').set({ nature: 'opening', reconciliationId: null }).where('id', '=', bill.id).execute();
+    await db
+      .updateTable('entries')
+      .set({ nature: 'opening', reconciliationId: null })
+      .where('id', '=', bill.id)
+      .execute();
     await db.deleteFrom('places').where('id', '=', cash.id).execute();
   });
   const { code, stdout, stderr } = await site.run('check');

@@ -54,13 +54,16 @@ function tellEntry(event: EntryEvent, { fundId, actorId, actor, whom, nameOf, pl
     details: [
       dotted(
         ownTitle(snapshot),
-        isWithinFund && moneyText(snapshot.amount), routeText({ ...snapshot, fundId }, placeOf),
+        isWithinFund && moneyText(snapshot.amount),
+        routeText({ ...snapshot, fundId }, placeOf),
         dayText(snapshot.date),
         snapshot.nature === 'ordinary' && whose,
       ),
       ...(previous ? changeLines(previous, snapshot, nameOf, placeOf) : []),
     ],
-    money: isWithinFund ? undefined : { value: signedAmount(snapshot), isVoid: type === 'entry_deleted' || snapshot.nature !== 'ordinary' },
+    money: isWithinFund
+      ? undefined
+      : { value: signedAmount(snapshot), isVoid: type === 'entry_deleted' || snapshot.nature !== 'ordinary' },
     opens: `/fund/${fundId}/entry/${entryId}`,
   };
 }

@@ -1,5 +1,9 @@
 import { msg } from '@fundbook/shared';
 import { fundRoute } from '@/components/fund-gate/FundGate';
-import { Reconcile } from '@/components/reconcile/Reconcile';
+import { rarer } from '@/rarer-screens';
 
-export default fundRoute(msg('Reconcile'), Reconcile, 'reconcile');
+export default fundRoute(
+  msg('Reconcile'),
+  rarer((screens) => screens.Reconcile),
+  'reconcile',
+);

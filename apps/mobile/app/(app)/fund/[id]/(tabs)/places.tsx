@@ -1,5 +1,8 @@
 import { msg } from '@fundbook/shared';
 import { fundRoute } from '@/components/fund-gate/FundGate';
-import { Places } from '@/components/places/Places';
+import { rarer } from '@/rarer-screens';
 
-export default fundRoute(msg('Places'), Places);
+export default fundRoute(
+  msg('Places'),
+  rarer((screens) => screens.Places),
+);
