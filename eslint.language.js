@@ -1,26 +1,20 @@
 // Keeps every screen translatable, and able to mirror.
 import lingui from 'eslint-plugin-lingui';
 
-const NOT_YET_TRANSLATED = [
-  'app/**',
-  'context/session.ts',
-  'hooks/data/{account,billing,pending}.ts',
-  'components/ui/Screen.tsx',
-  'components/{activity,auth,categories,members,messages,services,settings,subscription,sync}/**',
-  'components/{dashboard,entries,entry-facts,entry-form,fund-gate,funds,ledger,reports,shell}/**',
-];
+const NOT_YET_TRANSLATED = ['**/subscription/Tiers.tsx'];
 
 /** One word that is not capitalised as a label is: a key, a path, a style or a code. */
 const NOT_PROSE = '^(?![A-Z][a-z]+[.…!?:]?$)\\S+$';
 const CSS = 'rgba\\(|\\dpx';
-const PLATFORM_NAME = '^(Bearer|Enter|Escape|Files)$';
+const PROPER_NAME = '^(Fundbook|Bearer|Enter|Escape|Files)$';
 
 const TOO_EARLY = {
   selector: 'CallExpression[callee.name="t"]:not(:function *)',
   message: 'This runs before the language is known. Use `msg`, or move it into a function.',
 };
 const BARE_WORD = {
-  selector: 'JSXText[value=/[a-z]/i], TemplateElement[value.raw=/^ [a-z]+$|^[a-z]+ $|^ [a-z]+ $/]',
+  selector:
+    'JSXText[value=/[a-z]/i]:not([value=/^\\s*Fundbook\\s*$/]), TemplateElement[value.raw=/^ [a-z]+$|^[a-z]+ $|^ [a-z]+ $/]',
   message: 'Put the whole sentence in `t`, with its values.',
 };
 const FIXED_SIDE = {
@@ -35,14 +29,15 @@ export const translatableScreens = (tests) => [
   },
   {
     files: ['apps/mobile/*/**/*.{ts,tsx}', 'packages/api-client/**/*.ts'],
-    ignores: [...tests, ...NOT_YET_TRANSLATED.map((files) => `apps/mobile/${files}`)],
+    ignores: [...tests, ...NOT_YET_TRANSLATED],
     plugins: { lingui },
     rules: {
       'lingui/no-unlocalized-strings': [
         'error',
         {
-          ignore: [NOT_PROSE, CSS, PLATFORM_NAME],
-          ignoreNames: ['fontFamily', 'key'],
+          ignore: [NOT_PROSE, CSS, PROPER_NAME],
+          // A listing's `category` is an English word in the API.
+          ignoreNames: ['category', 'fontFamily', 'key'],
           ignoreFunctions: ['*.querySelector*', '*.closest', '*.tell', 'matchMedia'],
         },
       ],

@@ -1,5 +1,7 @@
 import {
   amountField,
+  currentLanguage,
+  inChosenDigits,
   qtyField,
   readTypedNumber,
   readTypedQuantity,
@@ -10,7 +12,8 @@ import * as z from 'zod';
 import { SEPARATORS } from '@/lib/i18n/locale';
 
 /** A plain decimal as it is typed on this device. */
-export const typedDecimal = (decimal: string) => decimal.replace('.', SEPARATORS.decimal);
+export const typedDecimal = (decimal: string) =>
+  inChosenDigits(decimal.replace('.', currentLanguage().digits === 'arab' ? '٫' : SEPARATORS.decimal));
 
 type Rule = z.ZodType<string, string | number>;
 

@@ -1,10 +1,10 @@
 import {
   calendarText,
-  currentLanguage,
   dateText,
   dayText,
   displayMoney,
   firstDayOf,
+  inChosenDigits,
   isolated,
   localDayOf,
   shiftDay,
@@ -47,11 +47,9 @@ export function relativeDayText(day: Day, today: Day): string {
   return day === shiftDay(today, -1) ? t('Yesterday') : dayText(day);
 }
 
-/** Joins the parts that exist into one grey line. Beside Arabic-Indic digits, a dot would read as their zero. */
+/** Joins the parts that exist into one grey line. */
 export function dotted(...parts: (string | null | undefined | false)[]): string {
-  return parts
-    .flatMap((part) => (part ? isolated(part) : []))
-    .join(currentLanguage().digits === 'arab' ? ' – ' : ' · ');
+  return parts.flatMap((part) => (part ? isolated(part) : [])).join(inChosenDigits(' · '));
 }
 
 export function messageOf(error: unknown): string {

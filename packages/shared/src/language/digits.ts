@@ -21,5 +21,6 @@ export function inChosenDigits(text: string): string {
   const western = withWesternDigits(text);
   return currentLanguage().digits === 'latn'
     ? western.replaceAll('٬', ',').replaceAll('٫', '.')
-    : western.replace(/\d/g, (digit) => ARABIC_INDIC.charAt(Number(digit)));
+    : // A middle dot would read as the Arabic-Indic zero.
+      western.replaceAll(' · ', ' – ').replace(/\d/g, (digit) => ARABIC_INDIC.charAt(Number(digit)));
 }

@@ -25,5 +25,3 @@ export const categoryPatch = categoryFields.partial();
 export type Category = z.infer<typeof categorySchema>;
 export type CategoryInput = z.output<typeof categoryInput>;
 export type CategoryPatch = z.output<typeof categoryPatch>;
-
-export const UNCATEGORISED = 'Uncategorised';
