@@ -3,7 +3,7 @@ import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Reader } from '../common/database/database';
 import { containsLiteral, containsText } from '../common/database/expressions';
 import type { Tables } from '../common/database/tables';
-import { nameKeyMark } from './entry-rows';
+import { isSharedBy, nameKeyMark } from './entry-rows';
 import { ownIdOf } from './people';
 
 const entry = expressionBuilder<Tables, 'entries'>();
@@ -48,6 +48,8 @@ async function countsIn(
       return [entry('entries.placeId', '=', key), ...(key === fundId ? [] : [IN_A_LATER_PLACE])];
     case 'member':
       return [entry('entries.memberId', '=', key)];
+    case 'share':
+      return [isSharedBy(key)];
     case 'category': {
       if (key) return [entry('entries.categoryId', '=', key)];
       const none = entry('entries.categoryId', 'is', null);
@@ -65,12 +67,10 @@ async function countsIn(
 
 /** The filter with a person, or their pocket, named by their own id. A user's id or an old one may be given. */
 export async function withOwnIds(tx: Reader, fundId: string, filter: EntryFilter): Promise<EntryFilter> {
-  const { memberId, placeId } = filter;
-  return {
-    ...filter,
-    memberId: memberId && (await ownIdOf(tx, fundId, memberId)),
-    placeId: placeId && (await ownIdOf(tx, fundId, placeId)),
-  };
+  const own = { ...filter };
+  for (const field of ['memberId', 'placeId', 'sharedBy'] as const)
+    own[field] &&= await ownIdOf(tx, fundId, own[field]);
+  return own;
 }
 
 /** The SQL twin of `matcherOf`, which a device applies to the entries that it holds. */
@@ -102,7 +102,9 @@ export function mayVisitManyRows(filter: EntryFilter): boolean {
   const keys = keysOfFilter(filter);
   const hasName = keys.some(({ dimension }) => dimension === 'beneficiary' || dimension === 'product');
   return (
-    Boolean(filter.q || filter.kind || filter.nature || filter.placeId || filter.unreconciled) ||
+    Boolean(
+      filter.q || filter.kind || filter.nature || filter.placeId || filter.sharedBy || filter.unreconciled,
+    ) ||
     keys.length > 1 ||
     hasName
   );

@@ -4,15 +4,18 @@ import {
   nameKeyOf,
   numberedLines,
   otherSideSchema,
+  sharesSchema,
+  sharesWithAmounts,
   toAmount,
   toHundredths,
   type Entry,
   type EntryContent,
   type Receipt,
 } from '@fundbook/shared';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { readByEach, statementChunks } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
+import { containsLiteral } from '../common/database/expressions';
 import type { EntryRow, ReceiptRow } from '../common/database/tables';
 import { notFound } from '../common/errors';
 import { nameOfUser } from './users';
@@ -22,12 +25,17 @@ import { nameOfPerson } from './people';
 export const nameKeyMark = (dimension: 'beneficiary' | 'product', key: string) =>
   `\u001e${dimension[0]}${key}\u001f`;
 
+/** Whether this person has a share of an entry. The first condition lets the partial index apply. */
+export const isSharedBy = (personId: string) =>
+  sql<SqlBool>`(entries.shares != '[]' and ${containsLiteral('entries.shares', `"personId":${JSON.stringify(personId)}`)})`;
+
 export function contentColumns(content: EntryContent) {
   const products = content.lineItems.length > 0 ? content.lineItems.map(({ product }) => product) : [''];
   return {
     ...content,
     amount: toHundredths(content.amount),
     lineItems: JSON.stringify(content.lineItems),
+    shares: JSON.stringify(content.shares),
     otherSide: content.otherSide && JSON.stringify(content.otherSide),
     searchText: entrySearchText(content),
     nameKeys: [
@@ -43,12 +51,13 @@ export const readOtherSide = ({ otherSide }: Pick<EntryRow, 'otherSide'>) =>
 /** A row with its values as code uses them. This is what the kept totals count. */
 export function decodeRow<Row extends EntryRow>(row: Row) {
   const lineItems = row.lineItems === '[]' ? [] : linesSchema.parse(JSON.parse(row.lineItems));
-  const rest: Omit<Row, 'amount' | 'lineItems' | 'otherSide' | 'deleted'> = row;
+  const rest: Omit<Row, 'amount' | 'lineItems' | 'otherSide' | 'shares' | 'deleted'> = row;
   return {
     ...rest,
     amount: toAmount(row.amount),
     lineItems,
     otherSide: readOtherSide(row),
+    shares: row.shares === '[]' ? [] : sharesSchema.parse(JSON.parse(row.shares)),
     deleted: row.deleted === 1,
   };
 }
@@ -86,7 +95,13 @@ export function toEntry(row: NamedEntryRow, receipts: Receipt[]): Entry {
   const entry = decodeRow(row);
   // A deleted category stays in its entries' rows until a job has cleared them.
   const categoryId = row.categoryName === null ? null : row.categoryId;
-  return { ...entry, categoryId, lineItems: numberedLines(row.id, entry.lineItems), receipts };
+  return {
+    ...entry,
+    categoryId,
+    lineItems: numberedLines(row.id, entry.lineItems),
+    shares: sharesWithAmounts(entry),
+    receipts,
+  };
 }
 
 /** Answers the function that gives each of these entries' receipts. */

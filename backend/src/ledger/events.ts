@@ -79,6 +79,20 @@ export function readEvent({ fundId, detail }: Pick<EventRow, 'fundId' | 'format'
   return event;
 }
 
+/** Events that only tell devices what to read again. Whoever unlinks a move may be no member of the fund. */
+export const UNTOLD: EventRow['type'][] = ['member_renamed', 'move_unlinked'];
+
+export async function eventAt(tx: Reader, fundId: string, revision: number): Promise<FundEvent | undefined> {
+  const row = await tx
+    .selectFrom('events')
+    .selectAll()
+    .where('fundId', '=', fundId)
+    .where('revision', '=', revision)
+    .where('type', 'not in', UNTOLD)
+    .executeTakeFirst();
+  return row && readEvent(row);
+}
+
 /** The events that these users' earlier requests made under these keys. */
 export function eventsByKey(
   tx: Reader,

@@ -27,18 +27,22 @@ import { serveReceipts } from '../books/receipts/routes';
 import { serveReports } from '../insight/reports/routes';
 import { serveDues } from '../sharing/dues/routes';
 import { servePeople } from '../sharing/people/routes';
+import { serveBulkChanges } from '../books/bulk/routes';
+import { serveSettlement } from '../sharing/settlement/routes';
 
 const DOMAINS: ((api: Api, services: Services) => void)[] = [
   serveSignIn,
   serveProfile,
   serveFunds,
   serveEntries,
+  serveBulkChanges,
   serveCategories,
   servePlaces,
   serveMembers,
   serveInvites,
   servePeople,
   serveDues,
+  serveSettlement,
   serveActivity,
   serveReceipts,
   serveDashboard,

@@ -18,6 +18,9 @@ export function numberedLines(entryId: string, lines: Line[]): Entry['lineItems'
   return lines.map((line, index) => ({ ...line, id: `${entryId}:${index + 1}`, entryId }));
 }
 
+export const canBeSplit = ({ kind, nature }: Pick<EntryContent, 'kind' | 'nature'>): boolean =>
+  kind === 'expense' && nature === 'ordinary';
+
 /** An absent field stays and null clears it. Line items decide the amount. Only an ordinary entry keeps them, or a category. */
 export function editedContent(current: EntryContent, edits: EntryEdits, authorId: string): EntryContent {
   const given = Object.fromEntries(Object.entries(edits).filter(([, value]) => value !== undefined));
@@ -33,6 +36,7 @@ export function editedContent(current: EntryContent, edits: EntryEdits, authorId
     },
   });
   if (next.lineItems.length > 0) next.amount = toAmount(linesTotal(next.lineItems));
+  if (!canBeSplit(next)) next.shares = [];
   return next.nature === 'ordinary' ? next : { ...next, categoryId: null, lineItems: [] };
 }
 

@@ -20,6 +20,7 @@ export function keysOfFilter(filter: EntryFilter): TotalKey[] {
   const keys: [TotalKey['dimension'], string | undefined][] = [
     ['category', filter.categoryId === NO_CATEGORY ? '' : filter.categoryId],
     ['member', filter.memberId],
+    ['share', filter.sharedBy],
     ['place', filter.placeId],
     ['beneficiary', named(filter.beneficiary, filter.withoutBeneficiary)],
     ['product', named(filter.product, filter.withoutProduct)],

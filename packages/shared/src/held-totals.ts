@@ -30,6 +30,8 @@ export function heldRanges(today: Day): TotalsRange[] {
     ...upToAnyDay('category', 'year'),
     ...upToAnyDay('member'),
     ...upToAnyDay('payment'),
+    { dimension: 'share', grain: 'month' },
+    { dimension: 'share', grain: 'day', from: firstDayOf(shiftMonth(month, -1)) },
     { dimension: 'place', grain: 'month', from: shiftMonth(month, 1 - CHART_MONTHS) },
     ...upToAnyDay('place'),
   ];

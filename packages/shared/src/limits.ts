@@ -14,6 +14,8 @@ export const LIMITS = {
   /** Their ids fit in one request. */
   reconciledAtOnce: 5000,
   people: 2000,
+  /** Of one expense. */
+  sharers: 200,
   duesPlans: 50,
   charges: 5000,
   /** A fund's rates and the lines of its one-off charges, together. */

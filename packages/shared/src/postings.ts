@@ -2,6 +2,7 @@ import { nameKeyOf } from './folding';
 import { flowOf, lineShares, netOf, toHundredths, type Hundredths } from './money';
 import type { EntryContent, EntryKind } from './schemas/entry';
 import type { Dimension } from './schemas/total';
+import { splitAmounts } from './shares';
 
 export type CountedEntry = EntryContent & { deleted?: boolean; reconciliationId?: string | null };
 
@@ -43,8 +44,9 @@ export function postingsOf(entry: CountedEntry): Posting[] {
     const key = nameKeyOf(name);
     return { dimension, key, label: key && name.replace(/\s+/g, ' '), kind, amount };
   }
-  const shares = lineShares(entry.lineItems);
-  const products = entry.lineItems.map((line, index) => byName('product', line.product, shares[index]));
+  const ofLines = lineShares(entry.lineItems);
+  const products = entry.lineItems.map((line, index) => byName('product', line.product, ofLines[index]));
+  const ofPeople = splitAmounts(entry);
   return [
     inPlace,
     byId('fund', ''),
@@ -55,6 +57,10 @@ export function postingsOf(entry: CountedEntry): Posting[] {
       : []),
     byName('beneficiary', entry.beneficiary ?? ''),
     ...(products.length > 0 ? products : [byId('product', '')]),
+    ...entry.shares.map(({ personId }, index) => ({
+      ...byId('share', personId),
+      amount: ofPeople[index] ?? 0n,
+    })),
   ];
 }
 

@@ -4,6 +4,7 @@ import {
   isolated,
   leftToRight,
   msg,
+  sharesWithAmounts,
   signedHundredths,
   t,
   toAmount,
@@ -52,6 +53,13 @@ export function linesText(lines: Line[], separator = '\n'): string | null {
   return lines.map((line) => `${isolated(line.product)} ${lineText(line)}`).join(separator) || null;
 }
 
+function sharesText(entry: EntryContent, nameOf: NameOf): string | null {
+  const lines = sharesWithAmounts(entry).map(({ personId, amount }) =>
+    t('{name}: {amount}', { name: nameOf(personId), amount: moneyText(amount) }),
+  );
+  return lines.join('\n') || null;
+}
+
 interface FieldText {
   readonly label: string;
   /** Null for an empty field. */
@@ -83,6 +91,7 @@ export const ENTRY_FIELDS: Record<keyof EntryContent, FieldText> = {
   note: field(msg('Note'), ({ note }) => note),
   lineItems: field(msg('Line items'), ({ lineItems }) => linesText(lineItems)),
   memberId: field(msg('Member'), ({ memberId, memberName }, nameOf) => nameOf(memberId, memberName)),
+  shares: field(msg('Split'), sharesText),
 };
 
 const isField = (name: string): name is keyof EntryContent => name in ENTRY_FIELDS;
@@ -107,6 +116,23 @@ function lineChangeLines(oldLines: Line[], newLines: Line[]): string[] {
   return lines.length > 0 ? lines : [t('Reordered the line items')];
 }
 
+const LINES_TOLD = 5;
+
+/** The first few lines, and how many more there are. */
+export function firstLines(lines: string[]): string[] {
+  const more = lines.length - LINES_TOLD;
+  return more > 1 ? [...lines.slice(0, LINES_TOLD), t('{more, number} more', { more })] : lines;
+}
+
+function shareChangeLines(before: EntryContent, after: EntryContent, nameOf: NameOf): string[] {
+  const amountsIn = (entry: EntryContent) =>
+    new Map(sharesWithAmounts(entry).map(({ personId, amount }) => [personId, moneyText(amount)]));
+  const [old, now] = [amountsIn(before), amountsIn(after)];
+  const lineOf = (id: string) =>
+    fromTo(t('Share ({name})', { name: nameOf(id) }), old.get(id) ?? null, now.get(id) ?? null);
+  return firstLines([...new Set([...old.keys(), ...now.keys()])].flatMap(lineOf));
+}
+
 export function changeLines(
   before: EntrySnapshot,
   after: EntrySnapshot,
@@ -115,6 +141,7 @@ export function changeLines(
 ): string[] {
   return fieldsChanged(before, after).flatMap((name) => {
     if (name === 'lineItems') return lineChangeLines(before.lineItems, after.lineItems);
+    if (name === 'shares') return shareChangeLines(before, after, nameOf);
     const { label, of } = ENTRY_FIELDS[name];
     return fromTo(label, of(before, nameOf, placeOf), of(after, nameOf, placeOf));
   });

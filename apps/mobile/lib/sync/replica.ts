@@ -5,6 +5,8 @@ import {
   isUnfiltered,
   newestFirst,
   personFinder,
+  sharesUnder,
+  sharesWithAmounts,
   totalsCodec,
   type Day,
   type Entry,
@@ -71,7 +73,9 @@ export function renamerFor({ members, people, categories }: FundParts) {
     const authorName = authors.get(entry.authorId) ?? '';
     const { id: memberId = entry.memberId, name: memberName = '' } = personOf(entry.memberId) ?? {};
     const placeId = personOf(entry.placeId)?.id ?? entry.placeId;
+    const shares = sharesUnder((id) => personOf(id)?.id ?? id, entry);
     const isCurrent =
+      shares === entry.shares &&
       placeId === entry.placeId &&
       categoryId === entry.categoryId &&
       categoryName === entry.categoryName &&
@@ -80,7 +84,16 @@ export function renamerFor({ members, people, categories }: FundParts) {
       memberName === entry.memberName;
     return isCurrent
       ? entry
-      : { ...entry, categoryId, categoryName, authorName, memberId, memberName, placeId };
+      : {
+          ...entry,
+          categoryId,
+          categoryName,
+          authorName,
+          memberId,
+          memberName,
+          placeId,
+          shares: sharesWithAmounts({ ...entry, shares }),
+        };
   };
 }
 

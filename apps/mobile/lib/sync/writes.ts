@@ -7,6 +7,7 @@ import {
   newContent,
   numberedLines,
   otherSideOf,
+  sharesWithAmounts,
   type BeforeOpening,
   type Category,
   type Entry,
@@ -40,6 +41,7 @@ function entryWith(base: Omit<Entry, keyof NamedContent>, content: NamedContent)
     memberName,
     placeId: content.placeId || base.fundId,
     lineItems: numberedLines(base.id, content.lineItems),
+    shares: sharesWithAmounts(content),
   };
 }
 

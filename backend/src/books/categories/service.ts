@@ -22,8 +22,15 @@ import type { Caller } from '../../common/services';
 import { requirePermission, fundIdOf, lockFund, loadMemberFund } from '../../ledger/fund-access';
 import { sumsByKey } from '../../ledger/totals/kept-totals';
 import { clearCategoryJob } from './clearing-job';
-import { setPaysDues } from './paying-dues';
-import { categoriesOf, describe, insertCategory, newRow, requireFreeName, toFundCategory } from './rows';
+import { setPaysDues } from '../../ledger/paying-dues';
+import {
+  categoriesOf,
+  describe,
+  insertCategory,
+  newRow,
+  requireFreeName,
+  toFundCategory,
+} from '../../ledger/categories';
 
 const seeds = (): CategoryInput[] => [
   { name: t('Food'), kind: 'expense' },

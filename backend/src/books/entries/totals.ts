@@ -69,9 +69,9 @@ export function totalEntries(
   fundId: string,
   filter: EntryFilter,
 ): Promise<EntryTotals> {
-  const { kind, q, deleted, product, unreconciled } = filter;
-  // A product's kept total is its share of each entry, and these sums are of whole entries.
-  const isKept = !q && !deleted && !product && !unreconciled && keysOfFilter(filter).length <= 1;
+  const { kind, q, deleted, product, sharedBy, unreconciled } = filter;
+  // The kept total of a product or a sharer is their part of each entry, and these sums are of whole entries.
+  const isKept = !q && !deleted && !product && !sharedBy && !unreconciled && keysOfFilter(filter).length <= 1;
   return (isKept ? db.read : db.scan)(async (tx) => {
     const { revision } = await loadMemberFund(tx, userId, fundId);
     const byNature = await (isKept ? sumKeptTotals : sumEntries)(tx, fundId, filter);

@@ -3,10 +3,12 @@ import type { Reader } from '../../common/database/database';
 import { pastCursor } from '../../common/database/expressions';
 import type { EntryRow, FundRow } from '../../common/database/tables';
 import { decodeRow } from '../../ledger/entry-rows';
+import { readPeople } from '../../ledger/people';
 import { TOTAL_KEY } from '../../ledger/totals/kept-totals';
 import { auditMoves, auditPlaces } from './audit-places';
 import { FIGURES, type Difference, type Figures, type Worksheet } from './worksheet';
 import { auditPeople } from './audit-people';
+import { sharesProblemOf } from './audit-shares';
 
 export interface Audit {
   sheet: Worksheet;
@@ -86,6 +88,7 @@ function describeDifference({
 
 async function auditMoney(tx: Reader, fund: FundRow, { sheet, report, count }: Audit): Promise<void> {
   sheet.wipe();
+  const people = await readPeople(tx, fund.id);
   let flow = NO_FLOW;
   for await (const rows of entryPages(tx, fund.id)) {
     const tally = new Tally();
@@ -93,6 +96,8 @@ async function auditMoney(tx: Reader, fund: FundRow, { sheet, report, count }: A
       const entry = decodeRow(row);
       tally.count(entry, 1);
       flow = addFlows(flow, flowOf(row.kind, row.amount));
+      const sharesProblem = sharesProblemOf(entry, people);
+      if (sharesProblem) report(`entry ${row.id} ${sharesProblem}`);
       const ofLines = entry.lineItems.length > 0 ? linesTotal(entry.lineItems) : row.amount;
       if (ofLines !== row.amount) {
         report(`entry ${row.id} is for ${entry.amount}, but its line items add up to ${toAmount(ofLines)}`);

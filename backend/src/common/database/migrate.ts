@@ -11,6 +11,7 @@ import { closeOldInvites } from './migrations/0007-old-invites';
 import { addPeople } from './migrations/0008-people';
 import { addPlaces } from './migrations/0009-places';
 import { addDues } from './migrations/0010-dues';
+import { addShares } from './migrations/0011-shares';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0008-people': addPeople,
   '0009-places': addPlaces,
   '0010-dues': addDues,
+  '0011-shares': addShares,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

@@ -174,7 +174,7 @@ export interface ReconciliationRow extends Omit<Reconciliation, 'balance'> {
 }
 
 /** A column for each field of an entry's content, and these. */
-export interface EntryRow extends Omit<EntryContent, 'amount' | 'lineItems' | 'otherSide'> {
+export interface EntryRow extends Omit<EntryContent, 'amount' | 'lineItems' | 'otherSide' | 'shares'> {
   fundId: string;
   deleted: Flag;
   /** The fund's revision when the entry was added. */
@@ -183,6 +183,8 @@ export interface EntryRow extends Omit<EntryContent, 'amount' | 'lineItems' | 'o
   amount: bigint;
   /** JSON: a list of `{ product, qty, unitPrice }`. */
   lineItems: string;
+  /** JSON: a list of `{ personId, weight }`. */
+  shares: string;
   /** JSON. */
   otherSide: string | null;
   moveId: string | null;

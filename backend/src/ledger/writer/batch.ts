@@ -106,7 +106,8 @@ export class Batch {
 
 const mapBy = <T>(rows: T[], keyOf: (row: T) => string) => new Map(rows.map((row) => [keyOf(row), row]));
 
-const sentWith = (change: EntryChange) => (change.type === 'entry_added' ? change.input : change.edits);
+export const sentWith = (change: EntryChange) =>
+  change.type === 'entry_added' ? change.input : change.edits;
 
 /** A move's two funds are locked together. */
 async function fundIdsOf(tx: Writer, changes: EntryChange[]): Promise<string[]> {
@@ -170,7 +171,10 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
     .map((content) => content?.placeId)
     .filter((id) => id && !fundIds.includes(id));
   const userIds = [...actorIds, ...rows.map((row) => row.authorId)];
-  const personIds = [...userIds, ...placeIds, ...contents.map((content) => content?.memberId)];
+  const sharerIds = [...entries.map(({ entry }) => entry), ...changes.map(sentWith)].flatMap(
+    (content) => content?.shares?.map(({ personId }) => personId) ?? [],
+  );
+  const personIds = [...userIds, ...placeIds, ...sharerIds, ...contents.map((content) => content?.memberId)];
   const people = await peopleNamedBy(tx, fundIds, personIds);
   const members = await readByEach(userIds, (ids) =>
     tx

@@ -1,4 +1,5 @@
 import type { Entry, EntryEdits, EntryInput, EntryWrite, MoveInput } from '@fundbook/shared';
+import type { Refusal } from '../../common/errors';
 import type { Caller } from '../../common/services';
 
 export type MoveTarget = MoveInput['to'] & { amount?: MoveInput['toAmount'] };
@@ -25,8 +26,10 @@ export type EntryChange = (Addition | Amendment) & { fundId: string; key?: strin
 
 /** One user's changes, which all take effect or none. */
 export interface WriteRequest {
-  caller: Pick<Caller, 'userId' | 'clock'>;
+  caller: Pick<Caller, 'userId' | 'clock' | 'language'>;
   changes: EntryChange[];
+  /** Rewords a refusal, to say which of many changes met it. */
+  explain?(refusal: Refusal, change: EntryChange): Refusal;
 }
 
 /** `revision` is the one at which the change took effect, which for a repeat lies in the past. */

@@ -1,4 +1,5 @@
 import {
+  canBeSplit,
   contentOf,
   countedOnAfter,
   editedContent,
@@ -7,6 +8,7 @@ import {
   msg,
   newContent,
   type EntryContent,
+  type EntryEdits,
 } from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
 import { Refusal, invalidField, notFound } from '../../common/errors';
@@ -33,10 +35,16 @@ export function requireAddable(batch: Batch, fund: ActingFund, id: string, curre
   if (batch.entries.has(id)) throw idInUse();
 }
 
+function requireSplittable(sent: EntryEdits | undefined, content: EntryContent): void {
+  if (sent?.shares?.length && !canBeSplit(content))
+    throw invalidField('shares', msg('Only an expense can be split'));
+}
+
 export function proposeAddition(batch: Batch, fund: ActingFund, { input, to }: Addition): Proposal {
   const { id = randomUUID() } = input;
   requireAddable(batch, fund, id, input.currency);
   const content = newContent(input, fund.actorId);
+  requireSplittable(input, content);
   content.placeId = resolvePlace(batch, fund.id, content.placeId, to && 'from.placeId');
   return { id, fund, content, deleted: false, moveId: null, countedOn: null };
 }
@@ -65,6 +73,7 @@ export function proposeAmendment(
   }
   const content = edits ? editedContent(entry, edits, entry.authorId) : contentOf(entry);
   requireSameSort(entry, content);
+  requireSplittable(edits, content);
   content.placeId = resolvePlace(batch, fund.id, content.placeId);
   const deleted = type === 'entry_deleted';
   const countedOn = countedOnAfter(entry, { ...content, deleted });

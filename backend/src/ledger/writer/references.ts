@@ -1,4 +1,4 @@
-import { NO_PERSON, msg, type EntryContent } from '@fundbook/shared';
+import { NO_PERSON, msg, sharesUnder, type EntryContent } from '@fundbook/shared';
 import { invalidField } from '../../common/errors';
 import { pairKey, type Batch } from './batch';
 
@@ -13,8 +13,19 @@ export function resolveReferences(batch: Batch, fundId: string, authorId: string
   if (content.categoryId && named?.fundId !== fundId)
     throw invalidField('categoryId', msg('Choose a category of this fund'));
   const category = named?.nameKey === null ? undefined : named;
+  function ownIdOfSharer(id: string): string {
+    const sharer = batch.people.get(pairKey(fundId, id));
+    if (sharer) return sharer.id;
+    const index = content.shares.findIndex(({ personId }) => personId === id);
+    throw invalidField(`shares.${index}.personId`, msg('Choose a person in this fund'));
+  }
   return {
-    content: { ...content, memberId: person.id, categoryId: category?.id ?? null },
+    content: {
+      ...content,
+      shares: sharesUnder(ownIdOfSharer, content),
+      memberId: person.id,
+      categoryId: category?.id ?? null,
+    },
     names: {
       authorName: batch.members.get(pairKey(fundId, authorId))?.name ?? '',
       memberName: person.name,

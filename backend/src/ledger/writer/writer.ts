@@ -5,8 +5,9 @@ import type { Writer } from '../../common/database/database';
 import { Refusal } from '../../common/errors';
 import { rewriteEntries } from '../entry-rows';
 import { insertEvents } from '../events';
+import { ensureDuesCategory } from '../paying-dues';
 import { addToTotals } from '../totals/kept-totals';
-import { loadBatch, type Batch } from './batch';
+import { loadBatch, sentWith, type Batch } from './batch';
 import type { WriteRequest, Written } from './changes';
 import { decide } from './decide';
 import { idInUse } from './proposals';
@@ -55,27 +56,50 @@ async function storeFigures(tx: Writer, { accepted, funds }: Batch): Promise<voi
   }
 }
 
+function judge(batch: Batch, { caller, changes, explain }: WriteRequest): Written[] | Refusal {
+  const now = instantFrom(caller.clock);
+  const written: Written[] = [];
+  try {
+    batch.allOrNone(() =>
+      changes.forEach((change) => written.push(decide(batch, caller.userId, now, change))),
+    );
+    return written;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const refused = changes[written.length];
+    return explain && refused ? explain(error, refused) : error;
+  }
+}
+
+/** Shares are charges, so a fund's first ones give it a category for their payments. */
+async function provideForShares(tx: Writer, batch: Batch, { caller, changes }: WriteRequest): Promise<void> {
+  for (const fundId of new Set(
+    changes.flatMap((change) => (sentWith(change)?.shares?.length ? change.fundId : [])),
+  )) {
+    const fund = batch.fundFor({ actorId: caller.userId, now: instantFrom(caller.clock) }, fundId);
+    if (!fund || !batch.accepted.some(({ row }) => row.fundId === fundId)) continue;
+    await ensureDuesCategory(tx, caller, fund).catch((error: unknown) => {
+      // The expense stands without it. Settling up meets the same refusal, and tells it.
+      if (!(error instanceof Refusal)) throw error;
+    });
+  }
+}
+
 /**
  * The one way that entries are written. It locks the funds, judges each request in turn, and stores entries,
  * events and totals with a statement for each table. A request that is refused leaves the others standing.
  */
 export async function writeBatch(tx: Writer, requests: WriteRequest[]): Promise<(Written[] | Refusal)[]> {
   const batch = await loadBatch(tx, requests);
-  const outcomes = requests.map(({ caller, changes }) => {
-    const now = instantFrom(caller.clock);
-    try {
-      return batch.allOrNone(() => changes.map((change) => decide(batch, caller.userId, now, change)));
-    } catch (error) {
-      if (error instanceof Refusal) return error;
-      throw error;
-    }
-  });
+  const outcomes = requests.map((request) => judge(batch, request));
   await storeEntries(tx, batch);
   await insertEvents(
     tx,
     batch.accepted.map(({ event }) => event),
   );
   await storeFigures(tx, batch);
+  for (const [index, request] of requests.entries())
+    if (Array.isArray(outcomes[index])) await provideForShares(tx, batch, request);
   return outcomes;
 }
 

@@ -3,6 +3,7 @@ import {
   entryEventSchema,
   peopleIn,
   type Activity,
+  type ActivityQuery,
   type EntryHistory,
   type Page,
   type PageQuery,
@@ -12,11 +13,11 @@ import type { Reader } from '../../common/database/database';
 import { cursorNumber, mapPage, readCursor, toPage } from '../../common/paging';
 import type { Caller } from '../../common/services';
 import { fundIdOf, loadMemberFund } from '../../ledger/fund-access';
-import { readEvent } from '../../ledger/events';
+import { UNTOLD, eventAt, readEvent } from '../../ledger/events';
 import { selectPeople } from '../../ledger/people';
+import { readLines } from './lines';
 
-function selectEvents(tx: Reader, { cursor, limit }: PageQuery) {
-  const before = readCursor(cursor, cursorNumber);
+function selectEvents(tx: Reader, { cursor, limit }: PageQuery, before = readCursor(cursor, cursorNumber)) {
   const events = tx
     .selectFrom('events')
     .selectAll()
@@ -29,23 +30,26 @@ function selectEvents(tx: Reader, { cursor, limit }: PageQuery) {
 export function listActivity(
   { db, userId }: Caller,
   fundId: string,
-  query: PageQuery,
+  query: ActivityQuery,
 ): Promise<Page<Activity>> {
   return db.read(async (tx) => {
     await loadMemberFund(tx, userId, fundId);
-    const rows = await selectEvents(tx, query)
-      .where('fundId', '=', fundId)
-      // Whoever unlinks a move may be no member here.
-      .where('type', 'not in', ['member_renamed', 'move_unlinked'])
-      .execute();
-    const page = mapPage(
-      toPage(rows, query.limit, (last) => last.revision),
-      (row) => ({ ...row, event: readEvent(row) }),
-    );
+    const events = (before?: number) =>
+      selectEvents(tx, query, before).where('fundId', '=', fundId).where('type', 'not in', UNTOLD);
+    async function linesWithin(revision: number) {
+      const line = await eventAt(tx, fundId, revision);
+      const since = line && 'since' in line ? line.since : revision - 1;
+      const rows = await events().where('revision', '>', since).where('revision', '<=', revision).execute();
+      return rows.map((row) => ({ ...row, event: readEvent(row), first: row.revision }));
+    }
+    const lines = await (query.within
+      ? linesWithin(query.within)
+      : readLines(query.limit + 1, (before) => events(before).execute()));
+    const page = toPage(lines, query.limit, (last) => last.first);
     const people = await selectPeople(tx)
       .where('fundId', '=', fundId)
       // The caller keeps the list from being empty, which PostgreSQL refuses.
-      .where('id', 'in', [userId, ...page.items.flatMap(({ event }) => peopleIn(event))])
+      .where('id', 'in', [userId, ...new Set(page.items.flatMap(({ event }) => peopleIn(event)))])
       .execute();
     const names = new Map(people.map(({ id, name }) => [id, name]));
     return mapPage(page, ({ revision, event, at, actorId, actorName }) => {

@@ -12,7 +12,7 @@ import {
 } from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
-import { ensureDuesCategory } from '../../books/categories/paying-dues';
+import { ensureDuesCategory } from '../../ledger/paying-dues';
 import type { Reader, Writer } from '../../common/database/database';
 import { pastCursor } from '../../common/database/expressions';
 import { invalidField, notFound } from '../../common/errors';

@@ -16,7 +16,7 @@ import {
 } from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { ensureDuesCategory } from '../../books/categories/paying-dues';
+import { ensureDuesCategory } from '../../ledger/paying-dues';
 import type { Reader, Writer } from '../../common/database/database';
 import { invalidField, notFound } from '../../common/errors';
 import { cursorNumber, readCursor, toPage } from '../../common/paging';

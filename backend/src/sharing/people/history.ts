@@ -1,10 +1,21 @@
-import { LIMITS, Tally, msg, sumOf, summedRates, toAmount, toHundredths, type Day } from '@fundbook/shared';
+import {
+  LIMITS,
+  Tally,
+  msg,
+  sharesUnder,
+  sumOf,
+  summedRates,
+  toAmount,
+  toHundredths,
+  type Day,
+} from '@fundbook/shared';
 import { readByEach } from '../../common/database/chunks';
 import type { Reader, Writer } from '../../common/database/database';
+import { pastCursor } from '../../common/database/expressions';
 import type { EntryRow, FundRow } from '../../common/database/tables';
 import { invalidField } from '../../common/errors';
 import { requireOpen } from '../../ledger/closing';
-import { decodeRow, openingRowsOf, readOtherSide, rewriteEntries } from '../../ledger/entry-rows';
+import { decodeRow, isSharedBy, openingRowsOf, readOtherSide, rewriteEntries } from '../../ledger/entry-rows';
 import type { NamedPerson } from '../../ledger/people';
 import { addToTotals } from '../../ledger/totals/kept-totals';
 import { readDuesAccounts } from '../dues/accounts';
@@ -13,13 +24,15 @@ import { readPlans, replaceRates } from '../dues/plan-rows';
 
 const ENTRIES_PER_STEP = 250;
 
-/** Their own entries and those in their pocket. Deleted ones count too, since they can be restored. */
+const LEDGER_ORDER = ['deleted', 'date', 'position'] as const;
+
+/** Their own entries, those in their pocket and those that they share. Deleted ones count too, since they can be restored. */
 async function entriesNaming(
   tx: Reader,
   fundId: string,
   personId: string,
   most: number,
-  to: Day = LIMITS.lastDay,
+  { to = LIMITS.lastDay, sharedAfter }: Pick<Merge, 'sharedAfter'> & { to?: Day } = {},
 ) {
   const entries = tx
     .selectFrom('entries')
@@ -34,14 +47,21 @@ async function entriesNaming(
     .where('placeId', '=', personId)
     .whereRef('placeId', '!=', 'fundId')
     .execute();
-  return [...own, ...inPocket];
+  const inOrder = LEDGER_ORDER.reduce(
+    (query, column) => query.orderBy(column),
+    entries.where(isSharedBy(personId)),
+  );
+  const shared = await (
+    sharedAfter ? inOrder.where(pastCursor([...LEDGER_ORDER], 'asc', sharedAfter)) : inOrder
+  ).execute();
+  return { rows: [...own, ...inPocket, ...shared], lastShared: shared.at(-1) };
 }
 
 export async function hasHistory(tx: Reader, { fundId, id, userId }: NamedPerson): Promise<boolean> {
   const own = { personIds: [id] };
   return (
     userId !== null ||
-    (await entriesNaming(tx, fundId, id, 1)).length > 0 ||
+    (await entriesNaming(tx, fundId, id, 1)).rows.length > 0 ||
     (await readCharges(tx, fundId, own)).length > 0 ||
     (await readPlans(tx, fundId, own)).some(({ rates }) => rates.length > 0)
   );
@@ -51,6 +71,8 @@ export interface Merge {
   fundId: string;
   fromId: string;
   intoId: string;
+  /** No index finds one person's shares, so the search for them goes on from here. */
+  sharedAfter?: (string | number)[] | undefined;
 }
 
 /** A closed period keeps each person's figures, and a pocket has at most one starting balance. */
@@ -69,7 +91,7 @@ export async function requireMovable(
   const to = fund.closedThrough;
   if (!to) return;
   const { charges } = (await readDuesAccounts(tx, fundId, to, [fromId]))(fromId);
-  if (charges.list({ to }).length > 0 || (await entriesNaming(tx, fundId, fromId, 1, to)).length > 0)
+  if (charges.list({ to }).length > 0 || (await entriesNaming(tx, fundId, fromId, 1, { to })).rows.length > 0)
     requireOpen(fund, to, {
       because: msg('This person has entries or charges there, and so cannot be merged into another.'),
     });
@@ -86,9 +108,10 @@ export async function handOverCharges(tx: Writer, { fundId, fromId, intoId }: Me
   }
 }
 
-/** Hands some entries over, and answers whether any may be left. They keep their versions, or queued edits would conflict. */
-export async function handOverSomeEntries(tx: Writer, { fundId, fromId, intoId }: Merge): Promise<boolean> {
-  const rows = await entriesNaming(tx, fundId, fromId, ENTRIES_PER_STEP);
+/** Hands some entries over, and answers what may be left to do. They keep their versions, or queued edits would conflict. */
+export async function handOverSomeEntries(tx: Writer, merge: Merge): Promise<Merge | null> {
+  const { fundId, fromId, intoId } = merge;
+  const { rows, lastShared } = await entriesNaming(tx, fundId, fromId, ENTRIES_PER_STEP, merge);
   const otherSides = await readByEach(
     rows.map((row) => readOtherSide(row)?.entryId),
     (ids) => tx.selectFrom('entries').selectAll().where('id', 'in', ids).execute(),
@@ -102,11 +125,14 @@ export async function handOverSomeEntries(tx: Writer, { fundId, fromId, intoId }
     const side = readOtherSide(row);
     const otherSide =
       side?.fundId === fundId ? JSON.stringify({ ...side, placeId: kept(side.placeId) }) : row.otherSide;
-    const after = { ...row, memberId: kept(row.memberId), placeId: kept(row.placeId), otherSide };
-    tally.follow([{ before: decodeRow(row), after: decodeRow(after) }]);
+    const before = decodeRow(row);
+    const shares = JSON.stringify(sharesUnder(kept, before));
+    const after = { ...row, shares, memberId: kept(row.memberId), placeId: kept(row.placeId), otherSide };
+    tally.follow([{ before, after: decodeRow(after) }]);
     handed.set(row.id, after);
   }
-  await rewriteEntries(tx, [...handed.values()], ['memberId', 'placeId', 'otherSide']);
+  await rewriteEntries(tx, [...handed.values()], ['memberId', 'placeId', 'otherSide', 'shares']);
   await addToTotals(tx, new Map([[fundId, tally]]));
-  return rows.length >= ENTRIES_PER_STEP;
+  if (rows.length < ENTRIES_PER_STEP) return null;
+  return lastShared ? { ...merge, sharedAfter: LEDGER_ORDER.map((column) => lastShared[column]) } : merge;
 }

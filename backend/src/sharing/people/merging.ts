@@ -13,10 +13,15 @@ import { chosenPerson, dropInvitesFor, isMember, updatePerson } from './rows';
 /** Finishes a merge that is too large for one transaction. Nobody sees the fund until it is whole. */
 export const mergePeopleJob = defineHoldingJob({
   type: 'merge-people',
-  state: z.object({ fundId: z.string(), fromId: z.string(), intoId: z.string() }),
+  state: z.object({
+    fundId: z.string(),
+    fromId: z.string(),
+    intoId: z.string(),
+    sharedAfter: z.array(z.union([z.string(), z.int()])).optional(),
+  }),
   async step(tx, merge) {
     await lockFundRows(tx, [merge.fundId]);
-    return (await handOverSomeEntries(tx, merge)) ? merge : null;
+    return handOverSomeEntries(tx, merge);
   },
 });
 
@@ -47,7 +52,8 @@ export async function startMerge(
   await recordPersonEvent(tx, fund, event, [from.id, into.id]);
 
   await handOverCharges(tx, merge);
-  return (await handOverSomeEntries(tx, merge)) ? mergePeopleJob.add(tx, merge) : undefined;
+  const rest = await handOverSomeEntries(tx, merge);
+  return rest ? mergePeopleJob.add(tx, rest) : undefined;
 }
 
 export async function mergePeople(

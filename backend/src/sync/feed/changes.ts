@@ -1,4 +1,4 @@
-import { isEntryEvent, type FundChanges } from '@fundbook/shared';
+import { isEntryEvent, stepOf, type FundChanges } from '@fundbook/shared';
 import { toFund } from '../../books/funds/service';
 import type { Reader } from '../../common/database/database';
 import type { EventRow, FundRow } from '../../common/database/tables';
@@ -18,10 +18,7 @@ const REGROUPING: EventRow['type'][] = [
 
 function stepsOf(row: EventRow): FundChanges['steps'] {
   const event = row.type.startsWith('entry_') ? readEvent(row) : undefined;
-  if (!event || !isEntryEvent(event)) return [];
-  const { snapshot: after, previous } = event;
-  const before = event.type === 'entry_added' ? null : (previous ?? { ...after, deleted: !after.deleted });
-  return [{ revision: row.revision, before, after }];
+  return event && isEntryEvent(event) ? [{ revision: row.revision, ...stepOf(event) }] : [];
 }
 
 /** What has happened to a fund after a revision, unless that is more than `most` changes. `tx` is one snapshot. */

@@ -1,5 +1,5 @@
 import { fundChangesSchema, fundPartsSchema, type FundParts } from '@fundbook/shared';
-import { categoriesOf, toFundCategory } from '../../books/categories/rows';
+import { categoriesOf, toFundCategory } from '../../ledger/categories';
 import { readFundPlaces } from '../../ledger/places';
 import type { Reader } from '../../common/database/database';
 import { selectMembers } from '../../sharing/members/service';

@@ -12,7 +12,7 @@ import {
   type FeedsInput,
   type FundStart,
 } from '@fundbook/shared';
-import { readDuesCategoryIds } from '../../books/categories/paying-dues';
+import { readDuesCategoryIds } from '../../ledger/paying-dues';
 import { pageOfEntries } from '../../books/entries/reads';
 import { toFund } from '../../books/funds/service';
 import type { Reader } from '../../common/database/database';

@@ -67,6 +67,10 @@ export async function newScene(cast, status) {
     owner.ok('POST', `${at}/dues`, duesFor({ personId })),
     owner.ok('POST', `${at}/charges`, chargeFor({ personId })),
   ]);
+  const tidied = await editor.ok('POST', `${at}/bulk-changes`, {
+    action: 'delete',
+    entries: [await editor.addEntry(fund)],
+  });
   const { revision } = await owner.ok('PATCH', at, { status });
 
   return {
@@ -74,7 +78,7 @@ export async function newScene(cast, status) {
     ...{ fund, at, code, categoryId, ownersEntry, editorsEntry, editorsDeleted, formersDeleted },
     ...{ ownersReceipt, editorsReceipt },
     ...{ place, reconciliation },
-    ...{ personId, duesPlan, charge },
+    ...{ personId, duesPlan, charge, tidied },
     isUntouched: async () => (await owner.get(at)).body.revision === revision,
     newListing: async () => withImage(await publishListing(owner)),
     newDraft: async () => withImage(await draftListing(owner)),

@@ -1,4 +1,4 @@
-import { activitySchema } from '../schemas/activity';
+import { activityQuery, activitySchema } from '../schemas/activity';
 import { entryHistorySchema } from '../schemas/events';
 import { idParams, pageOf, pageQuery } from '../schemas/fields';
 import { type Routes } from './route';
@@ -9,7 +9,7 @@ export const activityRoutes = {
     path: '/funds/:id/activity',
     summary: 'List who did what in a fund',
     params: idParams,
-    query: pageQuery,
+    query: activityQuery,
     reply: pageOf(activitySchema),
   },
   ofEntry: {

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './activity';
+export * from './bulk';
 export * from './categories';
 export * from './dashboard';
 export * from './entries';
@@ -14,3 +15,4 @@ export * from './receipts';
 export * from './reports';
 export * from './route';
 export * from './server';
+export * from './settlement';

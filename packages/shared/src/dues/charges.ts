@@ -14,6 +14,8 @@ export interface DatedCharge {
   amount: Hundredths;
   /** For dues, the length of the period. */
   every?: Interval;
+  /** It is a share of an expense, which is its source. */
+  isShare?: true;
 }
 
 /** A plan's periods from `first` up to but not including `end`, all at one rate. */

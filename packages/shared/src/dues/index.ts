@@ -4,3 +4,5 @@ export * from './grid';
 export * from './pasted-list';
 export * from './payments';
 export * from './rates';
+export * from './settlement';
+export * from './share-charges';

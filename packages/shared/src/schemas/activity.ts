@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { fundEventSchema } from './events';
-import { instantSchema } from './fields';
+import { instantSchema, pageQuery, wholeNumberField } from './fields';
 
 export const activitySchema = z.object({
   id: z.string(),
@@ -12,4 +12,12 @@ export const activitySchema = z.object({
   /** The display name of each user whom the event mentions, by id. */
   names: z.record(z.string(), z.string()),
 });
+
+export const activityQuery = pageQuery.extend({
+  within: wholeNumberField(1, 2 ** 31 - 1)
+    .optional()
+    .meta({ description: 'The revision of a line that stands for many events: lists it, and then those' }),
+});
+
+export type ActivityQuery = z.output<typeof activityQuery>;
 export type Activity = z.infer<typeof activitySchema>;

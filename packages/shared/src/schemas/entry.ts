@@ -25,6 +25,7 @@ import {
   wholeNumberField,
 } from './fields';
 import { receiptSchema } from './receipt';
+import { sharesInput, sharesSchema, sharesWithAmountsSchema } from './share';
 
 const entryKindSchema = choiceField(['income', 'expense']);
 const natureSchema = choiceField(['ordinary', 'opening', 'move']);
@@ -59,6 +60,8 @@ export const entryContentSchema = z.object({
   placeId: z.string().default(''),
   /** Where a move's money came from or went. */
   otherSide: otherSideSchema.nullable().default(null),
+  /** Who bears an expense, and in what proportions. */
+  shares: sharesSchema.default([]),
 });
 
 /** One version of an entry. It keeps the category's name of the time, which may since have gone. */
@@ -78,6 +81,7 @@ export const entrySchema = entrySnapshotSchema.extend({
   authorName: z.string(),
   memberName: z.string(),
   lineItems: z.array(lineSchema.extend({ id: z.string(), entryId: z.string() })),
+  shares: sharesWithAmountsSchema.default([]),
   receipts: z.array(receiptSchema),
   /** The date that a starting balance had before entries inside it moved it back. */
   countedOn: optionalText,
@@ -137,6 +141,10 @@ const entryFields = z.object({
   beneficiary: optionalTextField(LIMITS.shortText),
   invoiceNo: optionalTextField(LIMITS.label),
   note: optionalTextField(LIMITS.longText),
+  shares: sharesInput
+    .nullable()
+    .transform((shares) => shares ?? [])
+    .optional(),
   lineItems: linesInput
     .nullable()
     .transform((lines) => lines ?? [])
@@ -194,6 +202,7 @@ const filterFields = z.object({
   unreconciled: flagField.optional(),
   categoryId: idField.optional().meta({ description: `"${NO_CATEGORY}" matches uncategorised entries` }),
   memberId: idField.optional(),
+  sharedBy: idField.optional().meta({ description: 'Matches the expenses that this person has a share of' }),
   beneficiary: textField(1, LIMITS.shortText).optional(),
   withoutBeneficiary: flagField.optional(),
   product: textField(1, LIMITS.shortText).optional(),

@@ -8,6 +8,8 @@ import { placeEventSchema } from './place';
 import { receiptSchema } from './receipt';
 import { closingEventSchema, reconciliationEventSchema } from './reconciliation';
 import { personEventSchema } from './person';
+import { bulkEventSchema } from './bulk';
+import { settlementEventSchema } from './settlement';
 
 const categorySnapshot = categorySchema.pick({ name: true, kind: true });
 const fundSnapshot = fundSchema.pick({
@@ -37,6 +39,8 @@ export const fundEventSchema = z.discriminatedUnion('type', [
   personEventSchema,
   duesEventSchema,
   chargeEventSchema,
+  settlementEventSchema,
+  bulkEventSchema,
   z.object({
     type: z.enum(['receipt_added', 'receipt_removed']),
     entryId: z.string(),
@@ -80,14 +84,24 @@ export type EntryEvent = z.infer<typeof entryEventSchema>;
 export const isEntryEvent = (event: FundEvent): event is EntryEvent =>
   ENTRY_EVENT_TYPES.some((type) => type === event.type);
 
+export function stepOf({ type, snapshot: after, previous }: EntryEvent) {
+  return {
+    before: type === 'entry_added' ? null : (previous ?? { ...after, deleted: !after.deleted }),
+    after,
+  };
+}
+
 /** The ids of the users and people whom an event mentions. */
 export function peopleIn(event: FundEvent): string[] {
   if ('userId' in event) return [event.userId];
   if ('personIds' in event) return event.personIds;
+  if ('payments' in event)
+    return event.payments.flatMap(({ fromId, toId }) => [fromId ?? [], toId ?? []].flat());
+  if ('set' in event) return event.set.memberId ? [event.set.memberId] : [];
   if (!('snapshot' in event)) return [];
   const versions =
     'previous' in event && event.previous ? [event.snapshot, event.previous] : [event.snapshot];
-  return versions.map(({ memberId }) => memberId);
+  return versions.flatMap(({ memberId, shares }) => [memberId, ...shares.map(({ personId }) => personId)]);
 }
 
 export const entryHistorySchema = entryEventSchema.extend({

@@ -15,6 +15,7 @@ export const totalSchema = z.object({
     'category',
     'member',
     'payment',
+    'share',
     'beneficiary',
     'product',
     'place',

@@ -9,9 +9,11 @@ import { PLACE_TELLERS } from './places';
 import type { EventOf, EventType, Setting, Tellers, Telling } from './telling';
 import { PEOPLE_TELLERS } from './people';
 import { DUES_TELLERS } from './dues';
+import { BULK_TELLERS } from './bulk';
 
 const TELLERS: Tellers<EventType> = {
   ...ENTRY_TELLERS,
+  ...BULK_TELLERS,
   ...MEMBER_TELLERS,
   ...PEOPLE_TELLERS,
   ...DUES_TELLERS,

@@ -1,13 +1,13 @@
 import { inLanguage, isNamedDues, msg, t } from '@fundbook/shared';
-import type { Reader, Writer } from '../../common/database/database';
-import type { CategoryRow } from '../../common/database/tables';
-import { invalidField } from '../../common/errors';
-import type { Caller } from '../../common/services';
-import { requireOpen } from '../../ledger/closing';
-import { recordEvent } from '../../ledger/events';
-import type { LockedFund } from '../../ledger/fund-access';
-import { sumsByKey } from '../../ledger/totals/kept-totals';
-import { categoriesOf, describe, insertCategory } from './rows';
+import type { Reader, Writer } from '../common/database/database';
+import type { CategoryRow } from '../common/database/tables';
+import { invalidField } from '../common/errors';
+import type { Caller } from '../common/services';
+import { requireOpen } from './closing';
+import { recordEvent } from './events';
+import type { LockedFund } from './fund-access';
+import { sumsByKey } from './totals/kept-totals';
+import { categoriesOf, describe, insertCategory } from './categories';
 
 export async function readDuesCategoryIds(tx: Reader, fundId: string): Promise<string[]> {
   return (await categoriesOf(tx, fundId).where('paysDues', '=', 1).execute()).map(({ id }) => id);
@@ -20,7 +20,10 @@ async function hasChargedBy(tx: Reader, fundId: string, day: string): Promise<bo
     .where('fundId', '=', fundId)
     .where('startsOn', '<=', day);
   const charges = tx.selectFrom('charges').select('id').where('fundId', '=', fundId).where('date', '<=', day);
-  return (await plans.unionAll(charges).limit(1).execute()).length > 0;
+  return (
+    (await plans.unionAll(charges).limit(1).execute()).length > 0 ||
+    (await sumsByKey(tx, fundId, 'share', { to: day })).size > 0
+  );
 }
 
 /** The mark counts for all of a category's past, and so must not change the arrears of a closed period. */
@@ -49,23 +52,25 @@ export async function setPaysDues(
   });
 }
 
-/** A fund that charges needs a category for payments: the chosen one, one called Dues, or a new one. */
+/** A fund that charges needs a category for payments: the chosen one, one called Dues, or a new one. Answers its id. */
 export async function ensureDuesCategory(
   tx: Writer,
   { language }: Pick<Caller, 'language'>,
   fund: LockedFund,
   chosenId?: string,
-): Promise<void> {
-  const all = await categoriesOf(tx, fund.id).execute();
+): Promise<string> {
+  const all = await categoriesOf(tx, fund.id).orderBy('position').execute();
   const chosen = all.find(({ id }) => id === chosenId);
   if (chosenId && !chosen) throw invalidField('categoryId', msg('Choose a category of this fund'));
-  if (all.some(({ paysDues }) => paysDues)) return;
+  const marked = all.find(({ paysDues }) => paysDues);
+  if (marked) return marked.id;
   const category = chosen ?? inLanguage(language, () => all.find(isNamedDues));
-  if (category) await setPaysDues(tx, fund, category, true);
-  else
-    await insertCategory(tx, fund, {
+  if (!category)
+    return insertCategory(tx, fund, {
       name: inLanguage(language, () => t('Dues')),
       kind: 'income',
       paysDues: true,
     });
+  await setPaysDues(tx, fund, category, true);
+  return category.id;
 }

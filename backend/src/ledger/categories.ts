@@ -1,10 +1,10 @@
 import { LIMITS, caseless, msg, type CategoryInput } from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
-import type { Reader, Writer } from '../../common/database/database';
-import type { CategoryRow } from '../../common/database/tables';
-import { Refusal, invalidField } from '../../common/errors';
-import { recordEvent } from '../../ledger/events';
-import type { LockedFund } from '../../ledger/fund-access';
+import type { Reader, Writer } from '../common/database/database';
+import type { CategoryRow } from '../common/database/tables';
+import { Refusal, invalidField } from '../common/errors';
+import { recordEvent } from './events';
+import type { LockedFund } from './fund-access';
 
 export function newRow(
   fundId: string,
