@@ -20,8 +20,8 @@ export function decide(batch: Batch, actorId: string, now: string, change: Entry
   const { type, fundId, key } = change;
   const fund = batch.fundFor({ actorId, now }, fundId);
   if (!fund) throw notFound(type === 'entry_added' ? 'fund' : 'entry');
-  const answer = (entry: Entry): Written => {
-    const { balance, revision } = batch.funds.get(fundId) ?? fund;
+  const answer = (entry: Entry, revision: number): Written => {
+    const { balance } = batch.funds.get(fundId) ?? fund;
     const { moveId, otherSide } = entry;
     const maySeeOther = moveId && otherSide && batch.fundFor(fund, otherSide.fundId);
     const otherEntry = maySeeOther ? batch.entries.get(otherSide.entryId)?.entry : undefined;
@@ -29,12 +29,12 @@ export function decide(batch: Batch, actorId: string, now: string, change: Entry
   };
   // Repeats come before the role: what was saved before a demotion stays saved.
   const repeated = findRepeated(batch, actorId, change);
-  if (repeated) return { ...answer(repeated.entry), revision: repeated.revision, isRepeat: true };
+  if (repeated) return { ...answer(repeated.entry, repeated.revision), isRepeat: true };
 
   const [own, other] = propose(batch, fund, change);
   const { beforeOpening } = (change.type === 'entry_added' ? change.input : change.edits) ?? {};
   const entry = accept(batch, own, key ? { key, hash: hashOf(change) } : undefined);
   if (other) followOpening(batch, other, accept(batch, other), beforeOpening);
   followOpening(batch, own, entry, beforeOpening);
-  return answer(entry);
+  return answer(entry, fund.revision + 1);
 }
