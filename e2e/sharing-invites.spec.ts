@@ -40,7 +40,7 @@ test("acceptance 4: a second account joins by an editor's code, and the owner se
   const code = await clipboard(ownerPage);
 
   const page = await open(await signUp('Bilal'));
-  await button(page, 'Join fund').click();
+  await button(page, 'I have an invite code').click();
   await field(page, 'Invite code').fill(`${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase());
   await expect(group(page, 'Invite')).toContainText(/Cedar Court.*You will join as an editor/);
   await expectAccessible(page);
@@ -50,7 +50,7 @@ test("acceptance 4: a second account joins by an editor's code, and the owner se
   await expect(card).toContainText('used 1 time');
   await expect(memberRows(ownerPage)).toHaveText([/You.*Owner/, /Bilal.*Editor/]);
   await expectAccessible(ownerPage);
-  await button(ownerPage, 'Back').click();
+  await tab(ownerPage, 'Entries').click();
   await record(page, { Amount: '64', Beneficiary: 'Hardware shop' });
   await expect(rows(ownerPage)).toHaveText([/Hardware shop.*Bilal.*−\$64\.00/]);
   await expect(balance(ownerPage)).toContainText('−$64.00');
@@ -104,7 +104,7 @@ test('a shared link survives sign-up, a restart and Profile setup', async ({ ope
   await expect(field(page, 'Invite code')).toHaveValue(code);
   await expect(group(page, 'Invite')).toContainText(/Cedar Court.*Viewer/);
   await button(page, 'Join').click();
-  await expect(balance(page)).toContainText('Viewer');
+  await expect(page.getByRole('status')).toHaveText('You are now a viewer in Cedar Court.');
 
   await page.goto('/');
   await expect(shown(page).getByTestId('fund-card')).toContainText('Cedar Court');

@@ -7,11 +7,11 @@ import { pickedPhoto } from './photos';
 
 test('publishes a service with a photo, and answers a message about it', async () => {
   const [provider, seeker] = [await newPerson(), await newPerson()];
+  openApp();
+  await signIn(provider);
   jest
     .spyOn(ImagePicker, 'launchImageLibraryAsync')
     .mockResolvedValueOnce({ canceled: false, assets: [await pickedPhoto()] });
-  openApp();
-  await signIn(provider);
   await press('Services', 'tab');
   await press('My services');
   await press('New service');

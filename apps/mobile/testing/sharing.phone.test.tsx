@@ -10,19 +10,22 @@ test('joins by a pasted link, is made the owner, shares an invite and reads the 
   const link = `${SERVER}/join/${code}`;
   openApp();
   await signIn(person);
-  await press('Join fund');
+  await press('I have an invite code');
   await type('Invite code', link);
   await screen.findByText(/You will join as an editor/);
   await press('Join');
 
-  await press(/Members/);
+  await press('Members', 'tab');
   await owner.ok('POST', `/funds/${fund.id}/transfer`, { userId: person.id });
+  await press('New invite');
+  await press('Create invite');
   await press('Share');
+  const [own] = await person.listAll(`/funds/${fund.id}/invites`);
   await waitFor(() =>
-    expect(share).toHaveBeenCalledWith({ message: `Join Cedar Court on Fundbook as an editor: ${link}` }),
+    expect(share).toHaveBeenCalledWith({ message: `Join Cedar Court on Fundbook as a viewer: ${SERVER}/join/${own.code}` }),
   );
 
-  await press('Back');
+  await press('More', 'tab');
   await press(/Activity/);
   await screen.findByText(/transferred ownership to you/);
 });
