@@ -22,7 +22,9 @@ test('joins by a pasted link, is made the owner, shares an invite and reads the 
   await press('Share');
   const [own] = await person.listAll(`/funds/${fund.id}/invites`);
   await waitFor(() =>
-    expect(share).toHaveBeenCalledWith({ message: `Join Cedar Court on Fundbook as a viewer: ${SERVER}/join/${own.code}` }),
+    expect(share).toHaveBeenCalledWith({
+      message: `Join Cedar Court on Fundbook as a viewer: ${SERVER}/join/${own.code}`,
+    }),
   );
 
   await press('More', 'tab');

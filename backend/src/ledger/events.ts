@@ -1,8 +1,8 @@
-import { fundEventSchema, isEntryEvent, msg, type FundEvent } from '@fundbook/shared';
+import { fundEventSchema, isEntryEvent, type FundEvent } from '@fundbook/shared';
 import { readByEach, statementChunks } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
 import type { EventRow, LoggedEvent } from '../common/database/tables';
-import { Refusal } from '../common/errors';
+import { keyInUse } from '../common/request-keys';
 import type { LockedFund } from './fund-access';
 
 /** A new field needs only a default in its schema. For any other change, raise this and convert in `readEvent`. */
@@ -13,9 +13,6 @@ export interface RequestKey {
   key: string;
   hash: string;
 }
-
-export const keyInUse = () =>
-  new Refusal('taken', msg('This Idempotency-Key was already used for another change.'));
 
 export function eventRow(
   fund: Pick<LockedFund, 'id' | 'revision' | 'actorId' | 'now'>,

@@ -1,7 +1,8 @@
 import { LIMITS, entryChangeBy, msg, snapshotOf, type AddedReceipt, type Entry } from '@fundbook/shared';
 import { createHash, randomUUID } from 'node:crypto';
 import { requireOpen } from '../../ledger/closing';
-import { eventsByKey, keyInUse, readEvent, recordEvent } from '../../ledger/events';
+import { keyInUse } from '../../common/request-keys';
+import { eventsByKey, readEvent, recordEvent } from '../../ledger/events';
 import type { Reader } from '../../common/database/database';
 import { Refusal, invalidField, notFound } from '../../common/errors';
 import { loadImage, storeImage } from '../../common/media/images';

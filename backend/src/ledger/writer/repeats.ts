@@ -1,7 +1,8 @@
 import { editedContent, editsBetween, isEntryEvent, newContent } from '@fundbook/shared';
 import type { EventRow } from '../../common/database/tables';
 import { fingerprint } from '../../common/secrets';
-import { keyInUse, readEvent } from '../events';
+import { keyInUse } from '../../common/request-keys';
+import { readEvent } from '../events';
 import { pairKey, type Batch } from './batch';
 import type { EntryChange } from './changes';
 
