@@ -19,7 +19,7 @@ export function Settings() {
   const unsent = usePendingChanges().filter(isUnsent).length;
   const signOut = useSignOut();
   return (
-    <Screen kind="tab" title={t('Settings')}>
+    <Screen title={t('Settings')}>
       {unsent > 0 && (
         <Card flush>
           <LinkRow

@@ -48,8 +48,8 @@ export function Tiers({ plan, premiumUntil }: PlanState) {
   const time = premiumUntil && instantText(premiumUntil);
   return (
     <>
-      <Tier name="Free" features={FREE} isCurrent={!isPremium} />
-      <Tier name="Premium" features={PREMIUM} isCurrent={isPremium}>
+      <Tier name={t('Free')} features={FREE} isCurrent={!isPremium} />
+      <Tier name={t('Premium')} features={PREMIUM} isCurrent={isPremium}>
         {time && (
           <Text variant="meta">
             {isPremium ? t('Yours until {time}.', { time }) : t('Ended on {time}.', { time })}
