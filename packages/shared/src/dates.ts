@@ -49,3 +49,23 @@ export function shiftMonth(start: Month, months: number): Month {
 export function isInRange(day: Day, { from, to }: DayRange): boolean {
   return (!from || day >= from) && (!to || day <= to);
 }
+
+/** The twelve months from `startMonth` (1 to 12) that hold a day, or those `shift` years later. */
+export function financialYear(day: Day, startMonth = 1, shift = 0): { from: Day; to: Day } {
+  const [year, month] = partsOf(day);
+  const first = year + shift - (month < startMonth ? 1 : 0);
+  return { from: utcDay(first, startMonth, 1), to: utcDay(first + 1, startMonth, 0) };
+}
+
+/** What a range is compared with: as many whole months, or else days, just before it. An open range has none. */
+export function periodBefore({ from, to }: DayRange): { from: Day; to: Day } | undefined {
+  if (!from || !to) return undefined;
+  const [[fromYear, fromMonth], [toYear, toMonth]] = [partsOf(from), partsOf(to)];
+  const months = (toYear - fromYear) * 12 + toMonth - fromMonth + 1;
+  const days = (Date.parse(to) - Date.parse(from)) / 86_400_000 + 1;
+  const isWholeMonths = from === firstDayOf(monthOf(from)) && to === lastDayOf(monthOf(to));
+  return {
+    from: isWholeMonths ? firstDayOf(shiftMonth(monthOf(from), -months)) : shiftDay(from, -days),
+    to: shiftDay(from, -1),
+  };
+}
