@@ -10,7 +10,7 @@ const LAYERS = {
   'backend/src/insight': 'dashboard reports',
   'backend/src/market': 'messages listings',
   'backend/src/sharing': 'activity members people dues',
-  'backend/src/books': 'funds receipts entries categories',
+  'backend/src/books': 'imports places funds receipts entries categories',
   'backend/src/sync': 'live feed',
   'apps/mobile': 'app rarer-screens components hooks context lib constants',
   'apps/mobile/components':

@@ -28,6 +28,8 @@ async function keepAFund(origin) {
   await person.addEntry(fund, { kind: 'income', amount: '500' });
   await person.addEntry(fund, { kind: 'expense', amount: '120.50' });
   assert.equal((await person.ok('GET', `/funds/${fund.id}`)).balance, '379.50');
+  const { importFile } = await tsImport('../backend/src/testing/imports.ts', import.meta.url);
+  assert.equal((await importFile(person, fund, 'Date,Amount\n2027-01-20,-9.50')).balanceAfter, '370.00');
 }
 
 /** The page, what it links to, and the icon font and Skia, which its scripts load. @param {string} origin */

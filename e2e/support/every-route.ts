@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { sep } from 'node:path';
 import { imageForm } from '../../backend/src/testing/client';
+import { fileForm } from '../../backend/src/testing/imports';
 import { plainPhoto, publishListing, startThread } from '../../backend/src/testing/market';
 import { today } from './fixtures';
 
@@ -39,8 +40,21 @@ export async function arabicAccount(signUp) {
   });
   const thread = (await startThread(member, listing, 'السلام عليكم')).split('/')[2];
 
+  const preview = await owner.ok(
+    'POST',
+    `/funds/${fund.id}/imports`,
+    fileForm('التاريخ,البيان,المبلغ\n03/04/2026,مصباح,5\n04/04/2026,طلاء,؟', 'دفتر'),
+  );
+
   // By the segment before the parameter.
-  const values = { fund: fund.id, entry: entry.id, join: code, service: listing.id, thread };
+  const values = {
+    fund: fund.id,
+    entry: entry.id,
+    import: preview.id,
+    join: code,
+    service: listing.id,
+    thread,
+  };
   const addressOf = (pattern) =>
     pattern.replace(/([\w-]+)\/\[\w+\]/g, (_, kind) => {
       if (!values[kind]) throw new Error(`Make a sample ${kind} for ${pattern}`);

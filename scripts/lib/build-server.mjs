@@ -13,6 +13,7 @@ export function ensureServerBuilt() {
       entryPoints: {
         cli: 'backend/src/cli/main.ts',
         'sqlite-thread': 'backend/src/common/database/sqlite-thread.mjs',
+        'import-thread': 'backend/src/books/imports/thread/planner.ts',
       },
       outdir: 'dist',
       outExtension: { '.js': '.mjs' },

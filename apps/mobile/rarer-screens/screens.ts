@@ -6,6 +6,8 @@ export { EntryDetail } from '@/components/entries/EntryDetail';
 export { EditEntry } from '@/components/entry-form/EditEntry';
 export { DuplicateEntry, EntryFromAddress } from '@/components/entry-form/NewEntryRoutes';
 export { FundForm } from '@/components/funds/FundForm';
+export { ImportDetail } from '@/components/imports/ImportDetail';
+export { ImportStart } from '@/components/imports/ImportStart';
 export { DeletedEntries } from '@/components/ledger/DeletedEntries';
 export { JoinRoute } from '@/components/members/JoinFund';
 export { Members } from '@/components/members/Members';

@@ -8,6 +8,7 @@ import { backup } from './backup/backup';
 import { restore } from './backup/restore';
 import { check } from './check/check';
 import { demo } from './demo';
+import { addImportCommand } from './import/command';
 import { createProgress } from './progress';
 import { addReviewCommand } from './review';
 import { serve } from './serve';
@@ -51,6 +52,7 @@ program
     summarise(restore(settings(), resolve(folder), options, progress)),
   );
 
+addImportCommand(program, progress);
 addReviewCommand(program);
 
 /** A full disk or a damaged file is no fault in the program, so a stack would only hide the message. */

@@ -36,6 +36,7 @@ const NOT_FOUND = {
   entry: msg('This entry was not found.'),
   fund: msg('This fund was not found.'),
   image: msg('This image was not found.'),
+  import: msg('This import was not found.'),
   invite: msg('This invite was not found.'),
   listing: msg('This listing was not found.'),
   member: msg('This member was not found.'),

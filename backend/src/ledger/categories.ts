@@ -40,12 +40,17 @@ export function requireFreeName(others: CategoryRow[], name: string): void {
 }
 
 /** Answers the new category's id. */
-export async function insertCategory(tx: Writer, fund: LockedFund, input: CategoryInput): Promise<string> {
+export async function insertCategory(
+  tx: Writer,
+  fund: LockedFund,
+  input: CategoryInput,
+  id: string = randomUUID(),
+): Promise<string> {
   const others = await categoriesOf(tx, fund.id).execute();
   requireFreeName(others, input.name);
   if (others.length >= LIMITS.categories)
     throw invalidField('name', msg('A fund can have at most {most} categories', { most: LIMITS.categories }));
-  const row = newRow(fund.id, input, fund.revision + 1);
+  const row = { ...newRow(fund.id, input, fund.revision + 1), id };
   await tx.insertInto('categories').values(row).execute();
   await recordEvent(tx, fund, { type: 'category_added', category: describe(row), previous: null });
   return row.id;

@@ -104,20 +104,30 @@ export async function addPersonForUser(tx: Writer, fundId: string, userId: strin
     .execute();
 }
 
+export async function insertPeople(tx: Writer, fund: LockedFund, people: Pick<NamedPerson, 'id' | 'name'>[]) {
+  if (people.length === 0) return;
+  const all = people.map(({ id, name }) => ({ fundId: fund.id, id, name, status: 'active' as const }));
+  for (const rows of statementChunks(all)) await tx.insertInto('people').values(rows).execute();
+  await recordPersonEvent(
+    tx,
+    fund,
+    'people_added',
+    people.map(({ id }) => id),
+  );
+}
+
 /** Adds people beside those `present`, and answers their ids by folded name. */
 export async function addPeople(tx: Writer, fund: LockedFund, names: string[], present: FundPerson[]) {
-  const added = new Map<string, Pick<PersonRow, 'fundId' | 'id' | 'name' | 'status'>>();
+  const added = new Map<string, Pick<NamedPerson, 'id' | 'name'>>();
   for (const name of names) {
     const key = nameKeyOf(name);
-    if (!added.has(key)) added.set(key, { fundId: fund.id, id: randomUUID(), name, status: 'active' });
+    if (!added.has(key)) added.set(key, { id: randomUUID(), name });
   }
   const ids = new Map([...added].map(([key, { id }]) => [key, id]));
   if (added.size === 0) return ids;
   if (present.length + added.size > LIMITS.people)
     throw invalidField('name', msg('A fund can have at most {most, number} people', { most: LIMITS.people }));
-  for (const rows of statementChunks([...added.values()]))
-    await tx.insertInto('people').values(rows).execute();
-  await recordPersonEvent(tx, fund, 'people_added', [...ids.values()]);
+  await insertPeople(tx, fund, [...added.values()]);
   return ids;
 }
 

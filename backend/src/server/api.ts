@@ -29,6 +29,7 @@ import { serveDues } from '../sharing/dues/routes';
 import { servePeople } from '../sharing/people/routes';
 import { serveBulkChanges } from '../books/bulk/routes';
 import { serveSettlement } from '../sharing/settlement/routes';
+import { serveImports } from '../books/imports/routes';
 
 const DOMAINS: ((api: Api, services: Services) => void)[] = [
   serveSignIn,
@@ -45,6 +46,7 @@ const DOMAINS: ((api: Api, services: Services) => void)[] = [
   serveSettlement,
   serveActivity,
   serveReceipts,
+  serveImports,
   serveDashboard,
   serveReports,
   serveListings,

@@ -40,7 +40,10 @@ export function editedContent(current: EntryContent, edits: EntryEdits, authorId
   return next.nature === 'ordinary' ? next : { ...next, categoryId: null, lineItems: [] };
 }
 
-export function newContent(input: EntryInput, authorId: string): EntryContent {
+export function newContent(
+  input: EntryEdits & Pick<EntryInput, 'kind' | 'date'>,
+  authorId: string,
+): EntryContent {
   const { kind, date } = input;
   return editedContent(
     entryContentSchema.parse({ kind, date, amount: '0.00', memberId: authorId }),

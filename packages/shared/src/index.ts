@@ -35,6 +35,7 @@ export * from './schemas/feed';
 export * from './schemas/fields';
 export * from './schemas/fund';
 export * from './schemas/health';
+export * from './schemas/import';
 export * from './schemas/listing';
 export * from './schemas/live';
 export * from './schemas/member';

@@ -19,6 +19,11 @@ const RULES = {
     least: 'owner',
     only: msg('Only the owner can change an entry that someone else recorded.'),
   },
+  importEntries: { least: 'editor', only: msg('Only the owner and editors can import.') },
+  undoOthersImport: {
+    least: 'owner',
+    only: msg('Only the owner can undo an import that someone else made.'),
+  },
   addCategory: { least: 'editor', only: msg('Only the owner and editors can add categories.') },
   changeCategory: { least: 'owner', only: msg('Only the owner can rename or delete categories.') },
   managePlaces: { least: 'owner', only: msg('Only the owner can add or change places.') },

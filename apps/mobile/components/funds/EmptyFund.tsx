@@ -36,6 +36,7 @@ export function EmptyFund({ fund }: { fund: ShownFund }) {
         label={type === 'business' ? t('Record an invoice') : t('Record the first entry')}
         onPress={addEntry}
       />
+      <Button kind="link" label={t('Import old books')} onPress={() => router.push(`/fund/${id}/import`)} />
     </Empty>
   );
 }

@@ -49,6 +49,14 @@ const pages = () =>
       about: t('Kept, and counted in no total'),
     },
     {
+      path: '/fund/[id]/import',
+      label: t('Import'),
+      icon: 'upload',
+      shownAs: 'button',
+      about: t('Entries from a spreadsheet or a bank'),
+      needs: 'importEntries',
+    },
+    {
       path: '/fund/[id]/edit',
       label: t('Edit fund'),
       icon: 'pencil',

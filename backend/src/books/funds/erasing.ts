@@ -14,18 +14,22 @@ const LARGE_TABLES = {
   entries: ['deleted', 'date', 'position'],
   totals: [...TOTAL_KEY],
   events: ['revision'],
+  importParts: ['bundleId', 'position'],
 };
 const ROWS_PER_STEP = 250;
+/** Each is up to half a megabyte. */
+const IMPORT_PARTS_PER_STEP = 4;
 
 /** Answers whether any are left. */
 async function deleteSomeRows(tx: Writer, fundId: string, table: string, key: string[]): Promise<boolean> {
+  const count = table === 'importParts' ? IMPORT_PARTS_PER_STEP : ROWS_PER_STEP;
   const rowsOfFund = sql`from ${sql.table(table)} where "fundId" = ${fundId}`;
   const columns = sql.join(key.map((column) => sql.ref(column)));
   const {
     rows: [firstKept],
   } = await sql<
     Record<string, string | number>
-  >`select ${columns} ${rowsOfFund} order by ${columns} limit 1 offset ${ROWS_PER_STEP}`.execute(tx);
+  >`select ${columns} ${rowsOfFund} order by ${columns} limit 1 offset ${count}`.execute(tx);
   const isBefore = firstKept ? pastCursor(key, 'desc', Object.values(firstKept)) : sql`true`;
   await sql`delete ${rowsOfFund} and ${isBefore}`.execute(tx);
   return firstKept !== undefined;

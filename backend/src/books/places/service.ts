@@ -15,7 +15,7 @@ import { cursorNumber, readCursor, toPage } from '../../common/paging';
 import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { recordEvent } from '../../ledger/events';
-import { loadMemberFund, lockFund, requirePermission } from '../../ledger/fund-access';
+import { loadMemberFund, lockFund, requirePermission, type LockedFund } from '../../ledger/fund-access';
 import { readFundPlaces, readPlaces, recordOpening } from '../../ledger/places';
 
 const describe = ({ name, retired }: Pick<Place, 'name' | 'retired'>) => ({ name, retired });
@@ -42,6 +42,15 @@ function requireFreeName(others: { name: string }[], name: string): void {
   throw new Refusal('taken', message, { fields: { name: message } });
 }
 
+export async function insertPlace(tx: Writer, fund: LockedFund, name: string, id: string): Promise<void> {
+  const position = await recordEvent(tx, fund, {
+    type: 'place_added',
+    place: { name, retired: false },
+    previous: null,
+  });
+  await tx.insertInto('places').values({ id, fundId: fund.id, name, retired: 0, position }).execute();
+}
+
 export function addPlace(caller: Caller, fundId: string, { name, opening }: PlaceInput): Promise<Place> {
   const read = (tx: Reader, id: string) => loadPlace(tx, caller.userId, fundId, id);
   return createOnce(caller, read, async (tx) => {
@@ -52,9 +61,7 @@ export function addPlace(caller: Caller, fundId: string, { name, opening }: Plac
     if (others.length >= LIMITS.places)
       throw invalidField('name', msg('A fund can have at most {most} places', { most: LIMITS.places }));
     const id = randomUUID();
-    const place = { name, retired: false };
-    const position = await recordEvent(tx, fund, { type: 'place_added', place, previous: null });
-    await tx.insertInto('places').values({ id, fundId, name, retired: 0, position }).execute();
+    await insertPlace(tx, fund, name, id);
     await recordOpening(tx, caller, { fundId, placeId: id }, opening);
     return id;
   });

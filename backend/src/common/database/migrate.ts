@@ -12,6 +12,7 @@ import { addPeople } from './migrations/0008-people';
 import { addPlaces } from './migrations/0009-places';
 import { addDues } from './migrations/0010-dues';
 import { addShares } from './migrations/0011-shares';
+import { addImports } from './migrations/0012-imports';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -26,6 +27,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0009-places': addPlaces,
   '0010-dues': addDues,
   '0011-shares': addShares,
+  '0012-imports': addImports,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

@@ -12,6 +12,8 @@ export interface JobDefinition<State> {
   beforeStep?(services: Services, state: State): Promise<void>;
   /** A few milliseconds of work. Answers the state to go on from, or null when all is done. */
   step(tx: Writer, state: State, services: Services): Promise<State | null>;
+  /** The state to go on from when a step throws. Without one, the step is tried again later. */
+  afterFailure?(state: State, error: unknown): State | undefined;
 }
 
 export interface JobType {
@@ -37,18 +39,25 @@ export function defineJob<State>(job: JobDefinition<State>) {
     if (!row) return 'done';
     const state = job.state.parse(JSON.parse(row.state));
     await job.beforeStep?.(services, state);
-    return services.db.write(async (tx) => {
-      const own = tx.updateTable('jobs').where('id', '=', id);
-      const { numUpdatedRows } = await own
-        .set({ type })
-        .where('state', '=', row.state)
-        .executeTakeFirstOrThrow();
-      if (!numUpdatedRows) return 'more';
-      tx.jobId = id;
-      const next = await job.step(tx, state, services);
-      if (next) await own.set({ state: JSON.stringify(next) }).execute();
-      else await tx.deleteFrom('jobs').where('id', '=', id).execute();
-      return next ? 'more' : 'done';
+    const moveOn = (step: (tx: Writer) => Promise<State | null>) =>
+      services.db.write(async (tx) => {
+        const own = tx.updateTable('jobs').where('id', '=', id);
+        const { numUpdatedRows } = await own
+          .set({ type })
+          .where('state', '=', row.state)
+          .executeTakeFirstOrThrow();
+        if (!numUpdatedRows) return 'more';
+        tx.jobId = id;
+        const next = await step(tx);
+        if (next) await own.set({ state: JSON.stringify(next) }).execute();
+        else await tx.deleteFrom('jobs').where('id', '=', id).execute();
+        return next ? 'more' : 'done';
+      });
+    return moveOn((tx) => job.step(tx, state, services)).catch((err: unknown) => {
+      const instead = job.afterFailure?.(state, err);
+      if (!instead) throw err;
+      services.log.warn({ err, type }, 'a job could not go on');
+      return moveOn(async () => instead);
     });
   }
 

@@ -1,6 +1,7 @@
 import { toAmount, type Hundredths } from '@fundbook/shared';
 import { stringify } from 'csv-stringify/sync';
 import type { Readable } from 'node:stream';
+import { withFormulaGuards } from '../../ledger/entry-sheet';
 
 export interface CsvFile {
   name: string;
@@ -11,17 +12,11 @@ export interface CsvFile {
 /** Money is a bigint and is written as a number. Every string is text. */
 export type Cell = string | Hundredths | null;
 
-/**
- * Where a spreadsheet could find the start of a formula, full-width signs included. Excel in many locales
- * splits at semicolons, and then ignores our quotes, so a cell can also start after one or after a line break.
- */
-const BEFORE_FORMULA = /(^|[;\r\n])(?=(?:[\p{Zs}\p{Cf}"]|[^\P{Cc}\r\n])*[-=+@−－＝＋＠﹣﹦﹢﹫])/gu;
-
 export function csvLines(rows: Cell[][]): string {
   return stringify(rows, {
     record_delimiter: 'windows',
     quoted_match: /[;\t\r\n]/,
-    cast: { bigint: toAmount, string: (text) => text.replace(BEFORE_FORMULA, "$1'") },
+    cast: { bigint: toAmount, string: withFormulaGuards },
   });
 }
 

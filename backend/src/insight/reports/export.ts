@@ -1,62 +1,28 @@
-import {
-  csvFileName,
-  inLanguage,
-  msg,
-  signedHundredths,
-  t,
-  type EntryFilter,
-  type Line,
-} from '@fundbook/shared';
+import { csvFileName, msg, type EntryFilter } from '@fundbook/shared';
 import { pastCursor } from '../../common/database/expressions';
 import type { Reader } from '../../common/database/database';
 import type { FundRow } from '../../common/database/tables';
 import { Refusal } from '../../common/errors';
 import type { Caller } from '../../common/services';
 import { matching } from '../../ledger/entry-filter';
-import { decodeRow } from '../../ledger/entry-rows';
 import { loadMemberFund } from '../../ledger/fund-access';
 import { csvHeading, csvLines, type CsvFile } from './csv';
-import { categoryNames, memberNames } from './names';
-import { loadPlaceColumns } from './place-columns';
+import { loadSheet } from './sheet-rows';
 import { spool, type Append } from './spool';
 
-const titles = () => [
-  t('Date'),
-  t('Kind'),
-  t('Amount'),
-  t('Currency'),
-  t('Category'),
-  t('Beneficiary'),
-  t('Member'),
-  t('Invoice number'),
-  t('Note'),
-  t('Line items'),
-  t('Recorded by'),
-  t('Entry ID'),
-];
 /** Other requests get their turn between pieces. */
 const ENTRIES_PER_PIECE = 100;
 /** Each unfinished export holds a file on disk. */
 export const EXPORTS_PER_USER = 4;
 
-function describeLines(lines: Line[]): string {
-  return lines.map(({ product, qty, unitPrice }) => `${product}: ${qty} × ${unitPrice}`).join(' | ');
-}
-
 async function writeEntries(
   tx: Reader,
   fund: FundRow,
   filter: EntryFilter,
-  { userId, language }: Pick<Caller, 'userId' | 'language'>,
+  reader: Pick<Caller, 'userId' | 'language'>,
   append: Append,
 ): Promise<void> {
-  const categories = await categoryNames(tx, fund.id);
-  const people = await memberNames(tx, fund.id, language);
-  const kinds = inLanguage(language, () => ({
-    income: t('income|a cell in a file'),
-    expense: t('expense|a cell in a file'),
-  }));
-  const placeColumns = await loadPlaceColumns(tx, { userId, language }, fund.id, people);
+  const { titles, cellsOf } = await loadSheet(tx, fund, reader);
   const entries = tx
     .selectFrom('entries')
     .selectAll()
@@ -68,27 +34,10 @@ async function writeEntries(
   // The cursor takes the place of `from`, or the database may seek to `from` again for every piece.
   const matchingAnyStart = await matching(tx, fund.id, { ...filter, from: undefined });
 
-  await append(csvHeading([...inLanguage(language, titles), ...placeColumns.titles]));
+  await append(csvHeading(titles));
   for (let piece = entries; ;) {
     const rows = await piece.execute();
-    const cells = rows
-      .map(decodeRow)
-      .map((row) => [
-        row.date,
-        kinds[row.kind],
-        signedHundredths(row),
-        fund.currency,
-        categories.get(row.categoryId ?? '') ?? null,
-        row.beneficiary,
-        people.get(row.memberId) ?? null,
-        row.invoiceNo,
-        row.note,
-        describeLines(row.lineItems),
-        people.get(row.authorId) ?? null,
-        row.id,
-        ...placeColumns.cellsOf(row),
-      ]);
-    await append(csvLines(cells));
+    await append(csvLines(rows.map(cellsOf)));
     const last = rows[ENTRIES_PER_PIECE - 1];
     if (!last) return;
     piece = entries

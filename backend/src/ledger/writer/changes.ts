@@ -1,4 +1,4 @@
-import type { Entry, EntryEdits, EntryInput, EntryWrite, MoveInput } from '@fundbook/shared';
+import type { Entry, EntryEdits, EntryInput, EntryWrite, MoveInput, Nature } from '@fundbook/shared';
 import type { Refusal } from '../../common/errors';
 import type { Caller } from '../../common/services';
 
@@ -6,7 +6,8 @@ export type MoveTarget = MoveInput['to'] & { amount?: MoveInput['toAmount'] };
 
 export interface Addition {
   type: 'entry_added';
-  input: EntryInput;
+  /** An import can add a move whose other side is in no fund here. */
+  input: Omit<EntryInput, 'nature'> & { nature?: Nature };
   /** Makes it a move. See `moveChange`. */
   to?: MoveTarget;
 }
@@ -16,6 +17,8 @@ export interface Amendment {
   entryId: string;
   version: number;
   edits?: EntryEdits;
+  /** A starting balance as `openingWithout` leaves it, for many entries inside it at once. */
+  corrected?: Entry;
   /** Changes this side of a move and unlinks the other. */
   alone?: boolean | undefined;
   /** The fund of a move's other side, or null for none. A caller that has read it saves the writer a statement. */

@@ -59,12 +59,16 @@ function requireSameSort(before: EntryContent, after: EntryContent): void {
 export function proposeAmendment(
   batch: Batch,
   fund: ActingFund,
-  { type, entryId, version, edits }: Amendment,
+  { type, entryId, version, edits, corrected }: Amendment,
 ): Proposal {
   const before = batch.entries.get(entryId);
   if (before?.entry.fundId !== fund.id) throw notFound('entry');
   const { entry } = before;
   requirePermission(entryChangeBy(fund.actorId, entry), fund);
+  if (corrected && entry.version === version) {
+    const { deleted, countedOn } = corrected;
+    return { id: entryId, fund, before, content: contentOf(corrected), deleted, moveId: null, countedOn };
+  }
   if (entry.version !== version || entry.deleted !== (type === 'entry_restored')) {
     const message = entry.deleted
       ? msg('This entry has been deleted.')

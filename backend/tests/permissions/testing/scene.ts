@@ -1,4 +1,5 @@
 import { imageForm } from '../../../src/testing/client';
+import { importFile, previewOf } from '../../../src/testing/imports';
 import {
   buyPremium,
   draftListing,
@@ -71,11 +72,14 @@ export async function newScene(cast, status) {
     action: 'delete',
     entries: [await editor.addEntry(fund)],
   });
+  const ownersImport = await importFile(owner, fund, 'Date,Amount\n2027-01-20,-1.25');
+  const editorsPreview = await previewOf(editor, fund, 'Date,Amount\n2027-01-21,-2.25');
   const { revision } = await owner.ok('PATCH', at, { status });
 
   return {
     ...cast,
     ...{ fund, at, code, categoryId, ownersEntry, editorsEntry, editorsDeleted, formersDeleted },
+    ...{ ownersImport, editorsPreview },
     ...{ ownersReceipt, editorsReceipt },
     ...{ place, reconciliation },
     ...{ personId, duesPlan, charge, tidied },
@@ -89,6 +93,7 @@ export async function newScene(cast, status) {
 const USUAL_IDS = {
   funds: (scene) => scene.fund.id,
   entries: (scene) => scene.editorsEntry.id,
+  imports: (scene) => scene.editorsPreview.id,
   receipts: (scene) => scene.editorsReceipt.id,
   dues: (scene) => scene.duesPlan.id,
   charges: (scene) => scene.charge.id,

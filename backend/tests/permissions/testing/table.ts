@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PASSWORD, imageForm } from '../../../src/testing/client';
+import { fileForm, longStatement } from '../../../src/testing/imports';
 import { LISTING, plainPhoto } from '../../../src/testing/market';
 import { moveOf } from '../../../src/testing/places';
 import { chargeFor, duesFor } from './scene';
@@ -23,6 +24,7 @@ const ENTRY = { kind: 'income', amount: '5.00', date: '2027-01-05' };
 const upload = async () => imageForm(await plainPhoto());
 const newcomer = () => ({ identifier: randomUUID(), password: PASSWORD, recoveryCode: 'WRONG' });
 const ownersEntry = { about: "the owner's entry", id: (scene) => scene.ownersEntry.id };
+const ownersImport = { about: "the owner's finished one", id: (scene) => scene.ownersImport.id };
 const draft = { about: 'a draft', id: async (scene) => (await scene.newDraft()).id };
 
 const KNOWN_MESSAGE = { id: randomUUID(), body: 'Hello' };
@@ -98,6 +100,17 @@ export const TABLE = [
   ['GET /receipts/:id',                  MEMBERS_READ,              'same'],
   ['DELETE /receipts/:id',               '204 204 403 404 404 401', 'arc arc 403 404 404 401'],
   ['DELETE /receipts/:id',               '204 403 403 404 404 401', 'arc 403 403 404 404 401', { about: "the owner's entry", id: (scene) => scene.ownersReceipt.id }],
+
+  ['GET /funds/:id/imports',             MEMBERS_READ,              'same'],
+  ['POST /funds/:id/imports',            '201 201 403 404 404 401', 'arc arc 403 404 404 401', { body: () => fileForm(longStatement(1)) }],
+  ['GET /imports/:id',                   '403 200 403 404 404 401', 'same'],
+  ['GET /imports/:id',                   MEMBERS_READ,              'same', ownersImport],
+  ['GET /imports/:id/rows',              '403 200 403 404 404 401', 'same'],
+  ['PATCH /imports/:id',                 '403 200 403 404 404 401', 'arc arc 403 404 404 401', { body: { similar: 'add' } }],
+  ['POST /imports/:id/commit',           '403 200 403 404 404 401', 'arc arc 403 404 404 401'],
+  ['POST /imports/:id/undo',             '200 403 403 404 404 401', 'arc 403 403 404 404 401', ownersImport],
+  // Once the editor has discarded it, it is gone for the viewer too.
+  ['DELETE /imports/:id',                '403 204 404 404 404 401', 'same'],
 
   ['GET /funds/:id/categories',          MEMBERS_READ,              'same'],
   ['POST /funds/:id/categories',         '201 201 403 404 404 401', 'arc arc 403 404 404 401', { body: { name: 'Lift' } }],

@@ -6,6 +6,7 @@ export * from './dashboard';
 export * from './entries';
 export * from './feed';
 export * from './funds';
+export * from './imports';
 export * from './listings';
 export * from './members';
 export * from './messages';

@@ -4,6 +4,7 @@ import { chargeEventSchema, duesEventSchema } from './dues';
 import { entrySnapshotSchema } from './entry';
 import { idField, instantSchema } from './fields';
 import { fundSchema, roleSchema } from './fund';
+import { importEventSchema } from './import';
 import { placeEventSchema } from './place';
 import { receiptSchema } from './receipt';
 import { closingEventSchema, reconciliationEventSchema } from './reconciliation';
@@ -33,6 +34,7 @@ export const entryEventSchema = z.object({
 /** What a fund's log stores. People appear by id alone, so a deleted account leaves no name in it. */
 export const fundEventSchema = z.discriminatedUnion('type', [
   entryEventSchema,
+  importEventSchema,
   placeEventSchema,
   reconciliationEventSchema,
   closingEventSchema,

@@ -4,6 +4,7 @@ import type { PlaceOf } from '@/hooks/data/places';
 import { CATEGORY_TELLERS } from './categories';
 import { ENTRY_TELLERS } from './entries';
 import { FUND_TELLERS } from './funds';
+import { IMPORT_TELLERS } from './imports';
 import { MEMBER_TELLERS } from './members';
 import { PLACE_TELLERS } from './places';
 import type { EventOf, EventType, Setting, Tellers, Telling } from './telling';
@@ -19,6 +20,7 @@ const TELLERS: Tellers<EventType> = {
   ...DUES_TELLERS,
   ...CATEGORY_TELLERS,
   ...FUND_TELLERS,
+  ...IMPORT_TELLERS,
   ...PLACE_TELLERS,
 };
 

@@ -1,0 +1,74 @@
+// A sheet of entries: all that the exporter and the importer must agree on.
+import {
+  msg,
+  t,
+  withoutDirectionMarks,
+  type ColumnRole,
+  type EntryKind,
+  type Line,
+  type Nature,
+  type Phrase,
+} from '@fundbook/shared';
+
+export const PLAIN_COLUMNS = [
+  ['date', msg('Date')],
+  ['kind', msg('Kind')],
+  ['amount', msg('Amount')],
+  ['currency', msg('Currency')],
+  ['category', msg('Category')],
+  ['beneficiary', msg('Beneficiary')],
+  ['member', msg('Member')],
+  ['invoiceNo', msg('Invoice number')],
+  ['note', msg('Note')],
+  ['lineItems', msg('Line items')],
+  ['author', msg('Recorded by')],
+  ['id', msg('Entry ID')],
+] as const;
+
+/** In their order. A released column keeps its place, so add new ones at the end. */
+export const SHEET_COLUMNS = [
+  ...PLAIN_COLUMNS,
+  ['nature', msg('Nature')],
+  ['place', msg('Place')],
+  ['otherSide', msg('Other side')],
+] as const satisfies (readonly [ColumnRole | 'author' | 'id', Phrase])[];
+
+export type SheetColumn = (typeof SHEET_COLUMNS)[number][0];
+
+export const SHEET_WORDS: Record<EntryKind | Nature, Phrase> = {
+  income: msg('income|a cell in a file'),
+  expense: msg('expense|a cell in a file'),
+  ordinary: msg('ordinary|a cell in a file'),
+  opening: msg('opening|a cell in a file'),
+  move: msg('move|a cell in a file'),
+};
+
+export const pocketName = (name: string): string => withoutDirectionMarks(t('{name}’s pocket', { name }));
+
+/** A bar in a product's name is doubled, so that no name can end a line. */
+export function linesToCell(lines: Line[]): string {
+  return lines
+    .map(({ product, qty, unitPrice }) => `${product.replaceAll('|', '||')}: ${qty} × ${unitPrice}`)
+    .join(' | ');
+}
+
+export function linesFromCell(cell: string): Partial<Line>[] {
+  return cell.split(' | ').map((text) => {
+    const end = text.lastIndexOf(': ');
+    const [qty, unitPrice] = text.slice(end + 2).split(' × ');
+    return { product: text.slice(0, Math.max(end, 0)).replaceAll('||', '|'), qty, unitPrice };
+  });
+}
+
+/**
+ * Where a spreadsheet could find the start of a formula, full-width signs included. Excel in many locales
+ * splits at semicolons, and then ignores our quotes, so a cell can also start after one or after a line break.
+ * A text's own apostrophes there get one more, so that taking one off is always right.
+ */
+const CELL_START = String.raw`(^|[;\r\n])`;
+const FORMULA = String.raw`(?='*(?:[\p{Zs}\p{Cf}"]|[^\P{Cc}\r\n])*[-=+@−－＝＋＠﹣﹦﹢﹫])`;
+const BEFORE_FORMULA = new RegExp(CELL_START + FORMULA, 'gu');
+const GUARD = new RegExp(`${CELL_START}'${FORMULA}`, 'gu');
+
+export const withFormulaGuards = (text: string): string => text.replace(BEFORE_FORMULA, "$1'");
+export const withoutFormulaGuards = (text: string): string => text.replace(GUARD, '$1');
