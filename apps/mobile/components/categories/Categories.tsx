@@ -6,15 +6,19 @@ import { dotted } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { CategorySheet } from './CategorySheet';
 import { categoryKindText } from '@/constants/category-kinds';
+import { useChargeSources } from '@/hooks/data/dues';
+import { hasCharges } from '@/lib/sync/dues-view';
 
 export function Categories({ fund }: { fund: ShownFund }) {
   const { data, error, refetch } = useFundCategories(fund.id);
   const [opened, setOpened] = useState<Category | 'new' | null>(null);
   const mayAdd = may('addCategory', fund);
   const denial = denialOf('changeCategory', fund);
-  const detailOf = ({ kind, entryCount }: Category) =>
+  const hasDues = hasCharges(useChargeSources(fund.id));
+  const detailOf = ({ kind, paysDues, entryCount }: Category) =>
     dotted(
       categoryKindText(kind),
+      paysDues && t('Counts as dues'),
       t('{count, plural, one {# entry} other {# entries}}', { count: entryCount }),
     );
 
@@ -48,6 +52,7 @@ export function Categories({ fund }: { fund: ShownFund }) {
       {opened && (
         <CategorySheet
           fundId={fund.id}
+          offersDues={hasDues && may('changeDues', fund)}
           category={opened === 'new' ? undefined : (data?.find(({ id }) => id === opened.id) ?? opened)}
           onClose={() => setOpened(null)}
         />

@@ -2,7 +2,20 @@ import { categoryInput, categoryRoutes, t, type Category } from '@fundbook/share
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { Button, Failure, Field, FormInput, OfflineNote, Segments, Sheet, optionsOf } from '@/components/ui';
+import {
+  Button,
+  Failure,
+  Field,
+  FormInput,
+  Inline,
+  OfflineNote,
+  Segments,
+  Sheet,
+  Tap,
+  Text,
+  Tick,
+  optionsOf,
+} from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
 import { ask, type Question } from '@/context/questions';
 import { toast } from '@/context/toasts';
@@ -34,16 +47,21 @@ interface CategorySheetProps {
   fundId: string;
   /** Left out for a new one. */
   category?: Category;
+  offersDues: boolean;
   onClose(): void;
 }
 
-export function CategorySheet({ fundId, category, onClose }: CategorySheetProps) {
+export function CategorySheet({ fundId, category, offersDues, onClose }: CategorySheetProps) {
   const changeFund = useFundChange();
   const [isAsking, setIsAsking] = useState(false);
   const [deleteFailure, setDeleteFailure] = useState<string | null>(null);
   const form = useForm({
     resolver: zodResolver(categoryInput),
-    defaultValues: { name: category?.name ?? '', kind: category?.kind ?? 'both' },
+    defaultValues: {
+      name: category?.name ?? '',
+      kind: category?.kind ?? 'both',
+      paysDues: category?.paysDues ?? false,
+    },
   });
   const { dirtyFields } = form.formState;
   const changedIn = useChangedFields(form);
@@ -107,9 +125,23 @@ export function CategorySheet({ fundId, category, onClose }: CategorySheetProps)
           </Field>
         )}
       />
+      {(offersDues || category?.paysDues) && (
+        <Controller
+          control={form.control}
+          name="paysDues"
+          render={({ field: { value = false, onChange } }) => (
+            <Tap role="checkbox" aria-checked={value} onPress={() => onChange(!value)}>
+              <Inline>
+                <Tick isOn={value} />
+                <Text style={{ flex: 1 }}>{t('Its income counts as dues payments')}</Text>
+              </Inline>
+            </Tap>
+          )}
+        />
+      )}
       <Failure message={failure ?? deleteFailure} />
       <Button label={t('Save')} needsServer busy={isBusy} onPress={submit} />
-      {category && (
+      {category && !category.paysDues && (
         <Button
           kind="dangerLink"
           icon="trash"

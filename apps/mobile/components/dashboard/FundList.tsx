@@ -22,6 +22,7 @@ import { themedStyles } from '@/hooks/screen/theme';
 import { moneyText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import type { SectionProps } from './section';
+import { OwnArrears } from '@/components/dues/OwnArrears';
 
 export const newFund = () => router.push('/fund/new');
 export const joinFund = () => router.push('/join');
@@ -42,6 +43,7 @@ function FundRow({ fund }: { fund: ShownFund }) {
             {fund.name}
           </Text>
           <Text variant="meta">{membershipFacts(fund) ?? look.label}</Text>
+          <OwnArrears fundId={fund.id} />
         </Column>
         <Column gap="hair" style={styles.figures}>
           <Money atEnd value={fund.balance} currency={currency} />

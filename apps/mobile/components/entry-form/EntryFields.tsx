@@ -13,11 +13,12 @@ import { GalleryChip } from './GalleryChip';
 import { KindField } from './KindField';
 import { BLANK_LINE } from './line-values';
 import { LineItemsField, type LineRows } from './LineItemsField';
-import { MemberField, usePayers } from './MemberField';
+import { MemberField } from './MemberField';
 import { MoreFields, type RareField } from './MoreFields';
 import { MoveFields } from './MoveFields';
 import { PlaceField } from './PlaceField';
 import { CameraButton, ReceiptsField, type FormReceipts } from './ReceiptsField';
+import { usePeople } from '@/hooks/data/people';
 
 interface EntryFieldsProps extends EntryFieldProps {
   isNew: boolean;
@@ -33,7 +34,9 @@ export function EntryFields({ form, fund, isNew, recorded, lines, receipts, onSa
   const { control } = form;
   const [memberId, nature] = useWatch({ control, name: ['memberId', 'nature'] });
   // A fund of one has nobody to ask about.
-  const member = usePayers(field).some(({ userId }) => userId !== memberId) && <MemberField {...field} />;
+  const member = usePeople(fund.id).some(({ id, aliases }) => ![id, ...aliases].includes(memberId)) && (
+    <MemberField {...field} />
+  );
   const lineItems = <LineItemsField {...field} lines={lines} />;
   const rareFields: RareField[] = [
     {

@@ -1,6 +1,8 @@
 import {
+  NO_PERSON,
   editsBetween,
   newContent,
+  personFinder,
   signedHundredths,
   t,
   type Entry,
@@ -20,8 +22,8 @@ import type { NamedContent } from '@/lib/sync/writes';
 import { bookProblemOf } from './book-rules';
 import type { EntryFieldProps } from './field-props';
 import { formValuesOf, type EntryFormResult } from './form-values';
-import { usePayers } from './MemberField';
 import { useWayBack } from './way-back';
+import { usePeople } from '@/hooks/data/people';
 
 export type SavedEntry = EntryFormResult & { content: NamedContent };
 
@@ -37,7 +39,9 @@ interface SavingOptions extends EntryFieldProps {
 export function useSaving({ form, fund, isNew, recorded, draft, save }: SavingOptions) {
   const { user, sync } = useAccount();
   const categories = useFundCategories(fund.id).data ?? [];
-  const payers = usePayers({ form, fund });
+  const payers = usePeople(fund.id);
+  const personOf = personFinder(payers);
+  const isOwn = (memberId: string) => personOf(memberId) === personOf(user.id);
   const goBackFrom = useWayBack(isNew);
   const askAboutOtherSide = useAskAboutOtherSide();
   const isClosing = useRef(false);
@@ -45,7 +49,7 @@ export function useSaving({ form, fund, isNew, recorded, draft, save }: SavingOp
 
   function startNext({ kind, date, categoryId, memberId, placeId }: EntryContent) {
     // A run of payments is seldom one person's, and a guess would credit them to the wrong one.
-    const asksWhose = payers.length > 1 && (kind === 'income' || memberId !== user.id);
+    const asksWhose = payers.length > 1 && (kind === 'income' || !isOwn(memberId));
     const isPocket = !sync.views.of(fund.id)?.replica.parts.places.some(({ id }) => id === placeId);
     form.reset({
       ...formValuesOf(
@@ -65,11 +69,11 @@ export function useSaving({ form, fund, isNew, recorded, draft, save }: SavingOp
     // A key can be pressed again while the form is still sliding away.
     if (isClosing.current) return;
     const categoryName = categories.find(({ id }) => id === content.categoryId)?.name ?? null;
-    const payer = payers.find(({ userId }) => userId === content.memberId);
+    const payer = personOf(content.memberId);
     // An address can name someone who is not in this fund.
-    if (!payer && payers.length > 0 && content.nature === 'ordinary')
+    if (!payer && content.memberId !== NO_PERSON && payers.length > 0 && content.nature === 'ordinary')
       return form.setError('memberId', { message: t('Choose whose payment this is') });
-    const memberName = payer?.displayName ?? user.displayName ?? '';
+    const memberName = payer?.name ?? '';
     const problem = bookProblemOf(sync.views.of, fund.id, recorded, content);
     if (problem) return form.setError(problem.field, { message: problem.message });
     const isChanged = recorded && Object.keys(editsBetween(recorded, content)).length > 0;
@@ -82,7 +86,7 @@ export function useSaving({ form, fund, isNew, recorded, draft, save }: SavingOp
       toast(t('Moved {amount}', { amount: moneyText(content.amount, fund.currency) }));
     else
       toast(
-        content.memberId === user.id || content.nature === 'opening'
+        !payer || isOwn(payer.id) || content.nature === 'opening'
           ? t('Saved {amount}', { amount })
           : t('Saved {amount} for {name}', { amount, name: memberName }),
       );

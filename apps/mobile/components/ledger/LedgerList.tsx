@@ -31,7 +31,7 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
   const hasPlaces = (useFundParts(fund.id)?.places.length ?? 0) > 1;
   const usesPlaces = hasPlaces || Boolean(ledger.data?.some(({ entry }) => entry.placeId !== fund.id));
   const today = useToday();
-  const hasOthers = Math.max(fund.memberCount, usePeople(fund.id).data?.length ?? 0) > 1;
+  const hasOthers = usePeople(fund.id).length > 1;
   const isFiltered = Object.values(filter).some(Boolean);
   const [isUnfolded, setIsUnfolded] = useState(false);
   const items = useMemo(

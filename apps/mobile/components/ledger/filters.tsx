@@ -6,7 +6,7 @@ import { toast } from '@/context/toasts';
 import { useFundCategories } from '@/hooks/data/categories';
 import { useFundView } from '@/hooks/data/fund-view';
 import { useDashboard } from '@/hooks/data/funds';
-import { useNameOf, usePeople } from '@/hooks/data/people';
+import { usePersonOptions } from '@/hooks/data/people';
 import { usePlaceOf, usePlaces } from '@/hooks/data/places';
 import { useToday } from '@/hooks/screen/today';
 import { groupName } from './wording';
@@ -122,12 +122,7 @@ export function CategoryFilter({ fundId, filter: { categoryId: value }, onChange
 }
 
 export function MemberFilter({ fundId, filter, onChange }: FilterProps) {
-  const nameOf = useNameOf(fundId);
-  const options = (usePeople(fundId).data ?? []).map(({ userId, leftAt }) => ({
-    value: userId,
-    label: nameOf(userId),
-    detail: leftAt ? t('Former member') : undefined,
-  }));
+  const options = usePersonOptions(fundId);
   return (
     <ChoiceFilter
       label={t('Member')}

@@ -12,13 +12,15 @@ import { revokeCode } from '@/hooks/data/invites';
 import { A_ROLE, inviteStatus, spacedCode } from './wording';
 import { shareLink } from '@/lib/platform/share-link';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
+import { useNameOf } from '@/hooks/data/people';
 
 async function copy(text: string, done: string) {
   toast((await setStringAsync(text)) ? done : t('Could not copy. Pass the code on by hand.'));
 }
 
 export function InviteCard({ fund, invite }: { fund: ShownFund; invite: Invite }) {
-  const { code, role } = invite;
+  const { code, role, personId } = invite;
+  const nameOf = useNameOf(fund.id);
   const changeFund = useFundChange();
   const link = inviteLink(
     useSession((session) => session.origin),
@@ -53,7 +55,9 @@ export function InviteCard({ fund, invite }: { fund: ShownFund; invite: Invite }
     >
       <Column gap="hair">
         <Inline spread>
-          <Text variant="section">{t('Invite code')}</Text>
+          <Text variant="section" style={{ flexShrink: 1 }}>
+            {personId ? t('For {name}', { name: nameOf(personId) }) : t('Invite code')}
+          </Text>
           <Badge label={ROLE_LABELS[role]} />
         </Inline>
         <FitText testID="invite-code" variant="hero" selectable style={{ letterSpacing: 3 }}>

@@ -1,7 +1,16 @@
-import { FREE_PLAN, LIMITS, inviteRoutes, may, memberRoutes, t, type GrantedRole } from '@fundbook/shared';
+import {
+  FREE_PLAN,
+  LIMITS,
+  inviteRoutes,
+  may,
+  memberRoutes,
+  t,
+  type GrantedRole,
+  type InviteInput,
+} from '@fundbook/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Banner, Button, Empty, Loaded, Sheet, Text, type Option } from '@/components/ui';
+import { Banner, Button, Empty, Loaded, PickerField, Sheet, Text, type Option } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import { toast } from '@/context/toasts';
 import { useAction } from '@/hooks/screen/actions';
@@ -13,12 +22,20 @@ import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { AddMemberSheet } from './AddMemberSheet';
 import { InviteCard } from './InviteCard';
 import { RoleChoice } from './RoleChoice';
+import { useIsMember, usePeople } from '@/hooks/data/people';
 
 /** More would push the members off the screen. */
 const NEWEST_INVITES = 2;
 
+interface InvitesProps {
+  fund: ShownFund;
+  /** Opens a new invite for this person. */
+  personId: string | undefined;
+  onPersonDone(): void;
+}
+
 /** The owner's open invites, and the two ways to bring someone in. */
-export function Invites({ fund }: { fund: ShownFund }) {
+export function Invites({ fund, personId: askedFor, onPersonDone }: InvitesProps) {
   const invites = useInvites(fund.id);
   const changeFund = useFundChange();
   const isOnline = useIsOnline();
@@ -28,14 +45,23 @@ export function Invites({ fund }: { fund: ShownFund }) {
   const folded = (invites.data?.length ?? 0) - shownInvites;
   const mayInvite = may('invite', fund);
   const isFull = useAccount().user.plan === 'free' && fund.memberCount >= FREE_PLAN.members;
-  const close = () => setSheet(null);
+  const isMember = useIsMember(fund.id);
+  const invitable = usePeople(fund.id).filter(
+    (person) =>
+      person.id === askedFor || !(person.retired || person.id === person.userId || isMember(person)),
+  );
+  const [chosenId, setChosenId] = useState<string>();
+  const personId = chosenId ?? askedFor ?? '';
+  function close() {
+    setSheet(null);
+    setChosenId(undefined);
+    if (askedFor) onPersonDone();
+  }
 
   // A sheet closes first, or it would cover Subscription when the fund is full.
-  const create = useAction(() => {
+  const create = useAction((body: InviteInput) => {
     close();
-    return changeFund(fund.id, ({ call }) =>
-      call(inviteRoutes.create, { params: { id: fund.id }, body: { role } }),
-    );
+    return changeFund(fund.id, ({ call }) => call(inviteRoutes.create, { params: { id: fund.id }, body }));
   });
   const add = useAction(async (person: Option<string>, role: GrantedRole) => {
     close();
@@ -97,15 +123,35 @@ export function Invites({ fund }: { fund: ShownFund }) {
           />
         </>
       )}
-      {sheet === 'invite' && (
+      {mayInvite && (sheet === 'invite' || askedFor) && (
         <Sheet title={t('New invite')} onClose={close}>
           <Text tone="secondary">
-            {t('Anyone who has the code can join for {days} days, unless you revoke it.', {
-              days: LIMITS.inviteDays,
-            })}
+            {personId
+              ? t(
+                  'It works once, within {days} days. Whoever joins becomes this person, with their history.',
+                  { days: LIMITS.inviteDays },
+                )
+              : t('Anyone who has the code can join for {days} days, unless you revoke it.', {
+                  days: LIMITS.inviteDays,
+                })}
           </Text>
+          {invitable.length > 0 && (
+            <PickerField
+              label={t('Who it is for')}
+              options={[
+                { value: '', label: t('Anyone with the code') },
+                ...invitable.map(({ id, name }) => ({ value: id, label: name })),
+              ]}
+              value={personId}
+              onChange={setChosenId}
+            />
+          )}
           <RoleChoice value={role} onChange={setRole} />
-          <Button label={t('Create invite')} needsServer onPress={create.run} />
+          <Button
+            label={t('Create invite')}
+            needsServer
+            onPress={() => create.run({ role, ...(personId && { personId }) })}
+          />
         </Sheet>
       )}
       {sheet === 'add' && <AddMemberSheet fundId={fund.id} onAdd={add.run} onClose={close} />}

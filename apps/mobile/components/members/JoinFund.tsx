@@ -36,7 +36,11 @@ function actionFor(invite: InvitePreview | undefined): string {
   return invite?.isMember ? t('Open fund') : t('Join');
 }
 
-function PreviewCard({ invite: { fundName, role, isMember, obstacle } }: { invite: InvitePreview }) {
+function PreviewCard({
+  invite: { fundName, personName, role, isMember, obstacle },
+}: {
+  invite: InvitePreview;
+}) {
   return (
     <Card role="group" aria-label={t('Invite')} aria-live="polite">
       <Inline gap="cards">
@@ -53,6 +57,11 @@ function PreviewCard({ invite: { fundName, role, isMember, obstacle } }: { invit
           <Text tone="secondary">
             {t('You will join as {role}. {powers}', { role: A_ROLE[role], powers: ROLE_POWERS[role] })}
           </Text>
+          {personName && (
+            <Text tone="secondary">
+              {t('In this fund’s books you will be {name}.', { name: personName })}
+            </Text>
+          )}
           <Text variant="meta">{t('Members will see your display name, never your username or email.')}</Text>
         </>
       )}

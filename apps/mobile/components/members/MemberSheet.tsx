@@ -6,6 +6,8 @@ import type { Membership } from './membership-actions';
 import { dayText, dotted } from '@/lib/i18n/format';
 import { ROLE_POWERS } from './wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
+import { openPerson } from '@/components/dues/links';
+import { useHasPeopleOrDues } from '@/hooks/data/dues';
 
 interface MemberSheetProps {
   fund: ShownFund;
@@ -21,6 +23,7 @@ const dayOf = (instant: string) => dayText(localDayOf(new Date(instant)));
 export function MemberSheet({ fund, member, name, membership, onClose }: MemberSheetProps) {
   const { userId, role, joinedAt, leftAt } = member;
   const isOtherMember = userId !== useAccount().user.id && !leftAt;
+  const hasPages = useHasPeopleOrDues(fund.id);
   const otherRole = role === 'viewer' ? 'editor' : 'viewer';
   const actions = [
     {
@@ -78,6 +81,17 @@ export function MemberSheet({ fund, member, name, membership, onClose }: MemberS
         ))}
       </Inline>
       <Text tone="secondary">{leftAt ? t('Their entries stay in the books.') : ROLE_POWERS[role]}</Text>
+      {hasPages && (
+        <Button
+          kind="secondary"
+          icon="address-book-o"
+          label={t('Charges and payments')}
+          onPress={() => {
+            onClose();
+            openPerson(fund.id, userId);
+          }}
+        />
+      )}
       {allowed.length > 0 && <OfflineNote />}
       {allowed.map(({ action, button, run }) => (
         <Button

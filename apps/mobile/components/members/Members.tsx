@@ -1,105 +1,106 @@
-import { ARCHIVED_DENIAL, FREE_PLAN, alphabetical, may, t, type Member } from '@fundbook/shared';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { ARCHIVED_DENIAL, may, t } from '@fundbook/shared';
+import * as z from 'zod';
+import { DuesGrid } from '@/components/dues/DuesGrid';
+import { openAddPeople } from '@/components/dues/links';
+import { SyncStrip } from '@/components/sync/SyncStrip';
 import {
   Banner,
   Column,
-  Loaded,
+  IconButton,
+  Inline,
   OfflineNote,
   Screen,
-  Text,
-  usePullToRefresh,
-  ListHeading,
+  Segments,
+  optionsOf,
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useAccount } from '@/context/account';
-import { useMembership } from './membership-actions';
-import { useIsOnline } from '@/hooks/screen/online';
-import { useNameOf, usePeople } from '@/hooks/data/people';
+import { useChargeSources, useHasPeopleOrDues } from '@/hooks/data/dues';
+import { useAddressState } from '@/hooks/screen/address-state';
+import { useColors } from '@/hooks/screen/theme';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
+import { hasCharges } from '@/lib/sync/dues-view';
+import { Everyone, SeatCount } from './Everyone';
 import { Invites } from './Invites';
-import { LeaveFund } from './LeaveFund';
-import { MemberRow } from './MemberRow';
-import { MemberSheet } from './MemberSheet';
 
-/** The reader, then the owner, then the others by name. A change of role moves no row under the owner's thumb. */
-function inOrder(people: Member[], ownId: string): Member[] {
-  const place = ({ userId, role }: Member) => (userId === ownId ? 0 : role === 'owner' ? 1 : 2);
-  return alphabetical(people, ({ displayName }) => displayName).sort((a, b) => place(a) - place(b));
-}
+/** `invite` is the person for whom a new invite opens. */
+const addressSchema = z.object({
+  tab: z.enum(['everyone', 'dues', 'invites']).optional(),
+  invite: z.string().optional(),
+});
 
-const section = (title: string, people: Member[]) => (people.length > 0 ? [title, ...people] : []);
-
+/** One list with its invites, until the fund has dues or people without accounts. Then it has a part for each. */
 export function Members({ fund }: { fund: ShownFund }) {
-  const { user, sync } = useAccount();
-  const people = usePeople(fund.id);
-  const nameOf = useNameOf(fund.id);
-  const membership = useMembership(fund);
-  const isOnline = useIsOnline();
-  const pull = usePullToRefresh(() => sync.refresher.fundChanged(fund.id, { atOnce: true }));
-  const [openId, setOpenId] = useState<string>();
-
-  const everyone = useMemo(() => inOrder(people.data ?? [], user.id), [people.data, user.id]);
-  const members = everyone.filter(({ leftAt }) => !leftAt);
-  const former = everyone.filter(({ leftAt }) => leftAt);
-  const opened = everyone.find(({ userId }) => userId === openId);
+  const [address, change] = useAddressState(addressSchema);
+  const colors = useColors();
+  const hasDues = hasCharges(useChargeSources(fund.id));
+  const hasParts = useHasPeopleOrDues(fund.id);
   const seesInvites = may('manageInvites', fund);
-  const isArchived = fund.status === 'archived';
-  const hasLimit = fund.role === 'owner' && user.plan === 'free' && fund.memberCount <= FREE_PLAN.members;
+  const screen = { title: t('Members'), parent: `/fund/${fund.id}` } as const;
 
-  const header = (seesInvites || isArchived || !isOnline) && (
-    <Column gap="tiles" style={{ padding: SPACE.gutter, paddingBottom: 0 }}>
-      <OfflineNote />
-      {isArchived && <Banner tone="warning" icon="archive" message={ARCHIVED_DENIAL.message} />}
-      {seesInvites && <Invites fund={fund} />}
+  const archived = fund.status === 'archived' && (
+    <Banner tone="warning" icon="archive" message={ARCHIVED_DENIAL.message} />
+  );
+  const invites = seesInvites && (
+    <Invites fund={fund} personId={address.invite} onPersonDone={() => change({ invite: undefined })} />
+  );
+  if (!hasParts) {
+    return (
+      <Screen {...screen} list actions={<SeatCount fund={fund} />}>
+        <Everyone fund={fund} offersDues>
+          {(archived || invites) && (
+            <>
+              {archived}
+              {invites}
+            </>
+          )}
+        </Everyone>
+      </Screen>
+    );
+  }
+
+  const tabs = optionsOf({ everyone: t('Everyone'), dues: t('Dues'), invites: t('Invites') }).filter(
+    ({ value }) => seesInvites || value !== 'invites',
+  );
+  const tab = tabs.find(({ value }) => value === address.tab)?.value ?? (hasDues ? 'dues' : 'everyone');
+  const strip = (
+    <Column gap="hair" style={{ backgroundColor: colors.card }}>
+      <SyncStrip />
+      <Inline
+        gap="tight"
+        style={{ maxWidth: 480, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.tiles }}
+      >
+        <Column grow>
+          <Segments
+            label={t('Show')}
+            options={tabs}
+            value={tab}
+            onChange={(chosen) => change({ tab: chosen })}
+          />
+        </Column>
+        {may('addPerson', fund) && (
+          <IconButton
+            label={t('Add people')}
+            icon="user-plus"
+            onPress={() => openAddPeople(fund.id)}
+            style={{ marginEnd: -SPACE.cards }}
+          />
+        )}
+      </Inline>
     </Column>
   );
   return (
-    <Screen
-      list
-      title={t('Members')}
-      parent={`/fund/${fund.id}`}
-      actions={
-        <Text variant="badge" tone="muted" style={{ paddingHorizontal: SPACE.cards }}>
-          {hasLimit
-            ? t('{count} of {most}', { count: fund.memberCount, most: FREE_PLAN.members })
-            : t('{count, plural, one {# member} other {# members}}', { count: fund.memberCount })}
-        </Text>
-      }
-    >
-      <FlashList
-        {...pull}
-        data={[...section(t('Members · paid in and out'), members), ...section(t('Former members'), former)]}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.userId)}
-        getItemType={(item) => typeof item}
-        ListHeaderComponent={header || null}
-        ListEmptyComponent={
-          <Column style={{ padding: SPACE.gutter }}>
-            <Loaded read={people}>{() => null}</Loaded>
+    <Screen {...screen} strip={strip} list={tab !== 'invites'} spreads={tab === 'dues'}>
+      {tab === 'everyone' && <Everyone fund={fund}>{archived}</Everyone>}
+      {tab === 'dues' && <DuesGrid fund={fund} />}
+      {tab === 'invites' && (
+        <>
+          <OfflineNote />
+          {archived}
+          {invites}
+          <Column style={{ alignItems: 'center' }}>
+            <SeatCount fund={fund} />
           </Column>
-        }
-        ListFooterComponent={people.data && <LeaveFund {...{ fund, members, membership }} />}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <ListHeading>{item}</ListHeading>
-          ) : (
-            <MemberRow
-              member={item}
-              name={nameOf(item.userId)}
-              currency={fund.currency}
-              onPress={() => setOpenId(item.userId)}
-            />
-          )
-        }
-      />
-      {opened && (
-        <MemberSheet
-          {...{ fund, membership }}
-          member={opened}
-          name={nameOf(opened.userId)}
-          onClose={() => setOpenId(undefined)}
-        />
+        </>
       )}
     </Screen>
   );

@@ -19,7 +19,7 @@ type Route = StackLayout['state']['routes'][number];
 const ALWAYS_IN_PANES = Platform.OS === 'web' || (Platform.OS === 'ios' && Platform.isPad);
 
 /** The routes that a wide window opens beside the page that they came from. */
-const opensInPanel = ({ name }: Route) => name.includes('entry/');
+const opensInPanel = ({ name }: Route) => name.includes('entry/') || name.includes('person/');
 
 const fundIdOf = ({ name, params }: Route) =>
   name.startsWith('fund/') && params && 'id' in params ? String(params.id) : undefined;

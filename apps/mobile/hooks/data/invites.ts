@@ -12,7 +12,7 @@ export function useInvites(fundId: string) {
   const { api } = useAccount().sync;
   return useQuery({
     queryKey: fundKey(fundId, 'invites'),
-    meta: changedByEvents(/^(invite|member|ownership)_/),
+    meta: changedByEvents(/^(invite|member|ownership|people|person)_/),
     queryFn: () => readInvites(api, fundId),
   });
 }

@@ -1,4 +1,4 @@
-export async function shareLink(words: string, link: string): Promise<boolean> {
+export async function shareLink(words: string, link?: string): Promise<boolean> {
   if (!navigator.share) return false;
   return navigator.share({ text: words, url: link }).then(
     () => true,

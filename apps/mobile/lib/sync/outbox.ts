@@ -71,6 +71,15 @@ export class Outbox {
     return this.addEntry(fund, author, moveContent(move, author, this.device.newId()), receipts);
   }
 
+  /** They are stored together, so that all are queued or none. */
+  async addEntries(fund: FundLabel, author: Author, contents: NamedContent[]): Promise<Entry[]> {
+    const writes = contents.map((content) =>
+      insertion({ id: this.device.newId(), fundId: fund.id }, author, content),
+    );
+    await this.enqueue(fund, writes);
+    return writes.map(({ payload }) => payload.entry);
+  }
+
   /** `seen` is the entry as it was shown when the user began, unsent changes included. Restores it if need be. */
   async editEntry(
     fund: FundLabel,
