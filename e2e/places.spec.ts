@@ -1,4 +1,4 @@
-import { booksOf } from '../backend/src/testing/places';
+import { booksOf, recordMove } from '../backend/src/testing/places';
 import { expect, test, today } from './support/fixtures';
 import {
   balance,
@@ -14,6 +14,7 @@ import {
 } from './support/screens';
 
 const tick = (page, name) => page.getByRole('checkbox', { name });
+const dateOf = (page, label = 'Date') => page.getByRole('textbox', { name: label, exact: true });
 async function pick(page, label, name) {
   await page.getByRole('button', { name: new RegExp(`^${label}: `) }).click();
   await page.getByRole('dialog').getByRole('radio', { name }).click();
@@ -125,4 +126,50 @@ test('an earlier entry is asked about, ticks outlast leaving, and a reconciled e
   await button(page, 'Undo').click();
   await button(page.getByRole('dialog', { name: /^Undo the/ }), 'Undo').click();
   await expect(tick(page, 'Bakery')).toBeVisible();
+});
+
+test('closed books are marked, a late entry gets a new date, and a move can leave its closed side', async ({
+  signUp,
+  open,
+}) => {
+  const owner = await signUp();
+  const [fund, other] = [await owner.createFund(), await owner.createFund({ name: 'Reserve' })];
+  const [, into] = await recordMove(
+    owner,
+    '40',
+    { fundId: fund.id },
+    { fundId: other.id },
+    { date: '2025-03-05' },
+  );
+  const late = await open(owner, `/entry/new?fund=${fund.id}&amount=7&date=2025-03-20`);
+  await late.route('**/entries', (route) => route.abort());
+  await button(late, 'Save').click();
+  await expect(balance(late)).toContainText('−$47.00');
+
+  const page = await open(owner, `/fund/${fund.id}/places`);
+  await button(page, 'Close the books').click();
+  await dateOf(page, 'Closed through').fill('2025-03-31');
+  await button(page.getByRole('dialog'), 'Close the books').click();
+  await expect(group(page, 'Closing')).toContainText('closed through Mar 31, 2025');
+  await tab(page, 'Entries').click();
+  await expect(shown(page)).toContainText(/March 2025.?Closed/);
+  await button(page, 'Add entry').click();
+  await field(page, 'Amount').fill('5');
+  await dateOf(page).fill('2025-03-31');
+  await button(page, 'Save').click();
+  await expect(shown(page).getByRole('alert')).toHaveText('The books are closed through Mar 31, 2025.');
+  await expect(field(page, 'Amount')).toHaveValue('5');
+
+  await late.unroute('**/entries');
+  await late.goto('/pending');
+  await expect(dateOf(late, 'New date')).toHaveValue('2025-04-01');
+  await button(late, 'Send with this date').click();
+  await expect.poll(booksOf(owner, fund).balance).toBe('-47.00');
+
+  await late.goto(`/fund/${other.id}/entry/${into.id}`);
+  await button(late, 'Delete').click();
+  await expect(late.getByRole('dialog')).toContainText('in a closed period of Home');
+  await button(late, 'Change this side alone').click();
+  await expect.poll(booksOf(owner, other).balance).toBe('0.00');
+  expect(await booksOf(owner, fund).balance()).toBe('-47.00');
 });

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { expectBalance, openFund, press, type } from './app';
 
@@ -8,7 +8,7 @@ test('starts a place overdrawn with no minus key, moves money to it and reconcil
   act(() => router.navigate(`/fund/${fund.id}/places`));
   await press('Add a place');
   await type('Name', 'Card');
-  await type('Starting balance', '20');
+  fireEvent.changeText(screen.getByPlaceholderText('Optional'), '20');
   await press('Overdrawn', 'checkbox');
   await press('Save');
   await screen.findByText('Card');

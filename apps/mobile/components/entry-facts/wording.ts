@@ -63,7 +63,7 @@ function sharesText(entry: EntryContent, nameOf: NameOf): string | null {
 interface FieldText {
   readonly label: string;
   /** Null for an empty field. */
-  of(entry: EntrySnapshot & { memberName?: string }, nameOf: NameOf, placeOf?: PlaceOf): string | null;
+  of(entry: EntrySnapshot & { memberName?: string }, nameOf: NameOf, placeOf: PlaceOf): string | null;
 }
 
 const field = (label: Phrase, of: FieldText['of']): FieldText => ({
@@ -79,11 +79,11 @@ export const ENTRY_FIELDS: Record<keyof EntryContent, FieldText> = {
   nature: field(msg('Counts as'), sortOf),
   amount: field(msg('Amount'), ({ amount }) => moneyText(amount)),
   date: field(msg('Date'), ({ date }) => dayText(date)),
-  placeId: field(msg('Place'), ({ placeId }, _, placeOf) => placeOf?.({ placeId }) ?? null),
+  placeId: field(msg('Place'), ({ placeId }, _, placeOf) => placeOf({ placeId })),
   otherSide: field(
     msg('Other side'),
     ({ otherSide }, _, placeOf) =>
-      otherSide && dotted(placeOf?.(otherSide), otherSide.amount && moneyText(otherSide.amount)),
+      otherSide && dotted(placeOf(otherSide), otherSide.amount && moneyText(otherSide.amount)),
   ),
   categoryId: field(msg('Category'), ({ categoryName }) => categoryName ?? t('Uncategorised')),
   beneficiary: field(msg('Beneficiary'), ({ beneficiary }) => beneficiary),

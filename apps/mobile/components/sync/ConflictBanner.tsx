@@ -3,6 +3,7 @@ import { entryTitle, signedAmount } from '@/components/entry-facts/wording';
 import { Banner, Button, Column, Inline, Text } from '@/components/ui';
 import { useSettling } from '@/hooks/data/pending';
 import { useNameOf } from '@/hooks/data/people';
+import { usePlaceOf } from '@/hooks/data/places';
 import { dayText, dotted, moneyText } from '@/lib/i18n/format';
 import type { EntryChange } from '@/lib/sync/pending-change';
 import { differences, reapplyingText, receiptsRow } from './conflict-wording';
@@ -32,9 +33,10 @@ function SideBySide({ cells, variant }: { cells: string[]; variant?: 'section' }
 export function ConflictBanner({ change, serverEntry, mine }: ConflictBannerProps) {
   const { fund, payload } = change;
   const nameOf = useNameOf(fund.id);
+  const placeOf = usePlaceOf(fund.id);
   const { reapply, discard, photos, removals } = useSettling(change);
   const rows = [
-    ...differences({ server: serverEntry, seen: payload.before ?? serverEntry, mine }, nameOf),
+    ...differences({ server: serverEntry, seen: payload.before ?? serverEntry, mine }, nameOf, placeOf),
     ...receiptsRow(serverEntry, photos.length, removals),
   ];
   const title = entryTitle(serverEntry);

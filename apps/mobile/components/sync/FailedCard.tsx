@@ -6,6 +6,7 @@ import { useAccount } from '@/context/account';
 import { useFundView } from '@/hooks/data/fund-view';
 import { useSettling } from '@/hooks/data/pending';
 import { useNameOf } from '@/hooks/data/people';
+import { Remedy } from './Remedy';
 import { failureText } from '@/lib/sync/failure-text';
 import type { PendingChange } from '@/lib/sync/pending-change';
 import { ChangeHeading } from './ChangeHeading';
@@ -40,6 +41,7 @@ export function FailedCard({ change, entry, onGone }: FailedCardProps) {
       {isEntry && <Text variant="label">{uncountedText(change)}</Text>}
       {isEntry && <EntryFacts withLines entry={entry} nameOf={nameOf} />}
       <QueuedPhotos photos={photos} />
+      {fund && mayWrite && <Remedy {...{ change, fund }} />}
       <Inline gap="gutter" wrap>
         {retry && <Button kind="link" icon="refresh" label={t('Retry')} onPress={retry} />}
         {mayWrite && isEntry && !entry.deleted && (
@@ -58,7 +60,9 @@ export function FailedCard({ change, entry, onGone }: FailedCardProps) {
             onPress={() => router.push(address)}
           />
         )}
-        {!mayWrite && isNew && !entry.deleted && <OtherFundButton change={change} onSent={onGone} />}
+        {!mayWrite && isNew && entry.nature === 'ordinary' && !entry.deleted && (
+          <OtherFundButton change={change} onSent={onGone} />
+        )}
         <Button
           kind="dangerLink"
           icon="trash"

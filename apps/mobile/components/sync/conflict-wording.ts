@@ -1,6 +1,7 @@
 import { numberText, t, type Entry, type EntrySnapshot } from '@fundbook/shared';
 import { ENTRY_FIELDS, fieldsChanged } from '@/components/entry-facts/wording';
 import type { NameOf } from '@/hooks/data/people';
+import type { PlaceOf } from '@/hooks/data/places';
 import { dotted } from '@/lib/i18n/format';
 import { reapplied } from '@/lib/sync/writes';
 
@@ -14,12 +15,13 @@ interface Difference {
 export function differences(
   { server, seen, mine }: Record<'server' | 'seen' | 'mine', Entry>,
   nameOf: NameOf,
+  placeOf: PlaceOf,
 ): Difference[] {
   const outcome = mine.deleted ? mine : { ...mine, ...reapplied(server, seen, mine) };
   const replaced = fieldsChanged(server, outcome);
   const fields = [...new Set([...fieldsChanged(server, mine), ...replaced])].map((field): Difference => {
     const { label, of } = ENTRY_FIELDS[field];
-    const textOf = (entry: EntrySnapshot) => of(entry, nameOf) ?? t('(none)');
+    const textOf = (entry: EntrySnapshot) => of(entry, nameOf, placeOf) ?? t('(none)');
     return {
       label,
       cells: [textOf(server), replaced.includes(field) ? textOf(outcome) : t('(not changed)')],
