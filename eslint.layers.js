@@ -7,7 +7,7 @@ import { join } from 'node:path';
 const LAYERS = {
   'backend/src': 'cli demo server config sync accounts insight market sharing books ledger common',
   'backend/src/accounts': 'billing profile sign-in',
-  'backend/src/insight': 'dashboard reports',
+  'backend/src/insight': 'links statements dashboard reports',
   'backend/src/market': 'messages listings',
   'backend/src/sharing': 'activity members people dues',
   'backend/src/books': 'imports places funds receipts entries categories',

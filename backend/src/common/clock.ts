@@ -7,3 +7,7 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 export function instantFrom(clock: Clock, laterByMs = 0): string {
   return new Date(clock().getTime() + laterByMs).toISOString();
 }
+
+/** The day that a zone's calendar shows at an instant. Swedish writes a date as ISO 8601 does. */
+export const dayIn = (timeZone: string, instant: string): string =>
+  new Date(instant).toLocaleDateString('sv-SE', { timeZone });

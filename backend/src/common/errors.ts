@@ -38,6 +38,7 @@ const NOT_FOUND = {
   image: msg('This image was not found.'),
   import: msg('This import was not found.'),
   invite: msg('This invite was not found.'),
+  link: msg('This link was not found.'),
   listing: msg('This listing was not found.'),
   member: msg('This member was not found.'),
   message: msg('This message was not found.'),

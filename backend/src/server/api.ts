@@ -24,6 +24,8 @@ import { serveInvites, serveMembers } from '../sharing/members/routes';
 import { serveMessages } from '../market/messages/routes';
 import { servePlaces } from '../books/places/routes';
 import { serveReceipts } from '../books/receipts/routes';
+import { serveLinkPages, serveLinks } from '../insight/links/routes';
+import { serveStatements } from '../insight/statements/routes';
 import { serveReports } from '../insight/reports/routes';
 import { serveDues } from '../sharing/dues/routes';
 import { servePeople } from '../sharing/people/routes';
@@ -49,6 +51,8 @@ const DOMAINS: ((api: Api, services: Services) => void)[] = [
   serveImports,
   serveDashboard,
   serveReports,
+  serveStatements,
+  serveLinks,
   serveListings,
   serveMessages,
   serveBilling,
@@ -116,6 +120,7 @@ export async function registerApi(
     throw notFound('route');
   });
 
+  await root.register((pages: Api) => serveLinkPages(pages, services, rateLimitPerMinute));
   await root.register(async (api: Api) => {
     await api.register(cookie);
     await api.register(multipart);

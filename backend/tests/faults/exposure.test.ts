@@ -92,6 +92,8 @@ test('the fullest log holds no password, token, code, name or search', async () 
     headers: { 'content-type': 'application/json' },
     body: `{"password":${PASSWORD}}`,
   });
+  const linkSecret = (await person.ok('POST', `/funds/${fund.id}/links`)).path.split('/').pop();
+  for (const rest of ['', '.', '/%E0%A4%A', '?yearsBack=x']) await person.get(`/view/${linkSecret}${rest}`);
   await watchLive(running.origin, person);
   await running.stop();
 
@@ -105,6 +107,7 @@ test('the fullest log holds no password, token, code, name or search', async () 
     refreshToken,
     recoveryCode,
     code,
+    linkSecret,
     'Pharmacy',
     'Zubaida',
   ]) {

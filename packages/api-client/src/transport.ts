@@ -1,4 +1,4 @@
-import { SESSION_MODE_HEADER, figureTag, wordsTag } from '@fundbook/shared';
+import { PAGE_HEADER, SESSION_MODE_HEADER, figureTag, wordsTag } from '@fundbook/shared';
 import axios, {
   AxiosError,
   type AxiosRequestConfig,
@@ -52,7 +52,10 @@ export function createTransport({ origin, usesCookie, onReachable, adapter }: Tr
   http.interceptors.response.use(
     (response) => {
       if (response.status === GATEWAY_TIMEOUT && carriesFile(response.config)) throw tooSlow();
-      const isOurs = response.status === 204 || OUR_TYPES.test(String(response.headers['content-type']));
+      const isOurs =
+        response.status === 204 ||
+        PAGE_HEADER in response.headers ||
+        OUR_TYPES.test(String(response.headers['content-type']));
       const failure = response.status < 300 && isOurs ? undefined : failureOf(withJsonError(response));
       onReachable?.(failure?.code !== 'unreachable');
       if (failure) throw failure;

@@ -48,6 +48,7 @@ export * from './schemas/reconciliation';
 export * from './schemas/report';
 export * from './schemas/settlement';
 export * from './schemas/share';
+export * from './schemas/statement';
 export * from './schemas/total';
 export * from './shares';
 export * from './tally';

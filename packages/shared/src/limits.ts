@@ -21,6 +21,12 @@ export const LIMITS = {
   /** A fund's rates and the lines of its one-off charges, together. */
   duesLines: 100_000,
   entriesTogether: 1000,
+  statementLines: 5000,
+  /** The latest lines of a person's statement that their link shows. */
+  linkedLines: 500,
+  links: 2500,
+  /** From one address, which a whole meeting may share. */
+  linkPagesPerMinute: 120,
   receipts: 5,
   pageSize: 50,
   largestPage: 200,

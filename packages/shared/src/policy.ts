@@ -45,6 +45,8 @@ const RULES = {
     only: msg('Only the owner can see or revoke invites.'),
     whenArchived: true,
   },
+  makeLink: { least: 'owner', only: msg('Only the owner can make links.') },
+  manageLinks: { least: 'owner', only: msg('Only the owner can see or revoke links.'), whenArchived: true },
   changeRole: { least: 'owner', only: msg('Only the owner can change roles.') },
   removeMember: { least: 'owner', only: msg('Only the owner can remove members.'), whenArchived: true },
   transfer: { least: 'owner', only: msg('Only the owner can transfer ownership.'), whenArchived: true },

@@ -4,8 +4,6 @@ import {
   dayText,
   displayMoney,
   firstDayOf,
-  inChosenDigits,
-  isolated,
   localDayOf,
   shiftDay,
   t,
@@ -15,7 +13,7 @@ import {
   type Month,
 } from '@fundbook/shared';
 
-export { dayText, monthText, rangeText } from '@fundbook/shared';
+export { dayText, dotted, monthText, rangeText } from '@fundbook/shared';
 
 /** A decimal string from the API, or hundredths. */
 export type MoneyValue = string | Hundredths;
@@ -45,11 +43,6 @@ export const instantText = (instant: string) =>
 export function relativeDayText(day: Day, today: Day): string {
   if (day === today) return t('Today');
   return day === shiftDay(today, -1) ? t('Yesterday') : dayText(day);
-}
-
-/** Joins the parts that exist into one grey line. */
-export function dotted(...parts: (string | null | undefined | false)[]): string {
-  return parts.flatMap((part) => (part ? isolated(part) : [])).join(inChosenDigits(' · '));
 }
 
 export function messageOf(error: unknown): string {

@@ -13,6 +13,7 @@ import { addPlaces } from './migrations/0009-places';
 import { addDues } from './migrations/0010-dues';
 import { addShares } from './migrations/0011-shares';
 import { addImports } from './migrations/0012-imports';
+import { addLinks } from './migrations/0013-links';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -28,6 +29,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0010-dues': addDues,
   '0011-shares': addShares,
   '0012-imports': addImports,
+  '0013-links': addLinks,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

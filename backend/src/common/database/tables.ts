@@ -150,6 +150,17 @@ export interface InviteRow {
   expiresAt: string;
 }
 
+interface LinkRow {
+  id: string;
+  fundId: string;
+  /** Null for the fund's summary. They may since have been merged into another. */
+  personId: string | null;
+  secret: string;
+  timeZone: string;
+  revision: number;
+  createdAt: string;
+}
+
 export interface CategoryRow {
   id: string;
   fundId: string;
@@ -360,6 +371,7 @@ export interface Tables {
   charges: ChargeRow;
   chargeLines: ChargeLineRow;
   invites: InviteRow;
+  links: LinkRow;
   categories: CategoryRow;
   places: PlaceRow;
   reconciliations: ReconciliationRow;

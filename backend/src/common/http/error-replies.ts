@@ -48,14 +48,24 @@ function errorBodyOf(error: Refusal | InvalidInput): ErrorBody {
   return { error: { code, message: inWords(wording), fields }, ...particulars.extra };
 }
 
-export function replyWithError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
+/** Logs a fault, gives the reply its status, and answers what to say. */
+export function noteError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): ErrorBody {
   const refusal = error instanceof InvalidInput ? error : refusalFor(error);
   const body = inLanguage(languageOf(request), () => errorBodyOf(refusal));
   const status = ERROR_STATUS[body.error.code];
   if (status >= 500 && !(error instanceof Busy)) request.log.error({ err: error }, 'request failed');
   if (refusal instanceof Refusal && refusal.particulars.retryAfterSeconds)
     reply.header('retry-after', refusal.particulars.retryAfterSeconds);
-  return reply.code(status).type('application/json').send(body);
+  reply.code(status);
+  return body;
+}
+
+export function replyWithError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
+  return reply.type('application/json').send(noteError(error, request, reply));
 }
 
 const UNREADABLE: Record<string, [status: number, code: ErrorCode, message: string]> = {

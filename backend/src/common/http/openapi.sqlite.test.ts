@@ -29,6 +29,7 @@ test('every route has a summary, and needs a token unless the document says othe
   }
   expect(operations.filter(({ security }) => security).map(({ path }) => path.split('/')[1])).toEqual([
     'health',
+    'view',
     ...Array(5).fill('auth'),
   ]);
 });

@@ -74,6 +74,10 @@ export async function newScene(cast, status) {
   });
   const ownersImport = await importFile(owner, fund, 'Date,Amount\n2027-01-20,-1.25');
   const editorsPreview = await previewOf(editor, fund, 'Date,Amount\n2027-01-21,-2.25');
+  const [link, payment] = await Promise.all([
+    owner.ok('POST', `${at}/links`),
+    owner.addEntry(fund, { kind: 'income' }),
+  ]);
   const { revision } = await owner.ok('PATCH', at, { status });
 
   return {
@@ -82,6 +86,7 @@ export async function newScene(cast, status) {
     ...{ ownersImport, editorsPreview },
     ...{ ownersReceipt, editorsReceipt },
     ...{ place, reconciliation },
+    ...{ link, payment },
     ...{ personId, duesPlan, charge, tidied },
     isUntouched: async () => (await owner.get(at)).body.revision === revision,
     newListing: async () => withImage(await publishListing(owner)),
@@ -95,6 +100,7 @@ const USUAL_IDS = {
   entries: (scene) => scene.editorsEntry.id,
   imports: (scene) => scene.editorsPreview.id,
   receipts: (scene) => scene.editorsReceipt.id,
+  links: (scene) => scene.link.id,
   dues: (scene) => scene.duesPlan.id,
   charges: (scene) => scene.charge.id,
   categories: (scene) => scene.categoryId,
@@ -110,6 +116,7 @@ export async function pathOf(scene, pattern, { id, userId = scene.viewer.id, que
     id: id ?? USUAL_IDS[pattern.split('/')[1]],
     userId,
     code: scene.code,
+    secret: scene.link.path.split('/').pop(),
     personId: scene.personId,
     placeId: scene.place.id,
   };

@@ -158,6 +158,15 @@ export const TABLE = [
   ['PATCH /charges/:id',                 '200 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { label: 'Lift' } }],
   ['DELETE /charges/:id',                '204 403 403 404 404 401', 'arc 403 403 404 404 401'],
 
+  ['GET /funds/:id/statement',           MEMBERS_READ,              'same', { query: 'entries=true&arrears=true' }],
+  ['GET /funds/:id/statement',           MEMBERS_READ,              'same', { about: "a person's", query: (scene) => `memberId=${scene.personId}` }],
+  ['GET /entries/:id/slip',              MEMBERS_READ,              'same', { id: (scene) => scene.payment.id }],
+  ['GET /funds/:id/links',               '200 403 403 404 404 401', 'same'],
+  ['POST /funds/:id/links',              '201 403 403 404 404 401', 'arc 403 403 404 404 401'],
+  ['GET /links/:id/poster',              '200 403 403 404 404 401', 'same', { query: 'origin=https://funds.example.org' }],
+  ['DELETE /links/:id',                  '204 403 403 404 404 401', 'same'],
+  ['GET /view/:secret',                  '200 200 200 200 200 200', 'same'],
+
   ['GET /funds/:id/invites',             '200 403 403 404 404 401', 'same'],
   ['POST /funds/:id/invites',            '201 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { role: 'editor' } }],
   ['GET /invites/:code',                 '200 200 200 inv 200 401', 'same'],

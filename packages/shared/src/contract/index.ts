@@ -17,3 +17,4 @@ export * from './reports';
 export * from './route';
 export * from './server';
 export * from './settlement';
+export * from './statements';

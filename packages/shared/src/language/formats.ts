@@ -32,6 +32,11 @@ export function rangeText({ from, to }: DayRange): string {
   return to ? t('Until {day}', { day: dayText(to) }) : t('All time');
 }
 
+/** Joins the parts that exist into one grey line. */
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  return parts.flatMap((part) => (part ? isolated(part) : [])).join(inChosenDigits(' · '));
+}
+
 /** "A, B and C". Hermes has no `Intl.ListFormat`. */
 export function listText(items: string[]): string {
   const names = items.map(isolated);

@@ -9,6 +9,7 @@ import { placeEventSchema } from './place';
 import { receiptSchema } from './receipt';
 import { closingEventSchema, reconciliationEventSchema } from './reconciliation';
 import { personEventSchema } from './person';
+import { linkEventSchema } from './statement';
 import { bulkEventSchema } from './bulk';
 import { settlementEventSchema } from './settlement';
 
@@ -41,6 +42,7 @@ export const fundEventSchema = z.discriminatedUnion('type', [
   personEventSchema,
   duesEventSchema,
   chargeEventSchema,
+  linkEventSchema,
   settlementEventSchema,
   bulkEventSchema,
   z.object({

@@ -54,6 +54,18 @@ export const dayField = z.iso
     error: msg('Choose a date from {first} to {last}', { first: LIMITS.firstDay, last: LIMITS.lastDay }),
   });
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneField = textField(1, 64).refine(isTimeZone, {
+  error: msg('Choose a time zone, such as Europe/London'),
+});
+
 export const currencyField = z
   .string({ error: msg('Choose a currency') })
   .trim()

@@ -5,6 +5,7 @@ import { CATEGORY_TELLERS } from './categories';
 import { ENTRY_TELLERS } from './entries';
 import { FUND_TELLERS } from './funds';
 import { IMPORT_TELLERS } from './imports';
+import { LINK_TELLERS } from './links';
 import { MEMBER_TELLERS } from './members';
 import { PLACE_TELLERS } from './places';
 import type { EventOf, EventType, Setting, Tellers, Telling } from './telling';
@@ -20,6 +21,7 @@ const TELLERS: Tellers<EventType> = {
   ...DUES_TELLERS,
   ...CATEGORY_TELLERS,
   ...FUND_TELLERS,
+  ...LINK_TELLERS,
   ...IMPORT_TELLERS,
   ...PLACE_TELLERS,
 };
