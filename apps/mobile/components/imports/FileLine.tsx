@@ -45,12 +45,10 @@ export function FileLine({ row, reading, currency, isBusy, onChange }: FileLineP
             {title}
           </Text>
         )}
-        <Text variant="meta" numberOfLines={1}>
-          {dotted(!isAdded && t('Line {line}', { line }), date && dayText(date), ...others)}
-        </Text>
+        {date && (<Text variant="meta" numberOfLines={1}>{dotted(dayText(date), ...others)}</Text>)}
         {reason && (
           <Text variant="meta" tone={REASON_TONES[status]}>
-            {reason}
+            {status === 'new' ? reason : t('Line {line}: {reason}', { line, reason })}
           </Text>
         )}
       </Column>

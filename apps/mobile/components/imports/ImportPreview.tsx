@@ -25,7 +25,7 @@ import { ReadingForm } from './ReadingForm';
 import { ROW_STATUS_NAMES } from './wording';
 
 function obstacleTo({ questions, counts, adding }: Import): string | undefined {
-  if (questions.length > 0) return t('Answer the questions first.');
+  if (questions.length > 0) return t('Answer what is asked above first.');
   if (counts.unreadable > 0) return t('Skip the rows that cannot be imported, or correct the file.');
   return adding.count === 0 ? t('This file has nothing new.') : undefined;
 }

@@ -222,7 +222,7 @@ describe('rows that the books have', () => {
 test('questions and unreadable rows hold the import back, in the reader’s language, and the fund remembers the answers', async () => {
   const preview = await previewOf(owner, fund, [HEADINGS, '03/04/2026,Grocer,5', '05/04/2026,Grocer,five']);
   expect(preview.questions).toMatchObject([
-    { about: 'dateOrder', message: 'Is 03/04/2026 April 3, 2026 or March 4, 2026?' },
+    { about: 'dateOrder', message: 'Does 03/04/2026 mean April 3, 2026 or March 4, 2026?' },
     { about: 'positiveIs' },
   ]);
   const path = `/imports/${preview.id}`;

@@ -97,7 +97,7 @@ export function reasonText({ code, value = '', day = '' }: Reason, currency: str
     similar: value
       ? msg('The entry “{value}” of {day} has the same amount.', { value, day: () => dayText(day) })
       : msg('An entry of {day} has the same amount.', { day: () => dayText(day) }),
-    opening: msg('It becomes the starting balance.'),
+    opening: msg('From the balance that the file brings forward.'),
   };
   return texts[code]();
 }
@@ -151,7 +151,7 @@ export function questionOf(doubt: Doubt): ImportQuestion {
       }));
       const [first = '', second = ''] = choices.map(({ label }) => label);
       const message = doubt.readings.every(({ day }) => day)
-        ? t('Is {example} {first} or {second}?', { example: doubt.example, first, second })
+        ? t('Does {example} mean {first} or {second}?', { example: doubt.example, first, second })
         : t('The dates are not all in one order. How is {example} meant?', { example: doubt.example });
       return { about: 'dateOrder', message, choices };
     }
