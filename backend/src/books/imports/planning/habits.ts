@@ -15,6 +15,7 @@ function usual<Item>(
 
 /** Gives a known beneficiary's rows its usual category and person, where the file names none. */
 export function followHabits(rows: EntryFileRow[], habits: Habit[], books: Books): void {
+  if (habits.length === 0) return;
   const categories = new Map(books.categories.map((category) => [category.id, category]));
   const people = new Map(books.people.flatMap((person) => (person.retired ? [] : [[person.id, person]])));
   const byName = groupBy(habits, ({ beneficiary }) => searchable(beneficiary ?? ''));

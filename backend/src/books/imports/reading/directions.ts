@@ -1,6 +1,6 @@
 // Which way each row's money goes. A file's habits with signs are learnt once, from all its rows.
 import type { Columns, EntryKind } from '@fundbook/shared';
-import type { Cell } from '../cells/table';
+import { cellAt, type Cell } from '../cells/table';
 import { isZero, readFigure, type Figure } from './amounts';
 import { countWhere } from './ranking';
 import { kindNamed } from './vocabulary';
@@ -21,11 +21,11 @@ export const isSideMark = (cell: Cell): boolean => /^[cd]r$/i.test(String(cell))
 export function sumsIn(cells: Cell[], columns: Columns): Sum[] {
   const sums: Sum[] = [];
   function add(column: number | null, stated: EntryKind | undefined): void {
-    const cell = cells[column ?? -1] ?? '';
+    const cell = cellAt(cells, column);
     const figure = readFigure(cell);
     if (cell !== '' && !(figure && isZero(figure))) sums.push({ cell, figure, stated });
   }
-  const word = cells[columns.kind ?? -1] ?? '';
+  const word = cellAt(cells, columns.kind);
   add(columns.amount, word ? kindNamed(word) : undefined);
   const [{ figure, stated } = {}] = sums;
   if (figure && !figure.sign && isSideMark(word)) figure.kind = stated;

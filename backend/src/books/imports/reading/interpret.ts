@@ -6,7 +6,7 @@ import {
   type Reading,
   type ReadingPatch,
 } from '@fundbook/shared';
-import { UnreadableFile, isEmpty, type Cell, type Table } from '../cells/table';
+import { UnreadableFile, cellAt, isEmpty, type Cell, type Table } from '../cells/table';
 import { likelyDecimalMarks, readFigure } from './amounts';
 import { withChosenColumns, type Lessons } from './choices';
 import { guessColumns, type FundFacts } from './columns';
@@ -49,7 +49,7 @@ function settled<T>(chosen: T | null | undefined, likely: T[], learnt: T | null 
 }
 
 function currencyOfFile({ headings, above }: Layout, columns: Columns): string {
-  const inHeadings = MONEY_ROLES.map((role) => currencyInHeading(headings[columns[role] ?? -1] ?? ''));
+  const inHeadings = MONEY_ROLES.map((role) => currencyInHeading(cellAt(headings, columns[role])));
   const inTitles = above.map(({ cells }) => {
     const [label = '', value = ''] = cells
       .flatMap((cell) => String(cell).split(':'))
@@ -62,7 +62,7 @@ function currencyOfFile({ headings, above }: Layout, columns: Columns): string {
 function settleDates({ body }: Layout, columns: Columns, { chosen, today }: Circumstances, lessons: Lessons) {
   const dates = new Map<Cell, DayReadings>();
   for (const { cells } of body) {
-    const cell = cells[columns.date ?? -1] ?? '';
+    const cell = cellAt(cells, columns.date);
     if (!dates.has(cell)) dates.set(cell, readDay(cell));
   }
   const { orders, example = '' } = likelyDateOrders(dates, today);
@@ -130,11 +130,11 @@ export async function interpret(table: Table, circumstances: Circumstances): Pro
 
   const dates = settleDates(layout, columns, circumstances, lessons);
   // Totals and footers, which have no date, have no say in how the entries are written.
-  const dated = layout.body.filter(({ cells }) => dates.dayOf(cells[columns.date ?? -1] ?? ''));
+  const dated = layout.body.filter(({ cells }) => dates.dayOf(cellAt(cells, columns.date)));
   const sums = dated.flatMap(({ cells }) => sumsIn(cells, columns));
   const mark = settleMark(
     sums,
-    dated.map(({ cells }) => cells[columns.balance ?? -1] ?? ''),
+    dated.map(({ cells }) => cellAt(cells, columns.balance)),
     chosen,
     lessons,
   );

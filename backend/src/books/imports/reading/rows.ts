@@ -10,7 +10,7 @@ import {
   type Flow,
 } from '@fundbook/shared';
 import { SHEET_WORDS, withoutFormulaGuards } from '../../../ledger/entry-sheet';
-import { isEmpty, type Cell, type Row } from '../cells/table';
+import { cellAt, isEmpty, type Cell, type Row } from '../cells/table';
 import { signedValue, sizeOf } from './amounts';
 import { isOtherCurrency } from './currencies';
 import { kindOf, sumsIn, type SignHabits, type Sum } from './directions';
@@ -49,6 +49,7 @@ function rowWithout({ line, cells }: Row, reason: Reason): FileRow {
 class RowReader {
   private readonly flow: Flow = { income: 0n, expense: 0n };
   private entries = 0;
+  private readonly labelsByName = new Map<string, string[]>();
   private lastBalance: bigint | undefined;
   private readonly width: number;
   private readonly isOpening = inAnyLanguage(SHEET_WORDS.opening);
@@ -80,8 +81,7 @@ class RowReader {
   }
 
   private cellIn(role: ColumnRole): Cell {
-    const column = this.rules.columns[role];
-    return column === null ? '' : (this.cells[column] ?? '');
+    return cellAt(this.cells, this.rules.columns[role]);
   }
 
   private readonly textIn = (role: ColumnRole): string => {
@@ -124,11 +124,10 @@ class RowReader {
   private labels(date: Day | undefined): string[] {
     if (!date) return this.cells.filter((cell) => /\p{L}/u.test(String(cell))).map(wordsOf);
     if (this.rules.isOwnExport) return [];
-    return [
-      wordsOf(
-        this.textIn('beneficiary') || this.textIn('note') || this.textIn('category') || this.textIn('kind'),
-      ),
-    ];
+    const name = this.textIn('beneficiary') || this.textIn('note') || this.textIn('category') || this.textIn('kind');
+    const labels = this.labelsByName.get(name) ?? [wordsOf(name)];
+    this.labelsByName.set(name, labels);
+    return labels;
   }
 
   private isUndatedTotal(saysTotal: boolean, labels: string[], sums: Sum[]): boolean {

@@ -17,7 +17,8 @@ let idle: NodeJS.Timeout | undefined;
 let lastInLine: Promise<unknown> = Promise.resolve();
 
 function endThread(): void {
-  void thread?.terminate();
+  // It may still fail on its way out, and an error that nobody hears would end the server.
+  void thread?.on('error', () => {}).terminate();
   thread = undefined;
 }
 
