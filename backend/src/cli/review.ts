@@ -1,13 +1,8 @@
 import type { Command } from 'commander';
 import { mediaPath } from '../common/media/directory-store';
 import type { Services } from '../common/services';
-import { dataPaths } from '../config/data-dir';
-import { openExistingDatabase, openServices } from '../config/open-services';
-import { readSettings } from '../config/settings';
 import { listHeldVersions, removeListing, restoreListing } from '../market/listings/review';
-
-/** Users' text on one line, with nothing that a terminal would obey or that would reorder its neighbours. */
-const printable = (text: string) => text.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' ');
+import { printResultOf, printable } from './installation';
 
 const RESTORED = {
   published: 'Restored and published.',
@@ -34,15 +29,6 @@ async function describeHeld(services: Services, mediaDir: string): Promise<strin
   return [...blocks, 'Decide with: fundbook review restore <id>, or fundbook review remove <id>'].join(
     '\n\n',
   );
-}
-
-async function printResultOf(work: (services: Services, mediaDir: string) => Promise<string>) {
-  const settings = readSettings(process.env);
-  const paths = dataPaths(settings.dataDir);
-  // Opening the services would set up a new installation where a setting is mistyped.
-  await (await openExistingDatabase(settings)).close();
-  const services = await openServices(settings);
-  console.log(await work(services, paths.media).finally(() => services.db.close()));
 }
 
 export function addReviewCommand(program: Command): void {

@@ -45,7 +45,11 @@ export function FileLine({ row, reading, currency, isBusy, onChange }: FileLineP
             {title}
           </Text>
         )}
-        {date && (<Text variant="meta" numberOfLines={1}>{dotted(dayText(date), ...others)}</Text>)}
+        {date && (
+          <Text variant="meta" numberOfLines={1}>
+            {dotted(dayText(date), ...others)}
+          </Text>
+        )}
         {reason && (
           <Text variant="meta" tone={REASON_TONES[status]}>
             {status === 'new' ? reason : t('Line {line}: {reason}', { line, reason })}

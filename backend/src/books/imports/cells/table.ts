@@ -41,7 +41,8 @@ export class UnreadableFile extends Error {
 export const TOP_ROWS = 100;
 const EMPTY_ROWS_LISTED = 1000;
 
-export const cellAt = (cells: Cell[], column: number | null): Cell => (column === null ? '' : (cells[column] ?? ''));
+export const cellAt = (cells: Cell[], column: number | null): Cell =>
+  column === null ? '' : (cells[column] ?? '');
 
 export const isEmpty = ({ cells }: Row): boolean => cells.length === 0;
 

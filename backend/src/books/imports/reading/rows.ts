@@ -124,7 +124,8 @@ class RowReader {
   private labels(date: Day | undefined): string[] {
     if (!date) return this.cells.filter((cell) => /\p{L}/u.test(String(cell))).map(wordsOf);
     if (this.rules.isOwnExport) return [];
-    const name = this.textIn('beneficiary') || this.textIn('note') || this.textIn('category') || this.textIn('kind');
+    const name =
+      this.textIn('beneficiary') || this.textIn('note') || this.textIn('category') || this.textIn('kind');
     const labels = this.labelsByName.get(name) ?? [wordsOf(name)];
     this.labelsByName.set(name, labels);
     return labels;
