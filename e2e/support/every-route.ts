@@ -26,13 +26,17 @@ export async function arabicAccount(signUp) {
   const entry = await owner.addEntry(fund, {
     date: today(),
     beneficiary: 'شركة المصاعد',
+    shares: [owner, member].map(({ id }, index) => ({ personId: id, weight: index + 1 })),
     categoryId: await owner.categoryId(fund, 'صيانة'),
     lineItems: [{ product: 'مصباح', qty: '2', unitPrice: '60.25' }],
   });
   await owner.ok('PATCH', `/entries/${entry.id}`, { version: entry.version, note: 'الدفعة الأولى' });
   await owner.ok('POST', `/entries/${entry.id}/receipts`, imageForm(await plainPhoto()));
   const mistake = await owner.addEntry(fund);
-  await owner.ok('DELETE', `/entries/${mistake.id}?version=${mistake.version}`);
+  const { revision: change } = await owner.ok('POST', `/funds/${fund.id}/bulk-changes`, {
+    action: 'delete',
+    entries: [mistake],
+  });
   const { code } = await owner.ok('POST', `/funds/${fund.id}/invites`, { role: 'viewer' });
   const listing = await publishListing(owner, {
     title: 'إصلاح السخانات',
@@ -60,6 +64,7 @@ export async function arabicAccount(signUp) {
 
   // By the segment before the parameter.
   const values = {
+    change,
     person,
     dues,
     charge,

@@ -1,5 +1,5 @@
 import { t } from '@fundbook/shared';
-import { createElement, useEffect, type FunctionComponent } from 'react';
+import { createElement, useEffect, type FunctionComponent, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { Banner, Button, Loading, Screen } from '@/components/ui';
 import { useIsOnline } from '@/hooks/screen/online';
@@ -33,10 +33,13 @@ function Awaited() {
   );
 }
 
-/** One of the screens in `screens.ts`, which shows its shape until they have been loaded. */
-export function rarer<Props extends object>(pick: (screens: Screens) => FunctionComponent<Props>) {
+/** One of the screens in `screens.ts`, which shows `meanwhile` until they have been loaded. */
+export function rarer<Props extends object>(
+  pick: (screens: Screens) => FunctionComponent<Props>,
+  meanwhile: ReactNode = <Awaited />,
+) {
   return function RarerScreen(props: Props) {
     const screen = useLoading(({ screens }) => screens && pick(screens));
-    return screen ? createElement(screen, props) : <Awaited />;
+    return screen ? createElement(screen, props) : meanwhile;
   };
 }

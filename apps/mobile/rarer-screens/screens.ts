@@ -1,6 +1,7 @@
 // The screens that a browser loads after the first figures. They are one chunk: with several, all that any two
 // of them share would be loaded up front.
 export { ActivityFeed } from '@/components/activity/ActivityFeed';
+export { ChangeDetail } from '@/components/activity/ChangeDetail';
 export { Categories } from '@/components/categories/Categories';
 export { EntryDetail } from '@/components/entries/EntryDetail';
 export { EditEntry } from '@/components/entry-form/EditEntry';
@@ -32,5 +33,7 @@ export { DeleteAccount } from '@/components/settings/DeleteAccount';
 export { EditProfile } from '@/components/settings/EditProfile';
 export { NewRecoveryCode } from '@/components/settings/NewRecoveryCode';
 export { Settings } from '@/components/settings/Settings';
+export { SettleUp } from '@/components/settling/SettleUp';
 export { Subscription } from '@/components/subscription/Subscription';
 export { PendingChanges } from '@/components/sync/PendingChanges';
+export { SelectionBar } from '@/components/tidying/SelectionBar';

@@ -31,6 +31,7 @@ export const SHEET_COLUMNS = [
   ['nature', msg('Nature')],
   ['place', msg('Place')],
   ['otherSide', msg('Other side')],
+  ['shares', msg('Shares')],
 ] as const satisfies (readonly [ColumnRole | 'author' | 'id', Phrase])[];
 
 export type SheetColumn = (typeof SHEET_COLUMNS)[number][0];
@@ -45,18 +46,26 @@ export const SHEET_WORDS: Record<EntryKind | Nature, Phrase> = {
 
 export const pocketName = (name: string): string => withoutDirectionMarks(t('{name}’s pocket', { name }));
 
-/** A bar in a product's name is doubled, so that no name can end a line. */
-export function linesToCell(lines: Line[]): string {
-  return lines
-    .map(({ product, qty, unitPrice }) => `${product.replaceAll('|', '||')}: ${qty} × ${unitPrice}`)
-    .join(' | ');
-}
+/** "Bulb: 2 × 3.00 | Cable: 1 × 9.50". A bar in a name is doubled, so that no name can end an item. */
+export const namedToCell = (items: { name: string; value: string }[]): string =>
+  items.map(({ name, value }) => `${name.replaceAll('|', '||')}: ${value}`).join(' | ');
 
-export function linesFromCell(cell: string): Partial<Line>[] {
+export function namedFromCell(cell: string): { name: string; value: string }[] {
   return cell.split(' | ').map((text) => {
     const end = text.lastIndexOf(': ');
-    const [qty, unitPrice] = text.slice(end + 2).split(' × ');
-    return { product: text.slice(0, Math.max(end, 0)).replaceAll('||', '|'), qty, unitPrice };
+    return { name: text.slice(0, Math.max(end, 0)).replaceAll('||', '|'), value: text.slice(end + 2) };
+  });
+}
+
+export const linesToCell = (lines: Line[]): string =>
+  namedToCell(
+    lines.map(({ product, qty, unitPrice }) => ({ name: product, value: `${qty} × ${unitPrice}` })),
+  );
+
+export function linesFromCell(cell: string): Partial<Line>[] {
+  return namedFromCell(cell).map(({ name, value }) => {
+    const [qty, unitPrice] = value.split(' × ');
+    return { product: name, qty, unitPrice };
   });
 }
 

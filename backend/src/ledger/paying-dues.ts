@@ -1,7 +1,7 @@
 import { inLanguage, isNamedDues, msg, t } from '@fundbook/shared';
 import type { Reader, Writer } from '../common/database/database';
 import type { CategoryRow } from '../common/database/tables';
-import { invalidField } from '../common/errors';
+import { Refusal, invalidField } from '../common/errors';
 import type { Caller } from '../common/services';
 import { requireOpen } from './closing';
 import { recordEvent } from './events';
@@ -73,4 +73,15 @@ export async function ensureDuesCategory(
     });
   await setPaysDues(tx, fund, category, true);
   return category.id;
+}
+
+/** Shares are charges too. An expense stands even where no category can be had: settling up then tells why. */
+export async function provideForShares(
+  tx: Writer,
+  caller: Pick<Caller, 'language'>,
+  fund: LockedFund,
+): Promise<void> {
+  await ensureDuesCategory(tx, caller, fund).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+  });
 }

@@ -57,10 +57,11 @@ function summedByPerson(shares: ShareWithAmount[], figure: 'weight' | 'amount'):
 
 /**
  * The shares under the ids that their people have now. Two that a merge made one person's are added up, and
- * become exact if rounding would otherwise move a cent. It is the same list if no id has changed.
+ * become exact if rounding would otherwise move a cent. It is the same list if there is nothing to do.
  */
 export function sharesUnder(ownIdOf: (personId: string) => string, split: Split): Share[] {
-  if (split.shares.every(({ personId }) => ownIdOf(personId) === personId)) return split.shares;
+  const ids = split.shares.map(({ personId }) => personId);
+  if (ids.every((id, index) => ownIdOf(id) === id && ids.indexOf(id) === index)) return split.shares;
   const renamed = sharesWithAmounts(split).map((share) => ({ ...share, personId: ownIdOf(share.personId) }));
   const [weighted, exact] = [summedByPerson(renamed, 'weight'), summedByPerson(renamed, 'amount')];
   const amountsOf = (shares: Share[]) => splitAmounts({ amount: split.amount, shares }).join();

@@ -1,5 +1,6 @@
 import { Stack, router } from 'expo-router';
 import { useEffect } from 'react';
+import { SelectionBarContext } from '@/components/ledger/selection';
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { Panes } from '@/components/shell/Panes';
 import { takeHeldInvite } from '@/context/invite-link';
@@ -7,9 +8,11 @@ import { useAccountUpdates } from '@/hooks/data/account';
 import { useDashboard } from '@/hooks/data/funds';
 import { useDraftReminder } from '@/hooks/data/drafts';
 import { useReturnToPicking } from '@/hooks/screen/photo-recovery';
-import { loadRarerScreens } from '@/rarer-screens';
+import { loadRarerScreens, rarer } from '@/rarer-screens';
 
 export const unstable_settings = { anchor: '(tabs)' };
+
+const SelectionBar = rarer((screens) => screens.SelectionBar, null);
 
 /** Once the figures show, so that the other screens open at once, and offline. */
 function RarerScreensLoader() {
@@ -40,7 +43,9 @@ function Screens() {
 export default function SignedIn() {
   return (
     <AccountProvider>
-      <Screens />
+      <SelectionBarContext value={SelectionBar}>
+        <Screens />
+      </SelectionBarContext>
       <RarerScreensLoader />
     </AccountProvider>
   );

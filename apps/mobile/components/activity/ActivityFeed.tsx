@@ -10,7 +10,7 @@ import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { ActivityRow } from './ActivityRow';
 
 /** A move within a fund is logged for each side, and told once. */
-function isSecondSide({ event }: Activity, fundId: string): boolean {
+export function isSecondSide({ event }: Activity, fundId: string): boolean {
   const entry = entryEventSchema.safeParse(event).data?.snapshot;
   return entry?.otherSide?.fundId === fundId && entry.kind === 'income';
 }

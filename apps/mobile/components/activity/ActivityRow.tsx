@@ -14,6 +14,8 @@ interface ActivityRowProps {
   fundId: string;
   currency: string;
   nameOf: NameOf;
+  /** It heads the page that it would open. */
+  isOpened?: boolean;
 }
 
 export const ActivityRow = memo(function ActivityRow({
@@ -21,6 +23,7 @@ export const ActivityRow = memo(function ActivityRow({
   fundId,
   currency,
   nameOf,
+  isOpened,
 }: ActivityRowProps) {
   const userId = useAccount().user.id;
   const placeOf = usePlaceOf(fundId);
@@ -35,7 +38,7 @@ export const ActivityRow = memo(function ActivityRow({
       <Row
         title={sentence}
         titleLines={6}
-        onPress={opens && (() => router.push(opens))}
+        onPress={opens && !isOpened ? () => router.push(opens) : undefined}
         start={
           <View style={{ width: 20, alignItems: 'center' }}>
             <Icon name={icon} tone={opens ? 'link' : 'muted'} />

@@ -18,11 +18,12 @@ import {
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
 import { SPACE } from '@/constants/theme';
 import { membershipFacts } from '@/components/fund-gate/wording';
+import { usePlaces } from '@/hooks/data/places';
 import { themedStyles } from '@/hooks/screen/theme';
 import { moneyText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import type { SectionProps } from './section';
-import { OwnArrears } from '@/components/dues/OwnArrears';
+import { OwnDebt } from '@/components/dues/OwnDebt';
 
 export const newFund = () => router.push('/fund/new');
 export const joinFund = () => router.push('/join');
@@ -32,7 +33,11 @@ function FundRow({ fund }: { fund: ShownFund }) {
   const { fontScale } = useWindowDimensions();
   const { currency, waiting } = fund;
   const look = FUND_TYPE_LOOKS[fund.type];
-  const isOverdrawn = fund.balanceToday.startsWith('-');
+  const isAnyPlaceShort = usePlaces(fund.id).some(
+    ({ isPocket, balance }) => !isPocket && balance.startsWith('-'),
+  );
+  // Between settlements, a fund whose people pay from their pockets is always below zero.
+  const isOverdrawn = fund.balanceToday.startsWith('-') && (isAnyPlaceShort || !fund.splitsExpenses);
   const net = netOf(fund.thisMonth);
   return (
     <Tap testID="fund-card" onPress={() => router.push(`/fund/${fund.id}`)} style={styles.row}>
@@ -43,7 +48,7 @@ function FundRow({ fund }: { fund: ShownFund }) {
             {fund.name}
           </Text>
           <Text variant="meta">{membershipFacts(fund) ?? look.label}</Text>
-          <OwnArrears fundId={fund.id} />
+          <OwnDebt fund={fund} />
         </Column>
         <Column gap="hair" style={styles.figures}>
           <Money atEnd value={fund.balance} currency={currency} />

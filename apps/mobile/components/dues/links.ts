@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 export const openPerson = (fundId: string, personId: string) =>
   router.navigate(`/fund/${fundId}/person/${personId}`);
+export const openSettleUp = (fundId: string) => router.navigate(`/fund/${fundId}/settle`);
 export const openAddPeople = (fundId: string) => router.push(`/fund/${fundId}/people/new`);
 export const openNewPlan = (fundId: string) => router.push(`/fund/${fundId}/dues/new`);
 export const gridAddress = (fundId: string) => `/fund/${fundId}/members?tab=dues` as const;

@@ -2,6 +2,7 @@ import {
   Recurrence,
   calendarText,
   labels,
+  lacksShareDays,
   monthOf,
   msg,
   periodAt,
@@ -14,6 +15,7 @@ import {
   type Interval,
   type Period,
   type PeriodState,
+  type PersonCharges,
   type PlanTerms,
 } from '@fundbook/shared';
 import { dayText, dotted, moneyText, monthText, rangeText, shortDayText } from '@/lib/i18n/format';
@@ -55,11 +57,20 @@ export function periodHeading({ from }: Period, every: Interval): [string, strin
   return every === 'year' ? [year, month] : [month, year];
 }
 
-export function standingText({ arrears, owingSince }: DuesAccount, currency: string): string {
+/** The month stands in for the day while the device holds only that month's sum of shares. */
+export const sinceText = (charges: PersonCharges, day: Day, textOf: (day: Day) => string = dayText) =>
+  lacksShareDays(charges, monthOf(day)) ? monthText(monthOf(day)) : textOf(day);
+
+export function chargeLabel({ label, isShare }: DatedCharge): string {
+  if (!isShare) return label;
+  return label ? t('Share of {label}', { label }) : t('Shared expenses');
+}
+
+export function standingText({ charges, arrears, owingSince }: DuesAccount, currency: string): string {
   if (owingSince)
     return t('Owes {amount} since {day}', {
       amount: moneyText(arrears, currency),
-      day: shortDayText(owingSince),
+      day: sinceText(charges, owingSince, shortDayText),
     });
   return arrears < 0n
     ? t('{amount} in credit', { amount: moneyText(-arrears, currency) })
@@ -87,13 +98,14 @@ export function reminderText(
   for (const charge of unpaid) bySource.get(charge.sourceId)?.push(charge);
   const lines = unpaid.flatMap((charge) => {
     const alike = bySource.get(charge.sourceId) ?? [];
-    if (alike.length <= PERIODS_LISTED) return line(charge.label, chargeTimeText(charge), charge.amount);
+    if (alike.length <= PERIODS_LISTED)
+      return line(chargeLabel(charge), chargeTimeText(charge), charge.amount);
     if (charge !== alike[0]) return [];
     const span = t('{from} – {to}', {
       from: chargeTimeText(charge),
       to: chargeTimeText(alike.at(-1) ?? charge),
     });
-    return line(charge.label, span, sumOf(alike.map(({ amount }) => amount)));
+    return line(chargeLabel(charge), span, sumOf(alike.map(({ amount }) => amount)));
   });
   const amount = moneyText(account.arrears, fund.currency);
   return [

@@ -12,6 +12,7 @@ import {
   type Entry,
 } from '@fundbook/shared';
 import { router } from 'expo-router';
+import { openSettleUp } from '@/components/dues/links';
 import { entryTitle } from '@/components/entry-facts/wording';
 import { openPocketMove } from '@/components/ledger/place-links';
 import { Banner, Button, Inline, Prompt } from '@/components/ui';
@@ -48,6 +49,14 @@ export function PocketPrompt({ fund, entry }: EntryProps) {
   const [held, own] = [toHundredths(pocket.balance), signedHundredths(entry)];
   if (held < 0n !== own < 0n) return null;
   const amount = moneyText(magnitude(held), fund.currency);
+  if (entry.shares.length > 0)
+    return (
+      <Prompt
+        message={t('Whoever paid is repaid by those who share it.')}
+        action={t('Settle up')}
+        onPress={() => openSettleUp(fund.id)}
+      />
+    );
   const title = entryTitle(entry);
   const move = (note: string) =>
     openPocketMove(fund.id, pocket.id, magnitude(own) < magnitude(held) ? own : held, note);

@@ -16,6 +16,7 @@ import { EntryActions } from './EntryActions';
 import { EntryFacts } from '@/components/entry-facts/EntryFacts';
 import { HistoryCard } from './HistoryCard';
 import { LineItemsCard } from './LineItemsCard';
+import { SharesCard } from './SharesCard';
 
 function Details({ fund, entry, read }: { fund: ShownFund; entry: ShownEntry; read: EntryRead }) {
   const nameOf = useNameOf(fund.id);
@@ -52,6 +53,7 @@ function Details({ fund, entry, read }: { fund: ShownFund; entry: ShownEntry; re
         {hasOthers && <Fact label={t('Recorded by')} value={nameOf(entry.authorId, entry.authorName)} />}
         {!stuck && <NatureLink {...{ fund, entry }} />}
       </Card>
+      <SharesCard entry={entry} currency={fund.currency} nameOf={nameOf} />
       <LineItemsCard lines={entry.lineItems} currency={fund.currency} />
       <ReceiptGallery entry={entry} queued={read.queuedReceipts} />
       {read.isOnServer && <HistoryCard entry={entry} nameOf={nameOf} />}

@@ -20,6 +20,7 @@ export function EntryFacts({ entry, nameOf, withLines = false, withMember = true
     kind: false,
     amount: false,
     lineItems: withLines,
+    shares: withLines,
     nature: false,
     categoryId: isOrdinary,
     memberId: withMember && isOrdinary,

@@ -19,6 +19,7 @@ import { MoveFields } from './MoveFields';
 import { PlaceField } from './PlaceField';
 import { CameraButton, ReceiptsField, type FormReceipts } from './ReceiptsField';
 import { usePeople } from '@/hooks/data/people';
+import { SplitField } from './SplitField';
 
 interface EntryFieldsProps extends EntryFieldProps {
   isNew: boolean;
@@ -98,6 +99,7 @@ export function EntryFields({ form, fund, isNew, recorded, lines, receipts, onSa
       </FieldRow>
       <PlaceField {...field} />
       {beforeOpening}
+      <SplitField {...field} />
       {note}
       {!putsFirst(fund, 'lineItems') && lineItems}
       <MoreFields form={form} fields={rareFields}>

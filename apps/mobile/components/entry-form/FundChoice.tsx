@@ -8,10 +8,12 @@ import { useAccount } from '@/context/account';
 import { useDashboard } from '@/hooks/data/funds';
 import { writableFunds } from '@/hooks/data/last-fund';
 import type { EntryFieldProps } from './field-props';
+import { habitualSplit } from './split-habit';
+import { splitValuesFor } from './split-values';
 
 /** The fund that a new entry goes to. */
 export function FundChoice({ form, fund, onChange }: EntryFieldProps & { onChange(fundId: string): void }) {
-  const { user } = useAccount();
+  const { user, sync } = useAccount();
   const [isOpen, setIsOpen] = useState(false);
   const funds = writableFunds(useDashboard().data?.funds ?? []);
   const options = funds.map(({ id, name, type, currency }) => ({
@@ -28,7 +30,10 @@ export function FundChoice({ form, fund, onChange }: EntryFieldProps & { onChang
     form.setValue('categoryId', null);
     form.setValue('isCategoryChosen', false);
     form.setValue('memberId', user.id);
-    form.setValue('placeId', '');
+    const habit =
+      form.getValues('kind') === 'expense' ? habitualSplit(sync.views.of(fundId), user.id) : undefined;
+    form.setValue('split', habit ? splitValuesFor(habit.shares) : null);
+    form.setValue('placeId', habit?.placeId ?? '');
     form.setValue('beforeOpening', null);
     if (form.getValues('nature') === 'move') form.setValue('nature', 'ordinary');
     form.setValue('fundId', fundId, { shouldDirty: true });

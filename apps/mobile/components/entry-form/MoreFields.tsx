@@ -3,10 +3,10 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ENTRY_FIELDS } from '@/components/entry-facts/wording';
 import { Chip, Inline } from '@/components/ui';
-import type { EntryFormApi } from './form-values';
+import type { EntryFormApi, EntryFormValues } from './form-values';
 
 export interface RareField {
-  name: keyof EntryContent;
+  name: keyof EntryContent & keyof EntryFormValues;
   /** This fund has a use for it, so it shows from the start. */
   isUsual?: boolean;
   control(wasAskedFor: boolean): ReactNode;

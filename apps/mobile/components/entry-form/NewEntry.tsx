@@ -1,4 +1,4 @@
-import { editedContent, newContent, t, type Entry, type EntryEdits } from '@fundbook/shared';
+import { canBeSplit, editedContent, newContent, t, type Entry, type EntryEdits } from '@fundbook/shared';
 import { useState } from 'react';
 import { FundGate } from '@/components/fund-gate/FundGate';
 import { useAccount } from '@/context/account';
@@ -9,6 +9,7 @@ import { EntryForm } from './EntryForm';
 import { formValuesOf, type EntryFormValues } from './form-values';
 import { moveOf, otherSideValues, useMoveEnds } from './move-ends';
 import type { SavedEntry } from './saving';
+import { habitualSplit } from './split-habit';
 
 export function NewEntry({ fundId: firstFundId, prefill }: { fundId: string; prefill: EntryEdits }) {
   const { user, sync } = useAccount();
@@ -19,7 +20,13 @@ export function NewEntry({ fundId: firstFundId, prefill }: { fundId: string; pre
   const { ends, likeliestFrom } = useMoveEnds(fundId, [prefill.otherSide?.placeId ?? undefined]);
 
   function startOf(fund: ShownFund): EntryFormValues {
-    const values = formValuesOf(editedContent(blank, prefill, user.id), fund);
+    const asked = editedContent(blank, prefill, user.id);
+    const habit =
+      canBeSplit(asked) && !prefill.shares && habitualSplit(sync.views.of(fund.id), asked.memberId);
+    const values = formValuesOf(
+      habit ? editedContent({ ...asked, ...habit }, prefill, user.id) : asked,
+      fund,
+    );
     if (values.nature !== 'move') return values;
     const end =
       ends.find(({ placeId }) => placeId === prefill.otherSide?.placeId) ?? likeliestFrom(values.placeId);

@@ -1,4 +1,4 @@
-import { magnitude, t } from '@fundbook/shared';
+import { canBeSplit, magnitude, t } from '@fundbook/shared';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button, Inline, Prompt, Text } from '@/components/ui';
@@ -47,15 +47,17 @@ export function SaveBar({
   onSave,
   onSaveAndAdd,
 }: SaveBarProps) {
-  const [kind, nature, amount, lineItems] = useWatch({
+  const [kind, nature, amount, lineItems, split] = useWatch({
     control,
-    name: ['kind', 'nature', 'amount', 'lineItems'],
+    name: ['kind', 'nature', 'amount', 'lineItems', 'split'],
   });
   const total = totalOf({ amount, lineItems }, currency);
   return (
     <Inline wrap gap="cards">
       <View role="group" aria-label={t('Total')} style={styles.total}>
-        <Text variant="meta">{sortOf({ nature, kind })}</Text>
+        <Text variant="meta">
+          {split && canBeSplit({ nature, kind }) ? t('Split expense') : sortOf({ nature, kind })}
+        </Text>
         <Text
           variant="name"
           tone={kind === 'income' && nature === 'ordinary' ? 'income' : 'text'}

@@ -1,5 +1,6 @@
 import {
   beforeOpeningField,
+  canBeSplit,
   contentOf,
   entryContentSchema,
   entryInput,
@@ -24,9 +25,11 @@ import {
   typedLineSchema,
   typedLinesTotal,
 } from './line-values';
+import { readSplit, splitValuesOf, splitValuesSchema } from './split-values';
 
 /** The Entry form's values: an entry's content with its numbers as typed, and what only the form needs. */
-export const formValuesSchema = entryContentSchema.extend({
+export const formValuesSchema = entryContentSchema.omit({ shares: true }).extend({
+  split: splitValuesSchema.nullable(),
   lineItems: z.array(lineValuesSchema),
   fundId: z.string(),
   version: z.int(),
@@ -56,10 +59,11 @@ export function formValuesOf(
   fund: Pick<Fund, 'id' | 'type'>,
   version = 0,
 ): EntryFormValues {
-  const { otherSide } = content;
+  const { otherSide, shares, ...plain } = contentOf(content);
   const opensWithLine = version === 0 && content.lineItems.length === 0 && putsFirst(fund, 'lineItems');
   return {
-    ...contentOf(content),
+    ...plain,
+    split: shares.length > 0 ? splitValuesOf(content) : null,
     amount: toHundredths(content.amount) > 0n ? typedDecimal(content.amount) : '',
     lineItems: opensWithLine ? [BLANK_LINE] : content.lineItems.map(lineValuesOf),
     otherSide: otherSide && { ...otherSide, amount: otherSide.amount && typedDecimal(otherSide.amount) },
@@ -114,8 +118,15 @@ export function entryFormSchema(currency: string) {
         ? read(typedAmountField(values.otherCurrency || currency), move.amount, 'otherSide', 'amount')
         : null;
 
+    const split =
+      values.split && canBeSplit(values)
+        ? readSplit(values.split, totalOf(values, currency), currency)
+        : undefined;
+    if (split?.problem) report(['split'], split.problem);
+
     const { data, error } = entryInput.safeParse({
       ...values,
+      shares: split?.shares,
       // What was typed before Move was chosen is out of sight.
       ...(move && values.version === 0 && { beneficiary: null, invoiceNo: null, categoryId: null }),
       amount,
@@ -126,7 +137,8 @@ export function entryFormSchema(currency: string) {
     });
     for (const { path, message } of error?.issues ?? []) {
       const [field, line, part] = path;
-      if (field !== 'lineItems') report(path, message);
+      if (field === 'shares') report(['split'], message);
+      else if (field !== 'lineItems') report(path, message);
       // What is wrong with the lines as a whole is shown at the amount that they make.
       else report(part ? [field, rows[Number(line)]?.[0] ?? 0, part] : ['amount'], message);
     }

@@ -24,6 +24,7 @@ import type { EntryFieldProps } from './field-props';
 import { formValuesOf, type EntryFormResult } from './form-values';
 import { useWayBack } from './way-back';
 import { usePeople } from '@/hooks/data/people';
+import { reusableShares } from './split-habit';
 
 export type SavedEntry = EntryFormResult & { content: NamedContent };
 
@@ -47,14 +48,22 @@ export function useSaving({ form, fund, isNew, recorded, draft, save }: SavingOp
   const isClosing = useRef(false);
   const [savedCount, setSavedCount] = useState(0);
 
-  function startNext({ kind, date, categoryId, memberId, placeId }: EntryContent) {
+  function startNext(saved: EntryContent) {
+    const { kind, date, categoryId, memberId, placeId } = saved;
+    const shares = reusableShares(saved);
     // A run of payments is seldom one person's, and a guess would credit them to the wrong one.
     const asksWhose = payers.length > 1 && (kind === 'income' || !isOwn(memberId));
     const isPocket = !sync.views.of(fund.id)?.replica.parts.places.some(({ id }) => id === placeId);
     form.reset({
       ...formValuesOf(
         newContent(
-          { kind, date, categoryId, placeId: asksWhose && isPocket && kind === 'expense' ? null : placeId },
+          {
+            kind,
+            date,
+            categoryId,
+            shares,
+            placeId: asksWhose && isPocket && kind === 'expense' ? null : placeId,
+          },
           user.id,
         ),
         fund,

@@ -18,6 +18,7 @@ import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { EmptyFund } from './EmptyFund';
 import { FundFigures } from './FundFigures';
 import { PlaceStrip } from './PlaceStrip';
+import { SettleLine } from './SettleLine';
 
 export function FundDetail({ fund }: { fund: ShownFund }) {
   const styles = useStyles();
@@ -96,6 +97,7 @@ export function FundDetail({ fund }: { fund: ShownFund }) {
             onChoose={(placeId) => changeFilter({ placeId })}
           />
         )}
+        {isTab && fund.splitsExpenses && (isWide || !showsSearch) && <SettleLine fund={fund} />}
         <View style={isWide && styles.tools}>
           {showsSearch && (
             <View style={[styles.search, isWide && styles.wideSearch]}>

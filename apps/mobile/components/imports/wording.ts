@@ -17,6 +17,7 @@ export const ROLE_NAMES = labels<ColumnRole>({
   currency: msg('Currency'),
   status: msg('Status'),
   lineItems: msg('Line items'),
+  shares: msg('Shares'),
   nature: msg('Nature'),
   place: msg('Place'),
   otherSide: msg('Other side'),

@@ -1,7 +1,7 @@
 import { t, type Hundredths } from '@fundbook/shared';
 import { memo } from 'react';
 import { entryTitle, sortOf } from '@/components/entry-facts/wording';
-import { Badge, Column, Inline, Money, Tap, Text, figuresAtEnd } from '@/components/ui';
+import { Badge, Column, Inline, Money, Tap, Text, Tick, figuresAtEnd } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/screen/theme';
 import { dotted, shortDayText } from '@/lib/i18n/format';
@@ -24,14 +24,23 @@ export interface EntryRowProps {
   id?: string;
   /** It shows in the panel beside the list. */
   isOpen?: boolean;
+  /** Undefined while no entry is selected. */
+  isTicked?: boolean | undefined;
+  onTick?(entryId: string): void;
 }
 
 export const EntryRow = memo(function EntryRow(row: EntryRowProps) {
-  const { entry, currency, runningBalance = null } = row;
+  const { entry, currency, runningBalance = null, isTicked, onTick } = row;
   const styles = useStyles();
   const direction = entry.kind === 'income' ? t('Moved in') : t('Moved out');
   const title = entry.nature === 'move' && !entry.note ? direction : entryTitle(entry);
-  const tone = row.isOpen ? 'secondary' : 'muted';
+  const tick = onTick && (() => onTick(entry.id));
+  const asTickBox =
+    tick &&
+    isTicked !== undefined &&
+    ({ role: 'checkbox', 'aria-checked': isTicked, onPress: tick } as const);
+  const isTinted = row.isOpen || isTicked;
+  const tone = isTinted ? 'secondary' : 'muted';
   const facts = dotted(
     shortDayText(entry.date),
     entry.categoryName !== title && entry.categoryName && groupName('category', entry.categoryName),
@@ -39,6 +48,7 @@ export const EntryRow = memo(function EntryRow(row: EntryRowProps) {
     // A pocket's name says whose it is.
     !(row.where && entry.placeId === entry.memberId) && row.whose,
     row.route ?? row.where,
+    entry.shares.length > 0 && t('split|said of an expense'),
     entry.version > 1 && !entry.deleted && t('edited'),
   );
 
@@ -47,8 +57,13 @@ export const EntryRow = memo(function EntryRow(row: EntryRowProps) {
       id={row.id}
       testID="entry-row"
       onPress={() => openEntry(entry)}
-      style={[styles.row, row.isOpen && styles.open]}
+      onLongPress={tick}
+      accessibilityActions={tick && [{ name: 'select', label: t('Select') }]}
+      onAccessibilityAction={tick}
+      {...asTickBox}
+      style={[styles.row, isTinted && styles.open]}
     >
+      {isTicked !== undefined && <Tick isOn={isTicked} />}
       <Column gap="hair" grow>
         <Inline gap="tight">
           <Text variant="name" numberOfLines={1} style={styles.shrinks}>
@@ -85,6 +100,8 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
     outlineOffset: -2,
+    // A browser would take the long press for choosing text.
+    userSelect: 'none',
   },
   open: { backgroundColor: colors.info.fill },
   shrinks: { flexShrink: 1 },

@@ -1,6 +1,6 @@
-import { t, type EntryFilter } from '@fundbook/shared';
+import { may, t, type EntryFilter } from '@fundbook/shared';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { createElement, use, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { routeText } from '@/components/entry-facts/wording';
 import { PagedList } from '@/components/ui';
 import { useLedger } from '@/hooks/data/entries';
@@ -13,8 +13,9 @@ import { columnsFor } from './columns';
 import { EntryRow } from './EntryRow';
 import { keyOf, withHeadings, type LedgerItem } from './ledger-items';
 import { LedgerHeading, MonthHeading, UpcomingFold } from './LedgerHeadings';
-import { TableHead, TableRow } from './LedgerTable';
+import { TICK_ROOM, TableHead, TableRow } from './LedgerTable';
 import { useRowKeys } from './row-keys';
+import { SelectionBarContext, useSelection } from './selection';
 
 interface LedgerListProps {
   fund: ShownFund;
@@ -34,13 +35,18 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
   const hasOthers = usePeople(fund.id).length > 1;
   const isFiltered = Object.values(filter).some(Boolean);
   const [isUnfolded, setIsUnfolded] = useState(false);
+  const selection = useSelection(fund.id, filter, ledger.data);
+  const maySelect = may('changeOwnEntry', fund);
+  const isSelecting = maySelect && selection.entries.length > 0;
+  const isAllSelected = !ledger.hasNextPage && selection.entries.length === ledger.data?.length;
+  if (!isUnfolded && (selection.entries[0]?.date ?? today) > today) setIsUnfolded(true);
   const items = useMemo(
     () => ledger.data && withHeadings(ledger.data, today, isFiltered || isUnfolded),
     [ledger.data, today, isFiltered, isUnfolded],
   );
 
   const isWide = useIsWide();
-  const width = usePaneWidth();
+  const width = usePaneWidth() - (maySelect ? TICK_ROOM : 0);
   const columns = useMemo(
     () => (isWide ? columnsFor({ fund, hasOthers, usesPlaces, isFiltered }, width) : null),
     [isWide, fund, hasOthers, usesPlaces, isFiltered, width],
@@ -67,13 +73,23 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
     const where = hasPlaces || placeId !== fund.id ? placeOf(item.entry) : undefined;
     const route = routeText(item.entry, placeOf);
     const whose = hasOthers && nature === 'ordinary' ? nameOf(memberId, memberName) : undefined;
-    const row = { ...item, ...keyedRow(id), currency: fund.currency, whose, where, route };
+    const ticking = maySelect && {
+      onTick: selection.toggle,
+      isTicked: isSelecting ? selection.has(id) : undefined,
+    };
+    const row = { ...item, ...ticking, ...keyedRow(id), currency: fund.currency, whose, where, route };
     return columns ? <TableRow {...row} columns={columns} /> : <EntryRow {...row} />;
   }
 
   return (
     <>
-      {columns && items?.length !== 0 && <TableHead columns={columns} />}
+      {columns && items?.length !== 0 && (
+        <TableHead
+          columns={columns}
+          isTicked={isAllSelected}
+          onTick={maySelect ? (isAllSelected ? selection.clear : selection.selectAll.run) : undefined}
+        />
+      )}
       <PagedList
         ref={list}
         testID="ledger"
@@ -84,6 +100,9 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
         keyExtractor={keyOf}
         getItemType={(item) => ('entry' in item ? 'entry' : 'heading')}
       />
+      {maySelect &&
+        Boolean(ledger.data?.length) &&
+        createElement(use(SelectionBarContext), { fund, filter, selection, isAllSelected })}
     </>
   );
 }

@@ -23,7 +23,7 @@ const dayOf = (instant: string) => dayText(localDayOf(new Date(instant)));
 export function MemberSheet({ fund, member, name, membership, onClose }: MemberSheetProps) {
   const { userId, role, joinedAt, leftAt } = member;
   const isOtherMember = userId !== useAccount().user.id && !leftAt;
-  const hasPages = useHasPeopleOrDues(fund.id);
+  const hasPages = useHasPeopleOrDues(fund.id) || fund.splitsExpenses;
   const otherRole = role === 'viewer' ? 'editor' : 'viewer';
   const actions = [
     {

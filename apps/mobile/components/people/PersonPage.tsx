@@ -1,10 +1,10 @@
-import { may, personFinder, t, type AccountLine, type Entry } from '@fundbook/shared';
+import { SUMMED_SHARES, may, personFinder, t, type AccountLine, type Entry } from '@fundbook/shared';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { Payer } from '@/components/dues/GridRow';
 import { PaymentSheet } from '@/components/dues/PaymentSheet';
 import { Found } from '@/components/dues/routes';
-import { chargeTimeText } from '@/components/dues/wording';
+import { chargeLabel, chargeTimeText, sinceText } from '@/components/dues/wording';
 import { openEntries, openEntry } from '@/components/ledger/links';
 import {
   Badge,
@@ -30,6 +30,7 @@ import { dayText, dotted, moneyText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { PersonMenu } from './PersonMenu';
 import { ReminderSheet } from './ReminderSheet';
+import { PocketNote } from './PocketNote';
 
 function Standing({ person, account, currency }: Payer & { currency: string }) {
   const { arrears, owingSince, charged, paid } = account;
@@ -42,7 +43,9 @@ function Standing({ person, account, currency }: Payer & { currency: string }) {
         tone={arrears > 0n ? 'expense' : 'text'}
       />
       <Inline wrap>
-        {owingSince && <Text tone="secondary">{t('Since {day}', { day: dayText(owingSince) })}</Text>}
+        {owingSince && (
+          <Text tone="secondary">{t('Since {day}', { day: sinceText(account.charges, owingSince) })}</Text>
+        )}
         {person.retired && <Badge tone="warning" label={t('Retired|a person')} />}
       </Inline>
       <Inline spread style={{ marginTop: SPACE.tiles }}>
@@ -74,13 +77,16 @@ function LineRow({ fund, line }: { fund: ShownFund; line: AccountLine<Entry & { 
     return <Row title={t('Payment')} {...{ detail, end }} onPress={() => openEntry(payment)} />;
   }
   const { charge } = line;
-  const opens = !charge.every && may('changeDues', fund);
+  const opens =
+    !charge.every && (charge.isShare ? charge.sourceId !== SUMMED_SHARES : may('changeDues', fund));
+  const open = () =>
+    router.push(`/fund/${fund.id}/${charge.isShare ? 'entry' : 'charge'}/${charge.sourceId}`);
   return (
     <Row
-      title={charge.label}
+      title={chargeLabel(charge)}
       detail={chargeTimeText(charge)}
       end={end}
-      onPress={opens ? () => router.push(`/fund/${fund.id}/charge/${charge.sourceId}`) : undefined}
+      onPress={opens ? open : undefined}
     />
   );
 }
@@ -95,6 +101,7 @@ function PersonPage({ fund, person, account }: Payer & { fund: ShownFund }) {
   const header = (
     <>
       <Standing {...{ person, account, currency }} />
+      <PocketNote fund={fund} personId={person.id} />
       {mayRecord && (
         <Inline wrap style={{ rowGap: SPACE.tiles }}>
           <Button label={t('Record payment')} onPress={() => setSheet('payment')} style={{ flexGrow: 1 }} />

@@ -55,10 +55,12 @@ export function Failure({ message }: { message: string | null }) {
 }
 
 /** Says why a form's button is disabled. */
-export function OfflineNote() {
-  return useIsOnline() ? null : (
-    <Banner tone="warning" icon="plug" message={t('You are offline. This needs a connection.')} />
-  );
+export function OfflineNote({
+  message = t('You are offline. This needs a connection.'),
+}: {
+  message?: string;
+}) {
+  return useIsOnline() ? null : <Banner tone="warning" icon="plug" message={message} />;
 }
 
 const styles = StyleSheet.create({

@@ -14,6 +14,7 @@ import { endOfList } from '@/lib/sync/replica';
 import { useLedger } from './entries';
 import { useFundView } from './fund-view';
 import { useFundParts } from './places';
+import { shareTotalsOf } from '@/lib/sync/shares-view';
 
 const NO_SOURCES: { duesPlans: FundPlan[]; charges: FundCharge[] } = { duesPlans: [], charges: [] };
 
@@ -37,15 +38,23 @@ export function useDuesCategories(fundId: string) {
   return useFundParts(fundId)?.categories.filter(({ paysDues }) => paysDues) ?? [];
 }
 
-/** A person's charges and payments, newest first, as far back as their payments have been read. */
+/** A person's charges and payments, newest first, as far back as their payments and shares have been read. */
 export function useAccountLines(fundId: string, personId: string, { charges, arrears }: DuesAccount) {
   const view = useFundView(fundId);
   const today = useToday();
   const categoryIds = duesCategoryIds(view?.replica.parts.categories ?? []);
   const filter = useMemo(() => ({ kind: 'income', memberId: personId }) as const, [personId]);
   const ledger = useLedger(fundId, filter);
+  const hasShares = view && shareTotalsOf(view).some(({ key }) => key === personId);
+  const ofShares = useMemo(
+    () => (hasShares ? { sharedBy: personId } : filter),
+    [hasShares, personId, filter],
+  );
+  const shared = useLedger(fundId, ofShares);
 
-  const end = view && endOfList(view.replica, filter);
+  const [paidEnd, sharedEnd] = [filter, ofShares].map((list) => view && endOfList(view.replica, list));
+  const [shorter, end] =
+    sharedEnd && sharedEnd.date > (paidEnd?.date ?? '') ? [shared, sharedEnd] : [ledger, paidEnd];
   const payments = (ledger.data ?? []).flatMap(({ entry }) =>
     isPayment(entry, categoryIds) ? { ...entry, paid: toHundredths(entry.amount) } : [],
   );
@@ -56,7 +65,7 @@ export function useAccountLines(fundId: string, personId: string, { charges, arr
     // The last day that is held may be held in part.
   ).filter(({ date }) => !end || date > end.date);
   return {
-    ...ledger,
+    ...shorter,
     data: lines,
     hasNextPage: Boolean(end),
     coming: payments.filter(({ date }) => date > today),

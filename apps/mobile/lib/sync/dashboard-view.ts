@@ -13,11 +13,13 @@ import {
   type Hundredths,
 } from '@fundbook/shared';
 import type { FundView, ShownEntry } from './overlay';
+import { shareTotalsOf } from './shares-view';
 
 export type ShownFund = DashboardFund &
   Pick<FundView, 'waiting'> & {
     /** Up to today. */
     thisMonth: Flow;
+    splitsExpenses: boolean;
   };
 
 export type ShownCurrency = CurrencySummary & {
@@ -72,9 +74,16 @@ export function viewDashboard(views: FundView[], today: Day, preferredCurrency: 
   }));
   const composed = composeDashboard(figures, today, preferredCurrency);
   const dashboard = {
-    funds: views.flatMap(({ waiting }, index) => {
+    funds: views.flatMap((view, index) => {
       const fund = composed.funds[index];
-      return fund ? { ...fund, waiting, thisMonth: flowFromAmounts(fund.monthToDate) } : [];
+      return fund
+        ? {
+            ...fund,
+            waiting: view.waiting,
+            splitsExpenses: shareTotalsOf(view).length > 0,
+            thisMonth: flowFromAmounts(fund.monthToDate),
+          }
+        : [];
     }),
     currencies: composed.currencies.map((summary) => showCurrency(summary, composed)),
     latest: views

@@ -9,27 +9,33 @@ import {
   type Day,
   type DuesAccount,
   type PersonCharges,
+  type ShareCharge,
 } from '@fundbook/shared';
 import type { FundView } from './overlay';
+import { viewShares } from './shares-view';
 
-const chargesMade = new WeakMap<ChargeSources, Map<string, PersonCharges>>();
+const chargesMade = new WeakMap<
+  ChargeSources,
+  { shares: ShareCharge[]; byPerson: Map<string, PersonCharges> }
+>();
 const accountsMade = new WeakMap<PersonCharges, { today: Day; account: DuesAccount }>();
 
 export const hasCharges = ({ duesPlans, charges }: ChargeSources) => duesPlans.length + charges.length > 0;
 
 /**
- * Answers the function that gives anyone's account, with unsent payments counted. An account that has not
+ * Answers the function that gives anyone's account, with unsent payments and shares counted. An account that has not
  * changed keeps its identity. Other `sources` show what a change would do.
  */
 export function viewAccounts(
-  { replica: { parts }, totals }: FundView,
+  view: FundView,
   today: Day,
-  sources: ChargeSources = parts,
+  sources: ChargeSources = view.replica.parts,
 ): (personId: string) => DuesAccount {
-  const byPerson = chargesMade.get(sources) ?? chargesByPerson(sources);
-  chargesMade.set(sources, byPerson);
-  const payments = sumsUpTo(totals, { dimension: 'payment', grain: 'all' }, today);
-  const paidBy = paidByPerson(payments, duesCategoryIds(parts.categories));
+  const [shares, made] = [viewShares(view), chargesMade.get(sources)];
+  const byPerson = made?.shares === shares ? made.byPerson : chargesByPerson(sources, shares);
+  chargesMade.set(sources, { shares, byPerson });
+  const payments = sumsUpTo(view.totals, { dimension: 'payment', grain: 'all' }, today);
+  const paidBy = paidByPerson(payments, duesCategoryIds(view.replica.parts.categories));
 
   return (personId) => {
     const [charges = NO_CHARGES, paid = 0n] = [byPerson.get(personId), paidBy.get(personId)];

@@ -34,14 +34,15 @@ export interface Author {
 
 function entryWith(base: Omit<Entry, keyof NamedContent>, content: NamedContent): Entry {
   const { categoryName, memberName } = content;
+  const plain = contentOf(content);
   return {
     ...base,
-    ...contentOf(content),
+    ...plain,
     categoryName,
     memberName,
     placeId: content.placeId || base.fundId,
     lineItems: numberedLines(base.id, content.lineItems),
-    shares: sharesWithAmounts(content),
+    shares: sharesWithAmounts(plain),
   };
 }
 

@@ -84,8 +84,16 @@ test.each(['en', 'ar'])('an export in %s comes back as the same books', async (l
     await owner.createFund(),
   ];
   const categoryId = (await owner.ok('POST', `${at}/categories`, { name: '=Lift' })).id;
+  const guest = await owner.ok('POST', `${at}/people`, { name: '=Guest: 1 | 2' });
   const odd = [
     { beneficiary: 'Total', note: "'=1+1;-2\r\n@x  y", invoiceNo: '00123', categoryId, memberId: flat.id },
+    { amount: '0.05', shares: [flat, owner].map(({ id }) => ({ personId: id, weight: '1' })) },
+    {
+      shares: [
+        { personId: guest.id, weight: '2' },
+        { personId: owner.id, weight: '1' },
+      ],
+    },
     { beneficiary: 'Opening balance', memberId: 'none', placeId: cash.id },
     { placeId: flat.id, lineItems: [{ product: '-a: 1 × 2 | b', qty: '2', unitPrice: '3.00' }] },
   ];
@@ -115,9 +123,14 @@ test.each(['en', 'ar'])('an export in %s comes back as the same books', async (l
   });
   async function booksOf({ id }) {
     const places = await owner.listAll(`/funds/${id}/places`);
+    const people = await owner.listAll(`/funds/${id}/people`);
     const fields = 'date kind amount nature categoryName memberName beneficiary invoiceNo note'.split(' ');
     return (await owner.listAll(`/funds/${id}/entries`)).map((entry) => [
       ...fields.map((field) => entry[field]),
+      entry.shares.map(({ personId, amount }) => [
+        people.find((person) => person.id === personId).name,
+        amount,
+      ]),
       entry.lineItems.map(({ product, qty, unitPrice }) => [product, qty, unitPrice]),
       ...[entry.placeId, entry.otherSide?.placeId].map(
         (placeId) => places.find((place) => place.id === placeId)?.name,
@@ -125,6 +138,9 @@ test.each(['en', 'ar'])('an export in %s comes back as the same books', async (l
     ]);
   }
   expect(await booksOf(copy)).toEqual(await booksOf(fund));
+  expect(
+    (await owner.listAll(`/funds/${copy.id}/categories`)).filter(({ paysDues }) => paysDues),
+  ).toHaveLength(1);
   expect((await previewOf(owner, fund, file)).counts).toMatchObject({
     new: 0,
     similar: 0,

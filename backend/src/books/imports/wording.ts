@@ -89,6 +89,7 @@ export function reasonText({ code, value = '', day = '' }: Reason, currency: str
     extraCells: msg('It has more cells than there are headings. A comma in the amount may have split it.'),
     tooLong: msg('“{value}” is too long for its field.', { value }),
     badLines: msg('Its line items cannot be read, or do not add up to its amount.'),
+    badShares: msg('Its shares cannot be read, or do not add up to its amount.'),
     closed: msg('The books are closed through {day}.', { day: () => dayText(day) }),
     noPlace: msg('This fund has no place “{value}”, and only the owner can add one.', { value }),
     retiredPlace: msg('The place “{value}” is retired.', { value }),

@@ -93,3 +93,16 @@ test('settings that lead to no data are an error, and create nothing', async () 
   }
   expect([existsSync(env.DATA_DIR), readdirSync(env.DATA_DIR)]).toEqual([true, []]);
 });
+
+test('shares pass after a merge, and wrong ones are named', async () => {
+  const { site, owner, fund } = await booksInUse();
+  const twin = await owner.ok('POST', `/funds/${fund.id}/people`, { name: 'Twin' });
+  await owner.addEntry(fund, { shares: [owner, twin].map(({ id }) => ({ personId: id, weight: 1 })) });
+  await owner.ok('POST', `/funds/${fund.id}/people/${twin.id}/merge`, { into: owner.id });
+  expect((await site.run('check')).code).toBe(0);
+  await site.withDatabase((db) =>
+    sql`update entries set shares = '[{"personId":"x","weight":"1"}]'`.execute(db),
+  );
+  const { code, stdout } = await site.run('check');
+  expect([code, stdout]).toEqual([1, expect.stringMatching(/has a share for x, who.*total of share "x"/s)]);
+});

@@ -1,4 +1,4 @@
-import { inLanguage, signedHundredths, t } from '@fundbook/shared';
+import { inLanguage, sharesWithAmounts, signedHundredths, t } from '@fundbook/shared';
 import type { Reader } from '../../common/database/database';
 import type { EntryRow, FundRow } from '../../common/database/tables';
 import type { Caller } from '../../common/services';
@@ -8,6 +8,7 @@ import {
   SHEET_COLUMNS,
   SHEET_WORDS,
   linesToCell,
+  namedToCell,
   pocketName,
   type SheetColumn,
 } from '../../ledger/entry-sheet';
@@ -30,7 +31,21 @@ async function usesPlaces(tx: Reader, fundId: string): Promise<boolean> {
   return total !== undefined;
 }
 
-/** The titles of a fund's sheet, and each entry's cells. A fund with no use for places has no columns for them. */
+async function usesShares(tx: Reader, fundId: string): Promise<boolean> {
+  const totals = tx
+    .selectFrom('totals')
+    .select('key')
+    .where('fundId', '=', fundId)
+    .where('dimension', '=', 'share');
+  return (await totals.limit(1).executeTakeFirst()) !== undefined;
+}
+
+async function columnsOf(tx: Reader, fundId: string) {
+  if (await usesShares(tx, fundId)) return SHEET_COLUMNS;
+  return (await usesPlaces(tx, fundId)) ? SHEET_COLUMNS.filter(([name]) => name !== 'shares') : PLAIN_COLUMNS;
+}
+
+/** The titles of a fund's sheet, and each entry's cells. A fund with no use for places or shares has no columns for them. */
 export async function loadSheet(
   tx: Reader,
   fund: FundRow,
@@ -50,7 +65,7 @@ export async function loadSheet(
       id,
       inLanguage(language, () => pocketName(name)),
     );
-  const columns = (await usesPlaces(tx, fund.id)) ? SHEET_COLUMNS : PLAIN_COLUMNS;
+  const columns = await columnsOf(tx, fund.id);
 
   function cellsOf(row: EntryRow): Cell[] {
     const entry = decodeRow(row);
@@ -63,6 +78,12 @@ export async function loadSheet(
       category: categories.get(entry.categoryId ?? ''),
       member: people.get(entry.memberId),
       lineItems: linesToCell(entry.lineItems),
+      shares: namedToCell(
+        sharesWithAmounts(entry).map(({ personId, amount }) => ({
+          name: people.get(personId) ?? '',
+          value: amount,
+        })),
+      ),
       author: people.get(entry.authorId),
       nature: words.get(entry.nature),
       place: places.get(entry.placeId),

@@ -54,7 +54,7 @@ export function listActivity(
     const names = new Map(people.map(({ id, name }) => [id, name]));
     return mapPage(page, ({ revision, event, at, actorId, actorName }) => {
       const mentioned = Object.fromEntries(peopleIn(event).map((id) => [id, names.get(id) ?? '']));
-      return { id: `${fundId}:${revision}`, at, actorId, actorName, event, names: mentioned };
+      return { id: `${fundId}:${revision}`, revision, at, actorId, actorName, event, names: mentioned };
     });
   });
 }

@@ -1,4 +1,4 @@
-import { nameKeyOf } from '../folding';
+import { inEveryLanguage, nameKeyOf } from '../folding';
 import { t } from '../language';
 import type { Hundredths } from '../money';
 import { postingsOf, readPaymentKey, type CountedEntry } from '../postings';
@@ -10,7 +10,9 @@ export const duesCategoryIds = (categories: Marked): string[] =>
   categories.flatMap(({ id, paysDues }) => (paysDues ? id : []));
 
 export const isNamedDues = ({ name }: { name: string }): boolean =>
-  ['Dues', t('Dues')].map(nameKeyOf).includes(nameKeyOf(name));
+  inEveryLanguage(() => t('Dues'))
+    .map(nameKeyOf)
+    .includes(nameKeyOf(name));
 
 /** Whether an entry counts against its person's charges. */
 export function isPayment(entry: CountedEntry, categoryIds: string[]): boolean {

@@ -4,6 +4,7 @@ import { instantSchema, pageQuery, wholeNumberField } from './fields';
 
 export const activitySchema = z.object({
   id: z.string(),
+  revision: z.int(),
   at: instantSchema,
   actorId: z.string(),
   actorName: z.string(),

@@ -47,6 +47,7 @@ const columnsSchema = z.object({
   currency: column,
   status: column,
   lineItems: column,
+  shares: column,
   nature: column,
   place: column,
   otherSide: column,

@@ -30,7 +30,7 @@ const tell = <Type extends EventType>(type: Type, event: EventOf<Type>, setting:
   TELLERS[type](event, setting);
 
 export function tellActivity(
-  { event, actorId, actorName, names }: Activity,
+  { event, revision, actorId, actorName, names }: Activity,
   reader: { fundId: string; userId: string; nameOf: NameOf; placeOf: PlaceOf },
 ): Telling {
   const actor = reader.nameOf(actorId, actorName);
@@ -48,6 +48,7 @@ export function tellActivity(
   return tell(known.type, known, {
     nameInBooks,
     fundId: reader.fundId,
+    revision,
     actorId,
     actor,
     whom,

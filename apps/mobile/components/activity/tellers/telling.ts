@@ -16,6 +16,7 @@ export interface Telling {
 
 export interface Setting {
   fundId: string;
+  revision: number;
   actorId: string;
   /** The sentence's subject: a name, or "You". */
   actor: string;

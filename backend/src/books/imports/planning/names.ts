@@ -87,6 +87,7 @@ export function resolveNames(
     if (entry.categoryName)
       ({ id: entry.categoryId, name: entry.categoryName } = category(entry.categoryName));
     if (entry.memberName) ({ id: entry.memberId, name: entry.memberName } = person(entry.memberName));
+    for (const share of entry.shares ?? []) ({ id: share.personId, name: share.name } = person(share.name));
     entry.placeId = entry.pocketOf
       ? person(entry.pocketOf).id
       : entry.placeName
@@ -130,6 +131,7 @@ export function namesToMake(rows: EntryFileRow[], books: Books): { makes: Makes;
       entries.flatMap((entry): [string?, string?][] => [
         [entry.memberId, entry.memberName],
         [entry.placeId, entry.pocketOf],
+        ...(entry.shares ?? []).map(({ personId, name }): [string, string] => [personId, name]),
       ]),
     ),
     places: lacking(

@@ -1,4 +1,4 @@
-import { ROW_STATUSES, linesSchema, toHundredths, type Hundredths } from '@fundbook/shared';
+import { ROW_STATUSES, linesSchema, sharesSchema, toHundredths, type Hundredths } from '@fundbook/shared';
 import * as z from 'zod';
 
 const LEFT_OUT = [
@@ -15,7 +15,7 @@ const LEFT_OUT = [
 // prettier-ignore
 const FAULTS = [
   'noDate', 'badDate', 'noAmount', 'badAmount', 'tooFine', 'tooLarge', 'twoAmounts', 'badKind', 'otherCurrency',
-  'extraCells', 'tooLong', 'badLines', 'closed', 'noPlace', 'retiredPlace',
+  'extraCells', 'tooLong', 'badLines', 'badShares', 'closed', 'noPlace', 'retiredPlace',
 ] as const;
 const REMARKS = ['duplicate', 'edited', 'similar', 'opening'] as const;
 
@@ -38,6 +38,7 @@ const rowEntrySchema = z.object({
   note: text,
   invoiceNo: text,
   lineItems: linesSchema.optional(),
+  shares: z.array(sharesSchema.element.extend({ name: z.string() })).optional(),
   categoryName: text,
   memberName: text,
   placeName: text,

@@ -1,5 +1,19 @@
-import { LIMITS, entryInput, linesTotal, toAmount, type ColumnRole } from '@fundbook/shared';
-import { linesFromCell } from '../../../ledger/entry-sheet';
+import {
+  LIMITS,
+  amountField,
+  entryInput,
+  equalShares,
+  linesTotal,
+  personNameField,
+  qtyField,
+  splitAmounts,
+  sumOf,
+  toAmount,
+  toHundredths,
+  type ColumnRole,
+} from '@fundbook/shared';
+import * as z from 'zod';
+import { linesFromCell, namedFromCell } from '../../../ledger/entry-sheet';
 import { shortened, type Reason, type RowEntry } from './file-row';
 
 const LONGEST = {
@@ -10,6 +24,31 @@ const LONGEST = {
   placeName: LIMITS.shortText,
   otherSide: LIMITS.shortText,
 };
+
+/** A sheet has the shares' amounts, so they come back equal or exact. Each goes by its person's name until that is looked up. */
+function sharesIn(cell: string, { kind, nature, amount }: RowEntry): RowEntry['shares'] {
+  const named = namedFromCell(cell).filter(({ value }) => value !== '0.00');
+  const weights = z
+    .array(amountField)
+    .max(LIMITS.sharers)
+    .safeParse(named.map(({ value }) => value)).data;
+  const areNames = named.every(({ name }) => personNameField.safeParse(name).success);
+  if (
+    kind !== 'expense' ||
+    nature ||
+    !areNames ||
+    !weights ||
+    toAmount(sumOf(weights.map(toHundredths))) !== amount
+  )
+    return undefined;
+  const equal = equalShares(named.map(({ name }) => name));
+  const isEqual = splitAmounts({ amount, shares: equal }).map(toAmount).join() === weights.join();
+  return named.map(({ name }, index) => ({
+    name,
+    personId: name,
+    weight: isEqual ? '1' : qtyField.parse(weights[index]),
+  }));
+}
 
 /** Gives an entry the texts of its row. `isVerbatim` keeps the spacing that banks pad their fields with. */
 export function withTexts(
@@ -37,7 +76,10 @@ export function withTexts(
     if (value && shortened(value, most) !== value) return { code: 'tooLong', value };
   }
 
-  const whole = { ...entry, ...texts, beneficiary: beneficiary || undefined };
+  const split = textIn('shares');
+  const shares = split ? sharesIn(split, entry) : undefined;
+  if (split && !shares) return { code: 'badShares' };
+  const whole = { ...entry, ...texts, shares, beneficiary: beneficiary || undefined };
   const lines = textIn('lineItems');
   if (!lines) return whole;
   const { kind, date } = entry;

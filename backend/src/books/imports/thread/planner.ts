@@ -13,7 +13,7 @@ const ROWS_PER_PAGE = 500;
 function* pagesOf(rows: FileRow[]): Generator<FileRow[]> {
   let [start, weight] = [0, 0];
   for (const [index, { entry }] of rows.entries()) {
-    weight += entry?.lineItems?.length ?? 1;
+    weight += (entry?.lineItems?.length ?? 1) + (entry?.shares?.length ?? 0);
     if (weight < ROWS_PER_PAGE && index < rows.length - 1) continue;
     yield rows.slice(start, index + 1);
     [start, weight] = [index + 1, 0];

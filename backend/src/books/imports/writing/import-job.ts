@@ -6,6 +6,8 @@ import { Refusal, inWords } from '../../../common/errors';
 import { recordEvent } from '../../../ledger/events';
 import { lockFund, lockFundRows, type Actor } from '../../../ledger/fund-access';
 import { defineHoldingJob } from '../../../ledger/hold';
+import { provideForShares } from '../../../ledger/paying-dues';
+import { sumsByKey } from '../../../ledger/totals/kept-totals';
 import type { EntryChange } from '../../../ledger/writer/changes';
 import { takeBackLatest } from '../../../ledger/writer/take-back';
 import { writeWithin } from '../../../ledger/writer/writer';
@@ -61,6 +63,7 @@ function changeOf({ otherPlaceId, ...entry }: RowEntry, fundId: string, id: stri
     invoiceNo,
     note,
     lineItems,
+    shares: entry.shares,
     beforeOpening: 'extra',
   } as const;
   if (!otherPlaceId) return [{ type: 'entry_added', fundId, input }];
@@ -99,6 +102,7 @@ async function finish(tx: Writer, caller: Actor, row: ImportRow): Promise<void> 
   if (count !== plan.adding.count) throw new Error(`The import wrote ${count} of ${plan.adding.count} rows`);
   const corrections = await correctOpenings(tx, caller, row.fundId, plan.inside);
   const fund = await lockFund(tx, caller, row.fundId);
+  if ((await sumsByKey(tx, fund.id, 'share')).size > 0) await provideForShares(tx, {}, fund);
   const lastRevision = await recordEvent(tx, fund, {
     type: 'import_done',
     importId: id,
