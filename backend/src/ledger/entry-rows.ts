@@ -13,10 +13,11 @@ import {
   type Receipt,
 } from '@fundbook/shared';
 import { sql, type SqlBool } from 'kysely';
-import { readByEach, statementChunks } from '../common/database/chunks';
+import { readByEach } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
 import { containsLiteral } from '../common/database/expressions';
 import type { EntryRow, ReceiptRow } from '../common/database/tables';
+import { insertRows, preparedQuery, updating } from '../common/database/prepared';
 import { notFound } from '../common/errors';
 import { nameOfUser } from './users';
 import { nameOfPerson } from './people';
@@ -104,11 +105,15 @@ export function toEntry(row: NamedEntryRow, receipts: Receipt[]): Entry {
   };
 }
 
+const receiptRows = preparedQuery((tx, [ids = []]) =>
+  tx.selectFrom('receipts').selectAll().where('entryId', 'in', ids).orderBy('revision'),
+);
+
 /** Answers the function that gives each of these entries' receipts. */
 export async function loadReceipts(tx: Reader, entries: { id: string }[]) {
   const rows = await readByEach(
     entries.map(({ id }) => id),
-    (ids) => tx.selectFrom('receipts').selectAll().where('entryId', 'in', ids).orderBy('revision').execute(),
+    (ids) => receiptRows(tx, [ids]),
   );
   const byEntry = new Map<string, Receipt[]>();
   for (const row of rows) byEntry.set(row.entryId, [...(byEntry.get(row.entryId) ?? []), toReceipt(row)]);
@@ -120,8 +125,10 @@ export async function withReceipts(tx: Reader, rows: NamedEntryRow[]): Promise<E
   return rows.map((row) => toEntry(row, receiptsOf(row.id)));
 }
 
+const rowsById = preparedQuery((tx, [ids = []]) => selectEntries(tx).where('entries.id', 'in', ids));
+
 export const entryRowsById = (tx: Reader, ids: (string | null | undefined)[]): Promise<NamedEntryRow[]> =>
-  readByEach(ids, (some) => selectEntries(tx).where('entries.id', 'in', some).execute());
+  readByEach(ids, (some) => rowsById(tx, [some]));
 
 /** These funds' starting balances, as `isStartingBalance` tells them. */
 export const openingRowsOf = (tx: Reader, fundIds: string[]): Promise<NamedEntryRow[]> =>
@@ -155,12 +162,5 @@ export async function loadEntry(tx: Reader, entryId: string): Promise<Entry> {
 
 /** Writes these columns of rows that exist, in one statement for many. */
 export async function rewriteEntries(tx: Writer, entries: EntryRow[], columns: string[]): Promise<void> {
-  const values = Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
-  for (const rows of statementChunks(entries)) {
-    await tx
-      .insertInto('entries')
-      .values(rows)
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
-      .execute();
-  }
+  await insertRows(tx, 'entries', entries, updating(['id'], columns));
 }

@@ -1,7 +1,8 @@
 import { fundEventSchema, isEntryEvent, type FundEvent } from '@fundbook/shared';
-import { readByEach, statementChunks } from '../common/database/chunks';
+import { readByEach } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
 import type { EventRow, LoggedEvent } from '../common/database/tables';
+import { insertRows, preparedQuery } from '../common/database/prepared';
 import { keyInUse } from '../common/request-keys';
 import type { LockedFund } from './fund-access';
 
@@ -35,17 +36,14 @@ export function eventRow(
 
 /** Members' devices hear of the events after the commit. */
 export async function insertEvents(tx: Writer, events: EventRow[]): Promise<void> {
-  for (const rows of statementChunks(events)) {
-    const { numInsertedOrUpdatedRows } = await tx
-      .insertInto('events')
-      .values(rows)
-      // The same key, sent to another fund at the same moment.
-      .onConflict((conflict) =>
-        conflict.columns(['actorId', 'idempotencyKey']).where('idempotencyKey', 'is not', null).doNothing(),
-      )
-      .executeTakeFirstOrThrow();
-    if (Number(numInsertedOrUpdatedRows) < rows.length) throw keyInUse();
-  }
+  // The same key may have been sent to another fund at the same moment.
+  const written = await insertRows(
+    tx,
+    'events',
+    events,
+    '("actorId", "idempotencyKey") where "idempotencyKey" is not null do nothing',
+  );
+  if (written < events.length) throw keyInUse();
   for (const fundId of new Set(events.map((event) => event.fundId))) tx.announce({ type: 'fund', fundId });
 }
 
@@ -90,18 +88,15 @@ export async function eventAt(tx: Reader, fundId: string, revision: number): Pro
   return row && readEvent(row);
 }
 
+const keyedEvents = preparedQuery((tx, [actorIds = [], some = []]) =>
+  tx.selectFrom('events').selectAll().where('actorId', 'in', actorIds).where('idempotencyKey', 'in', some),
+);
+
 /** The events that these users' earlier requests made under these keys. */
 export function eventsByKey(
   tx: Reader,
   actorIds: string[],
   keys: (string | undefined)[],
 ): Promise<EventRow[]> {
-  return readByEach(keys, (some) =>
-    tx
-      .selectFrom('events')
-      .selectAll()
-      .where('actorId', 'in', actorIds)
-      .where('idempotencyKey', 'in', some)
-      .execute(),
-  );
+  return readByEach(keys, (some) => keyedEvents(tx, [actorIds, some]));
 }

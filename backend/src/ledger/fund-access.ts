@@ -3,6 +3,7 @@ import { instantFrom } from '../common/clock';
 import { readByEach } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
 import type { FundRow } from '../common/database/tables';
+import { preparedQuery } from '../common/database/prepared';
 import { denied, notFound, type Findable } from '../common/errors';
 import type { Caller } from '../common/services';
 import { requireReleased } from './hold';
@@ -30,16 +31,20 @@ export function fundsOf(tx: Reader, userId: string) {
     .where('memberships.leftAt', 'is', null);
 }
 
+const memberFund = preparedQuery((tx, [[userId = '', fundId = ''] = []]) =>
+  fundsOf(tx, userId).where('memberships.fundId', '=', fundId),
+);
+
 /** For what a job that holds the fund leaves alone, such as its own progress. */
-export function loadMemberFundEvenIfHeld(
+export async function loadMemberFundEvenIfHeld(
   tx: Reader,
   userId: string,
   fundId: string,
   thing: Findable = 'fund',
 ): Promise<MemberFund> {
-  return fundsOf(tx, userId)
-    .where('memberships.fundId', '=', fundId)
-    .executeTakeFirstOrThrow(() => notFound(thing));
+  const [fund] = await memberFund(tx, [[userId, fundId]]);
+  if (!fund) throw notFound(thing);
+  return fund;
 }
 
 /** To anyone but a member a fund does not exist. `thing` is what they asked for, for the 404. */
@@ -63,17 +68,19 @@ export function findMembership(tx: Reader, fundId: string, userId: string) {
     .executeTakeFirst();
 }
 
+const lockedFunds = preparedQuery((tx, [ids = []], engine: Writer['engine']) => {
+  const funds = tx.selectFrom('funds').selectAll().where('id', 'in', ids).orderBy('id');
+  // On SQLite the transaction holds the whole database.
+  return engine === 'postgres' ? funds.forNoKeyUpdate() : funds;
+});
+
 /**
  * Every change to a fund starts here, so changes happen one after another and what is read next, such as a
  * role, holds until the commit. Lock all of a transaction's funds in one call: the fixed order prevents deadlock.
  * A held fund is refused, or left out if none of `actorIds` may know of it.
  */
 export async function lockFundRows(tx: Writer, fundIds: string[], actorIds?: string[]): Promise<FundRow[]> {
-  const locked = await readByEach(fundIds.toSorted(), (ids) => {
-    const funds = tx.selectFrom('funds').selectAll().where('id', 'in', ids).orderBy('id');
-    // On SQLite the transaction holds the whole database.
-    return (tx.engine === 'postgres' ? funds.forNoKeyUpdate() : funds).execute();
-  });
+  const locked = await readByEach(fundIds.toSorted(), (ids) => lockedFunds(tx, [ids], tx.engine));
   const known = [];
   for (const fund of locked) {
     if (!fund.heldBy || !actorIds || (await hasAnyMember(tx, fund.id, actorIds))) known.push(fund);

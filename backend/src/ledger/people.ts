@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { readByEach, statementChunks } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
 import type { PersonRow } from '../common/database/tables';
+import { preparedQuery } from '../common/database/prepared';
 import { invalidField, notFound } from '../common/errors';
 import { recordEvent } from './events';
 import type { LockedFund } from './fund-access';
@@ -27,21 +28,22 @@ export function selectPeople(tx: Reader) {
     .select(['people.fundId', 'people.id', 'people.userId', 'people.status', NAME.as('name')]);
 }
 
+const peopleByAnyId = preparedQuery((tx, [fundIds = [], some = []]) =>
+  selectPeople(tx)
+    .innerJoin('people as asked', (join) =>
+      join
+        .onRef('people.fundId', '=', 'asked.fundId')
+        .on('people.id', '=', sql<string>`coalesce(asked."mergedInto", asked.id)`),
+    )
+    .select('asked.id as askedId')
+    .where('asked.fundId', 'in', fundIds)
+    .where('asked.id', 'in', some)
+    .where('people.status', '!=', 'deleted'),
+);
+
 /** The people whom these ids name. A user's id, and that of someone merged away, name the person they now are. */
 export function peopleNamedBy(tx: Reader, fundIds: string[], ids: (string | null | undefined)[]) {
-  return readByEach(ids, (some) =>
-    selectPeople(tx)
-      .innerJoin('people as asked', (join) =>
-        join
-          .onRef('people.fundId', '=', 'asked.fundId')
-          .on('people.id', '=', sql<string>`coalesce(asked."mergedInto", asked.id)`),
-      )
-      .select('asked.id as askedId')
-      .where('asked.fundId', 'in', fundIds)
-      .where('asked.id', 'in', some)
-      .where('people.status', '!=', 'deleted')
-      .execute(),
-  );
+  return readByEach(ids, (some) => peopleByAnyId(tx, [fundIds, some]));
 }
 
 /** By the id that was asked for. */

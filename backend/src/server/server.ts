@@ -2,13 +2,12 @@ import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import { LANGUAGE_NAMES, LIMITS, loadCatalogue } from '@fundbook/shared';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import { registerApi, type ApiOptions } from './api';
 import { notFound, notJson } from '../common/errors';
 import type { Api } from '../common/http/api';
 import { serveAppLinks, type LinkedApps } from '../common/http/app-links';
 import { replyToUnreadableRequest, replyWithError } from '../common/http/error-replies';
-import { validatorCompiler } from '../common/http/validation';
+import { useContractSchemas } from '../common/http/schemas';
 import { serveWebApp } from '../common/http/web-app';
 import { runJobs } from '../common/jobs/runner';
 import type { Services } from '../common/services';
@@ -71,8 +70,7 @@ export async function buildServer(services: Services, options: ServerOptions): P
     return503OnClosing: false,
     http: { IncomingMessage: LiveOnlyUpgrade },
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  useContractSchemas(app);
   app.setErrorHandler(replyWithError);
   acceptEmptyJson(app);
   refuseFormsForJson(app);

@@ -1,5 +1,6 @@
 import { createSigner, createVerifier } from 'fast-jwt';
 import { MINUTE_MS } from '../../common/clock';
+import { preparedQuery } from '../../common/database/prepared';
 import { signedOut } from '../../common/errors';
 import type { Services } from '../../common/services';
 
@@ -15,10 +16,19 @@ export function issueAccessToken({ signingKey, clock }: Services, { userId, sess
   return sign({ sub: userId, sid: sessionId });
 }
 
+const sessionsById = preparedQuery((tx, [ids = []]) =>
+  tx.selectFrom('sessions').select('id').where('id', 'in', ids),
+);
+
 /** Makes the function that tells who holds an access token, or refuses with a 401. */
 export function createAuthenticator({ signingKey, clock, db }: Services) {
   // Expiry is judged below, by the injected clock.
-  const verify = createVerifier({ key: signingKey, algorithms: ['HS256'], ignoreExpiration: true });
+  const verify = createVerifier({
+    key: signingKey,
+    algorithms: ['HS256'],
+    ignoreExpiration: true,
+    cache: true,
+  });
 
   function claimsOf(token: string): { sub: string; sid: string; exp: number } {
     try {
@@ -32,11 +42,7 @@ export function createAuthenticator({ signingKey, clock, db }: Services) {
     const { sub, sid, exp } = claimsOf(token);
     if (exp * 1000 <= clock().getTime()) throw signedOut();
     // Looked up every time, so that a sign-out takes effect at once.
-    const session = await db.direct
-      .selectFrom('sessions')
-      .select('id')
-      .where('id', '=', sid)
-      .executeTakeFirst();
+    const [session] = await sessionsById(db.direct, [[sid]]);
     if (!session) throw signedOut();
     return { userId: sub, sessionId: sid };
   };

@@ -14,8 +14,14 @@ export const BUSY_TIMEOUT_MS = 10_000;
 function prepare(connection, sql) {
   /** @type {Sqlite.Statement<[readonly unknown[]], Record<string, unknown>>} */
   const statement = connection.prepare(sql);
-  if (!statement.reader)
-    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+  if (!statement.reader) {
+    return (parameters) => {
+      let changes = 0;
+      for (const values of Array.isArray(parameters[0]) ? parameters.filter(Array.isArray) : [parameters])
+        changes += statement.run(values).changes;
+      return { rows: [], numAffectedRows: BigInt(changes) };
+    };
+  }
   const small = statement.columns().filter(({ type }) => type === 'INTEGER');
   return (parameters) => {
     const rows = statement.all(parameters);
@@ -33,7 +39,7 @@ function prepare(connection, sql) {
 export function connectSqlite(file, { readonly }) {
   const connection = new Sqlite(file, { readonly, timeout: BUSY_TIMEOUT_MS }).defaultSafeIntegers();
   // In KiB. The system caches the file too, and a scan is no faster for a copy of its own.
-  connection.pragma(`cache_size = -${readonly ? 1000 : 4000}`);
+  connection.pragma(`cache_size = -${readonly ? 2000 : 16_000}`);
   if (!readonly) {
     connection.pragma('journal_mode = WAL');
     connection.pragma('synchronous = FULL');

@@ -11,7 +11,9 @@ import {
 import { sql } from 'kysely';
 import { toFund } from '../../books/funds/service';
 import { instantFrom } from '../../common/clock';
+import { readByEach } from '../../common/database/chunks';
 import type { Reader } from '../../common/database/database';
+import { preparedQuery } from '../../common/database/prepared';
 import type { Caller } from '../../common/services';
 import { selectEntries, withReceipts } from '../../ledger/entry-rows';
 import { fundsOf } from '../../ledger/fund-access';
@@ -19,22 +21,25 @@ import { requireReleased } from '../../ledger/hold';
 import { readTotals } from '../../ledger/totals/kept-totals';
 import { loadUser } from '../../ledger/users';
 
-async function readFigures(tx: Reader, userId: string, today: Day): Promise<FundFigures[]> {
-  const funds = requireReleased(
-    await fundsOf(tx, userId).orderBy('funds.createdAt').orderBy('funds.id').execute(),
-  );
-  const fundIds = tx
-    .selectFrom('memberships')
-    .select('fundId as id')
-    .where('userId', '=', userId)
-    .where('leftAt', 'is', null);
-  const totals = await readTotals(tx, fundIds, Object.values(dashboardRanges(today)), { joinDays: true });
-  const categories = await tx
+const fundRows = preparedQuery((tx, [[userId = ''] = []]) =>
+  fundsOf(tx, userId).orderBy('funds.createdAt').orderBy('funds.id'),
+);
+const categoryRows = preparedQuery((tx, [ids = []]) =>
+  tx
     .selectFrom('categories')
     .select(['fundId', 'id', 'name'])
-    .where('fundId', 'in', fundIds)
-    .where('nameKey', 'is not', null)
-    .execute();
+    .where('id', 'in', ids)
+    .where('nameKey', 'is not', null),
+);
+
+async function readFigures(tx: Reader, userId: string, today: Day): Promise<FundFigures[]> {
+  const funds = requireReleased(await fundRows(tx, [[userId]]));
+  const fundIds = funds.map(({ id }) => id);
+  const totals = await readTotals(tx, fundIds, Object.values(dashboardRanges(today)), { joinDays: true });
+  const spentOn = [...totals.values()]
+    .flat()
+    .map(({ dimension, key }) => (dimension === 'category' ? key : null));
+  const categories = await readByEach(spentOn, (ids) => categoryRows(tx, [ids]));
   const figures = new Map(
     funds.map((fund): [string, FundFigures] => [
       fund.id,
@@ -46,27 +51,32 @@ async function readFigures(tx: Reader, userId: string, today: Day): Promise<Fund
 }
 
 /** Only the funds whose own newest entries are the latest can hold any of the latest. */
-async function latestEntries(tx: Reader, userId: string, today: Day): Promise<Entry[]> {
+const fundsWithLatest = preparedQuery((tx, [[userId = '', today = ''] = []]) => {
   const newest = sql<string>`(
     select date || "createdAt" from entries where "fundId" = funds.id and deleted = 0 and date <= ${today}
     order by date desc, position desc limit 1)`;
-  const funds = await fundsOf(tx, userId)
+  return fundsOf(tx, userId)
     .clearSelect()
     .select('funds.id')
     .where('funds.status', '=', 'active')
     .orderBy(newest, (order) => order.desc().nullsLast())
-    .limit(LATEST_ENTRIES)
-    .execute();
+    .limit(LATEST_ENTRIES);
+});
+
+const latestRows = preparedQuery((tx, [[fundId = '', today = ''] = []]) =>
+  selectEntries(tx)
+    .where('fundId', '=', fundId)
+    .where('deleted', '=', 0)
+    .where('date', '<=', today)
+    .orderBy('date', 'desc')
+    .orderBy('position', 'desc')
+    .limit(LATEST_ENTRIES),
+);
+
+async function latestEntries(tx: Reader, userId: string, today: Day): Promise<Entry[]> {
   const rows = [];
-  for (const { id } of funds) {
-    const ofFund = selectEntries(tx)
-      .where('fundId', '=', id)
-      .where('deleted', '=', 0)
-      .where('date', '<=', today);
-    rows.push(
-      ...(await ofFund.orderBy('date', 'desc').orderBy('position', 'desc').limit(LATEST_ENTRIES).execute()),
-    );
-  }
+  for (const { id } of await fundsWithLatest(tx, [[userId, today]]))
+    rows.push(...(await latestRows(tx, [[id, today]])));
   return withReceipts(tx, rows.sort(latestFirst).slice(0, LATEST_ENTRIES));
 }
 

@@ -14,6 +14,7 @@ import {
 import { sql } from 'kysely';
 import { Readable } from 'node:stream';
 import type { Reader } from '../../common/database/database';
+import { preparedQuery } from '../../common/database/prepared';
 import type { Caller } from '../../common/services';
 import { loadMemberFund } from '../../ledger/fund-access';
 import { totalsWithin } from '../../ledger/totals/kept-totals';
@@ -32,21 +33,22 @@ const GROUP_SUMS = [
   sql<bigint>`sum("incomeCount" + "expenseCount")`.as('count'),
 ];
 
-async function sumsOfGroups(
-  tx: Reader,
-  fundId: string,
-  { group, ...range }: ReportQuery,
-): Promise<ReportGroupSums[]> {
+const groupRows = preparedQuery((tx, [[fundId = ''] = []], { group, ...range }: ReportQuery) => {
   const isByMonth = group === 'month';
   const key = isByMonth ? sql<string>`substr(period, 1, 7)` : sql<string>`key`;
   const label = isByMonth ? key : sql<string>`min(label)`;
   const totals = isByMonth
     ? totalsWithin(tx, fundId, 'fund', range, 'month')
     : totalsWithin(tx, fundId, group, range);
-  const rows = await totals
-    .select([key.as('key'), label.as('label'), ...GROUP_SUMS])
-    .groupBy(key)
-    .execute();
+  return totals.select([key.as('key'), label.as('label'), ...GROUP_SUMS]).groupBy(key);
+});
+
+async function sumsOfGroups(
+  tx: Reader,
+  fundId: string,
+  { group, from, to }: ReportQuery,
+): Promise<ReportGroupSums[]> {
+  const rows = await groupRows(tx, [[fundId]], { group, from, to });
   return rows.map((row) => ({ ...row, count: Number(row.count) }));
 }
 

@@ -10,22 +10,21 @@ import {
   type Total,
   type TotalsRange,
 } from '@fundbook/shared';
-import { sql, type Expression } from 'kysely';
-import { readByEach, statementChunks } from '../../common/database/chunks';
+import { sql } from 'kysely';
+import { readByEach } from '../../common/database/chunks';
 import type { Reader, Writer } from '../../common/database/database';
-import { spansCovering, type Span } from './spans';
+import type { TotalRow } from '../../common/database/tables';
+import { insertRows, preparedQuery, updating } from '../../common/database/prepared';
+import { cheapestSpans, type Span } from './spans';
 
 export const TOTAL_KEY = ['dimension', 'grain', 'period', 'key', 'label'] as const;
 
-const added = <K extends keyof Sums>(column: K) =>
-  sql<Sums[K]>`${sql.ref(`totals.${column}`)} + ${sql.ref(`excluded.${column}`)}`;
-
-const MERGE = {
-  income: added('income'),
-  expense: added('expense'),
-  incomeCount: added('incomeCount'),
-  expenseCount: added('expenseCount'),
-};
+const FIGURES = ['income', 'expense', 'incomeCount', 'expenseCount'] as const;
+const ADDING = updating(
+  ['fundId', ...TOTAL_KEY],
+  FIGURES,
+  (column) => `totals.${column} + excluded.${column}`,
+);
 
 /** Adds each fund's tally to its kept totals. */
 export async function addToTotals(tx: Writer, tallies: Map<string, Tally>): Promise<void> {
@@ -36,13 +35,7 @@ export async function addToTotals(tx: Writer, tallies: Map<string, Tally>): Prom
       )
       .map((total) => ({ fundId, searchText: total.label && searchable(total.label), ...total })),
   );
-  for (const rows of statementChunks(moved)) {
-    await tx
-      .insertInto('totals')
-      .values(rows)
-      .onConflict((conflict) => conflict.columns(['fundId', ...TOTAL_KEY]).doUpdateSet(MERGE))
-      .execute();
-  }
+  await insertRows(tx, 'totals', moved, ADDING);
 }
 
 const summed = <K extends string>(column: K) => sql<bigint>`coalesce(sum(${sql.ref(column)}), 0)`.as(column);
@@ -62,7 +55,7 @@ export function sumsOf({ income, expense, incomeCount, expenseCount }: Record<ke
 /** A total whose entries have all gone keeps its row, at zero. */
 const HAS_ENTRIES = sql<boolean>`"incomeCount" + "expenseCount" > 0`;
 
-/** The kept totals that together cover a range, as a table to sum or group. */
+/** The kept totals that together cover a range, as a table to sum or group. Some are taken off, so a key's sums can be zero. */
 export function totalsWithin(
   tx: Reader,
   fundId: string,
@@ -70,19 +63,16 @@ export function totalsWithin(
   range: DayRange,
   coarsest?: 'month',
 ) {
-  const rowsOf = ({ grain, first, last }: Span) =>
-    tx
-      .selectFrom('totals')
-      .selectAll()
-      .where('fundId', '=', fundId)
-      .where('dimension', '=', dimension)
-      .where('grain', '=', grain)
-      .where('period', '>=', first)
-      .where('period', '<=', last)
-      .where(HAS_ENTRIES);
+  const rowsOf = ({ grain, first, last, isTakenOff }: Span) => {
+    const figures = FIGURES.map((name) => `${isTakenOff ? '-' : ''}"${name}" as "${name}"`).join(', ');
+    return sql`
+      select period, key, label, "searchText", ${sql.raw(figures)} from totals
+      where "fundId" = ${fundId} and dimension = ${dimension} and grain = ${grain}
+        and period >= ${first} and period <= ${last} and ${HAS_ENTRIES}`;
+  };
   // A union and not an OR, so that each span is one seek in the key on both databases.
-  const spans = spansCovering(range, coarsest).map(rowsOf);
-  return tx.selectFrom(spans.reduce((all, next) => all.unionAll(next)).as('totals'));
+  const spans = sql.join(cheapestSpans(range, coarsest).map(rowsOf), sql` union all `);
+  return tx.selectFrom(sql<Omit<TotalRow, 'fundId' | 'dimension' | 'grain'>>`(${spans})`.as('totals'));
 }
 
 /** The sums of each key that has entries in the range. */
@@ -96,7 +86,9 @@ export async function sumsByKey(
     .select(['key', ...SUMS])
     .groupBy('key')
     .execute();
-  return new Map(rows.map((row) => [row.key, sumsOf(row)]));
+  return new Map(
+    rows.filter((row) => row.incomeCount + row.expenseCount > 0n).map((row) => [row.key, sumsOf(row)]),
+  );
 }
 
 /** The sums of a dimension that is kept for all time, for these keys or for all, less whatever lies after `to`. */
@@ -125,28 +117,35 @@ export async function sumsThrough(
   return sums;
 }
 
+type RunRow = Record<keyof Sums, bigint> & {
+  run: number | bigint;
+  fundId: string;
+  key: string;
+  period: string;
+};
+
+const runsOfTotals = preparedQuery((tx, [fundIds = []], runs: (TotalsRange & { isJoined: boolean })[]) => {
+  const selects = runs.map(({ dimension, grain, from = '', to = '9', isJoined }, index) => {
+    const figures = isJoined
+      ? sql`min(period) as period, ${sql.join(SUMS)}`
+      : sql`period, income, expense, "incomeCount", "expenseCount"`;
+    return sql`
+      select ${sql.lit(index)} as run, "fundId", key, ${figures} from totals
+      where "fundId" in (${sql.join(fundIds)}) and dimension = ${dimension} and grain = ${grain}
+        and period >= ${from} and period <= ${to} and ${HAS_ENTRIES} ${sql.raw(isJoined ? 'group by "fundId", key' : '')}`;
+  });
+  return { compile: () => sql<RunRow>`${sql.join(selects, sql` union all `)}`.compile(tx) };
+});
+
 /** Runs of several funds' totals, by fund. With `joinDays`, each run of days comes as one total a key. */
 export async function readTotals(
   tx: Reader,
-  fundIds: string[] | Expression<{ id: string }>,
+  fundIds: string[],
   ranges: TotalsRange[],
   { joinDays = false } = {},
 ): Promise<Map<string, Total[]>> {
-  const funds = Array.isArray(fundIds) ? sql`(${sql.join(fundIds)})` : fundIds;
-  const runs = ranges.map(
-    ({ dimension, grain, from = '', to = '9' }, index) => sql`
-      select ${sql.lit(index)} as run, "fundId", key, min(period) as period, ${sql.join(SUMS)} from totals
-      where "fundId" in ${funds} and dimension = ${dimension} and grain = ${grain}
-        and period >= ${from} and period <= ${to} and ${HAS_ENTRIES}
-      group by "fundId", ${sql.raw(joinDays && grain === 'day' ? 'key' : 'period, key')}`,
-  );
-  type Row = Record<keyof Sums, bigint> & {
-    run: number | bigint;
-    fundId: string;
-    key: string;
-    period: string;
-  };
-  const { rows } = await sql<Row>`${sql.join(runs, sql` union all `)}`.execute(tx);
+  const runs = ranges.map((range) => ({ ...range, isJoined: joinDays && range.grain === 'day' }));
+  const rows = await readByEach(fundIds, (ids) => runsOfTotals(tx, [ids], runs));
   const byFund = new Map<string, Total[]>();
   for (const row of rows) {
     const range = ranges[Number(row.run)];

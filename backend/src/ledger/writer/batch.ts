@@ -9,6 +9,7 @@ import type {
   MembershipRow,
   PlaceRow,
 } from '../../common/database/tables';
+import { preparedQuery } from '../../common/database/prepared';
 import {
   entryRowsById,
   fundsLinkedTo,
@@ -140,6 +141,18 @@ async function withRelatedRows(tx: Writer, funds: FundRow[], changes: EntryChang
   return [...named, ...otherSides, ...openings];
 }
 
+const membershipRows = preparedQuery((tx, [fundIds = [], ids = []]) =>
+  tx
+    .selectFrom('memberships')
+    .selectAll()
+    .select(nameOfUser('memberships.userId').as('name'))
+    .where('fundId', 'in', fundIds)
+    .where('userId', 'in', ids),
+);
+const categoryRows = preparedQuery((tx, [ids = []]) =>
+  tx.selectFrom('categories').selectAll().where('id', 'in', ids),
+);
+
 /** Locks the requests' funds, and reads what they refer to with one statement for each table. */
 export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<Batch> {
   const changes = requests.flatMap((request) => request.changes);
@@ -176,18 +189,10 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
   );
   const personIds = [...userIds, ...placeIds, ...sharerIds, ...contents.map((content) => content?.memberId)];
   const people = await peopleNamedBy(tx, fundIds, personIds);
-  const members = await readByEach(userIds, (ids) =>
-    tx
-      .selectFrom('memberships')
-      .selectAll()
-      .select(nameOfUser('memberships.userId').as('name'))
-      .where('fundId', 'in', fundIds)
-      .where('userId', 'in', ids)
-      .execute(),
-  );
+  const members = await readByEach(userIds, (ids) => membershipRows(tx, [fundIds, ids]));
   const categories = await readByEach(
     contents.map((content) => content?.categoryId),
-    (ids) => tx.selectFrom('categories').selectAll().where('id', 'in', ids).execute(),
+    (ids) => categoryRows(tx, [ids]),
   );
   const places = await readByEach(placeIds, (ids) =>
     tx.selectFrom('places').selectAll().where('id', 'in', ids).execute(),

@@ -1,7 +1,7 @@
 import { Tally } from '@fundbook/shared';
 import { instantFrom } from '../../common/clock';
-import { statementChunks } from '../../common/database/chunks';
 import type { Writer } from '../../common/database/database';
+import { insertRows, updating } from '../../common/database/prepared';
 import { Refusal } from '../../common/errors';
 import { rewriteEntries } from '../entry-rows';
 import { insertEvents } from '../events';
@@ -21,39 +21,27 @@ async function storeEntries(tx: Writer, { accepted }: Batch): Promise<void> {
     changed,
     Object.keys(changed[0] ?? {}).filter((column) => column !== 'id'),
   );
-  for (const rows of statementChunks(latest.filter(({ id }) => newIds.has(id)))) {
-    const { numInsertedOrUpdatedRows } = await tx
-      .insertInto('entries')
-      .values(rows)
-      // The same id, sent to another fund at the same moment.
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .executeTakeFirstOrThrow();
-    if (Number(numInsertedOrUpdatedRows) < rows.length) throw idInUse();
-  }
+  const added = latest.filter(({ id }) => newIds.has(id));
+  // The same id may have been sent to another fund at the same moment.
+  if ((await insertRows(tx, 'entries', added, '(id) do nothing')) < added.length) throw idInUse();
 }
+
+const FUND_FIGURES = updating(
+  ['id'],
+  ['revision', 'income', 'expense', 'balance', 'currencyFixed', 'openedOn', 'updatedAt'],
+);
 
 async function storeFigures(tx: Writer, { accepted, funds }: Batch): Promise<void> {
   const tallies = new Map<string, Tally>();
   for (const step of accepted)
     tallies.set(step.row.fundId, (tallies.get(step.row.fundId) ?? new Tally()).follow([step]));
   await addToTotals(tx, tallies);
-  for (const rows of statementChunks([...funds.values()].filter(({ id }) => tallies.has(id)))) {
-    await tx
-      .insertInto('funds')
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet(({ ref }) => ({
-          revision: ref('excluded.revision'),
-          income: ref('excluded.income'),
-          expense: ref('excluded.expense'),
-          balance: ref('excluded.balance'),
-          currencyFixed: ref('excluded.currencyFixed'),
-          openedOn: ref('excluded.openedOn'),
-          updatedAt: ref('excluded.updatedAt'),
-        })),
-      )
-      .execute();
-  }
+  await insertRows(
+    tx,
+    'funds',
+    [...funds.values()].filter(({ id }) => tallies.has(id)),
+    FUND_FIGURES,
+  );
 }
 
 function judge(batch: Batch, { caller, changes, explain }: WriteRequest): Written[] | Refusal {
