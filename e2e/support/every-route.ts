@@ -72,6 +72,7 @@ export async function arabicAccount(signUp) {
     entry: entry.id,
     import: preview.id,
     join: code,
+    link: (await owner.ok('POST', `${at}/links`)).id,
     service: listing.id,
     thread,
   };

@@ -1,4 +1,4 @@
-export { everyPage, type FilePart, type FundbookApi, type PageRequest } from './calls';
+export { everyPage, type FilePart, type FundbookApi, type PageRequest, type RequestOf } from './calls';
 export { createCarefulApi } from './careful-api';
 export { Connection, type ConnectionOptions, type Tokens } from './connection';
 export { RequestFailure, hasCode } from './failure';

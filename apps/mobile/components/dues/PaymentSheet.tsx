@@ -15,6 +15,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import * as z from 'zod';
+import { slipAction } from '@/components/ledger/slip-links';
 import {
   Banner,
   Button,
@@ -114,6 +115,7 @@ export function PaymentSheet({ fund, amount, linksToPerson, onSaved, onClose, ..
       sole
         ? t('Saved {amount} for {name}', { amount: sum, name: sole.person.name })
         : t('Saved {amount}', { amount: sum }),
+      sole && first && slipAction(first),
     );
     void sync.outbox
       .outcomeFor(first?.id ?? '')

@@ -1,5 +1,6 @@
-import { entryChangeBy, isClosed, may, t, type Entry } from '@fundbook/shared';
+import { entryChangeBy, hasSlip, isClosed, may, t, type Entry } from '@fundbook/shared';
 import { router } from 'expo-router';
+import { slipAction } from '@/components/ledger/slip-links';
 import { Button, Inline } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/context/account';
@@ -13,10 +14,19 @@ export function EntryActions({ fund, entry }: { fund: ShownFund; entry: Entry })
   const open = (page: 'edit' | 'duplicate') => router.push(`/fund/${fund.id}/entry/${entry.id}/${page}`);
   const { remove, restore } = useDeletion(fund);
   const isLocked = isClosed(fund, entry.date);
+  const slip = slipAction(entry);
+  const slipButton = hasSlip(entry) && (
+    <Button kind="secondary" icon="print" label={slip.label} onPress={slip.run} />
+  );
 
   if (entry.deleted)
     return (
-      mayChange && !isLocked && <Button icon="undo" label={t('Restore')} onPress={() => restore.run(entry)} />
+      <>
+        {mayChange && !isLocked && (
+          <Button icon="undo" label={t('Restore')} onPress={() => restore.run(entry)} />
+        )}
+        {slipButton}
+      </>
     );
   return (
     <Inline wrap style={{ rowGap: SPACE.tiles }}>
@@ -31,6 +41,7 @@ export function EntryActions({ fund, entry }: { fund: ShownFund; entry: Entry })
       {may('addEntry', fund) && entry.nature !== 'opening' && (
         <Button kind="secondary" icon="clone" label={t('Duplicate')} onPress={() => open('duplicate')} />
       )}
+      {slipButton}
       {mayChange && !isLocked && !entry.reconciliationId && (
         <Button
           kind="dangerLink"

@@ -1,6 +1,7 @@
 import {
   NO_PERSON,
   editsBetween,
+  hasSlip,
   newContent,
   personFinder,
   signedHundredths,
@@ -9,6 +10,7 @@ import {
   type EntryContent,
 } from '@fundbook/shared';
 import { useRef, useState } from 'react';
+import { slipAction } from '@/components/ledger/slip-links';
 import { useAccount } from '@/context/account';
 import { absorbSecondTap } from '@/context/tap-shield';
 import { toast } from '@/context/toasts';
@@ -98,6 +100,9 @@ export function useSaving({ form, fund, isNew, recorded, draft, save }: SavingOp
         !payer || isOwn(payer.id) || content.nature === 'opening'
           ? t('Saved {amount}', { amount })
           : t('Saved {amount} for {name}', { amount, name: memberName }),
+        payer && !isOwn(payer.id) && hasSlip(content)
+          ? slipAction({ id: entryId, fundId: fund.id })
+          : undefined,
       );
     void sync.outbox
       .outcomeFor(entryId)

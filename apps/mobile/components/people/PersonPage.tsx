@@ -13,6 +13,7 @@ import {
   Column,
   Empty,
   Figure,
+  IconButton,
   Inline,
   Money,
   PagedList,
@@ -144,7 +145,16 @@ function PersonPage({ fund, person, account }: Payer & { fund: ShownFund }) {
       list
       title={person.name}
       parent={`/fund/${fund.id}/members`}
-      actions={may('changePerson', fund) && <PersonMenu {...{ fund, person, account }} />}
+      actions={
+        <>
+          <IconButton
+            icon="print"
+            label={t('Statement')}
+            onPress={() => router.push(`/fund/${fund.id}/statement?memberId=${person.id}`)}
+          />
+          {may('changePerson', fund) && <PersonMenu {...{ fund, person, account }} />}
+        </>
+      }
     >
       <PagedList
         read={lines}

@@ -1,10 +1,11 @@
-import { t } from '@fundbook/shared';
+import { may, t } from '@fundbook/shared';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import type { Payer } from '@/components/dues/GridRow';
 import { reminderText } from '@/components/dues/wording';
 import { Button, Failure, Input, Sheet } from '@/components/ui';
 import { toast } from '@/context/toasts';
+import { useLinkAddress, useLinkMaker } from '@/hooks/data/statements';
 import { useAction } from '@/hooks/screen/actions';
 import { useToday } from '@/hooks/screen/today';
 import { messageOf } from '@/lib/i18n/format';
@@ -32,6 +33,18 @@ export function ReminderSheet({
     },
     (error) => setFailure(messageOf(error)),
   );
+  const [makeLink, addressOf] = [useLinkMaker(fund.id), useLinkAddress()];
+  const [address, setAddress] = useState('');
+  const addLink = useAction(
+    async () => {
+      const made = addressOf(await makeLink(person.id));
+      setAddress(made);
+      setFailure(null);
+      // On a line of its own, and with no direction marks, which a messenger would take as part of it.
+      setMessage((typed) => `${typed}\n\n${t('Your statement, always up to date:')}\n${made}`);
+    },
+    (error) => setFailure(messageOf(error)),
+  );
   return (
     <Sheet title={t('Remind {name}', { name: person.name })} onClose={onClose}>
       <Input
@@ -41,6 +54,16 @@ export function ReminderSheet({
         onChangeText={setMessage}
         style={{ height: 260 }}
       />
+      {may('makeLink', fund) && !(address && message.includes(address)) && (
+        <Button
+          kind="link"
+          icon="link"
+          label={t('Add a link to their statement')}
+          needsServer
+          busy={addLink.isBusy}
+          onPress={addLink.run}
+        />
+      )}
       <Failure message={failure} />
       <Button icon="share-alt" label={t('Share')} onPress={() => send.run('sharing')} />
       <Button kind="link" icon="copy" label={t('Copy')} onPress={() => send.run('copying')} />

@@ -49,6 +49,21 @@ const pages = () =>
       about: t('Kept, and counted in no total'),
     },
     {
+      path: '/fund/[id]/statement',
+      label: t('Statement'),
+      icon: 'print',
+      shownAs: 'button',
+      about: t('A page to print for the meeting or the noticeboard'),
+    },
+    {
+      path: '/fund/[id]/links',
+      label: t('Links'),
+      icon: 'qrcode',
+      shownAs: 'pill',
+      about: t('Pages for people with no account'),
+      needs: 'manageLinks',
+    },
+    {
       path: '/fund/[id]/import',
       label: t('Import'),
       icon: 'upload',

@@ -1,4 +1,4 @@
-import { isEntryEvent, msg, type Day, type Entry, type EntrySnapshot } from '@fundbook/shared';
+import { hasSlip, isEntryEvent, msg, type Day, type Entry, type EntrySnapshot } from '@fundbook/shared';
 import type { Reader } from '../../common/database/database';
 import type { FundRow } from '../../common/database/tables';
 import { Refusal } from '../../common/errors';
@@ -22,8 +22,6 @@ export interface SlipFacts {
   original: SlipVersion | undefined;
 }
 
-const isPayment = ({ kind, nature }: EntrySnapshot) => kind === 'income' && nature === 'ordinary';
-
 /** The versions that edits have replaced and that were income, oldest first. */
 async function earlierPayments(tx: Reader, entry: Entry): Promise<SlipVersion[]> {
   if (entry.version === 1) return [];
@@ -38,7 +36,7 @@ async function earlierPayments(tx: Reader, entry: Entry): Promise<SlipVersion[]>
     .map(readEvent)
     .filter(isEntryEvent)
     .flatMap(({ previous }) => previous ?? [])
-    .filter(isPayment);
+    .filter(hasSlip);
   const people = await findPeople(
     tx,
     entry.fundId,
@@ -55,7 +53,7 @@ export async function readSlipFacts(
 ): Promise<SlipFacts> {
   const entry = await loadEntry(tx, entryId);
   const earlier = await earlierPayments(tx, entry);
-  const payment = isPayment(entry) ? entry : earlier.pop();
+  const payment = hasSlip(entry) ? entry : earlier.pop();
   if (!payment) throw new Refusal('invalid', msg('Only income has a payment slip.'));
   const voidedBy = entry.deleted ? 'deletion' : payment === entry ? undefined : 'change';
   return {

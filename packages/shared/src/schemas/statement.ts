@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { msg } from '../language';
+import type { EntryContent } from './entry';
 import {
   dayRangeFields,
   flagField,
@@ -59,3 +60,6 @@ export const linkEventSchema = z.object({
   personIds: z.array(z.string()),
 });
 export type LinkEvent = z.infer<typeof linkEventSchema>;
+
+export const hasSlip = ({ kind, nature }: EntryContent): boolean =>
+  kind === 'income' && nature === 'ordinary';
