@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import { validatorCompiler } from './validation';
 
 /** Checks requests and writes replies by their routes' schemas, each compiled when it is first used. */
 export function useContractSchemas(app: FastifyInstance): void {
