@@ -7,7 +7,8 @@ import { storedValue } from '@/lib/platform/stored-value';
 import { stageOf, useSession } from './session';
 import { toast } from './toasts';
 
-const heldInvite = storedValue('held-invite', z.string());
+/** The invite to open once its holder has signed in. */
+export const heldInvite = storedValue('held-invite', z.string());
 
 interface OpenedInvite {
   code: string;

@@ -5,11 +5,14 @@ import { SetupError } from '../common/errors';
 import { RELEASE } from '../config/release';
 import { describeSettings, readSettings } from '../config/settings';
 import { backup } from './backup/backup';
+import { dailyBackup } from './backup/daily';
 import { restore } from './backup/restore';
+import { DAILY_BACKUP_COMMAND, stayBehindServer } from './backup/schedule';
 import { check } from './check/check';
+import { copyTo } from './copy/copy-to';
 import { demo } from './demo';
 import { addImportCommand } from './import/command';
-import { createProgress } from './progress';
+import { NO_PROGRESS, createProgress } from './progress';
 import { addReviewCommand } from './review';
 import { serve } from './serve';
 
@@ -51,6 +54,17 @@ program
   .action((folder: string, options: { replace?: true }) =>
     summarise(restore(settings(), resolve(folder), options, progress)),
   );
+program
+  .command('copy-to')
+  .description('copy the SQLite database into an empty PostgreSQL one, with the server stopped')
+  .argument('<postgres-url>', 'such as postgres://fundbook@127.0.0.1/fundbook')
+  .action((url: string) => summarise(copyTo(settings(), url, progress)));
+
+program
+  .command(DAILY_BACKUP_COMMAND, { hidden: true })
+  .argument('<day>')
+  .hook('preAction', stayBehindServer)
+  .action((day: string) => summarise(dailyBackup(settings(), day, NO_PROGRESS)));
 
 addImportCommand(program, progress);
 addReviewCommand(program);

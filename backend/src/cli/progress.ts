@@ -33,3 +33,5 @@ export function createProgress(screen: Screen = process.stderr, now = Date.now) 
 }
 
 export type Progress = ReturnType<typeof createProgress>;
+
+export const NO_PROGRESS: Progress = { show() {}, announce() {}, clear() {} };

@@ -68,11 +68,15 @@ function tooMany({ most, minutes, refusal }: Allowance, waitMs: number): Refusal
 export async function spendAttempt(visitor: Visitor, allowance: Allowance, account = ''): Promise<void> {
   const { db, clock } = visitor;
   await db.write(async (tx) => {
+    const key = keyOf(visitor, allowance, account);
     await tx.deleteFrom('attempts').where('endsAt', '<=', instantFrom(clock)).execute();
+    // A count that ends later than a new one would was begun by a clock that was ahead.
+    const tooLate = instantFrom(clock, (allowance.minutes + 1) * MINUTE_MS);
+    await tx.deleteFrom('attempts').where('key', '=', key).where('endsAt', '>', tooLate).execute();
     const { count, endsAt } = await tx
       .insertInto('attempts')
       .values({
-        key: keyOf(visitor, allowance, account),
+        key,
         count: 1,
         endsAt: instantFrom(clock, allowance.minutes * MINUTE_MS),
       })

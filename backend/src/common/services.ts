@@ -11,6 +11,8 @@ export interface Services {
   clock: Clock;
   signingKey: Buffer;
   log: FastifyBaseLogger;
+  /** After the first account, signing up takes an invite code. */
+  isInviteOnly?: boolean;
 }
 
 /** A request that came with an Idempotency-Key. */

@@ -19,6 +19,7 @@ export function dataPaths(dataDir: string) {
     database: join(dataDir, 'fundbook.sqlite'),
     media: join(dataDir, 'media'),
     signingKey: join(dataDir, 'signing.key'),
+    backups: join(dataDir, 'backups'),
     lock: join(dataDir, 'in-use.lock'),
     /** Exists while a restore is swapping files. */
     restoreMark: join(dataDir, 'restore-unfinished'),

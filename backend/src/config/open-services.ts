@@ -25,7 +25,7 @@ const describeError = ({ name, message, stack, code, cause }: NodeJS.ErrnoExcept
   cause: cause instanceof Error ? cause.message : undefined,
 });
 
-function createLog(level: Settings['logLevel']) {
+export function createLog(level: Settings['logLevel']) {
   // A log on a full disk loses lines. It must neither end the server nor fill its memory.
   const stdout = destination({ dest: 1, sync: true, maxLength: 1024 * 1024 }).on('error', () => {});
   return pino({ level, serializers: { err: describeError } }, stdout);
@@ -40,12 +40,15 @@ async function closingOnFailure<T>(db: Database, work: () => Promise<T>): Promis
   }
 }
 
+/** `where` names the address, which can hold a password and is never shown. */
+export function reachPostgres(url: string, log: Services['log'], where: string): Promise<Database> {
+  return openPostgres(url, log).catch((error: NodeJS.ErrnoException) => {
+    throw new SetupError(`Cannot reach the PostgreSQL ${where}: ${error.message || error.code}`);
+  });
+}
+
 async function connect({ dataDir, databaseUrl }: Settings, log: Services['log']): Promise<Database> {
-  if (databaseUrl) {
-    return openPostgres(databaseUrl, log).catch((error: NodeJS.ErrnoException) => {
-      throw new SetupError(`Cannot reach the PostgreSQL in DATABASE_URL: ${error.message || error.code}`);
-    });
-  }
+  if (databaseUrl) return reachPostgres(databaseUrl, log, 'in DATABASE_URL');
   const release = shareDataDir(dataDir);
   const db = openSqlite(dataPaths(dataDir).database);
   return { ...db, close: () => db.close().finally(release) };
@@ -59,14 +62,14 @@ async function finishUpgrade(services: Services): Promise<void> {
 
 /** Makes the data folder and the database if there are none, and brings the database up to date. */
 export async function openServices(settings: Settings): Promise<Services> {
-  const { dataDir, logLevel } = settings;
+  const { dataDir, logLevel, isInviteOnly } = settings;
   const log = createLog(logLevel);
   prepareDataDir(dataDir);
   const db = await connect(settings, log);
   return closingOnFailure(db, async () => {
     await migrate(db);
     const media = directoryMediaStore(dataPaths(dataDir).media);
-    const services = { db, media, clock: systemClock, signingKey: loadSigningKey(dataDir), log };
+    const services = { db, media, clock: systemClock, signingKey: loadSigningKey(dataDir), log, isInviteOnly };
     await finishUpgrade(services);
     return services;
   });

@@ -11,6 +11,7 @@ const proxyAddress = z
   .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])
   .refine((range) => !range.endsWith('/0'));
 
+export const POSTGRES_URL = /^postgres(ql)?:\/\//;
 const FINGERPRINT = /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/;
 
 const environment = z.object({
@@ -19,10 +20,12 @@ const environment = z.object({
   DATA_DIR: z.string().default('./data').describe('holds the SQLite file, images and signing key'),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .regex(POSTGRES_URL, 'must start with postgres://')
     .optional()
     .describe('a PostgreSQL to use in place of SQLite'),
-  RATE_LIMIT_PER_MINUTE: wholeNumber(1e9).default(1200).describe('requests per user; 0 for no limit'),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1e9).default(1200).describe('reads per user, and writes; 0 for no limit'),
+  SIGNUP: z.enum(['open', 'invite'], 'must be open or invite').default('open').describe('open, or invite to ask for an invite code'),
+  BACKUP_DAYS: wholeNumber(3650).default(7).describe('daily backups of SQLite to keep; 0 for none'),
   TRUST_PROXY: z
     .string()
     .refine(
@@ -85,6 +88,8 @@ export function readSettings(env: NodeJS.ProcessEnv) {
     dataDir: resolve(parsed.data.DATA_DIR),
     databaseUrl: parsed.data.DATABASE_URL,
     rateLimitPerMinute: parsed.data.RATE_LIMIT_PER_MINUTE,
+    isInviteOnly: parsed.data.SIGNUP === 'invite',
+    backupDays: parsed.data.BACKUP_DAYS,
     /** Addresses or ranges, separated by commas, whose X-Forwarded-* headers are believed. */
     trustProxy: parsed.data.TRUST_PROXY,
     iosAppId: parsed.data.IOS_APP_ID,

@@ -1,7 +1,7 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import { authRoutes, msg, serverRoutes, type SignedIn } from '@fundbook/shared';
+import { authRoutes, serverRoutes, type SignedIn } from '@fundbook/shared';
 import { createAuthenticator } from '../accounts/sign-in/access-tokens';
 import { withRefreshCookie } from '../accounts/sign-in/refresh-cookie';
 import { serveSignIn } from '../accounts/sign-in/routes';
@@ -9,10 +9,12 @@ import { serveProfile } from '../accounts/profile/routes';
 import { serveActivity } from '../sharing/activity/routes';
 import { serveBilling } from '../accounts/billing/routes';
 import { serveCategories } from '../books/categories/routes';
-import { Refusal, notFound } from '../common/errors';
+import { notFound } from '../common/errors';
 import { OPEN, routesTagged, type Api } from '../common/http/api';
 import { languageOf } from '../common/http/language';
 import { publishOpenApi } from '../common/http/openapi';
+import { limitOpenRequests, limitRequestRate } from '../common/http/request-limits';
+import { fairShares } from '../common/database/fair-shares';
 import type { Services } from '../common/services';
 import { serveDashboard } from '../insight/dashboard/routes';
 import { serveEntries } from '../books/entries/routes';
@@ -62,14 +64,17 @@ const DOMAINS: ((api: Api, services: Services) => void)[] = [
 
 function requireSignIn(api: Api, services: Services): void {
   const authenticate = createAuthenticator(services);
+  const shareOf = fairShares(services.db);
   api.decorateRequest('visitor');
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    request.visitor = { ...services, address: request.ip, language: languageOf(request) };
+    const { ip: address } = request;
+    request.visitor = { ...services, db: shareOf(address), address, language: languageOf(request) };
     if (request.routeOptions.config.open) return;
     const [, token = ''] = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '') ?? [];
-    request.caller = { ...request.visitor, ...(await authenticate(token)) };
+    const signIn = await authenticate(token);
+    request.caller = { ...request.visitor, ...signIn, db: shareOf(signIn.userId) };
   });
 }
 
@@ -79,23 +84,6 @@ function ignoreEmptyParameters(api: Api): void {
     request.query = Object.fromEntries(
       Object.entries(request.query ?? {}).filter(([, value]) => value !== ''),
     );
-  });
-}
-
-function limitRequests(api: Api, perMinute: number) {
-  return api.register(rateLimit, {
-    max: perMinute,
-    timeWindow: '1 minute',
-    keyGenerator: (request) =>
-      request.routeOptions.config.open ? normalizeIP(request.ip) : request.caller.userId,
-    errorResponseBuilder: (_request, { ttl }) =>
-      new Refusal(
-        'rate_limited',
-        msg(
-          'Too many requests: the limit is {perMinute} a minute. Try again in {seconds, plural, =60 {1 minute} one {# second} other {# seconds}}.',
-          { perMinute, seconds: Math.ceil(ttl / 1000) },
-        ),
-      ),
   });
 }
 
@@ -115,6 +103,7 @@ export async function registerApi(
   routesTagged(root, 'Server')(serverRoutes.health, async () => ({
     status: 'ok' as const,
     ...(signInToDemo && { demo: true as const }),
+    ...(services.isInviteOnly && { signup: 'invite' as const }),
   }));
   root.all('/*', { config: OPEN, schema: { hide: true } }, () => {
     throw notFound('route');
@@ -124,9 +113,12 @@ export async function registerApi(
   await root.register(async (api: Api) => {
     await api.register(cookie);
     await api.register(multipart);
+    // A reply that fits one packet gains nothing.
+    await api.register(compress, { encodings: ['gzip'], threshold: 1400, globalDecompression: false });
     requireSignIn(api, services);
+    limitOpenRequests(api);
     ignoreEmptyParameters(api);
-    if (rateLimitPerMinute > 0) await limitRequests(api, rateLimitPerMinute);
+    if (rateLimitPerMinute > 0) await limitRequestRate(api, rateLimitPerMinute);
     for (const register of DOMAINS) register(api, services);
     if (signInToDemo) {
       routesTagged(api, 'Accounts')(authRoutes.signInToDemo, async (_request, reply) =>

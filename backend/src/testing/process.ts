@@ -11,6 +11,7 @@ const DEFAULTS = {
   DATABASE_URL: '',
   LOG_LEVEL: 'warn',
   RATE_LIMIT_PER_MINUTE: '0',
+  BACKUP_DAYS: '0',
 };
 
 /** `launcher` is a command that runs its arguments, such as a shell that first sets a limit. */

@@ -35,6 +35,7 @@ test(
     const move = moveOf('1', { fundId: source.id }, { fundId: target.id });
 
     let server = first;
+    let refused = 0;
     for (let round = 0; round < 20; round++) {
       const client = server.as(owner);
       // Each round dies at another point, with the other writers in the middle of their requests.
@@ -58,7 +59,12 @@ test(
       async function keepMoving() {
         while (await create('moves', '/moves', move));
       }
-      await Promise.all([write(), write(), write(), write(), keepMoving()]);
+      // These share commits with the others, and must fail alone.
+      async function keepFailing() {
+        const send = () => client.post(`/funds/${fund.id}/entries`, { ...ONE_IN, memberId: 'nobody' }).catch(() => {});
+        for (let answer; (answer = await send()); refused++) expect(answer.status).toBe(400);
+      }
+      await Promise.all([write(), write(), write(), write(), keepMoving(), keepFailing()]);
       expect(await server.stop('SIGKILL')).toBeNull();
       server = await site.start();
       const [left, arrived] = await Promise.all(
@@ -73,6 +79,7 @@ test(
       await client.ok('POST', `/funds/${fund.id}/entries`, { ...ONE_IN, id });
     }
     expect(acknowledged.moves.length).toBeGreaterThan(20);
+    expect(refused).toBeGreaterThan(20);
     for (const id of [...acknowledged.entries, ...acknowledged.moves])
       expect((await client.get(`/entries/${id}`)).status).toBe(200);
     for (const id of acknowledged.receipts) expect((await client.get(`/receipts/${id}`)).status).toBe(200);

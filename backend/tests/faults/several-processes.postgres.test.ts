@@ -52,7 +52,12 @@ test('when one is killed during writes, the other takes them over, and each coun
       if (server === first && ++replies === 8) first.child.kill('SIGKILL');
     }
   }
-  await Promise.all([first, first, first, second, second].map(write));
+  // These share commits with the others, and must fail alone.
+  async function keepFailing() {
+    for (let count = 0; count < 10; count++)
+      expect((await second.as(owner).post(path, { ...ONE_IN, memberId: 'nobody' })).status).toBe(400);
+  }
+  await Promise.all([...[first, first, first, second, second].map(write), keepFailing()]);
   await live.heard({ fundId: fund.id, balance: '50.00' });
   expect((await site.run('check')).stdout).toContain('50 entries and 0 images: no problems');
 });

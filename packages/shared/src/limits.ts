@@ -31,6 +31,10 @@ export const LIMITS = {
   pageSize: 50,
   largestPage: 200,
   jsonBytes: 256 * 1024,
+  /** For one user, at one moment. */
+  openRequests: 500,
+  unreadBytes: 32 * 1024 * 1024,
+  liveConnections: 32,
   imageBytes: 5 * 1024 * 1024,
   imagePixels: 50_000_000,
   imageSide: 1600,

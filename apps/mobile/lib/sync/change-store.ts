@@ -6,6 +6,8 @@ import { isPhoto, type PendingChange } from './pending-change';
 interface Update {
   put?: PendingChange[];
   removed?: string[];
+  /** The changes were applied, but the server has lost them. */
+  isReopening?: boolean;
 }
 
 /** One account's queue: each change under its own key in storage, and all of them in order in memory. */
@@ -85,6 +87,15 @@ export class ChangeStore {
     await this.write([next]).catch(() => {});
   }
 
+  /** Has applied changes wait again, for a server that was restored from a backup without them. */
+  async reopen(ids: string[]): Promise<void> {
+    const put = this.all
+      .filter(({ id }) => ids.includes(id))
+      .map((change): PendingChange => ({ ...change, status: { state: 'waiting' } }));
+    this.share({ put, isReopening: true });
+    if (put.length > 0) await this.write(put).catch(() => {});
+  }
+
   async remove(changes: PendingChange[]): Promise<void> {
     await this.erase(changes);
     this.share({ removed: changes.map(({ id }) => id) });
@@ -123,12 +134,12 @@ export class ChangeStore {
     this.tabs.tell(update);
   }
 
-  private apply({ put = [], removed = [] }: Update): void {
+  private apply({ put = [], removed = [], isReopening }: Update): void {
     if (put.length + removed.length === 0) return;
     const byId = new Map(this.all.map((change) => [change.id, change]));
     for (const change of put) {
       // Two tabs can send one change, and the one that got through has the last word.
-      if (byId.get(change.id)?.status.state !== 'applied') byId.set(change.id, change);
+      if (isReopening || byId.get(change.id)?.status.state !== 'applied') byId.set(change.id, change);
     }
     for (const id of removed) byId.delete(id);
     this.state.setState(

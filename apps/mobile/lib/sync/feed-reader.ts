@@ -21,7 +21,7 @@ interface FeedListener {
   /** There are no `changes` when the replica was started afresh. */
   onFundChanged(replica: Replica, changes?: FundChanges): void;
   onFundLost(fund: Fund): void;
-  /** The server has changes whose answers were lost, so those behind them can go. */
+  /** The queue has learnt which changes the server has, so others may be due. */
   onChangesSettled(): void;
 }
 
@@ -31,10 +31,12 @@ const RETRY_MS = 4000;
 /** More changes than the sender gets through while one read is under way. */
 const NEXT_TO_SEND = 100;
 
+const tookEffect = ({ status }: PendingChange) => status.state === 'applied' && status.revision > 0;
+
 /** What a fund that starts afresh must tell, so that each queued change is counted once. */
 function questionsAbout(changes: PendingChange[]) {
   const unsent = changes.filter(isUnsent);
-  const keys = [...unsent.filter(({ inDoubt }) => inDoubt), ...unsent.slice(0, NEXT_TO_SEND)].map(
+  const keys = [...unsent.filter(({ inDoubt }) => inDoubt), ...unsent.slice(0, NEXT_TO_SEND), ...changes.filter(tookEffect)].map(
     ({ id }) => id,
   );
   const amended = changes
@@ -154,6 +156,7 @@ export class FeedReader {
       );
       const asked = questionsAbout(this.store.all);
       const askedAbout = new Set(this.store.all.map(({ id }) => id));
+      const confirmed = this.store.all.filter((change) => tookEffect(change) && asked.keys.includes(change.id));
       const feeds = await this.api.call(feedRoutes.ofAllFunds, { body: { today, markers, ...asked } });
       if (this.isStopped) return;
 
@@ -166,10 +169,18 @@ export class FeedReader {
       );
       // All of an answer is used or none, or one fund could pass a move without the other.
       if (!isUsable) continue;
+      this.resendLost(confirmed, feeds);
       started.push(...feeds.started.map((start) => startedReplica(start, today)));
       hasMore = feeds.hasMore;
       if (this.replicas.all || !hasMore) this.apply(feeds, started.splice(0), asked.keys);
     }
+  }
+
+  /** A server that denies a change which it once confirmed has been restored from a backup. */
+  private resendLost(confirmed: PendingChange[], { applied, gone }: Feeds): void {
+    const known = new Set(applied.map(({ key }) => key));
+    const lost = confirmed.flatMap(({ id, fund }) => (known.has(id) || gone.includes(fund.id) ? [] : id));
+    if (lost.length > 0) void this.store.reopen(lost).then(() => this.listener.onChangesSettled());
   }
 
   /** The queue learns what the server has before the replicas do, so that no change is ever counted twice. */

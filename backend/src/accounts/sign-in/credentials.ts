@@ -26,6 +26,7 @@ import { Refusal, invalidField } from '../../common/errors';
 import { changeOnce, hasTakenEffect, keyInUse } from '../../common/request-keys';
 import type { Caller, Visitor } from '../../common/services';
 import { loadUser, lockUser } from '../../ledger/users';
+import { admit, requireFirst } from './admission';
 import { hasPassword, hashPassword } from './passwords';
 import { issueRecoveryCode, recoveryHashOf } from './recovery-codes';
 import { endSessions, startSession } from './sessions';
@@ -47,7 +48,7 @@ function provenUser(visitor: Visitor, allowance: Allowance, identifier: string, 
 /** A request that has set a password has used up its own proof. Sent again, that password is its proof. */
 function orRepeatSetting(visitor: Visitor, password: string, proof: Proof): Proof {
   return async (user) =>
-    (await proof(user)) || ((await hasTakenEffect(visitor)) && hasPassword(user, password));
+    (await proof(user)) || ((await hasTakenEffect(visitor)) && hasPassword(visitor, user, password));
 }
 
 /** Refuses with `changed` if the password is no longer the one that was checked. */
@@ -62,15 +63,17 @@ function signInProven(visitor: Visitor, proven: UserRow, changed: () => Error): 
 }
 
 const userWithPassword = (visitor: Visitor, { identifier, password }: Credentials) =>
-  provenUser(visitor, PASSWORD_GUESSES, caseless(identifier), (user) => hasPassword(user, password));
+  provenUser(visitor, PASSWORD_GUESSES, caseless(identifier), (user) => hasPassword(visitor, user, password));
 
 export async function signUp(visitor: Visitor, input: SignUpInput): Promise<SignedUp> {
+  const { asFirst } = await admit(visitor, input.inviteCode);
   await spendAttempt(visitor, SIGN_UPS);
   const identifier = caseless(input.identifier);
-  const passwordHash = await hashPassword(input.password);
+  const passwordHash = await hashPassword(visitor, input.password);
   const message = msg('This username or email already has an account');
-  const { user, recoveryCode } = await issueRecoveryCode(visitor, { ...input, identifier }, (tx, code) =>
-    tx
+  const { user, recoveryCode } = await issueRecoveryCode(visitor, { ...input, identifier }, async (tx, code) => {
+    if (asFirst) await requireFirst(tx);
+    await tx
       .insertInto('users')
       .values({
         id: randomUUID(),
@@ -82,8 +85,8 @@ export async function signUp(visitor: Visitor, input: SignUpInput): Promise<Sign
       })
       .onConflict((conflict) => conflict.column('identifier').doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow(() => new Refusal('taken', message, { fields: { identifier: message } })),
-  );
+      .executeTakeFirstOrThrow(() => new Refusal('taken', message, { fields: { identifier: message } }));
+  });
   if (visitor.keyed?.isRepeat && !(await userWithPassword(visitor, input))) throw keyInUse();
   return { ...(await signInProven(visitor, user, keyInUse)), recoveryCode };
 }
@@ -107,7 +110,7 @@ export async function recoverAccount(visitor: Visitor, input: RecoverInput): Pro
   const proven = await provenUser(visitor, RECOVERY_GUESSES, identifier, proof);
   if (!proven) throw await refusalOf(visitor, wrong);
 
-  const passwordHash = await hashPassword(input.password);
+  const passwordHash = await hashPassword(visitor, input.password);
   const issued = await issueRecoveryCode(visitor, { ...input, identifier }, async (tx, code) => {
     await tx
       .updateTable('users')
@@ -133,9 +136,9 @@ async function proveCaller(caller: Caller, proof: Proof) {
 }
 
 export async function changePassword(caller: Caller, input: PasswordChangeInput): Promise<void> {
-  const proof = orRepeatSetting(caller, input.password, (user) => hasPassword(user, input.currentPassword));
+  const proof = orRepeatSetting(caller, input.password, (user) => hasPassword(caller, user, input.currentPassword));
   const proven = await proveCaller(caller, proof);
-  const passwordHash = await hashPassword(input.password);
+  const passwordHash = await hashPassword(caller, input.password);
   await changeOnce(caller, async (tx) => {
     await lockProvenUser(tx, proven, wrongPassword);
     await tx.updateTable('users').set({ passwordHash }).where('id', '=', caller.userId).execute();
@@ -144,7 +147,7 @@ export async function changePassword(caller: Caller, input: PasswordChangeInput)
 }
 
 export async function replaceRecoveryCode(caller: Caller, input: PasswordCheckInput) {
-  const proven = await proveCaller(caller, (user) => hasPassword(user, input.currentPassword));
+  const proven = await proveCaller(caller, (user) => hasPassword(caller, user, input.currentPassword));
   const { identifier } = proven;
   const { recoveryCode } = await issueRecoveryCode(caller, { ...input, identifier }, async (tx, code) => {
     await lockProvenUser(tx, proven, wrongPassword);

@@ -1,13 +1,14 @@
 import { msg, type SignedIn } from '@fundbook/shared';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { DAY_MS, instantFrom } from '../../common/clock';
+import { DAY_MS, instantFrom, type Clock } from '../../common/clock';
 import type { Reader, Writer } from '../../common/database/database';
+import { isOutage } from '../../common/database/outages';
 import type { UserRow } from '../../common/database/tables';
 import { Refusal, signedOut } from '../../common/errors';
 import { fingerprint } from '../../common/secrets';
 import type { Services } from '../../common/services';
 import { issueAccessToken } from './access-tokens';
-import { lockUser, toUser } from '../../ledger/users';
+import { loadUser, lockUser, toUser } from '../../ledger/users';
 
 export const REFRESH_LIFETIME_MS = 60 * DAY_MS;
 /** A replaced token works this long in any case, for a second tab that was refreshing at the same moment. */
@@ -75,44 +76,62 @@ async function whySignedOut({ db }: Services, userId: string): Promise<Refusal> 
   });
 }
 
-export async function refreshSession(services: Services, refreshToken = '', userId = ''): Promise<SignedIn> {
+type HeldToken = NonNullable<Awaited<ReturnType<typeof findToken>>>;
+
+const hasExpired = ({ createdAt }: HeldToken, clock: Clock) => createdAt <= instantFrom(clock, -REFRESH_LIFETIME_MS);
+
+/** Its successor is in use, so two parties hold this sign-in. */
+const looksStolen = ({ generation, usedGeneration, replacedAt, createdAt }: HeldToken, clock: Clock) =>
+  generation < usedGeneration && (replacedAt ?? createdAt) < instantFrom(clock, -GRACE_MS);
+
+async function rotate(tx: Writer, services: Services, userId: string, refreshToken: string) {
+  const { clock } = services;
+  const user = await lockUser(tx, userId);
+  const token = await findToken(tx, refreshToken);
+  if (!token || hasExpired(token, clock)) return undefined;
+  const { sessionId, generation, usedGeneration, replacedAt } = token;
+  if (looksStolen(token, clock)) return void (await endSessions(tx, user.id, { only: sessionId }));
+
+  await tx
+    .updateTable('refreshTokens')
+    .set({ replacedAt: replacedAt ?? instantFrom(clock) })
+    .where('hash', '=', token.hash)
+    .execute();
+  await tx
+    .deleteFrom('refreshTokens')
+    .where('sessionId', '=', sessionId)
+    .where('createdAt', '<=', instantFrom(clock, -REFRESH_LIFETIME_MS))
+    .execute();
+  await tx
+    .updateTable('sessions')
+    .set({
+      usedGeneration: Math.max(generation, usedGeneration),
+      expiresAt: instantFrom(clock, REFRESH_LIFETIME_MS),
+    })
+    .where('id', '=', sessionId)
+    .execute();
+  // A token used in its grace gets a successor of the newest generation, or that one would soon look stolen.
+  return issueTokens(tx, services, user, sessionId, Math.max(generation, usedGeneration) + 1);
+}
+
+/** While nothing can be written, as on a full disk, a sign-in goes on with the refresh token that it has. */
+async function renewAccessAlone(services: Services, refreshToken: string): Promise<SignedIn | undefined> {
   const { db, clock } = services;
-  const holder = await findToken(db.direct, refreshToken);
+  const token = await findToken(db.direct, refreshToken);
+  if (!token || hasExpired(token, clock) || looksStolen(token, clock)) return undefined;
+  const user = toUser(await loadUser(db.direct, token.userId), clock);
+  return { accessToken: issueAccessToken(services, token), refreshToken, user };
+}
+
+export async function refreshSession(services: Services, refreshToken = '', userId = ''): Promise<SignedIn> {
+  const holder = await findToken(services.db.direct, refreshToken);
   if (!holder) throw await whySignedOut(services, userId);
-
-  const renewed = await db.write(async (tx) => {
-    const user = await lockUser(tx, holder.userId);
-    const token = await findToken(tx, refreshToken);
-    const oldestAlive = instantFrom(clock, -REFRESH_LIFETIME_MS);
-    if (!token || token.createdAt <= oldestAlive) return undefined;
-
-    const { sessionId, generation, usedGeneration, replacedAt } = token;
-    if (generation < usedGeneration && (replacedAt ?? token.createdAt) < instantFrom(clock, -GRACE_MS)) {
-      // Its successor is in use, so two parties hold this sign-in.
-      await endSessions(tx, user.id, { only: sessionId });
-      return undefined;
-    }
-    await tx
-      .updateTable('refreshTokens')
-      .set({ replacedAt: replacedAt ?? instantFrom(clock) })
-      .where('hash', '=', token.hash)
-      .execute();
-    await tx
-      .deleteFrom('refreshTokens')
-      .where('sessionId', '=', sessionId)
-      .where('createdAt', '<=', oldestAlive)
-      .execute();
-    await tx
-      .updateTable('sessions')
-      .set({
-        usedGeneration: Math.max(generation, usedGeneration),
-        expiresAt: instantFrom(clock, REFRESH_LIFETIME_MS),
-      })
-      .where('id', '=', sessionId)
-      .execute();
-    // A token used in its grace gets a successor of the newest generation, or that one would soon look stolen.
-    return issueTokens(tx, services, user, sessionId, Math.max(generation, usedGeneration) + 1);
-  });
+  const renewed = await services.db
+    .write((tx) => rotate(tx, services, holder.userId, refreshToken))
+    .catch((error: unknown) => {
+      if (!isOutage(error)) throw error;
+      return renewAccessAlone(services, refreshToken);
+    });
   if (!renewed) throw signedOut();
   return renewed;
 }

@@ -11,8 +11,8 @@ import type { Settings } from '../../config/settings';
 import type { Progress } from '../progress';
 import { sqliteDamage } from '../sqlite-damage';
 import { imagesInUse } from '../stored-images';
-import { copySealed, flushFolders, hasContents, sealFile, withSqliteFile } from './files';
-import { writeManifest } from './manifest';
+import { copySealed, flushFolders, hasContents, linkIfIntact, sealFile, withSqliteFile } from './files';
+import { readManifest, writeManifest } from './manifest';
 
 const MOST_SNAPSHOTS = 20;
 const PAGES_PER_STEP = 4000;
@@ -31,19 +31,37 @@ interface Job {
   progress: Progress;
   /** Checksums of the images copied so far, by key. */
   copied: Map<string, string>;
+  /** A backup on the same disk, whose images are shared instead of copied again. */
+  earlier?: { media: string; checksums: Record<string, string> };
+}
+
+function imagesOf(earlier: string | undefined): Job['earlier'] {
+  try {
+    return earlier ? { media: dataPaths(earlier).media, checksums: readManifest(earlier).images } : undefined;
+  } catch {
+    // Damage to an old backup must not prevent a new one.
+    return undefined;
+  }
+}
+
+async function copyImage(key: string, { from, to, earlier }: Job): Promise<string | undefined> {
+  const [target, checksum] = [mediaPath(to.media, key), earlier?.checksums[key]];
+  if (earlier && checksum && (await linkIfIntact(mediaPath(earlier.media, key), target, checksum))) return checksum;
+  return copySealed(mediaPath(from.media, key), target);
 }
 
 /**
  * Copies the images that one snapshot refers to, and answers those that the server has lost. Answers undefined
  * if one was deleted after the snapshot was taken, which only a newer snapshot can put right.
  */
-async function copyImages(snapshot: Reader, latest: Reader, { from, to, progress, copied }: Job) {
+async function copyImages(snapshot: Reader, latest: Reader, job: Job) {
+  const { to, progress, copied } = job;
   const unused = new Set(copied.keys());
   const lost: string[] = [];
   let isStale = false;
   for await (const { owner, key, isStillUsed } of imagesInUse(snapshot)) {
     if (unused.delete(key)) continue;
-    const checksum = await copySealed(mediaPath(from.media, key), mediaPath(to.media, key));
+    const checksum = await copyImage(key, job);
     if (checksum) copied.set(key, checksum);
     else if (await isStillUsed(latest)) lost.push(owner);
     else isStale = true;
@@ -119,18 +137,23 @@ async function intoEmptyFolder<T>(folder: string, fill: () => Promise<T>): Promi
   }
 }
 
-export async function backup({ dataDir, databaseUrl }: Settings, folder: string, progress: Progress) {
-  if (databaseUrl) throw new SetupError(FOR_POSTGRES);
+/** Answers how many images it holds, and the owners of those that the server has lost. */
+export async function writeBackup(dataDir: string, folder: string, progress: Progress, earlier?: string) {
   requireSqliteFile(dataDir);
-  const job: Job = { from: dataPaths(dataDir), to: dataPaths(folder), progress, copied: new Map() };
+  const job: Job = { from: dataPaths(dataDir), to: dataPaths(folder), progress, copied: new Map(), earlier: imagesOf(earlier) };
   const release = shareDataDir(dataDir);
   const lost = await withSqliteFile(job.from.database, async (latest) => {
     // An older database is copied as it is: that is the backup to make before an upgrade.
     await isFromOlderRelease(latest);
     return intoEmptyFolder(folder, () => fillFolder(folder, latest, job));
   }).finally(release);
+  return { images: job.copied.size, lost };
+}
 
-  const summary = `Backed up the database and ${counted(job.copied.size, 'image')} to ${folder}.`;
+export async function backup({ dataDir, databaseUrl }: Settings, folder: string, progress: Progress) {
+  if (databaseUrl) throw new SetupError(FOR_POSTGRES);
+  const { images, lost } = await writeBackup(dataDir, folder, progress);
+  const summary = `Backed up the database and ${counted(images, 'image')} to ${folder}.`;
   if (lost.length === 0) return summary;
   throw new SetupError(
     `${summary}\nIt can be restored, but lacks ${counted(lost.length, 'image')} that the server has lost. The check command lists them.`,

@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync, readdirSync } from 'node:fs';
-import { chmod, copyFile, mkdir, open } from 'node:fs/promises';
+import { chmod, copyFile, link, mkdir, open, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Reader } from '../../common/database/database';
 import { flushFolder } from '../../common/media/directory-store';
@@ -29,6 +29,17 @@ export async function copySealed(from: string, to: string): Promise<string | und
     return undefined;
   }
   return sealFile(to);
+}
+
+/** Gives a file a second name, unless it is damaged or the disk has no hard links. Answers whether it did. */
+export async function linkIfIntact(from: string, to: string, checksum: string): Promise<boolean> {
+  await mkdir(dirname(to), { recursive: true, mode: 0o700 });
+  const found = await link(from, to).then(
+    () => sealFile(to),
+    () => undefined,
+  );
+  if (found !== checksum) await rm(to, { force: true });
+  return found === checksum;
 }
 
 export async function flushFolders(root: string): Promise<void> {

@@ -33,6 +33,8 @@ export type Writer = Reader & {
 export interface Database {
   engine: Engine;
   signals: Signals;
+  /** Set on one user's share of the database. Work for several users goes through the whole. */
+  whole?: Database;
   /** For a single query, outside any transaction. */
   direct: Reader;
   /** Several quick queries on one snapshot. */

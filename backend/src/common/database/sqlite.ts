@@ -1,6 +1,7 @@
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { EventEmitter } from 'node:events';
 import { asWriter, readSnapshot, type Database, type Reader, type Signal, type Signals } from './database';
+import { waitingForLocks } from './outages';
 import { connectSqlite } from './sqlite-connection.mjs';
 import { sqliteDriver, threadRunner, type SqliteRunner } from './sqlite-driver';
 
@@ -27,8 +28,10 @@ function kyselyOn(runners: SqliteRunner[]): Reader {
 export function openSqlite(file: string): Database {
   const signals: Signals = new EventEmitter();
   const main = kyselyOn([connectSqlite(file, { readonly: false })]);
-  // Two threads, so that one person's long search does not hold up everyone else's filters.
-  const scanners = file === IN_MEMORY ? main : kyselyOn([threadRunner(file), threadRunner(file)]);
+  // One more thread than a user can occupy. Each starts only when those before it are busy.
+  const scanners = file === IN_MEMORY ? main : kyselyOn([file, file, file].map(threadRunner));
+  const writing = main.transaction().setAccessMode('read write');
+  const whenUnlocked = waitingForLocks();
 
   return {
     engine: 'sqlite',
@@ -38,7 +41,7 @@ export function openSqlite(file: string): Database {
     scan: readSnapshot(scanners),
     async write(work) {
       const announced: Signal[] = [];
-      const result = await main.transaction().execute((tx) => work(asWriter(tx, 'sqlite', announced)));
+      const result = await whenUnlocked(() => writing.execute((tx) => work(asWriter(tx, 'sqlite', announced))));
       for (const signal of announced) signals.emit('signal', signal);
       return result;
     },

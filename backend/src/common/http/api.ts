@@ -8,6 +8,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Needs no sign-in. Every other route does. */
     open?: true;
+    onlyReads?: true;
   }
   interface FastifyRequest {
     visitor: Visitor;
@@ -19,6 +20,9 @@ declare module 'fastify' {
 export type Api = FastifyInstance;
 
 export const OPEN = { open: true } as const;
+
+export const onlyReads = ({ method, routeOptions }: FastifyRequest): boolean =>
+  method === 'GET' || method === 'HEAD' || routeOptions.config.onlyReads === true;
 
 /** A request as the route's schemas leave it. */
 interface Checked<R extends Route> {
@@ -79,9 +83,11 @@ export function routesTagged(api: Api, tag: string) {
     api.route<Checked<R>>({
       method: route.method,
       url: route.path,
-      config: { open: route.open },
+      config: { open: route.open, onlyReads: route.onlyReads },
       // A HEAD would make the whole file, for nobody.
       ...(route.produces && { exposeHeadRoute: false }),
+      // A download keeps its length, which tells its reader how far it is.
+      ...(route.produces && route.reply === NO_JSON && { compress: false }),
       schema: schemaOf(route, tag),
       async handler(request, reply: FastifyReply) {
         const keyed = noteKey(route, request);

@@ -2,20 +2,15 @@ import { ERROR_STATUS, LIMITS, inLanguage, msg, type ErrorBody, type ErrorCode }
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
+import { databaseAway, isOutage } from '../database/outages';
 import { Refusal, inWords, notJson } from '../errors';
 import { Busy } from '../jobs/busy';
 import { languageOf } from './language';
 import { InvalidInput } from './validation';
 
-/** Network errors, SQLite's for a busy or full disk, and PostgreSQL's classes for a server that is away. */
-const DATABASE_AWAY_CODE =
-  /^(E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|(HOST|NET)UNREACH)|SQLITE_(BUSY|FULL|IOERR|READONLY)|08|25006|25P03|40|53|57P)/;
-/** pg gives these no code. */
-const DATABASE_AWAY_MESSAGE = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
-
 function refusalFor(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
-  const { statusCode = 500, code = '', message } = error;
+  const { statusCode = 500, code = '' } = error;
   if (statusCode === 413) {
     return new Refusal(
       'too_large',
@@ -29,9 +24,7 @@ function refusalFor(error: FastifyError | Refusal): Refusal {
     };
     return new Refusal('invalid', msg('The request could not be read.'), { fields });
   }
-  if (DATABASE_AWAY_CODE.test(code) || DATABASE_AWAY_MESSAGE.test(message)) {
-    return new Refusal('unavailable', msg('The server cannot use its database just now. Try again shortly.'));
-  }
+  if (isOutage(error)) return databaseAway();
   return new Refusal('internal', msg('Something went wrong on the server. Try again.'));
 }
 

@@ -1,8 +1,10 @@
 import { LIMITS, msg } from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal, notFound } from '../errors';
-import type { Services } from '../services';
+import type { Caller, Services } from '../services';
+import { takingTurns } from '../turns';
 import { discardImages } from './store';
 
 // Every other decoder stays off, so that no upload reaches an SVG or TIFF parser.
@@ -11,6 +13,13 @@ sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
 });
 sharp.cache(false);
+
+/**
+ * A progressive or interlaced image is held whole while it is read, at up to 8 bytes a pixel, so large ones are read
+ * one at a time. Those that the app has resized have a line of their own.
+ */
+const SMALL_PIXELS = LIMITS.imageSide ** 2;
+const [ownTurn, smallImages, largeImages] = [takingTurns(1), pLimit(1), pLimit(1)];
 
 export interface StoredImage {
   storageKey: string;
@@ -35,13 +44,13 @@ async function toUprightJpeg(upload: Buffer) {
       msg('An image can have at most {most} megapixels.', { most: LIMITS.imagePixels / 1e6 }),
     );
   }
-  return image
+  const jpeg = image
     .autoOrient()
     .resize(LIMITS.imageSide, LIMITS.imageSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 80 })
-    .toBuffer({ resolveWithObject: true })
-    .catch(unreadable);
+    .jpeg({ quality: 80 });
+  const inLine = width * height > SMALL_PIXELS ? largeImages : smallImages;
+  return inLine(() => jpeg.toBuffer({ resolveWithObject: true })).catch(unreadable);
 }
 
 /**
@@ -49,11 +58,11 @@ async function toUprightJpeg(upload: Buffer) {
  * if `record` refuses, or answers with another image.
  */
 export async function storeImage<T extends { storageKey: string }>(
-  services: Services,
+  services: Caller,
   upload: Buffer,
   record: (image: StoredImage) => Promise<T>,
 ): Promise<T> {
-  const { data, info } = await toUprightJpeg(upload);
+  const { data, info } = await ownTurn(services.userId, () => toUprightJpeg(upload));
   const storageKey = `${randomUUID()}.jpg`;
   await services.media.put(storageKey, data);
   try {

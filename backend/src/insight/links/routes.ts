@@ -1,10 +1,12 @@
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS, linkRoutes, msg } from '@fundbook/shared';
 import type { FastifyError } from 'fastify';
+import { fairShares } from '../../common/database/fair-shares';
 import { Refusal } from '../../common/errors';
 import { routesTagged, type Api } from '../../common/http/api';
 import { noteError, replyWithError } from '../../common/http/error-replies';
 import { languageOf } from '../../common/http/language';
+import { rateKeyOf } from '../../common/http/request-limits';
 import { patiently } from '../../common/jobs/busy';
 import type { Services } from '../../common/services';
 import { toHtml } from '../statements/pages/Page';
@@ -32,6 +34,7 @@ export async function serveLinkPages(
   await api.register(rateLimit, {
     max: Math.min(rateLimitPerMinute || Infinity, LIMITS.linkPagesPerMinute),
     timeWindow: '1 minute',
+    keyGenerator: rateKeyOf,
     errorResponseBuilder: (_request, { max }) =>
       new Refusal(
         'rate_limited',
@@ -45,8 +48,9 @@ export async function serveLinkPages(
       ? sendPage(reply, toHtml(languageOf(request), Unavailable, noteError(error, request, reply).error))
       : replyWithError(error, request, reply),
   );
+  const shareOf = fairShares(services.db);
   routesTagged(api, 'Links')(linkRoutes.page, async (request, reply) => {
-    const visitor = { ...services, address: request.ip, language: languageOf(request) };
+    const visitor = { ...services, db: shareOf(request.ip), address: request.ip, language: languageOf(request) };
     const read = () => getLinkPage(visitor, request.params.secret, request.query.yearsBack);
     return sendPage(reply, await patiently(services.db, read));
   });

@@ -1,17 +1,16 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database } from '../../common/database/database';
+import { isLockedOut } from '../../common/database/outages';
 import { Refusal } from '../../common/errors';
 import type { Caller } from '../../common/services';
 import type { EntryChange, WriteRequest, Written } from './changes';
+import { takeNextCommit } from './next-commit';
 import { writeBatch } from './writer';
 
 interface Waiting extends WriteRequest {
   resolve(written: Written[]): void;
   reject(error: unknown): void;
 }
-
-/** Bounds how long one transaction keeps other requests waiting. */
-const REQUESTS_PER_COMMIT = 64;
 
 const queues = new WeakMap<Database, Map<string, Waiting[]>>();
 
@@ -28,7 +27,7 @@ async function commit(db: Database, requests: Waiting[]): Promise<void> {
       else requests[index]?.resolve(outcome);
     }
   } catch (error) {
-    if (mayHaveCommitted || requests.length === 1) return requests.forEach(({ reject }) => reject(error));
+    if (mayHaveCommitted || requests.length === 1 || isLockedOut(error)) return requests.forEach(({ reject }) => reject(error));
     // One request can fail the statements of all, so each gets a try of its own.
     await Promise.all(requests.map((request) => commit(db, [request])));
   }
@@ -36,7 +35,7 @@ async function commit(db: Database, requests: Waiting[]): Promise<void> {
 
 /** Writes one request's changes, all or none. Requests that arrive together share a commit. Durable once it resolves. */
 export function writeEntries(caller: Caller, changes: EntryChange[]): Promise<Written[]> {
-  const { db } = caller;
+  const db = caller.db.whole ?? caller.db;
   const byName = queues.get(db) ?? new Map<string, Waiting[]>();
   queues.set(db, byName);
   // SQLite has one writer in any case. On PostgreSQL a busy fund takes one connection and holds up no other fund.
@@ -46,7 +45,7 @@ export function writeEntries(caller: Caller, changes: EntryChange[]): Promise<Wr
     byName.set(name, queue);
     while (queue.length > 0) {
       await nextTurn();
-      await commit(db, queue.splice(0, REQUESTS_PER_COMMIT));
+      await commit(db, takeNextCommit(queue));
     }
     byName.delete(name);
   }

@@ -65,7 +65,7 @@ export class LiveHub {
     else if (signal.type === 'user') this.tell(signal.userId, signal.message);
     else if (signal.type === 'sessions')
       this.schedule(`user ${signal.userId}`, () => this.review(signal.userId));
-    else
+    else if (signal.type === 'missed')
       for (const userId of this.users.keys()) this.schedule(`missed ${userId}`, () => this.catchUp(userId));
   };
 
@@ -89,6 +89,7 @@ export class LiveHub {
         this.tasks.set(name, task);
         await sleep(RETRY_MS);
       });
+      if (this.tasks.size > 0) await nextTurn();
     }
     this.working = undefined;
   }

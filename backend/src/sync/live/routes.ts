@@ -1,19 +1,17 @@
-import {
-  LIVE_BEAT_MS,
-  LIVE_UNAUTHENTICATED,
-  liveHelloSchema,
-  msg,
-  type LiveHello,
-  type LiveMessage,
-} from '@fundbook/shared';
+import { LIMITS, LIVE_BEAT_MS, LIVE_UNAUTHENTICATED, liveHelloSchema, msg, type LiveHello, type LiveMessage } from '@fundbook/shared';
+import type { FastifyRequest } from 'fastify';
 import type { WebSocket } from 'ws';
 import { createAuthenticator } from '../../accounts/sign-in/access-tokens';
 import { Refusal } from '../../common/errors';
 import { OPEN, type Api } from '../../common/http/api';
+import { senderOf } from '../../common/http/senders';
+import { Holdings } from '../../common/turns';
 import type { Services } from '../../common/services';
 import { LiveHub, type Listener } from './hub';
 
 const HELLO_DEADLINE_MS = 5000;
+/** A congregation behind one address reconnects together, but each says hello at once. */
+const SILENT_PER_ADDRESS = 200;
 const UNREAD_BYTES = 256 * 1024;
 const CLOSE = { badMessage: 1008, tryAgain: 1013 };
 
@@ -50,11 +48,15 @@ function helloIn(message: string): LiveHello | undefined {
 export function serveLive(api: Api, services: Services): void {
   const hub = new LiveHub(services);
   const authenticate = createAuthenticator(services);
+  const [silentByAddress, byUser] = [new Holdings(), new Holdings()];
   api.addHook('onClose', () => hub.stop());
 
   async function admit(socket: WebSocket, { token, withChanges }: LiveHello): Promise<void> {
     const signIn = await authenticate(token);
     if (socket.readyState !== socket.OPEN) return;
+    if (byUser.of(signIn.userId) >= LIMITS.liveConnections)
+      return socket.close(CLOSE.tryAgain, `A user can have ${LIMITS.liveConnections} connections`);
+    socket.once('close', byUser.take(signIn.userId));
     const listener: Listener = {
       ...signIn,
       withChanges,
@@ -66,7 +68,11 @@ export function serveLive(api: Api, services: Services): void {
     keepAlive(socket);
   }
 
-  function awaitHello(socket: WebSocket): void {
+  function awaitHello(socket: WebSocket, request: FastifyRequest): void {
+    const address = senderOf(request);
+    if (silentByAddress.of(address) >= SILENT_PER_ADDRESS) return socket.close(CLOSE.tryAgain);
+    const endSilence = silentByAddress.take(address);
+    socket.once('close', endSilence).once('message', endSilence);
     const deadline = setTimeout(() => socket.close(LIVE_UNAUTHENTICATED), HELLO_DEADLINE_MS);
     socket.once('close', () => clearTimeout(deadline));
     // Each ping is answered, and the answers would pile up.

@@ -16,6 +16,7 @@ export const feedRoutes = {
     path: '/feeds',
     summary: 'Read what changed in all your funds',
     description: 'It changes nothing. It is a POST because its question can be longer than an address.',
+    onlyReads: true,
     body: feedsInput,
     reply: feedsSchema,
   },

@@ -12,6 +12,8 @@ export interface Route {
   reply: z.ZodType;
   /** Takes an Idempotency-Key, and answers 201, or 200 for a repeat. */
   creates?: true;
+  /** Changes nothing, though it is no GET. */
+  onlyReads?: true;
   /** Needs no sign-in. */
   open?: true;
   /** Takes an Idempotency-Key though it is no create. Any other change must be harmless to send twice. */

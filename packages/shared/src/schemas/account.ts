@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { inEveryLanguage, searchable } from '../folding';
 import { msg } from '../language';
+import { LIMITS } from '../limits';
 import { currencyField, exactTextField, idField, instantSchema, textField } from './fields';
+import { typedInviteCode } from './member';
 
 export const userSchema = z.object({
   id: z.string(),
@@ -25,7 +27,12 @@ const willConfirm = z.boolean().optional().meta({
     'The new recovery code counts as unconfirmed until it is sent to /account/recovery-code/confirm.',
 });
 
-export const signUpInput = z.object({ identifier: anyIdentifier, password: newPassword, willConfirm });
+const inviteCode = textField(0, LIMITS.longText)
+  .transform(typedInviteCode)
+  .nullish()
+  .meta({ description: "Any fund's open invite. A server with SIGNUP=invite needs it; others ignore it." });
+
+export const signUpInput = z.object({ identifier: anyIdentifier, password: newPassword, inviteCode, willConfirm });
 export const signInInput = z.object({ identifier: anyIdentifier, password: knownPassword });
 export const recoverInput = z.object({
   identifier: anyIdentifier,

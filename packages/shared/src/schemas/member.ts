@@ -49,11 +49,13 @@ export const inviteLink = (origin: string, code: string) => `${origin}/join/${co
 /** The code in an invite link, which may stand among other words. */
 export const codeInLink = (text: string): string | undefined => /\/join\/([\w-]+)/i.exec(text)?.[1];
 
-/** What Join fund takes: a code as it was typed, or a pasted link. */
+/** From a code as it was typed, or a pasted link. */
+export const typedInviteCode = (typed: string): string => bareCode(codeInLink(typed) ?? typed);
+
 export const joinInput = z.object({
   code: z
     .string()
-    .transform((typed) => bareCode(codeInLink(typed) ?? typed))
+    .transform(typedInviteCode)
     .pipe(
       z.string().regex(WHOLE_CODE, {
         error: msg('An invite code has {length} letters and digits', { length: INVITE_CODE_LENGTH }),
