@@ -69,7 +69,14 @@ export async function openServices(settings: Settings): Promise<Services> {
   return closingOnFailure(db, async () => {
     await migrate(db);
     const media = directoryMediaStore(dataPaths(dataDir).media);
-    const services = { db, media, clock: systemClock, signingKey: loadSigningKey(dataDir), log, isInviteOnly };
+    const services = {
+      db,
+      media,
+      clock: systemClock,
+      signingKey: loadSigningKey(dataDir),
+      log,
+      isInviteOnly,
+    };
     await finishUpgrade(services);
     return services;
   });

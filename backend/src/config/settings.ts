@@ -23,8 +23,13 @@ const environment = z.object({
     .regex(POSTGRES_URL, 'must start with postgres://')
     .optional()
     .describe('a PostgreSQL to use in place of SQLite'),
-  RATE_LIMIT_PER_MINUTE: wholeNumber(1e9).default(1200).describe('reads per user, and writes; 0 for no limit'),
-  SIGNUP: z.enum(['open', 'invite'], 'must be open or invite').default('open').describe('open, or invite to ask for an invite code'),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1e9)
+    .default(1200)
+    .describe('reads per user, and writes; 0 for no limit'),
+  SIGNUP: z
+    .enum(['open', 'invite'], 'must be open or invite')
+    .default('open')
+    .describe('open, or invite to ask for an invite code'),
   BACKUP_DAYS: wholeNumber(3650).default(7).describe('daily backups of SQLite to keep; 0 for none'),
   TRUST_PROXY: z
     .string()

@@ -8,6 +8,7 @@ import type { Api } from '../common/http/api';
 import { serveAppLinks, type LinkedApps } from '../common/http/app-links';
 import { replyToUnreadableRequest, replyWithError } from '../common/http/error-replies';
 import { useContractSchemas } from '../common/http/schemas';
+import { limitUnreadReplies } from '../common/http/unread-replies';
 import { serveWebApp } from '../common/http/web-app';
 import { runJobs } from '../common/jobs/runner';
 import type { Services } from '../common/services';
@@ -75,6 +76,7 @@ export async function buildServer(services: Services, options: ServerOptions): P
   acceptEmptyJson(app);
   refuseFormsForJson(app);
   logRequests(app);
+  limitUnreadReplies(app);
 
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: OWN_HOST_ONLY },

@@ -61,7 +61,8 @@ test(
       }
       // These share commits with the others, and must fail alone.
       async function keepFailing() {
-        const send = () => client.post(`/funds/${fund.id}/entries`, { ...ONE_IN, memberId: 'nobody' }).catch(() => {});
+        const send = () =>
+          client.post(`/funds/${fund.id}/entries`, { ...ONE_IN, memberId: 'nobody' }).catch(() => {});
         for (let answer; (answer = await send()); refused++) expect(answer.status).toBe(400);
       }
       await Promise.all([write(), write(), write(), write(), keepMoving(), keepFailing()]);

@@ -32,9 +32,14 @@ test('an export and a long report need no room on disk', async () => {
   const owner = await signUpPerson(roomy.origin);
   const fund = await owner.createFund();
   const line = () => ({ product: randomUUID().padEnd(120, '€'), qty: '1', unitPrice: '1' });
-  for (let count = 0; count < 25; count++) await owner.addEntry(fund, { lineItems: Array.from({ length: 200 }, line) });
+  for (let count = 0; count < 25; count++)
+    await owner.addEntry(fund, { lineItems: Array.from({ length: 200 }, line) });
   const readAll = (client) =>
-    Promise.all(['export', 'reports?group=product&from=2026-12-31'].map((path) => client.ok('GET', `/funds/${fund.id}/${path}`)));
+    Promise.all(
+      ['export', 'reports?group=product&from=2026-12-31'].map((path) =>
+        client.ok('GET', `/funds/${fund.id}/${path}`),
+      ),
+    );
 
   const [file, report] = await readAll((await site.start({}, withFileSizeLimit(100_000))).as(owner));
   const [wholeFile, wholeReport] = await readAll(owner);

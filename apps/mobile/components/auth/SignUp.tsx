@@ -21,10 +21,12 @@ export function SignUp() {
   const [wasCodeDemanded, setCodeDemanded] = useState(false);
   const needsInvite = useServerHealth()?.signup === 'invite' || wasCodeDemanded;
   const { submit, isBusy, failure } = useSubmit(form, async (input) => {
-    const signedUp = await api.call(authRoutes.signUp, { body: { ...input, willConfirm: true } }).catch((error: unknown) => {
-      if (hasCode(error, 'forbidden')) setCodeDemanded(true);
-      throw error;
-    });
+    const signedUp = await api
+      .call(authRoutes.signUp, { body: { ...input, willConfirm: true } })
+      .catch((error: unknown) => {
+        if (hasCode(error, 'forbidden')) setCodeDemanded(true);
+        throw error;
+      });
     if (needsInvite && input.inviteCode) await heldInvite.save(input.inviteCode);
     await startSession(signedUp);
   });
@@ -48,7 +50,9 @@ export function SignUp() {
           control={form.control}
           name="inviteCode"
           label={t('Invite code')}
-          hint={t('This server is for invited people. Ask a fund’s owner for a code. Only the first account needs none.')}
+          hint={t(
+            'This server is for invited people. Ask a fund’s owner for a code. Only the first account needs none.',
+          )}
           autoCapitalize="characters"
           autoCorrect={false}
           autoComplete="off"

@@ -36,9 +36,11 @@ const tookEffect = ({ status }: PendingChange) => status.state === 'applied' && 
 /** What a fund that starts afresh must tell, so that each queued change is counted once. */
 function questionsAbout(changes: PendingChange[]) {
   const unsent = changes.filter(isUnsent);
-  const keys = [...unsent.filter(({ inDoubt }) => inDoubt), ...unsent.slice(0, NEXT_TO_SEND), ...changes.filter(tookEffect)].map(
-    ({ id }) => id,
-  );
+  const keys = [
+    ...unsent.filter(({ inDoubt }) => inDoubt),
+    ...unsent.slice(0, NEXT_TO_SEND),
+    ...changes.filter(tookEffect),
+  ].map(({ id }) => id);
   const amended = changes
     .filter(isEntryChange)
     .flatMap((change) => (change.payload.before ? entryIdsOf(change) : []));
@@ -156,7 +158,9 @@ export class FeedReader {
       );
       const asked = questionsAbout(this.store.all);
       const askedAbout = new Set(this.store.all.map(({ id }) => id));
-      const confirmed = this.store.all.filter((change) => tookEffect(change) && asked.keys.includes(change.id));
+      const confirmed = this.store.all.filter(
+        (change) => tookEffect(change) && asked.keys.includes(change.id),
+      );
       const feeds = await this.api.call(feedRoutes.ofAllFunds, { body: { today, markers, ...asked } });
       if (this.isStopped) return;
 

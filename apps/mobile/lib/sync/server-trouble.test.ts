@@ -20,7 +20,10 @@ test.each([
   await site.run('backup', folder);
 
   await owner.addEntry(fund, { amount: '20.00' });
-  const [device, onlooker] = [await simulatedDevice(server.origin, owner, fund), await simulatedDevice(server.origin, owner, fund)];
+  const [device, onlooker] = [
+    await simulatedDevice(server.origin, owner, fund),
+    await simulatedDevice(server.origin, owner, fund),
+  ];
   // With no room to store its copy of the fund, a device keeps the changes that the server has confirmed.
   device.goOffline();
   await device.add({ amount: '300.00' });

@@ -71,22 +71,26 @@ export async function signUp(visitor: Visitor, input: SignUpInput): Promise<Sign
   const identifier = caseless(input.identifier);
   const passwordHash = await hashPassword(visitor, input.password);
   const message = msg('This username or email already has an account');
-  const { user, recoveryCode } = await issueRecoveryCode(visitor, { ...input, identifier }, async (tx, code) => {
-    if (asFirst) await requireFirst(tx);
-    await tx
-      .insertInto('users')
-      .values({
-        id: randomUUID(),
-        identifier,
-        passwordHash,
-        ...code,
-        defaultCurrency: 'USD',
-        createdAt: instantFrom(visitor.clock),
-      })
-      .onConflict((conflict) => conflict.column('identifier').doNothing())
-      .returning('id')
-      .executeTakeFirstOrThrow(() => new Refusal('taken', message, { fields: { identifier: message } }));
-  });
+  const { user, recoveryCode } = await issueRecoveryCode(
+    visitor,
+    { ...input, identifier },
+    async (tx, code) => {
+      if (asFirst) await requireFirst(tx);
+      await tx
+        .insertInto('users')
+        .values({
+          id: randomUUID(),
+          identifier,
+          passwordHash,
+          ...code,
+          defaultCurrency: 'USD',
+          createdAt: instantFrom(visitor.clock),
+        })
+        .onConflict((conflict) => conflict.column('identifier').doNothing())
+        .returning('id')
+        .executeTakeFirstOrThrow(() => new Refusal('taken', message, { fields: { identifier: message } }));
+    },
+  );
   if (visitor.keyed?.isRepeat && !(await userWithPassword(visitor, input))) throw keyInUse();
   return { ...(await signInProven(visitor, user, keyInUse)), recoveryCode };
 }
@@ -136,7 +140,9 @@ async function proveCaller(caller: Caller, proof: Proof) {
 }
 
 export async function changePassword(caller: Caller, input: PasswordChangeInput): Promise<void> {
-  const proof = orRepeatSetting(caller, input.password, (user) => hasPassword(caller, user, input.currentPassword));
+  const proof = orRepeatSetting(caller, input.password, (user) =>
+    hasPassword(caller, user, input.currentPassword),
+  );
   const proven = await proveCaller(caller, proof);
   const passwordHash = await hashPassword(caller, input.password);
   await changeOnce(caller, async (tx) => {

@@ -15,9 +15,14 @@ const inTurn = <T>({ address }: Visitor, work: () => Promise<T>) =>
 /** Keyboards differ in how they compose accented letters. */
 const composed = (password: string) => password.normalize('NFKC');
 
-export const hashPassword = (visitor: Visitor, password: string) => inTurn(visitor, () => hash(composed(password)));
+export const hashPassword = (visitor: Visitor, password: string) =>
+  inTurn(visitor, () => hash(composed(password)));
 
-export async function hasPassword(visitor: Visitor, user: UserRow | undefined, password: string): Promise<boolean> {
+export async function hasPassword(
+  visitor: Visitor,
+  user: UserRow | undefined,
+  password: string,
+): Promise<boolean> {
   const stored = user?.passwordHash;
   if (stored) return inTurn(visitor, () => verify(stored, composed(password)));
   // The same work for an unknown identifier, so that timing does not tell which ones exist.

@@ -78,7 +78,8 @@ async function whySignedOut({ db }: Services, userId: string): Promise<Refusal> 
 
 type HeldToken = NonNullable<Awaited<ReturnType<typeof findToken>>>;
 
-const hasExpired = ({ createdAt }: HeldToken, clock: Clock) => createdAt <= instantFrom(clock, -REFRESH_LIFETIME_MS);
+const hasExpired = ({ createdAt }: HeldToken, clock: Clock) =>
+  createdAt <= instantFrom(clock, -REFRESH_LIFETIME_MS);
 
 /** Its successor is in use, so two parties hold this sign-in. */
 const looksStolen = ({ generation, usedGeneration, replacedAt, createdAt }: HeldToken, clock: Clock) =>

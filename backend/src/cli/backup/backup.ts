@@ -46,7 +46,8 @@ function imagesOf(earlier: string | undefined): Job['earlier'] {
 
 async function copyImage(key: string, { from, to, earlier }: Job): Promise<string | undefined> {
   const [target, checksum] = [mediaPath(to.media, key), earlier?.checksums[key]];
-  if (earlier && checksum && (await linkIfIntact(mediaPath(earlier.media, key), target, checksum))) return checksum;
+  if (earlier && checksum && (await linkIfIntact(mediaPath(earlier.media, key), target, checksum)))
+    return checksum;
   return copySealed(mediaPath(from.media, key), target);
 }
 
@@ -140,7 +141,13 @@ async function intoEmptyFolder<T>(folder: string, fill: () => Promise<T>): Promi
 /** Answers how many images it holds, and the owners of those that the server has lost. */
 export async function writeBackup(dataDir: string, folder: string, progress: Progress, earlier?: string) {
   requireSqliteFile(dataDir);
-  const job: Job = { from: dataPaths(dataDir), to: dataPaths(folder), progress, copied: new Map(), earlier: imagesOf(earlier) };
+  const job: Job = {
+    from: dataPaths(dataDir),
+    to: dataPaths(folder),
+    progress,
+    copied: new Map(),
+    earlier: imagesOf(earlier),
+  };
   const release = shareDataDir(dataDir);
   const lost = await withSqliteFile(job.from.database, async (latest) => {
     // An older database is copied as it is: that is the backup to make before an upgrade.

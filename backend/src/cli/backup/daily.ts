@@ -1,4 +1,13 @@
-import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, statSync, statfsSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  statSync,
+  statfsSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { SetupError } from '../../common/errors';
 import { flushFolder, mediaPath } from '../../common/media/directory-store';
@@ -38,16 +47,23 @@ async function requireRoom(dataDir: string, earlier: string | undefined): Promis
   let needed = SPARE_BYTES + sizeOf(database) + sizeOf(`${database}-wal`);
   await withSqliteFile(database, async (db) => {
     for await (const { key } of imagesInUse(db)) {
-      if (!earlier || !existsSync(mediaPath(dataPaths(earlier).media, key))) needed += sizeOf(mediaPath(media, key));
+      if (!earlier || !existsSync(mediaPath(dataPaths(earlier).media, key)))
+        needed += sizeOf(mediaPath(media, key));
     }
   });
   const { bavail, bsize } = statfsSync(backups);
   if (bavail * bsize < needed)
-    throw new SetupError(`No backup was made: it needs ${Math.ceil(needed / 2 ** 20)} MB free in ${backups}.`);
+    throw new SetupError(
+      `No backup was made: it needs ${Math.ceil(needed / 2 ** 20)} MB free in ${backups}.`,
+    );
 }
 
 /** Checks the copy as if it were an installation. Answers what is wrong with its books, if anything is. */
-async function problemsIn(folder: string, settings: Settings, progress: Progress): Promise<string | undefined> {
+async function problemsIn(
+  folder: string,
+  settings: Settings,
+  progress: Progress,
+): Promise<string | undefined> {
   const { lock, database } = dataPaths(folder);
   let problems;
   try {

@@ -17,7 +17,10 @@ test('an installation is the same on PostgreSQL, and a copy that is not leaves n
   const [owner, member] = [await signUpPerson(server.origin), await signUpPerson(server.origin, 'بلال')];
   const fund = await owner.createFund();
   await owner.admit(fund, member);
-  const receipt = await attachPhoto(member, await member.addEntry(fund, { beneficiary: 'NULL', note: '{"a\\",\n😀}' }));
+  const receipt = await attachPhoto(
+    member,
+    await member.addEntry(fund, { beneficiary: 'NULL', note: '{"a\\",\n😀}' }),
+  );
   // Their sum is past what a float holds exactly.
   await Promise.all(Array.from({ length: 101 }, () => owner.addEntry(fund, { amount: '999999999999.99' })));
   await owner.ok('POST', `/funds/${fund.id}/dues`, {

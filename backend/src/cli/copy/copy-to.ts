@@ -32,13 +32,22 @@ async function requireUnicode(target: Reader): Promise<void> {
 }
 
 /** Answers how many rows there are. */
-async function copyAndCompare(source: Sqlite.Database, tx: Reader, tables: TableMetadata[], progress: Progress) {
+async function copyAndCompare(
+  source: Sqlite.Database,
+  tx: Reader,
+  tables: TableMetadata[],
+  progress: Progress,
+) {
   const total = tables.reduce((sum, table) => sum + countRows(source, table), 0);
   function counter(what: string) {
     let done = 0;
     return (rows: number) => progress.show(what, (done += rows), total);
   }
-  const [copied, read, compared] = [counter('Rows copied'), counter('Rows read again'), counter('Rows compared')];
+  const [copied, read, compared] = [
+    counter('Rows copied'),
+    counter('Rows read again'),
+    counter('Rows compared'),
+  ];
 
   for (const table of tables) {
     for (const page of sqlitePages(source, table)) {

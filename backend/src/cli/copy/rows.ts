@@ -30,7 +30,7 @@ export function* sqlitePages(sqlite: Sqlite.Database, { name }: TableMetadata): 
 /** Call it in a transaction. Each page is sized by the longest row of the one before. */
 export async function* postgresPages(tx: Reader, { name }: TableMetadata): AsyncGenerator<Row[]> {
   await sql`declare copied no scroll cursor for select * from ${sql.table(name)}`.execute(tx);
-  for (let count = 1; ; ) {
+  for (let count = 1; ;) {
     const { rows }: { rows: Row[] } = await sql<Row>`fetch ${sql.lit(count)} from copied`.execute(tx);
     if (rows.length === 0) break;
     yield rows;
@@ -55,7 +55,9 @@ export async function digestOf(pages: Pages, onPage: (rows: number) => void): Pr
   for await (const page of pages) {
     const names = Object.keys(page[0] ?? {}).sort();
     for (const row of page) {
-      const values = names.map((name) => (typeof row[name] === 'bigint' || typeof row[name] === 'number' ? String(row[name]) : row[name]));
+      const values = names.map((name) =>
+        typeof row[name] === 'bigint' || typeof row[name] === 'number' ? String(row[name]) : row[name],
+      );
       sum += BigInt(`0x${hash('sha256', JSON.stringify(values))}`);
     }
     onPage(page.length);

@@ -58,19 +58,20 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
     read: readSnapshot(readers),
     scan: readSnapshot(scanners),
     write: (work) =>
-      whenUnlocked(() => writers.transaction().execute(async (tx) => {
-        const announced: Signal[] = [];
-        const result = await work(asWriter(tx, 'postgres', announced));
-        const payloads = announced.map((signal) => JSON.stringify(signal));
-        if (payloads.length > 0) {
-          // Commits that notify wait for each other, and on a slow disk for longer than a fund may be waited for.
-          await sql`select pg_notify(${SIGNAL_CHANNEL}, payload), set_config('lock_timeout', '0', true)
-            from unnest(${payloads}::text[]) as payload`.execute(
-            tx,
-          );
-        }
-        return result;
-      })),
-    close: async () => void (await Promise.all([stopListening(), readers.destroy(), writers.destroy(), scanners.destroy()])),
+      whenUnlocked(() =>
+        writers.transaction().execute(async (tx) => {
+          const announced: Signal[] = [];
+          const result = await work(asWriter(tx, 'postgres', announced));
+          const payloads = announced.map((signal) => JSON.stringify(signal));
+          if (payloads.length > 0) {
+            // Commits that notify wait for each other, and on a slow disk for longer than a fund may be waited for.
+            await sql`select pg_notify(${SIGNAL_CHANNEL}, payload), set_config('lock_timeout', '0', true)
+            from unnest(${payloads}::text[]) as payload`.execute(tx);
+          }
+          return result;
+        }),
+      ),
+    close: async () =>
+      void (await Promise.all([stopListening(), readers.destroy(), writers.destroy(), scanners.destroy()])),
   };
 }

@@ -3,7 +3,9 @@ import Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 
 /** How long a statement waits for another process to let go of the file. */
-export const BUSY_TIMEOUT_MS = 10_000;
+const BUSY_TIMEOUT_MS = 10_000;
+/** A statement that starts with this fails instead, because waiting stops the whole process. */
+export const AT_ONCE = '/* at once */';
 
 /**
  * Integers are read as on PostgreSQL: by the type that their column was declared with.
@@ -58,6 +60,21 @@ export function connectSqlite(file, { readonly }) {
     memoMethod: (sql) => prepare(connection, sql),
   });
 
+  /**
+   * @template T
+   * @param {string} during
+   * @param {string} after
+   * @param {() => T} work
+   */
+  function withSetting(during, after, work) {
+    connection.exec(`pragma ${during}`);
+    try {
+      return work();
+    } finally {
+      connection.exec(`pragma ${after}`);
+    }
+  }
+
   return {
     /**
      * @param {string} sql
@@ -67,7 +84,17 @@ export function connectSqlite(file, { readonly }) {
     run(sql, parameters) {
       // After some failures, such as a full disk, SQLite has rolled back by itself.
       if (sql === 'rollback' && !connection.inTransaction) return { rows: [] };
-      return statements.memo(sql)(parameters);
+      const run = () => statements.memo(sql)(parameters);
+      if (sql.startsWith(AT_ONCE))
+        return withSetting('busy_timeout = 0', `busy_timeout = ${BUSY_TIMEOUT_MS}`, run);
+      try {
+        return run();
+      } catch (error) {
+        // All that a reader writes is a large sort, which on a full disk is done in memory instead.
+        const isFull = error instanceof Sqlite.SqliteError && /FULL|IOERR_WRITE/.test(error.code);
+        if (!readonly || !isFull) throw error;
+        return withSetting('temp_store = memory', 'temp_store = default', run);
+      }
     },
     close: () => void connection.close(),
   };

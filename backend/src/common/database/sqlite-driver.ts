@@ -7,6 +7,10 @@ import {
 } from 'kysely';
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import { AT_ONCE } from './sqlite-connection.mjs';
+
+/** `db.write` waits for the file by itself. A migration, which names no mode, may block the process. */
+const BEGIN = { 'read only': 'begin', 'read write': `${AT_ONCE} begin immediate` };
 
 export interface SqliteRunner {
   run(sql: string, parameters: readonly unknown[]): QueryResult<unknown> | Promise<QueryResult<unknown>>;
@@ -62,7 +66,7 @@ export function sqliteDriver(runners: SqliteRunner[]): Driver {
       else idle.push(connection);
     },
     beginTransaction: (connection, { accessMode }: TransactionSettings) =>
-      command(connection, accessMode === 'read only' ? 'begin' : 'begin immediate'),
+      command(connection, accessMode ? BEGIN[accessMode] : 'begin immediate'),
     commitTransaction: (connection) => command(connection, 'commit'),
     rollbackTransaction: (connection) => command(connection, 'rollback'),
     destroy: async () => void (await Promise.all(runners.map((runner) => runner.close()))),

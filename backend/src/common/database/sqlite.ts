@@ -41,7 +41,9 @@ export function openSqlite(file: string): Database {
     scan: readSnapshot(scanners),
     async write(work) {
       const announced: Signal[] = [];
-      const result = await whenUnlocked(() => writing.execute((tx) => work(asWriter(tx, 'sqlite', announced))));
+      const result = await whenUnlocked(() =>
+        writing.execute((tx) => work(asWriter(tx, 'sqlite', announced))),
+      );
       for (const signal of announced) signals.emit('signal', signal);
       return result;
     },

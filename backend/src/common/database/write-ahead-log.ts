@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Services } from '../services';
-import { BUSY_TIMEOUT_MS } from './sqlite-connection.mjs';
+import { AT_ONCE } from './sqlite-connection.mjs';
 
 const RETRY_MS = 500;
 
@@ -11,13 +11,8 @@ const RETRY_MS = 500;
 export async function emptyWriteAheadLog({ db, log }: Services): Promise<void> {
   if (db.engine !== 'sqlite') return;
   const attempt = async (): Promise<void> => {
-    const { rows } = await db.direct.connection().execute(async (connection) => {
-      const waitAtMost = (ms: number) => sql`pragma busy_timeout = ${sql.lit(ms)}`.execute(connection);
-      await waitAtMost(0);
-      return sql<{ busy: bigint }>`pragma wal_checkpoint(truncate)`
-        .execute(connection)
-        .finally(() => waitAtMost(BUSY_TIMEOUT_MS));
-    });
+    const checkpoint = sql.raw<{ busy: bigint }>(`${AT_ONCE} pragma wal_checkpoint(truncate)`);
+    const { rows } = await checkpoint.execute(db.direct);
     if (!rows[0]?.busy) return;
     const retry = () => attempt().catch((err: unknown) => log.warn({ err }, 'could not empty the log'));
     setTimeout(retry, RETRY_MS).unref();

@@ -3,7 +3,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Socket } from 'node:net';
 
 /** Whom a request is counted against: its user, or before sign-in its address. */
-export const senderOf = (request: FastifyRequest): string => request.caller?.userId ?? normalizeIP(request.ip ?? '');
+export const senderOf = (request: FastifyRequest): string =>
+  request.caller?.userId ?? normalizeIP(request.ip ?? '');
 
 /** Node tells only the reply that is being written of a closed connection, not those in line behind it. */
 const unanswered = new WeakMap<Socket, Set<() => void>>();

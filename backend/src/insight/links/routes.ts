@@ -50,7 +50,12 @@ export async function serveLinkPages(
   );
   const shareOf = fairShares(services.db);
   routesTagged(api, 'Links')(linkRoutes.page, async (request, reply) => {
-    const visitor = { ...services, db: shareOf(request.ip), address: request.ip, language: languageOf(request) };
+    const visitor = {
+      ...services,
+      db: shareOf(request.ip),
+      address: request.ip,
+      language: languageOf(request),
+    };
     const read = () => getLinkPage(visitor, request.params.secret, request.query.yearsBack);
     return sendPage(reply, await patiently(services.db, read));
   });

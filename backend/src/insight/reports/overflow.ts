@@ -20,7 +20,9 @@ export class Overflow {
     if (bytesInAll > MOST_BYTES_IN_ALL) {
       throw new Refusal(
         'unavailable',
-        msg('The server’s disk is full, and this export is too large to make without it. Choose a shorter range.'),
+        msg(
+          'The server’s disk is full, and this export is too large to make without it. Choose a shorter range.',
+        ),
       );
     }
     // A copy, because zlib answers a part of a much larger buffer.

@@ -27,7 +27,8 @@ async function commit(db: Database, requests: Waiting[]): Promise<void> {
       else requests[index]?.resolve(outcome);
     }
   } catch (error) {
-    if (mayHaveCommitted || requests.length === 1 || isLockedOut(error)) return requests.forEach(({ reject }) => reject(error));
+    if (mayHaveCommitted || requests.length === 1 || isLockedOut(error))
+      return requests.forEach(({ reject }) => reject(error));
     // One request can fail the statements of all, so each gets a try of its own.
     await Promise.all(requests.map((request) => commit(db, [request])));
   }

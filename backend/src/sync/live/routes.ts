@@ -1,4 +1,12 @@
-import { LIMITS, LIVE_BEAT_MS, LIVE_UNAUTHENTICATED, liveHelloSchema, msg, type LiveHello, type LiveMessage } from '@fundbook/shared';
+import {
+  LIMITS,
+  LIVE_BEAT_MS,
+  LIVE_UNAUTHENTICATED,
+  liveHelloSchema,
+  msg,
+  type LiveHello,
+  type LiveMessage,
+} from '@fundbook/shared';
 import type { FastifyRequest } from 'fastify';
 import type { WebSocket } from 'ws';
 import { createAuthenticator } from '../../accounts/sign-in/access-tokens';

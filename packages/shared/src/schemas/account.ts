@@ -32,7 +32,12 @@ const inviteCode = textField(0, LIMITS.longText)
   .nullish()
   .meta({ description: "Any fund's open invite. A server with SIGNUP=invite needs it; others ignore it." });
 
-export const signUpInput = z.object({ identifier: anyIdentifier, password: newPassword, inviteCode, willConfirm });
+export const signUpInput = z.object({
+  identifier: anyIdentifier,
+  password: newPassword,
+  inviteCode,
+  willConfirm,
+});
 export const signInInput = z.object({ identifier: anyIdentifier, password: knownPassword });
 export const recoverInput = z.object({
   identifier: anyIdentifier,
