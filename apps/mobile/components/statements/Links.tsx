@@ -44,7 +44,7 @@ export function Links({ fund }: { fund: ShownFund }) {
       </Text>
       <OfflineNote />
       {data && may('makeLink', fund) && (
-        <Inline wrap style={{ rowGap: SPACE.tiles }}>
+        <Inline wrap style={{ rowGap: SPACE.tiles, marginBottom: SPACE.cards }}>
           {data.every(({ personId }) => personId) && (
             <Button {...look} label={t('Link to the summary')} onPress={() => open.run()} />
           )}

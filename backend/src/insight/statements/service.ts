@@ -26,10 +26,12 @@ async function readFundStatement(
   const owedOn = range.to && range.to < today ? range.to : today;
   const entries = query.entries ? await readListedEntries(tx, fund.id, range) : undefined;
   const people = await memberNames(tx, fund.id, caller.language);
+  const summary = await readFundSummary(tx, fund, range, today);
   return {
-    summary: await readFundSummary(tx, fund, range, today),
+    summary,
     people,
     places: await readPlaces(tx, fund.id, range),
+    placesBefore: summary.before && (await readPlaces(tx, fund.id, summary.before.range)),
     arrears: query.arrears ? { day: owedOn, accounts: await readArrears(tx, fund.id, owedOn) } : undefined,
     ledger: entries && { entries, ownFunds: await fundsOf(tx, caller.userId).execute() },
   };

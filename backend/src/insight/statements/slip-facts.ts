@@ -4,7 +4,7 @@ import type { FundRow } from '../../common/database/tables';
 import { Refusal } from '../../common/errors';
 import { loadEntry } from '../../ledger/entry-rows';
 import { readEvent } from '../../ledger/events';
-import { findPeople } from '../../ledger/people';
+import { findPeople, ownIdOf } from '../../ledger/people';
 
 export type SlipVersion = EntrySnapshot & { memberName: string };
 
@@ -16,6 +16,8 @@ export interface SlipFacts {
   authorName: string;
   /** The entry as it is, or as it last was while it was income. */
   payment: SlipVersion;
+  /** An entry is its recorder's unless they say otherwise, so beside a beneficiary that tells nothing of who paid. */
+  isPayerKnown: boolean;
   /** It was deleted, or is no longer income. */
   voidedBy: 'deletion' | 'change' | undefined;
   /** As it was first recorded, if it has changed since. */
@@ -55,6 +57,7 @@ export async function readSlipFacts(
   const earlier = await earlierPayments(tx, entry);
   const payment = hasSlip(entry) ? entry : earlier.pop();
   if (!payment) throw new Refusal('invalid', msg('Only income has a payment slip.'));
+  const recorderId = await ownIdOf(tx, fund.id, entry.authorId);
   const voidedBy = entry.deleted ? 'deletion' : payment === entry ? undefined : 'change';
   return {
     fund,
@@ -62,6 +65,7 @@ export async function readSlipFacts(
     number: entry.position,
     authorName: entry.authorName,
     payment,
+    isPayerKnown: !payment.beneficiary || payment.memberId !== recorderId,
     voidedBy,
     original: earlier[0],
   };

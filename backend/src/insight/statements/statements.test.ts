@@ -50,18 +50,18 @@ test('a year runs from opening to closing, beside the year before, and says how 
       ['Maintenance', '180.00', '0.00'],
       ['Total', '180.00', '0.00'],
     ],
-    'Where the money is': [
-      ['Main', '3400.00'],
-      ['Cash', '300.00'],
-      ['Amina’s pocket The fund owes this', '-180.00'],
-      ['Total', '3520.00'],
+    'Closing balance by place': [
+      ['Main', '3400.00', '8400.00'],
+      ['Cash', '300.00', '0.00'],
+      ['Amina’s pocket The fund owes this', '-180.00', '0.00'],
+      ['Total', '3520.00', '8400.00'],
     ],
     Entries: [
       ['Brought forward', '', '', '8400.00'],
       ['Donations Amina · Cash', '300.00', '', '8700.00'],
       ['Plumber Maintenance · Amina · Amina’s pocket Tap', '', '180.00', '8520.00'],
       ['Moved to Reserve Main', '', '5000.00', '3520.00'],
-      ['3 entries', '300.00', '5180.00', '3520.00'],
+      ['3 entries With moves and starting balances', '300.00', '5180.00', '3520.00'],
     ],
   });
   expect(text).toContain('The books of this period are open');
@@ -157,6 +157,9 @@ test('a slip keeps its number, which no other gets, and tells what became of its
 
   const later = await Promise.all(Array.from({ length: 5 }, receive));
   expect(new Set([number, ...(await Promise.all(later.map(numberOf)))]).size).toBe(6);
+  const sale = await slipOf(await owner.addEntry(fund, { kind: 'income', beneficiary: 'Acme' }));
+  expect(sale).toContain('Beneficiary Acme');
+  expect(sale).not.toContain('Received from');
   expect(outcome(await owner.get(`/entries/${(await owner.addEntry(fund)).id}/slip`))).toBe('400 invalid');
 });
 

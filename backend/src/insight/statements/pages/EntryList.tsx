@@ -65,6 +65,9 @@ export function EntryList({ entries, ownFunds, summary, people, places }: EntryL
         isTotal
         dated={{}}
         label={t('{count, plural, one {# entry} other {# entries}}', { count: entries.length })}
+        details={[
+          entries.some(({ nature }) => nature !== 'ordinary') && t('With moves and starting balances'),
+        ]}
         figures={[...columnSums(changes), closing]}
       />
     </DatedTable>

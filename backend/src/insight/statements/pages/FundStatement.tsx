@@ -7,23 +7,25 @@ import { FigureTable, Row, columnSums, inTwoColumns } from './Table';
 
 type Names = Map<string, string>;
 
-function Places({ places, people }: { places: Place[]; people: Names }) {
-  const held = places.map((place) => ({ ...place, amount: toHundredths(place.balance) }));
+/** `periods` has the places as each period left them. A pocket may be in only one of them. */
+function Places({ periods, people }: { periods: Place[][]; people: Names }) {
+  const balances = periods.map(
+    (places) => new Map(places.map(({ id, balance }) => [id, toHundredths(balance)])),
+  );
+  const all = new Map(periods.flat().map((place) => [place.id, place]));
+  const titles = [t('This period'), t('Period before')].slice(0, periods.length);
   return (
-    <FigureTable title={t('Where the money is')} figures={[t('Closing balance')]}>
-      {held
-        .filter(({ retired, amount }) => !retired || amount)
-        .map(({ id, name, isPocket, reconciledThrough: day, amount }) => (
-          <Row
-            label={isPocket ? pocketText(people.get(id) ?? name) : name}
-            details={[
-              day && t('Reconciled through {day}', { day: dayText(day) }),
-              isPocket && amount < 0n && t('The fund owes this'),
-            ]}
-            figures={[amount]}
-          />
-        ))}
-      <Row isTotal label={t('Total')} figures={[sumOf(held.map(({ amount }) => amount))]} />
+    <FigureTable title={t('Closing balance by place')} figures={titles}>
+      {[...all.values()].map(({ id, name, retired, isPocket, reconciledThrough: day }) => {
+        const figures = balances.map((held) => held.get(id) ?? 0n);
+        const details = [
+          day && t('Reconciled through {day}', { day: dayText(day) }),
+          isPocket && (figures[0] ?? 0n) < 0n && t('The fund owes this'),
+        ];
+        const label = isPocket ? pocketText(people.get(id) ?? name) : name;
+        return (!retired || figures.some(Boolean)) && <Row {...{ label, details, figures }} />;
+      })}
+      <Row isTotal label={t('Total')} figures={balances.map((held) => sumOf([...held.values()]))} />
     </FigureTable>
   );
 }
@@ -54,15 +56,23 @@ interface FundStatementProps {
   summary: FundSummary;
   people: Names;
   places: Place[];
+  placesBefore: Place[] | undefined;
   arrears: Owed | undefined;
   ledger: Ledger | undefined;
 }
 
 /** Arrears and entries start a new sheet, so that the first can be pinned up without them. */
-export function FundStatement({ summary, people, places, arrears, ledger }: FundStatementProps) {
+export function FundStatement({
+  summary,
+  people,
+  places,
+  placesBefore,
+  arrears,
+  ledger,
+}: FundStatementProps) {
   return (
     <Summary summary={summary}>
-      <Places {...{ places, people }} />
+      <Places periods={placesBefore ? [places, placesBefore] : [places]} people={people} />
       <Signatures of={[t('Treasurer'), t('Examined by')]} />
       {(arrears || ledger) && (
         <div class="appendix">

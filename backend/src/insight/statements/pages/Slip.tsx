@@ -9,6 +9,7 @@ export function Slip({
   number,
   authorName,
   payment,
+  isPayerKnown,
   voidedBy,
   original,
 }: SlipFacts) {
@@ -20,7 +21,7 @@ export function Slip({
       shownName(version.memberName),
     );
   const facts = [
-    [t('Received from'), shownName(payment.memberName)],
+    [t('Received from'), isPayerKnown && shownName(payment.memberName)],
     [t('Date'), dayText(payment.date)],
     [t('Category'), payment.categoryName],
     [t('Beneficiary'), payment.beneficiary],

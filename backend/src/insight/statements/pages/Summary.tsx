@@ -21,8 +21,8 @@ function Balances({ periods }: { periods: Period[] }) {
   return (
     <FigureTable title={t('Summary')} figures={periods.map(({ title }) => title)}>
       <Row label={t('Opening balance')} figures={balance('opening')} />
-      <Row label={t('Income')} figures={periods.map(({ totals }) => totals.income)} />
-      <Row label={t('Expense')} figures={periods.map(({ totals }) => -totals.expense)} />
+      <Row label={t('Income|all of a period')} figures={periods.map(({ totals }) => totals.income)} />
+      <Row label={t('Expense|all of a period')} figures={periods.map(({ totals }) => -totals.expense)} />
       {balance('moved').some(Boolean) && (
         <Row label={t('Moved to or from other funds')} figures={balance('moved')} />
       )}
@@ -99,8 +99,8 @@ export function Summary({ summary, children }: { summary: FundSummary; children?
         <p class="note muted">{t('The period before is {range}.', { range: rangeText(before.range) })}</p>
       )}
       <Balances periods={periods} />
-      <Categories title={t('Income')} names={categories} columns={columnsOf('income')} />
-      <Categories title={t('Expense')} names={categories} columns={columnsOf('expense')} />
+      <Categories title={t('Income|all of a period')} names={categories} columns={columnsOf('income')} />
+      <Categories title={t('Expense|all of a period')} names={categories} columns={columnsOf('expense')} />
       {children}
     </Page>
   );

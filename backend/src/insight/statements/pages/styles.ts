@@ -15,6 +15,7 @@ header > :first-child { flex: 1 1 18rem; }
 h1 { font-size: 1.7rem; line-height: 1.25; margin: .15rem 0; }
 h2, .kind, thead .title { font-size: .86rem; font-weight: 700; text-transform: uppercase; letter-spacing: .06em; color: #111827; }
 [dir=rtl] :is(h2, .kind, thead .title) { font-size: 1rem; letter-spacing: 0; }
+[dir=rtl] :is(h1, .headline strong) { line-height: 1.7; }
 h2 { break-after: avoid; margin-bottom: .25rem; }
 .kind { color: #2563eb; }
 .headline { text-align: end; }
@@ -63,7 +64,7 @@ nav a { padding: .9rem 0; font-weight: 600; }
   header > * { flex-basis: 100%; }
   .headline { text-align: start; }
   .figure { width: auto; }
-  .periods .figure { width: 6.25rem; }
+  .periods .figure { width: 6.6rem; }
   .short { white-space: normal; overflow-wrap: normal; min-width: 3.6rem; }
   .roomy { display: none; }
 }
