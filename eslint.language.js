@@ -1,8 +1,6 @@
 // Keeps every screen translatable, and able to mirror.
 import lingui from 'eslint-plugin-lingui';
 
-const NOT_YET_TRANSLATED = ['**/subscription/Tiers.tsx'];
-
 /** One word that is not capitalised as a label is: a key, a path, a style or a code. */
 const NOT_PROSE = '^(?![A-Z][a-z]+[.…!?:]?$)\\S+$';
 const CSS = 'rgba\\(|\\dpx';
@@ -29,7 +27,7 @@ export const translatableScreens = (tests) => [
   },
   {
     files: ['apps/mobile/*/**/*.{ts,tsx}', 'packages/api-client/**/*.ts'],
-    ignores: [...tests, ...NOT_YET_TRANSLATED],
+    ignores: tests,
     plugins: { lingui },
     rules: {
       'lingui/no-unlocalized-strings': [

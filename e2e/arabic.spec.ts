@@ -4,7 +4,6 @@ import { expect, test } from './support/fixtures';
 import { button, expectAccessible, field, group, heading, radio, rows, shown } from './support/screens';
 
 const ARABIC = { locale: 'ar' };
-const NOT_YET_TRANSLATED = ['/subscription'];
 
 async function record(page, kind, amount) {
   await button(page, ar('Add entry')).click();
@@ -83,7 +82,6 @@ test('no route shows English to someone who reads Arabic', async ({ open, signUp
   const { owner, addressOf } = await arabicAccount(signUp);
   const [visitor, member] = [await open(null, '/', ARABIC), await open(owner, '/', ARABIC)];
   for (const { pattern, isSignedOut } of ROUTES) {
-    if (NOT_YET_TRANSLATED.includes(pattern)) continue;
     const page = isSignedOut ? visitor : member;
     await page.goto(addressOf(pattern));
     await expect(page.getByRole('heading').first()).toBeVisible();

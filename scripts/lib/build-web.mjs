@@ -1,5 +1,5 @@
 import { readFile, readdir, writeFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { expo } from './expo.mjs';
@@ -34,24 +34,13 @@ async function writeServiceWorker() {
   });
 }
 
-/**
- * Zopfli's gzip is 3% smaller and takes seconds, which pays for the script that the first figures wait for.
- * @param {string} file
- * @param {Buffer} bytes
- */
-async function gzipped(file, bytes) {
-  if (!basename(file).startsWith('index-')) return promisify(zlib.gzip)(bytes, { level: 9 });
-  const { gzipAsync } = await import('@gfx/zopfli');
-  return gzipAsync(bytes, { numiterations: 1 });
-}
-
 /** Browsers accept brotli only over HTTPS and on localhost, so gzip is needed too. @param {string} file */
 async function compress(file) {
   const bytes = await readFile(file);
   const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: file.endsWith('.js') ? 10 : 8 };
   const [brotli, gzip] = await Promise.all([
     promisify(zlib.brotliCompress)(bytes, { params }),
-    gzipped(file, bytes),
+    promisify(zlib.gzip)(bytes, { level: 9 }),
   ]);
   await Promise.all([writeFile(`${file}.br`, brotli), writeFile(`${file}.gz`, gzip)]);
 }

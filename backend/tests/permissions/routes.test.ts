@@ -12,8 +12,8 @@ subscribe('fastify.initialization', ({ fastify }) =>
     for (const one of [method].flat()) registered.add(`${one} ${url.replace(/^\/api/, '')}`);
   }),
 );
-/** HEAD runs a GET's handler, `/*` is the 404, `/docs` is static, and the live connection has its own tests. */
-const NEEDS_NO_ROW = /^HEAD |^\w+ \/\*$|^GET \/docs\b|^GET \/live$/;
+/** HEAD runs a GET's handler, `/*` is the 404, `/docs` and `/.well-known` are static, and the live connection has its own tests. */
+const NEEDS_NO_ROW = /^HEAD |^\w+ \/\*$|^GET \/(docs|\.well-known)\b|^GET \/live$/;
 
 const server = serverForTests();
 

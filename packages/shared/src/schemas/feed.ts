@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { categorySchema } from './category';
 import { fundChargeSchema, fundPlanSchema } from './dues';
 import { entrySchema, entrySnapshotSchema } from './entry';
-import { dayField, idField, moneySchema, wholeNumberField } from './fields';
+import { dayField, exactTextField, idField, moneySchema, wholeNumberField } from './fields';
 import { fundSchema } from './fund';
 import { memberSchema } from './member';
 import { fundPlaceSchema } from './place';
@@ -59,7 +59,10 @@ export const FEED_LIMITS = { keys: 1000, entryIds: 4000 };
 
 export const feedsInput = z.object({
   today: dayField,
-  markers: z.array(z.string().max(200)).default([]).meta({ description: 'One for each fund that you hold' }),
+  markers: z
+    .array(exactTextField(1, 200))
+    .default([])
+    .meta({ description: 'One for each fund that you hold' }),
   keys: z
     .array(idField)
     .max(FEED_LIMITS.keys)
