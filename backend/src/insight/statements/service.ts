@@ -8,10 +8,12 @@ import { readArrears, todayBy } from '../../sharing/people/reads';
 import { memberNames } from '../reports/names';
 import { readFundSummary } from './fund-figures';
 import { readListedEntries, tooManyLines } from './listed-entries';
+import { entryRows } from './pages/entry-rows';
 import { FundStatement } from './pages/FundStatement';
 import { PersonStatement } from './pages/PersonStatement';
 import { Slip } from './pages/Slip';
 import { toHtml } from './pages/Page';
+import { renderRows } from './pages/Table';
 import { readPersonFigures } from './person-figures';
 import { readSlipFacts } from './slip-facts';
 
@@ -33,7 +35,7 @@ async function readFundStatement(
     places: await readPlaces(tx, fund.id, range),
     placesBefore: summary.before && (await readPlaces(tx, fund.id, summary.before.range)),
     arrears: query.arrears ? { day: owedOn, accounts: await readArrears(tx, fund.id, owedOn) } : undefined,
-    ledger: entries && { entries, ownFunds: await fundsOf(tx, caller.userId).execute() },
+    listed: entries && { entries, ownFunds: await fundsOf(tx, caller.userId).execute() },
   };
 }
 
@@ -49,10 +51,11 @@ export async function getStatement(caller: Caller, fundId: string, query: Statem
     return toHtml(language, PersonStatement, figures);
   }
   const snapshot = query.entries || query.arrears ? db.scan : db.read;
-  const statement = await snapshot(async (tx) =>
+  const { listed, ...statement } = await snapshot(async (tx) =>
     readFundStatement(tx, caller, await fundIn(tx), query, today),
   );
-  return toHtml(language, FundStatement, statement);
+  const ledger = listed && (await renderRows(language, entryRows({ ...statement, ...listed })));
+  return toHtml(language, FundStatement, { ...statement, ledger });
 }
 
 export async function getSlip(

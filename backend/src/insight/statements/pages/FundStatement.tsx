@@ -1,9 +1,9 @@
 import { dayText, sumOf, t, toHundredths, type Day, type Hundredths, type Place } from '@fundbook/shared';
 import type { FundSummary } from '../fund-figures';
-import { EntryList, pocketText, type Ledger } from './EntryList';
+import { pocketText } from './entry-rows';
 import { Signatures } from './Page';
 import { Summary } from './Summary';
-import { FigureTable, Row, columnSums, inTwoColumns } from './Table';
+import { DatedTable, FigureTable, Row, columnSums, inTwoColumns, type RenderedRows } from './Table';
 
 type Names = Map<string, string>;
 
@@ -58,7 +58,7 @@ interface FundStatementProps {
   places: Place[];
   placesBefore: Place[] | undefined;
   arrears: Owed | undefined;
-  ledger: Ledger | undefined;
+  ledger: RenderedRows | undefined;
 }
 
 /** Arrears and entries start a new sheet, so that the first can be pinned up without them. */
@@ -77,7 +77,13 @@ export function FundStatement({
       {(arrears || ledger) && (
         <div class="appendix">
           {arrears && <Arrears {...arrears} people={people} />}
-          {ledger && <EntryList {...ledger} {...{ summary, people, places }} />}
+          {ledger && (
+            <DatedTable
+              title={t('Entries')}
+              figures={[t('In|money received'), t('Out|money spent'), t('Balance')]}
+              rendered={ledger}
+            />
+          )}
         </div>
       )}
     </Summary>

@@ -1,14 +1,48 @@
-import { displayMoney, numberText, sumOf, t, type Hundredths } from '@fundbook/shared';
-import type { ComponentChildren } from 'preact';
+import {
+  displayMoney,
+  inLanguage,
+  numberText,
+  sumOf,
+  t,
+  type Hundredths,
+  type Language,
+} from '@fundbook/shared';
+import { setImmediate } from 'node:timers/promises';
+import type { ComponentChildren, VNode } from 'preact';
+import { render } from 'preact-render-to-string';
 
 /** An entry's number, as its slip and the statements give it. */
 export const entryNumberText = (number: number) => numberText(number, { useGrouping: false });
+
+export interface RenderedRows {
+  __html: string;
+}
+
+const ROWS_PER_PIECE = 50;
+
+/** For a long table. Other requests get their turn between pieces. */
+export async function renderRows(
+  language: Language | undefined,
+  rows: Iterator<VNode, void>,
+): Promise<RenderedRows> {
+  const pieces: string[] = [];
+  for (;;) {
+    const piece = inLanguage(language, () =>
+      render(<>{Array.from({ length: ROWS_PER_PIECE }, () => rows.next().value)}</>),
+    );
+    if (!piece) return { __html: pieces.join('') };
+    pieces.push(piece);
+    await setImmediate();
+  }
+}
 
 interface TableProps {
   title: string;
   /** The headings over its figures. */
   figures: string[];
-  children: ComponentChildren;
+  /** Its rows are one of these two. */
+  children?: ComponentChildren;
+  rendered?: RenderedRows | undefined;
 }
 
 const figureHeadings = (titles: string[]) =>
@@ -22,18 +56,15 @@ function Table({
   title,
   headings,
   children,
-}: {
-  title: string;
-  headings: ComponentChildren;
-  children: ComponentChildren;
-}) {
+  rendered,
+}: Omit<TableProps, 'figures'> & { headings: ComponentChildren }) {
   return (
     <div class="scrolls" role="group" aria-label={title} tabindex={0}>
       <table aria-label={title}>
         <thead>
           <tr>{headings}</tr>
         </thead>
-        <tbody>{children}</tbody>
+        <tbody dangerouslySetInnerHTML={rendered}>{children}</tbody>
       </table>
     </div>
   );
@@ -55,7 +86,7 @@ export function FigureTable({ title, figures, children }: TableProps) {
 }
 
 /** A table whose rows are `dated`. */
-export function DatedTable({ title, figures, children }: TableProps) {
+export function DatedTable({ title, figures, ...rows }: TableProps) {
   const headings = [
     <th scope="col" class="short">
       {t('Date')}
@@ -69,7 +100,7 @@ export function DatedTable({ title, figures, children }: TableProps) {
   return (
     <section>
       <h2>{title}</h2>
-      <Table {...{ title, headings }}>{children}</Table>
+      <Table {...{ title, headings }} {...rows} />
     </section>
   );
 }

@@ -2,15 +2,12 @@ import { NO_PERSON, dayText, dotted, sumOf, t, toHundredths, type Place } from '
 import { readOtherSide } from '../../../ledger/entry-rows';
 import type { FundSummary } from '../fund-figures';
 import type { ListedEntry } from '../listed-entries';
-import { DatedTable, Row, columnSums, inTwoColumns } from './Table';
+import { Row, columnSums, inTwoColumns } from './Table';
 
-export interface Ledger {
+interface Ledger {
   entries: ListedEntry[];
   /** The reader's. No other fund is named. */
   ownFunds: { id: string; name: string }[];
-}
-
-interface EntryListProps extends Ledger {
   summary: FundSummary;
   people: Map<string, string>;
   places: Place[];
@@ -21,7 +18,7 @@ export const pocketText = (name: string) => t('{name}’s pocket', { name });
 const changeOf = ({ kind, amount }: ListedEntry) => (kind === 'income' ? amount : -amount);
 
 /** Every entry of the period, with the balance after it. */
-export function EntryList({ entries, ownFunds, summary, people, places }: EntryListProps) {
+export function* entryRows({ entries, ownFunds, summary, people, places }: Ledger) {
   const placeNames = new Map(places.flatMap(({ id, name, isPocket }) => (isPocket ? [] : [[id, name]])));
   const placeName = (id: string) => placeNames.get(id) ?? pocketText(people.get(id) ?? '');
 
@@ -51,25 +48,24 @@ export function EntryList({ entries, ownFunds, summary, people, places }: EntryL
   const changes = entries.map(changeOf);
   const closing = toHundredths(summary.period.balances.closing);
   let balance = closing - sumOf(changes);
-  return (
-    <DatedTable title={t('Entries')} figures={[t('In|money received'), t('Out|money spent'), t('Balance')]}>
-      <Row dated={{}} label={t('Brought forward')} figures={[undefined, undefined, balance]} />
-      {entries.map((entry) => (
-        <Row
-          dated={{ day: dayText(entry.date), number: entry.position }}
-          {...wordsFor(entry)}
-          figures={[...inTwoColumns(changeOf(entry)), (balance += changeOf(entry))]}
-        />
-      ))}
+  yield <Row dated={{}} label={t('Brought forward')} figures={[undefined, undefined, balance]} />;
+  for (const entry of entries) {
+    balance += changeOf(entry);
+    yield (
       <Row
-        isTotal
-        dated={{}}
-        label={t('{count, plural, one {# entry} other {# entries}}', { count: entries.length })}
-        details={[
-          entries.some(({ nature }) => nature !== 'ordinary') && t('With moves and starting balances'),
-        ]}
-        figures={[...columnSums(changes), closing]}
+        dated={{ day: dayText(entry.date), number: entry.position }}
+        {...wordsFor(entry)}
+        figures={[...inTwoColumns(changeOf(entry)), balance]}
       />
-    </DatedTable>
+    );
+  }
+  yield (
+    <Row
+      isTotal
+      dated={{}}
+      label={t('{count, plural, one {# entry} other {# entries}}', { count: entries.length })}
+      details={[entries.some(({ nature }) => nature !== 'ordinary') && t('With moves and starting balances')]}
+      figures={[...columnSums(changes), closing]}
+    />
   );
 }
