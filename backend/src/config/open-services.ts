@@ -54,6 +54,11 @@ async function connect({ dataDir, databaseUrl }: Settings, log: Services['log'])
   return { ...db, close: () => db.close().finally(release) };
 }
 
+const withAllowance = (db: Database, bytesPerUser: number): Database => ({
+  ...db,
+  write: (work) => db.write((tx) => work(Object.assign(tx, { bytesPerUser }))),
+});
+
 /** Nobody is served until the totals are whole again. A kill loses only the step under way. */
 async function finishUpgrade(services: Services): Promise<void> {
   while (!(await recountJob.advance(services, RECOUNT_ID)))
@@ -65,7 +70,7 @@ export async function openServices(settings: Settings): Promise<Services> {
   const { dataDir, logLevel, isInviteOnly } = settings;
   const log = createLog(logLevel);
   prepareDataDir(dataDir);
-  const db = await connect(settings, log);
+  const db = withAllowance(await connect(settings, log), settings.bytesPerUser);
   return closingOnFailure(db, async () => {
     await migrate(db);
     const media = directoryMediaStore(dataPaths(dataDir).media);

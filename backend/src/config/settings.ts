@@ -30,6 +30,7 @@ const environment = z.object({
     .enum(['open', 'invite'], 'must be open or invite')
     .default('open')
     .describe('open, or invite to ask for an invite code'),
+  STORAGE_PER_USER_MB: wholeNumber(1e9).default(2048).describe("for one user's funds and listings; 0 for no limit"),
   BACKUP_DAYS: wholeNumber(3650).default(7).describe('daily backups of SQLite to keep; 0 for none'),
   TRUST_PROXY: z
     .string()
@@ -94,6 +95,7 @@ export function readSettings(env: NodeJS.ProcessEnv) {
     databaseUrl: parsed.data.DATABASE_URL,
     rateLimitPerMinute: parsed.data.RATE_LIMIT_PER_MINUTE,
     isInviteOnly: parsed.data.SIGNUP === 'invite',
+    bytesPerUser: parsed.data.STORAGE_PER_USER_MB * 2 ** 20,
     backupDays: parsed.data.BACKUP_DAYS,
     /** Addresses or ranges, separated by commas, whose X-Forwarded-* headers are believed. */
     trustProxy: parsed.data.TRUST_PROXY,

@@ -5,6 +5,7 @@ import type { EventRow, LoggedEvent } from '../common/database/tables';
 import { insertRows, preparedQuery } from '../common/database/prepared';
 import { keyInUse } from '../common/request-keys';
 import type { LockedFund } from './fund-access';
+import { bytesOfEvent, plusBytes, requireRoomForEvent } from './storage';
 
 /** A new field needs only a default in its schema. For any other change, raise this and convert in `readEvent`. */
 const EVENT_FORMAT = 1;
@@ -57,12 +58,13 @@ export async function recordEvent(
   // Raised in SQL, because the writer may have moved the fund on since it was locked.
   const { revision } = await tx
     .updateTable('funds')
-    .set((row) => ({ revision: row('revision', '+', 1) }))
+    .set((row) => ({ revision: row('revision', '+', 1), ...plusBytes(bytesOfEvent(event)) }))
     .where('id', '=', fund.id)
     .returning('revision')
     .executeTakeFirstOrThrow();
   fund.revision = revision;
   await insertEvents(tx, [eventRow(fund, event, request)]);
+  await requireRoomForEvent(tx, fund, event);
   return revision;
 }
 

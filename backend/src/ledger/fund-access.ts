@@ -1,4 +1,5 @@
 import { denialOf, type FundAction, type Role, type FundAccess } from '@fundbook/shared';
+import { sql } from 'kysely';
 import { instantFrom } from '../common/clock';
 import { readByEach } from '../common/database/chunks';
 import type { Reader, Writer } from '../common/database/database';
@@ -7,6 +8,7 @@ import { preparedQuery } from '../common/database/prepared';
 import { denied, notFound, type Findable } from '../common/errors';
 import type { Caller } from '../common/services';
 import { requireReleased } from './hold';
+import { bytesOfUser } from './storage';
 
 /** Whoever makes a change: a request's caller, or the user for whom a job works. */
 export type Actor = Pick<Caller, 'userId' | 'clock'>;
@@ -68,8 +70,8 @@ export function findMembership(tx: Reader, fundId: string, userId: string) {
     .executeTakeFirst();
 }
 
-const lockedFunds = preparedQuery((tx, [ids = []], engine: Writer['engine']) => {
-  const funds = tx.selectFrom('funds').selectAll().where('id', 'in', ids).orderBy('id');
+const lockedFunds = preparedQuery((tx, [ids = []], { engine, withOwnerBytes }: Pick<Writer, 'engine'> & { withOwnerBytes: boolean }) => {
+  const funds = tx.selectFrom('funds').selectAll().$if(withOwnerBytes, (rows) => rows.select(bytesOfUser(sql.ref('funds.ownerId')).as('ownerBytes'))).where('id', 'in', ids).orderBy('id');
   // On SQLite the transaction holds the whole database.
   return engine === 'postgres' ? funds.forNoKeyUpdate() : funds;
 });
@@ -79,8 +81,8 @@ const lockedFunds = preparedQuery((tx, [ids = []], engine: Writer['engine']) => 
  * role, holds until the commit. Lock all of a transaction's funds in one call: the fixed order prevents deadlock.
  * A held fund is refused, or left out if none of `actorIds` may know of it.
  */
-export async function lockFundRows(tx: Writer, fundIds: string[], actorIds?: string[]): Promise<FundRow[]> {
-  const locked = await readByEach(fundIds.toSorted(), (ids) => lockedFunds(tx, [ids], tx.engine));
+export async function lockFundRows(tx: Writer, fundIds: string[], actorIds?: string[], { withOwnerBytes = false } = {}): Promise<(FundRow & { ownerBytes?: bigint })[]> {
+  const locked = await readByEach(fundIds.toSorted(), (ids) => lockedFunds(tx, [ids], { engine: tx.engine, withOwnerBytes }));
   const known = [];
   for (const fund of locked) {
     if (!fund.heldBy || !actorIds || (await hasAnyMember(tx, fund.id, actorIds))) known.push(fund);

@@ -21,6 +21,11 @@ export const LIMITS = {
   /** A fund's rates and the lines of its one-off charges, together. */
   duesLines: 100_000,
   entriesTogether: 1000,
+  /** The line items and shares of those entries, at a usual length. */
+  linesTogether: 5000,
+  /** For one user, on any plan. */
+  funds: 1000,
+  listings: 200,
   statementLines: 5000,
   /** The latest lines of a person's statement that their link shows. */
   linkedLines: 500,
@@ -47,4 +52,4 @@ export const LIMITS = {
   premiumYears: 10,
 } as const;
 
-export const FREE_PLAN = { funds: 3, members: 10, publishedListings: 1 } as const;
+export const FREE_PLAN = { funds: 3, fundsWithArchived: 100, members: 10, publishedListings: 1 } as const;

@@ -2,7 +2,7 @@ import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { signUpPerson } from '../../../../backend/src/testing/client';
-import { newInstallation } from '../../../../backend/src/testing/installation';
+import { newInstallation, noisyPhoto } from '../../../../backend/src/testing/installation';
 import { eventually, simulatedDevice } from '@/testing/simulated-device';
 
 const FILE = 'fundbook.sqlite';
@@ -42,4 +42,20 @@ test.each([
   await device.add({ amount: '0.50' });
   for (const one of [device, onlooker])
     await eventually(() => expect([one.balance(), one.changes()]).toEqual(['-4301.50', []]));
+});
+
+test('what a full account cannot take stays on the device, with its photo, until there is room', async () => {
+  const { origin } = await (await newInstallation({ STORAGE_PER_USER_MB: '1' })).start();
+  const owner = await signUpPerson(origin);
+  const [fund, old] = [await owner.createFund(), await owner.createFund()];
+  for (const note of ['😀'.repeat(2000), null]) while (await owner.addEntry(old, { note }).catch(() => false));
+
+  const device = await simulatedDevice(origin, owner, fund);
+  const { id } = await device.add({ amount: '7.00' }, { added: [await noisyPhoto()], removedIds: [] });
+  await eventually(() => expect(device.changes()[0].status.reason).toContain('1 MB'));
+  await device.restart();
+  await owner.ok('DELETE', `/funds/${old.id}`);
+  await device.sync.outbox.retry(device.changes()[0]);
+  await eventually(() => expect(device.changes()).toEqual([]));
+  expect(await owner.ok('GET', `/entries/${id}`)).toMatchObject({ amount: '7.00', receipts: [{ width: 16 }] });
 });

@@ -4,6 +4,7 @@ import { Refusal } from '../../common/errors';
 import type { Caller } from '../../common/services';
 import { recordEvent } from '../../ledger/events';
 import { lockFundsFor, type LockedFund } from '../../ledger/fund-access';
+import { bytesOf, countForUser } from '../../ledger/storage';
 import { deleteFunds, eraseFundsJob } from '../../books/funds/erasing';
 import { eraseListingsOf } from '../../market/listings/deletion';
 import { indexListings } from '../../market/listings/search-text';
@@ -35,7 +36,10 @@ export function editProfile(caller: Caller, patch: ProfilePatch): Promise<User> 
     const before = await lockUser(tx, caller.userId);
     const { displayName = before.displayName, defaultCurrency = before.defaultCurrency } = patch;
     if (displayName !== before.displayName) {
-      for (const fund of await lockFundsNaming(tx, caller))
+      const funds = await lockFundsNaming(tx, caller);
+      // No fund refuses these events, so it is their author who needs the room.
+      await countForUser(tx, caller.userId, funds.length * bytesOf());
+      for (const fund of funds)
         await recordEvent(tx, fund, { type: 'member_renamed' });
     }
     await tx

@@ -1,15 +1,8 @@
-import {
-  dayText,
-  displayMoney,
-  msg,
-  toAmount,
-  toHundredths,
-  type BulkEvent,
-  type BulkResult,
-  type Entry,
-} from '@fundbook/shared';
+import { LIMITS, dayText, displayMoney, msg, toAmount, toHundredths, type BulkEvent, type BulkResult, type Entry } from '@fundbook/shared';
+import { sql } from 'kysely';
+import { readByEach } from '../../common/database/chunks';
 import type { Reader, Writer } from '../../common/database/database';
-import { Refusal, inWords } from '../../common/errors';
+import { Refusal, inWords, invalidField } from '../../common/errors';
 import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { entryRowsById, fundsLinkedTo, toEntry } from '../../ledger/entry-rows';
@@ -17,6 +10,8 @@ import { eventAt, recordEvent } from '../../ledger/events';
 import { loadMemberFund, lockFund, lockFundRows, requirePermission } from '../../ledger/fund-access';
 import type { Amendment, EntryChange } from '../../ledger/writer/changes';
 import { writeWithin } from '../../ledger/writer/writer';
+
+const USUAL_LINE_BYTES = 70;
 
 export interface Plan extends Pick<BulkEvent, 'type' | 'set'> {
   entryIds: string[];
@@ -34,6 +29,19 @@ function naming(entry: Entry, { code, wording, particulars }: Refusal): Refusal 
   return new Refusal(code, message, { ...particulars, extra: { ...particulars.extra, entryId: entry.id } });
 }
 
+/** Each line costs about as much as an entry. They are judged by their length, because reading them is the cost. */
+async function requireFewLines(tx: Reader, fundId: string, entryIds: string[]): Promise<void> {
+  const bytes = sql<number | bigint>`octet_length("lineItems") + octet_length(shares)`.as('bytes');
+  const rows = await readByEach(entryIds, (ids) => tx.selectFrom('entries').select(['fundId', bytes]).where('id', 'in', ids).execute());
+  const total = rows.reduce((sum, row) => sum + (row.fundId === fundId ? Number(row.bytes) : 0), 0);
+  const most = LIMITS.linesTogether;
+  if (total <= most * USUAL_LINE_BYTES) return;
+  throw invalidField(
+    'entries',
+    msg('These entries have too many line items and shares to change together: the limit is about {most, number}. Choose fewer.', { most }),
+  );
+}
+
 /** Answers the revision of its line in Activity, or 0 if nothing had to change. */
 async function carryOut(
   tx: Writer,
@@ -44,6 +52,7 @@ async function carryOut(
   await lockFundRows(tx, [fundId, ...(await fundsLinkedTo(tx, entryIds))], [caller.userId]);
   const fund = await lockFund(tx, caller, fundId);
   requirePermission('changeOwnEntry', fund);
+  await requireFewLines(tx, fundId, entryIds);
   const rows = (await entryRowsById(tx, entryIds)).filter((row) => row.fundId === fundId);
   const entries = new Map(rows.map((row) => [row.id, toEntry(row, [])]));
 

@@ -1,13 +1,4 @@
-import {
-  FREE_PLAN,
-  msg,
-  toAmount,
-  type Fund,
-  type FundInput,
-  type FundPatch,
-  type Page,
-  type PageQuery,
-} from '@fundbook/shared';
+import { FREE_PLAN, LIMITS, msg, toAmount, type Fund, type FundInput, type FundPatch, type Page, type PageQuery } from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
@@ -69,6 +60,21 @@ async function requireRoomForFund(tx: Writer, caller: Caller, owner: UserRow): P
   }
 }
 
+/** Archived funds count here, or there would be no end to them. */
+async function requireFewFunds(tx: Reader, { clock }: Caller, owner: UserRow): Promise<void> {
+  const { count } = await tx
+    .selectFrom('funds')
+    .select(({ fn }) => fn.countAll<bigint>().as('count'))
+    .where('ownerId', '=', owner.id)
+    .where('memberCount', '>', 0)
+    .executeTakeFirstOrThrow();
+  if (count >= LIMITS.funds)
+    throw new Refusal('invalid', msg('You can own at most {most, number} funds. Delete one first.', { most: LIMITS.funds }));
+  const most = FREE_PLAN.fundsWithArchived;
+  if (count >= most && !isPremium(owner, clock))
+    throw new Refusal('plan_limit', msg('The free plan has room for {most} funds, counting archived ones.', { most }));
+}
+
 export async function listFunds({ db, userId }: Caller, { cursor, limit }: PageQuery): Promise<Page<Fund>> {
   const after = readCursor(cursor, z.tuple([cursorText, cursorText]));
   let funds = fundsOf(db.direct, userId)
@@ -91,7 +97,9 @@ export const getFund = (caller: Caller, fundId: string) => fundReader(caller)(ca
 export function createFund(caller: Caller, { opening, ...input }: FundInput): Promise<Fund> {
   const { userId, clock } = caller;
   return createOnce(caller, fundReader(caller), async (tx) => {
-    await requireRoomForFund(tx, caller, await lockUser(tx, userId));
+    const owner = await lockUser(tx, userId);
+    await requireRoomForFund(tx, caller, owner);
+    await requireFewFunds(tx, caller, owner);
     const id = randomUUID();
     const now = instantFrom(clock);
     await tx
@@ -107,6 +115,7 @@ export function createFund(caller: Caller, { opening, ...input }: FundInput): Pr
         balance: 0n,
         revision: 0,
         memberCount: 1,
+        storedBytes: 0n,
         createdAt: now,
         updatedAt: now,
       })

@@ -22,6 +22,8 @@ export type Writer = Reader & {
   engine: Engine;
   /** The job whose step this transaction is. */
   jobId?: string;
+  /** What one user may store. There is no limit where it is 0 or absent. */
+  bytesPerUser?: number;
   /** Sends the signal if, and after, this transaction commits. */
   announce(signal: Signal): void;
 };

@@ -14,6 +14,7 @@ import { addDues } from './migrations/0010-dues';
 import { addShares } from './migrations/0011-shares';
 import { addImports } from './migrations/0012-imports';
 import { addLinks } from './migrations/0013-links';
+import { countStorage } from './migrations/0014-storage';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -30,6 +31,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0011-shares': addShares,
   '0012-imports': addImports,
   '0013-links': addLinks,
+  '0014-storage': countStorage,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

@@ -11,6 +11,7 @@ import type {
   Role,
   Total,
 } from '@fundbook/shared';
+import type { Generated } from 'kysely';
 
 /** SQLite binds no booleans. */
 export type Flag = 0 | 1;
@@ -82,6 +83,8 @@ export interface FundRow {
   memberCount: number;
   /** The job that has the fund to itself. */
   heldBy: string | null;
+  /** What it takes of its owner's storage. */
+  storedBytes: bigint;
   createdAt: string;
   updatedAt: string;
 }
@@ -358,7 +361,8 @@ interface JobRow {
 }
 
 export interface Tables {
-  users: UserRow;
+  /** `storedBytes` is what a user stores outside their funds. */
+  users: UserRow & { storedBytes: Generated<bigint> };
   sessions: SessionRow;
   refreshTokens: RefreshTokenRow;
   attempts: AttemptRow;
@@ -382,7 +386,7 @@ export interface Tables {
   imports: ImportRow;
   importParts: ImportPartRow;
   receipts: ReceiptRow;
-  listings: ListingRow;
+  listings: ListingRow & { imageBytes: Generated<number> };
   promotions: PromotionRow;
   listingReports: ListingReportRow;
   reportedVersions: ReportedVersionRow;

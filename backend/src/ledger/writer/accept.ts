@@ -3,6 +3,7 @@ import type { EntryRow, FundRow } from '../../common/database/tables';
 import { invalidField } from '../../common/errors';
 import { contentColumns, decodeRow, toEntry } from '../entry-rows';
 import { eventRow, type RequestKey } from '../events';
+import { bytesOf, bytesOfEntry } from '../storage';
 import type { ActingFund, Batch, BatchEntry } from './batch';
 import { requireUnlocked } from './locked-entries';
 import { requirePlaceInUse } from './places';
@@ -80,6 +81,7 @@ export function accept(batch: Batch, proposal: Proposal, request?: RequestKey): 
     { type, entryId: id, snapshot: snapshotOf(entry), previous },
     request,
   );
+  next.storedBytes += BigInt(bytesOf(event.detail) + bytesOfEntry(row) - (before ? bytesOfEntry(before.row) : 0));
   batch.accept({ row, event, before: before ? decodeRow(before.row) : null, after: entry }, entry, next);
   return entry;
 }

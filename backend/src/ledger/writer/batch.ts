@@ -21,6 +21,7 @@ import {
 } from '../entry-rows';
 import { eventsByKey } from '../events';
 import { lockFundRows, type LockedFund, type MemberFund } from '../fund-access';
+import { roomCheckFor, type RoomCheck } from '../storage';
 import { nameOfUser } from '../users';
 import type { EntryChange, WriteRequest } from './changes';
 import { peopleNamedBy, type NamedPerson } from '../people';
@@ -59,6 +60,7 @@ export class Batch {
     readonly categories: Map<string, CategoryRow>,
     /** By fund and place. First places are not read. */
     readonly places: Map<string, PlaceRow>,
+    readonly requireRoom: RoomCheck,
   ) {
     for (const { row } of entries.values()) if (row.nature === 'opening') this.openingIds.add(row.id);
   }
@@ -158,7 +160,8 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
   const changes = requests.flatMap((request) => request.changes);
   const actorIds = [...new Set(requests.map(({ caller }) => caller.userId))];
   const fundIds = await fundIdsOf(tx, changes);
-  const funds = await lockFundRows(tx, fundIds, actorIds);
+  const locked = await lockFundRows(tx, fundIds, actorIds, { withOwnerBytes: Boolean(tx.bytesPerUser) });
+  const funds = locked.map(({ ownerBytes: _, ...fund }) => fund);
 
   const events = await eventsByKey(
     tx,
@@ -206,5 +209,6 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
     mapBy(people, ({ fundId, askedId }) => pairKey(fundId, askedId)),
     mapBy(categories, ({ id }) => id),
     mapBy(places, ({ fundId, id }) => pairKey(fundId, id)),
+    roomCheckFor(tx, locked),
   );
 }

@@ -15,6 +15,9 @@ function propose(batch: Batch, fund: ActingFund, change: EntryChange) {
   return sidesOf(batch, change.to ? proposeMove(batch, addition, change.to) : addition);
 }
 
+/** A full fund can still be tidied: an entry deleted, or an import undone with its correction. */
+const needsRoom = (change: EntryChange) => change.type !== 'entry_deleted' && !('corrected' in change);
+
 /** Judges one change, with no query. It joins the batch, or a Refusal is thrown. */
 export function decide(batch: Batch, actorId: string, now: string, change: EntryChange): Written {
   const { type, fundId, key } = change;
@@ -36,5 +39,9 @@ export function decide(batch: Batch, actorId: string, now: string, change: Entry
   const entry = accept(batch, own, key ? { key, hash: hashOf(change) } : undefined);
   if (other) followOpening(batch, other, accept(batch, other), beforeOpening);
   followOpening(batch, own, entry, beforeOpening);
+  for (const side of needsRoom(change) ? [own, other] : []) {
+    const grown = side && batch.funds.get(side.fund.id);
+    if (grown) batch.requireRoom(grown, actorId);
+  }
   return answer(entry, fund.revision + 1);
 }

@@ -2,6 +2,7 @@ import { Tally, netOf } from '@fundbook/shared';
 import type { Writer } from '../../common/database/database';
 import type { FundRow } from '../../common/database/tables';
 import { decodeRow } from '../entry-rows';
+import { bytesOf, bytesOfEntry, plusBytes } from '../storage';
 import { addToTotals } from '../totals/kept-totals';
 
 const REVISIONS_PER_STEP = 500;
@@ -16,7 +17,7 @@ export async function takeBackLatest(tx: Writer, fund: FundRow, since: number): 
     .deleteFrom('events')
     .where('fundId', '=', fund.id)
     .where('revision', '>', revision)
-    .returning('entryId')
+    .returning(['entryId', 'detail'])
     .execute();
   const ids = events.flatMap(({ entryId }) => entryId ?? []);
   const rows =
@@ -26,10 +27,11 @@ export async function takeBackLatest(tx: Writer, fund: FundRow, since: number): 
     tally.count(decodeRow(row), -1);
     flow[row.kind] -= row.amount;
   }
+  const freed = [...rows.map(bytesOfEntry), ...events.map(({ detail }) => bytesOf(detail))];
   await addToTotals(tx, new Map([[fund.id, tally]]));
   await tx
     .updateTable('funds')
-    .set({ ...flow, balance: netOf(flow), revision })
+    .set({ ...flow, balance: netOf(flow), revision, ...plusBytes(freed.reduce((sum, bytes) => sum - bytes, 0)) })
     .where('id', '=', fund.id)
     .execute();
   return revision > since;

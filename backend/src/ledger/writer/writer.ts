@@ -28,7 +28,7 @@ async function storeEntries(tx: Writer, { accepted }: Batch): Promise<void> {
 
 const FUND_FIGURES = updating(
   ['id'],
-  ['revision', 'income', 'expense', 'balance', 'currencyFixed', 'openedOn', 'updatedAt'],
+  ['revision', 'income', 'expense', 'balance', 'currencyFixed', 'openedOn', 'storedBytes', 'updatedAt'],
 );
 
 async function storeFigures(tx: Writer, { accepted, funds }: Batch): Promise<void> {

@@ -4,7 +4,7 @@ import { discardImages } from '../../common/media/store';
 import type { Caller } from '../../common/services';
 import { lockUser } from '../../ledger/users';
 import { dropReportedVersions, imagesFreedBy } from './reported-versions';
-import { lockListing, lockVisibleListing, requireProvider, updateListing } from './rows';
+import { countImage, lockListing, lockVisibleListing, requireProvider, updateListing } from './rows';
 
 /** Its row stays, for its threads. Any of its text may name its provider, so none is kept. */
 const emptied = ({ clock }: Caller) =>
@@ -24,6 +24,7 @@ export async function deleteListing(caller: Caller, id: string): Promise<void> {
   const freed = await caller.db.write(async (tx) => {
     await lockUser(tx, caller.userId);
     const { review } = requireProvider(caller, await lockVisibleListing(tx, caller, id));
+    await countImage(tx, id, 0);
     return imagesFreedBy(tx, id, async () => {
       await updateListing(tx, id, emptied(caller));
       if (!review) await dropReportedVersions(tx, id);
@@ -38,6 +39,7 @@ export async function eraseListingsOf(tx: Writer, caller: Caller): Promise<strin
     .selectFrom('listings')
     .select('id')
     .where('providerId', '=', caller.userId)
+    .where((listing) => listing('deletedAt', 'is', null).or('review', 'is not', null))
     .execute();
   const freed: string[] = [];
   for (const { id } of listings) {

@@ -7,9 +7,9 @@ import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { getListing } from './reads';
 import { imagesFreedBy } from './reported-versions';
-import { requireProvider, lockVisibleListing, updateListing, viewListing } from './rows';
+import { countImage, requireProvider, lockVisibleListing, updateListing, viewListing } from './rows';
 
-async function replaceImage(caller: Caller, id: string, imageKey: string | null) {
+async function replaceImage(caller: Caller, id: string, imageKey: string | null, sizeBytes = 0) {
   let freed: string[] = [];
   const read = async (tx: Reader, storageKey: string) => ({
     ...(await viewListing(tx, caller, id)),
@@ -18,6 +18,7 @@ async function replaceImage(caller: Caller, id: string, imageKey: string | null)
   const listing = await createOnce(caller, read, async (tx) => {
     await lockUser(tx, caller.userId);
     requireProvider(caller, await lockVisibleListing(tx, caller, id));
+    await countImage(tx, id, sizeBytes);
     freed = await imagesFreedBy(tx, id, () => updateListing(tx, id, { imageKey }));
     return imageKey ?? '';
   });
@@ -28,7 +29,7 @@ async function replaceImage(caller: Caller, id: string, imageKey: string | null)
 /** `readUpload` runs only for the provider, so that nobody else costs a conversion. */
 export async function setListingImage(caller: Caller, id: string, readUpload: () => Promise<Buffer>) {
   requireProvider(caller, await getListing(caller, id));
-  return storeImage(caller, await readUpload(), ({ storageKey }) => replaceImage(caller, id, storageKey));
+  return storeImage(caller, await readUpload(), ({ storageKey, sizeBytes }) => replaceImage(caller, id, storageKey, sizeBytes));
 }
 
 export async function removeListingImage(caller: Caller, id: string): Promise<void> {

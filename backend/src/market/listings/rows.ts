@@ -1,5 +1,6 @@
 import { msg, type Listing } from '@fundbook/shared';
 import type { InferResult } from 'kysely';
+import { countForUser } from '../../ledger/storage';
 import { nameOfUser } from '../../ledger/users';
 import { instantFrom } from '../../common/clock';
 import type { Reader, Writer } from '../../common/database/database';
@@ -56,6 +57,13 @@ export function requireProvider({ userId }: Caller, listing: Listing): Listing {
 
 export async function updateListing(tx: Writer, id: string, changes: Partial<ListingRow>): Promise<void> {
   await tx.updateTable('listings').set(changes).where('id', '=', id).execute();
+}
+
+/** Counts a locked listing's image in its provider's storage, in place of the one that it had. */
+export async function countImage(tx: Writer, id: string, imageBytes: number): Promise<void> {
+  const before = await tx.selectFrom('listings').select(['providerId', 'imageBytes']).where('id', '=', id).executeTakeFirstOrThrow();
+  await tx.updateTable('listings').set({ imageBytes }).where('id', '=', id).execute();
+  await countForUser(tx, before.providerId, imageBytes - before.imageBytes);
 }
 
 /** Locks the row, so that a hold cannot race an edit. Lock the user first, always. */

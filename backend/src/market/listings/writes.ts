@@ -8,6 +8,7 @@ import {
   type ListingPatch,
 } from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
+import { bytesOf, countForUser } from '../../ledger/storage';
 import { isPremium, lockUser } from '../../ledger/users';
 import { DAY_MS, instantFrom, type Clock } from '../../common/clock';
 import type { Reader, Writer } from '../../common/database/database';
@@ -42,6 +43,18 @@ async function requireRoomToPublish(tx: Writer, clock: Clock, provider: UserRow)
   );
 }
 
+async function requireFewListings(tx: Reader, providerId: string): Promise<void> {
+  const { count } = await tx
+    .selectFrom('listings')
+    .select(({ fn }) => fn.countAll<bigint>().as('count'))
+    .where('providerId', '=', providerId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  const most = LIMITS.listings;
+  if (count >= most)
+    throw new Refusal('invalid', msg('You can have at most {most} listings, counting drafts. Delete one first.', { most }));
+}
+
 function requireNoHold({ review }: Listing): void {
   if (review) throw new Refusal('listing_held', () => REVIEW_NOTICES[review]);
 }
@@ -51,6 +64,8 @@ export function createListing(caller: Caller, input: ListingInput): Promise<List
   const read = (tx: Reader, id: string) => viewListing(tx, caller, id);
   return createOnce(caller, read, async (tx) => {
     const provider = await lockUser(tx, userId);
+    await requireFewListings(tx, userId);
+    await countForUser(tx, userId, 2 * bytesOf(input.title, input.description));
     const { status = 'draft' } = input;
     if (status === 'published') {
       await requireNoCopy(tx, userId, input);

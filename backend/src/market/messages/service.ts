@@ -12,6 +12,7 @@ import {
 import { sql, type InferResult, type SqlBool } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
+import { bytesOf, countForUser } from '../../ledger/storage';
 import { nameOfUser, lockUser } from '../../ledger/users';
 import { instantFrom } from '../../common/clock';
 import type { Reader } from '../../common/database/database';
@@ -156,6 +157,7 @@ export function sendMessage(caller: Caller, conversationId: string, input: Messa
     if (sent) throw new Refusal('taken', msg('Another message already has this id.'));
     if (closed) throw new Refusal('forbidden', CLOSED_CONVERSATION);
 
+    await countForUser(tx, userId, bytesOf(body));
     const position = messageCount + 1;
     const message = { id, conversationId, position, senderId: userId, body, sentAt: instantFrom(clock) };
     await tx.insertInto('messages').values(message).execute();

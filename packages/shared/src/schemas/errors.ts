@@ -19,6 +19,7 @@ export const ERROR_STATUS = {
   move_linked: 409,
   too_many_receipts: 409,
   too_large: 413,
+  storage_full: 413,
   unsupported_type: 415,
   rate_limited: 429,
   internal: 500,

@@ -5,7 +5,8 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { instantFrom } from '../../../common/clock';
 import type { Reader } from '../../../common/database/database';
-import type { Services } from '../../../common/services';
+import type { Caller, Services } from '../../../common/services';
+import { countInFund } from '../../../ledger/storage';
 import { fileRowSchema, type FileRow } from '../reading/file-row';
 
 const FILE_PART_BYTES = 384 * 1024;
@@ -16,24 +17,24 @@ export class BundleWriter {
   private parts = 0;
 
   constructor(
-    private readonly services: Services,
+    private readonly caller: Caller,
     private readonly fundId: string,
   ) {}
 
   async add(data: string, statuses = ''): Promise<void> {
-    const { db, clock } = this.services;
+    const { db, clock, userId } = this.caller;
     const part = {
       bundleId: this.id,
       position: this.parts++,
       fundId: this.fundId,
       createdAt: instantFrom(clock),
     };
-    await db.write((tx) =>
-      tx
-        .insertInto('importParts')
+    await db.write(async (tx) => {
+      await countInFund(tx, this.fundId, Buffer.byteLength(data), userId);
+      await tx.insertInto('importParts')
         .values({ ...part, statuses, data })
-        .execute(),
-    );
+        .execute();
+    });
     await nextTurn();
   }
 
@@ -71,8 +72,8 @@ export async function discardBundles(
 ): Promise<void> {
   for (const bundleId of bundleIds.filter((id) => id !== null)) {
     for (let deleted = PARTS_DELETED_AT_ONCE; deleted === PARTS_DELETED_AT_ONCE; await nextTurn()) {
-      const { numDeletedRows } = await db.write((tx) =>
-        tx
+      deleted = await db.write(async (tx) => {
+        const parts = await tx
           .deleteFrom('importParts')
           .where('fundId', '=', fundId)
           .where('bundleId', '=', bundleId)
@@ -81,9 +82,10 @@ export async function discardBundles(
             'in',
             partsOf(tx, fundId, bundleId).clearSelect().select('position').limit(PARTS_DELETED_AT_ONCE),
           )
-          .executeTakeFirstOrThrow(),
-      );
-      deleted = Number(numDeletedRows);
+          .returning(({ fn }) => fn('octet_length', ['data']).as('bytes')).execute();
+        await countInFund(tx, fundId, parts.reduce((sum, { bytes }) => sum - Number(bytes), 0));
+        return parts.length;
+      });
     }
   }
 }
