@@ -30,7 +30,9 @@ const environment = z.object({
     .enum(['open', 'invite'], 'must be open or invite')
     .default('open')
     .describe('open, or invite to ask for an invite code'),
-  STORAGE_PER_USER_MB: wholeNumber(1e9).default(2048).describe("for one user's funds and listings; 0 for no limit"),
+  STORAGE_PER_USER_MB: wholeNumber(1e9)
+    .default(2048)
+    .describe("for one user's funds and listings; 0 for no limit"),
   BACKUP_DAYS: wholeNumber(3650).default(7).describe('daily backups of SQLite to keep; 0 for none'),
   TRUST_PROXY: z
     .string()

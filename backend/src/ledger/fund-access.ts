@@ -70,19 +70,33 @@ export function findMembership(tx: Reader, fundId: string, userId: string) {
     .executeTakeFirst();
 }
 
-const lockedFunds = preparedQuery((tx, [ids = []], { engine, withOwnerBytes }: Pick<Writer, 'engine'> & { withOwnerBytes: boolean }) => {
-  const funds = tx.selectFrom('funds').selectAll().$if(withOwnerBytes, (rows) => rows.select(bytesOfUser(sql.ref('funds.ownerId')).as('ownerBytes'))).where('id', 'in', ids).orderBy('id');
-  // On SQLite the transaction holds the whole database.
-  return engine === 'postgres' ? funds.forNoKeyUpdate() : funds;
-});
+const lockedFunds = preparedQuery(
+  (tx, [ids = []], { engine, withOwnerBytes }: Pick<Writer, 'engine'> & { withOwnerBytes: boolean }) => {
+    const funds = tx
+      .selectFrom('funds')
+      .selectAll()
+      .$if(withOwnerBytes, (rows) => rows.select(bytesOfUser(sql.ref('funds.ownerId')).as('ownerBytes')))
+      .where('id', 'in', ids)
+      .orderBy('id');
+    // On SQLite the transaction holds the whole database.
+    return engine === 'postgres' ? funds.forNoKeyUpdate() : funds;
+  },
+);
 
 /**
  * Every change to a fund starts here, so changes happen one after another and what is read next, such as a
  * role, holds until the commit. Lock all of a transaction's funds in one call: the fixed order prevents deadlock.
  * A held fund is refused, or left out if none of `actorIds` may know of it.
  */
-export async function lockFundRows(tx: Writer, fundIds: string[], actorIds?: string[], { withOwnerBytes = false } = {}): Promise<(FundRow & { ownerBytes?: bigint })[]> {
-  const locked = await readByEach(fundIds.toSorted(), (ids) => lockedFunds(tx, [ids], { engine: tx.engine, withOwnerBytes }));
+export async function lockFundRows(
+  tx: Writer,
+  fundIds: string[],
+  actorIds?: string[],
+  { withOwnerBytes = false } = {},
+): Promise<(FundRow & { ownerBytes?: bigint })[]> {
+  const locked = await readByEach(fundIds.toSorted(), (ids) =>
+    lockedFunds(tx, [ids], { engine: tx.engine, withOwnerBytes }),
+  );
   const known = [];
   for (const fund of locked) {
     if (!fund.heldBy || !actorIds || (await hasAnyMember(tx, fund.id, actorIds))) known.push(fund);

@@ -20,7 +20,10 @@ export const bytesOf = (...texts: (string | null | undefined)[]): number =>
 
 export function bytesOfEntry(row: EntryRow): number {
   const { beneficiary, invoiceNo, note, lineItems, shares, searchText, nameKeys } = row;
-  return bytesOf(beneficiary, invoiceNo, note, lineItems, shares, searchText) + COPIES_OF_A_NAME * Buffer.byteLength(nameKeys);
+  return (
+    bytesOf(beneficiary, invoiceNo, note, lineItems, shares, searchText) +
+    COPIES_OF_A_NAME * Buffer.byteLength(nameKeys)
+  );
 }
 
 /** With the rows and files that come or go with it. */
@@ -46,8 +49,12 @@ function storageFull({ bytesPerUser = 0 }: Writer, isOwn: boolean): Refusal {
   return new Refusal(
     'storage_full',
     isOwn
-      ? msg('Your {size, number} MB on this server are full. Delete receipts or a fund to make room.', { size })
-      : msg('This fund’s owner has filled their {size, number} MB on this server. Ask them to make room.', { size }),
+      ? msg('Your {size, number} MB on this server are full. Delete receipts or a fund to make room.', {
+          size,
+        })
+      : msg('This fund’s owner has filled their {size, number} MB on this server. Ask them to make room.', {
+          size,
+        }),
   );
 }
 
@@ -58,7 +65,11 @@ export async function isPastAllowance(tx: Writer, userId: string, reserve = 0): 
 }
 
 /** Call it once the event is counted. A job's step is never refused, or its fund would stay held. */
-export async function requireRoomForEvent(tx: Writer, fund: FundRow & { actorId: string }, event: LoggedEvent) {
+export async function requireRoomForEvent(
+  tx: Writer,
+  fund: FundRow & { actorId: string },
+  event: LoggedEvent,
+) {
   if (tx.jobId || isEnding(event)) return;
   const reserve = event.type === 'receipt_added' || event.type === 'fund_created' ? 0 : RESERVE_BYTES;
   if (await isPastAllowance(tx, fund.ownerId, reserve)) throw storageFull(tx, fund.ownerId === fund.actorId);
@@ -67,20 +78,36 @@ export async function requireRoomForEvent(tx: Writer, fund: FundRow & { actorId:
 export type RoomCheck = (grown: FundRow, actorId: string) => void;
 
 /** For the writer, which reads what each owner holds as it locks their fund, and then judges with no query. */
-export function roomCheckFor(tx: Writer, locked: (FundRow & { ownerBytes?: bigint })[]): RoomCheck {
-  const elsewhere = new Map(locked.map(({ id, ownerBytes = 0n, storedBytes }) => [id, ownerBytes - storedBytes]));
-  return ({ id, ownerId, storedBytes }, actorId) => {
+export function withRoomCheck(tx: Writer, locked: (FundRow & { ownerBytes?: bigint })[]) {
+  const elsewhere = new Map<string, bigint>();
+  const funds = locked.map(({ ownerBytes = 0n, ...fund }) => {
+    elsewhere.set(fund.id, ownerBytes - fund.storedBytes);
+    return fund;
+  });
+  const requireRoom: RoomCheck = ({ id, ownerId, storedBytes }, actorId) => {
     if (tx.bytesPerUser && storedBytes + (elsewhere.get(id) ?? 0n) > tx.bytesPerUser)
       throw storageFull(tx, ownerId === actorId);
   };
+  return { funds, requireRoom };
 }
 
 export const plusBytes = (bytes: number) => ({ storedBytes: sql<bigint>`"storedBytes" + ${BigInt(bytes)}` });
 
 /** For what a fund gains or loses with no event, such as an import's file. `actorId` decides a refusal's wording. */
-export async function countInFund(tx: Writer, fundId: string, bytes: number, actorId?: string): Promise<void> {
-  const fund = await tx.updateTable('funds').set(plusBytes(bytes)).where('id', '=', fundId).returning('ownerId').executeTakeFirst();
-  if (fund && bytes > 0 && (await isPastAllowance(tx, fund.ownerId))) throw storageFull(tx, fund.ownerId === actorId);
+export async function countInFund(
+  tx: Writer,
+  fundId: string,
+  bytes: number,
+  actorId?: string,
+): Promise<void> {
+  const fund = await tx
+    .updateTable('funds')
+    .set(plusBytes(bytes))
+    .where('id', '=', fundId)
+    .returning('ownerId')
+    .executeTakeFirst();
+  if (fund && bytes > 0 && (await isPastAllowance(tx, fund.ownerId)))
+    throw storageFull(tx, fund.ownerId === actorId);
 }
 
 /** For what a locked user gains or loses outside their funds. */

@@ -48,7 +48,8 @@ test('what a full account cannot take stays on the device, with its photo, until
   const { origin } = await (await newInstallation({ STORAGE_PER_USER_MB: '1' })).start();
   const owner = await signUpPerson(origin);
   const [fund, old] = [await owner.createFund(), await owner.createFund()];
-  for (const note of ['😀'.repeat(2000), null]) while (await owner.addEntry(old, { note }).catch(() => false));
+  for (const note of ['😀'.repeat(2000), null])
+    while (await owner.addEntry(old, { note }).catch(() => false));
 
   const device = await simulatedDevice(origin, owner, fund);
   const { id } = await device.add({ amount: '7.00' }, { added: [await noisyPhoto()], removedIds: [] });
@@ -57,5 +58,8 @@ test('what a full account cannot take stays on the device, with its photo, until
   await owner.ok('DELETE', `/funds/${old.id}`);
   await device.sync.outbox.retry(device.changes()[0]);
   await eventually(() => expect(device.changes()).toEqual([]));
-  expect(await owner.ok('GET', `/entries/${id}`)).toMatchObject({ amount: '7.00', receipts: [{ width: 16 }] });
+  expect(await owner.ok('GET', `/entries/${id}`)).toMatchObject({
+    amount: '7.00',
+    receipts: [{ width: 16 }],
+  });
 });

@@ -39,8 +39,7 @@ export function editProfile(caller: Caller, patch: ProfilePatch): Promise<User> 
       const funds = await lockFundsNaming(tx, caller);
       // No fund refuses these events, so it is their author who needs the room.
       await countForUser(tx, caller.userId, funds.length * bytesOf());
-      for (const fund of funds)
-        await recordEvent(tx, fund, { type: 'member_renamed' });
+      for (const fund of funds) await recordEvent(tx, fund, { type: 'member_renamed' });
     }
     await tx
       .updateTable('users')

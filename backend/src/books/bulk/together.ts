@@ -1,4 +1,14 @@
-import { LIMITS, dayText, displayMoney, msg, toAmount, toHundredths, type BulkEvent, type BulkResult, type Entry } from '@fundbook/shared';
+import {
+  LIMITS,
+  dayText,
+  displayMoney,
+  msg,
+  toAmount,
+  toHundredths,
+  type BulkEvent,
+  type BulkResult,
+  type Entry,
+} from '@fundbook/shared';
 import { sql } from 'kysely';
 import { readByEach } from '../../common/database/chunks';
 import type { Reader, Writer } from '../../common/database/database';
@@ -32,13 +42,18 @@ function naming(entry: Entry, { code, wording, particulars }: Refusal): Refusal 
 /** Each line costs about as much as an entry. They are judged by their length, because reading them is the cost. */
 async function requireFewLines(tx: Reader, fundId: string, entryIds: string[]): Promise<void> {
   const bytes = sql<number | bigint>`octet_length("lineItems") + octet_length(shares)`.as('bytes');
-  const rows = await readByEach(entryIds, (ids) => tx.selectFrom('entries').select(['fundId', bytes]).where('id', 'in', ids).execute());
+  const rows = await readByEach(entryIds, (ids) =>
+    tx.selectFrom('entries').select(['fundId', bytes]).where('id', 'in', ids).execute(),
+  );
   const total = rows.reduce((sum, row) => sum + (row.fundId === fundId ? Number(row.bytes) : 0), 0);
   const most = LIMITS.linesTogether;
   if (total <= most * USUAL_LINE_BYTES) return;
   throw invalidField(
     'entries',
-    msg('These entries have too many line items and shares to change together: the limit is about {most, number}. Choose fewer.', { most }),
+    msg(
+      'These entries have too many line items and shares to change together: the limit is about {most, number}. Choose fewer.',
+      { most },
+    ),
   );
 }
 

@@ -1,4 +1,14 @@
-import { FREE_PLAN, LIMITS, msg, toAmount, type Fund, type FundInput, type FundPatch, type Page, type PageQuery } from '@fundbook/shared';
+import {
+  FREE_PLAN,
+  LIMITS,
+  msg,
+  toAmount,
+  type Fund,
+  type FundInput,
+  type FundPatch,
+  type Page,
+  type PageQuery,
+} from '@fundbook/shared';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
@@ -69,10 +79,16 @@ async function requireFewFunds(tx: Reader, { clock }: Caller, owner: UserRow): P
     .where('memberCount', '>', 0)
     .executeTakeFirstOrThrow();
   if (count >= LIMITS.funds)
-    throw new Refusal('invalid', msg('You can own at most {most, number} funds. Delete one first.', { most: LIMITS.funds }));
+    throw new Refusal(
+      'invalid',
+      msg('You can own at most {most, number} funds. Delete one first.', { most: LIMITS.funds }),
+    );
   const most = FREE_PLAN.fundsWithArchived;
   if (count >= most && !isPremium(owner, clock))
-    throw new Refusal('plan_limit', msg('The free plan has room for {most} funds, counting archived ones.', { most }));
+    throw new Refusal(
+      'plan_limit',
+      msg('The free plan has room for {most} funds, counting archived ones.', { most }),
+    );
 }
 
 export async function listFunds({ db, userId }: Caller, { cursor, limit }: PageQuery): Promise<Page<Fund>> {

@@ -54,11 +54,13 @@ test('the newest are kept and share their images, and no fault costs the last so
   expect(imageOf('2027-01-03').size).toBe(receipt.sizeBytes);
 
   rmSync(imageIn(site.env.DATA_DIR));
+  await site.withDatabase((db) => db.updateTable('funds').set({ balance: 1n }).execute());
   vi.spyOn(console, 'log').mockImplementation(() => {});
   for (const day of ['2027-01-04', '2027-01-05', '2027-01-06'])
     await expect(backUp(day)).rejects.toThrow('did not pass its check');
   disk.bavail = 1000;
   await expect(backUp('2027-01-07')).rejects.toThrow('MB free');
   expect(readdirSync(backups)).toEqual(['2027-01-03', '2027-01-05', '2027-01-06']);
+  expect(imageOf('2027-01-06').size).toBe(receipt.sizeBytes);
   expect(existsSync(join(backups, '2027-01-06', 'problems.txt'))).toBe(true);
 });

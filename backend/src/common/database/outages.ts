@@ -2,6 +2,7 @@ import { msg } from '@fundbook/shared';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { Refusal } from '../errors';
+import { SORT_AGAIN } from './sqlite-connection.mjs';
 
 const LONGEST_WAIT_MS = 10_000;
 const TRY_AGAIN_MS = 10;
@@ -17,6 +18,8 @@ const AWAY_MESSAGE = /Connection terminated|not queryable|timeout exceeded when 
 const codeOf = (error: unknown) => (error instanceof Error && 'code' in error ? String(error.code) : '');
 
 export const isLockedOut = (error: unknown): boolean => LOCKED_CODE.test(codeOf(error));
+
+export const isWorthAnotherTry = (error: unknown): boolean => codeOf(error) === SORT_AGAIN;
 
 /** Whether the database failed for a cause that will pass, and that is no fault of the request. */
 export function isOutage(error: unknown): boolean {

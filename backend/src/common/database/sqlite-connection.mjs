@@ -6,6 +6,8 @@ import { LRUCache } from 'lru-cache';
 const BUSY_TIMEOUT_MS = 10_000;
 /** A statement that starts with this fails instead, because waiting stops the whole process. */
 export const AT_ONCE = '/* at once */';
+/** The code of a failure that has ended its snapshot, and that a new one will not meet. */
+export const SORT_AGAIN = 'SQLITE_FULL_SORT';
 
 /**
  * Integers are read as on PostgreSQL: by the type that their column was declared with.
@@ -60,19 +62,29 @@ export function connectSqlite(file, { readonly }) {
     memoMethod: (sql) => prepare(connection, sql),
   });
 
-  /**
-   * @template T
-   * @param {string} during
-   * @param {string} after
-   * @param {() => T} work
-   */
-  function withSetting(during, after, work) {
-    connection.exec(`pragma ${during}`);
+  /** @template T @param {() => T} work */
+  function withoutWaiting(work) {
+    connection.exec('pragma busy_timeout = 0');
     try {
       return work();
     } finally {
-      connection.exec(`pragma ${after}`);
+      connection.exec(`pragma busy_timeout = ${BUSY_TIMEOUT_MS}`);
     }
+  }
+
+  let sortsOnDisk = true;
+  /** All that a reader writes is a large sort. Once the disk has no room for one, it sorts in memory. @param {unknown} error */
+  function noteFullDisk(error) {
+    if (
+      !readonly ||
+      !sortsOnDisk ||
+      !(error instanceof Sqlite.SqliteError) ||
+      !/FULL|IOERR_WRITE/.test(error.code)
+    )
+      return;
+    connection.pragma('temp_store = memory');
+    sortsOnDisk = false;
+    error.code = SORT_AGAIN;
   }
 
   return {
@@ -85,15 +97,11 @@ export function connectSqlite(file, { readonly }) {
       // After some failures, such as a full disk, SQLite has rolled back by itself.
       if (sql === 'rollback' && !connection.inTransaction) return { rows: [] };
       const run = () => statements.memo(sql)(parameters);
-      if (sql.startsWith(AT_ONCE))
-        return withSetting('busy_timeout = 0', `busy_timeout = ${BUSY_TIMEOUT_MS}`, run);
       try {
-        return run();
+        return sql.startsWith(AT_ONCE) ? withoutWaiting(run) : run();
       } catch (error) {
-        // All that a reader writes is a large sort, which on a full disk is done in memory instead.
-        const isFull = error instanceof Sqlite.SqliteError && /FULL|IOERR_WRITE/.test(error.code);
-        if (!readonly || !isFull) throw error;
-        return withSetting('temp_store = memory', 'temp_store = default', run);
+        noteFullDisk(error);
+        throw error;
       }
     },
     close: () => void connection.close(),

@@ -29,8 +29,8 @@ export function threadRunner(file: string): SqliteRunner {
         resourceLimits: { maxYoungGenerationSizeMb: 3 },
       }).once('exit', () => (thread = undefined));
       thread.postMessage({ sql, parameters });
-      const [{ result, failure }] = await once(thread, 'message');
-      if (failure) throw new Error(failure);
+      const [{ result, failure, code }] = await once(thread, 'message');
+      if (failure) throw Object.assign(new Error(failure), { code });
       return result;
     },
     async close() {

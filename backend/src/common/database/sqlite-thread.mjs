@@ -12,6 +12,9 @@ parentPort?.on('message', (query) => {
   try {
     parentPort?.postMessage({ result: connection.run(query.sql, query.parameters) });
   } catch (error) {
-    parentPort?.postMessage({ failure: String(error) });
+    parentPort?.postMessage({
+      failure: String(error),
+      code: error instanceof Error && 'code' in error ? error.code : undefined,
+    });
   }
 });

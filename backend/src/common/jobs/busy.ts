@@ -1,6 +1,7 @@
 import type { Phrase } from '@fundbook/shared';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '../database/database';
+import { isWorthAnotherTry } from '../database/outages';
 import { Refusal } from '../errors';
 
 const LONGEST_WAIT_MS = 3000;
@@ -22,14 +23,15 @@ export async function isUnderWay({ direct }: Database, jobId: string): Promise<b
 
 /** Does the work, again if a job that is in its way ends soon. Never call it inside a transaction. */
 export async function patiently<T>(db: Database, work: () => Promise<T>): Promise<T> {
-  const deadline = Date.now() + LONGEST_WAIT_MS;
+  const deadline = performance.now() + LONGEST_WAIT_MS;
   for (;;) {
     try {
       return await work();
     } catch (error) {
+      if (isWorthAnotherTry(error)) continue;
       if (!(error instanceof Busy)) throw error;
       do {
-        if (Date.now() > deadline) throw error;
+        if (performance.now() > deadline) throw error;
         await sleep(LOOK_AGAIN_MS);
       } while (await isUnderWay(db, error.jobId));
     }

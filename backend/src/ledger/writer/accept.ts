@@ -81,7 +81,9 @@ export function accept(batch: Batch, proposal: Proposal, request?: RequestKey): 
     { type, entryId: id, snapshot: snapshotOf(entry), previous },
     request,
   );
-  next.storedBytes += BigInt(bytesOf(event.detail) + bytesOfEntry(row) - (before ? bytesOfEntry(before.row) : 0));
+  next.storedBytes += BigInt(
+    bytesOf(event.detail) + bytesOfEntry(row) - (before ? bytesOfEntry(before.row) : 0),
+  );
   batch.accept({ row, event, before: before ? decodeRow(before.row) : null, after: entry }, entry, next);
   return entry;
 }

@@ -21,7 +21,7 @@ import {
 } from '../entry-rows';
 import { eventsByKey } from '../events';
 import { lockFundRows, type LockedFund, type MemberFund } from '../fund-access';
-import { roomCheckFor, type RoomCheck } from '../storage';
+import { withRoomCheck, type RoomCheck } from '../storage';
 import { nameOfUser } from '../users';
 import type { EntryChange, WriteRequest } from './changes';
 import { peopleNamedBy, type NamedPerson } from '../people';
@@ -161,7 +161,7 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
   const actorIds = [...new Set(requests.map(({ caller }) => caller.userId))];
   const fundIds = await fundIdsOf(tx, changes);
   const locked = await lockFundRows(tx, fundIds, actorIds, { withOwnerBytes: Boolean(tx.bytesPerUser) });
-  const funds = locked.map(({ ownerBytes: _, ...fund }) => fund);
+  const { funds, requireRoom } = withRoomCheck(tx, locked);
 
   const events = await eventsByKey(
     tx,
@@ -209,6 +209,6 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
     mapBy(people, ({ fundId, askedId }) => pairKey(fundId, askedId)),
     mapBy(categories, ({ id }) => id),
     mapBy(places, ({ fundId, id }) => pairKey(fundId, id)),
-    roomCheckFor(tx, locked),
+    requireRoom,
   );
 }

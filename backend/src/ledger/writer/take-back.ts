@@ -31,7 +31,12 @@ export async function takeBackLatest(tx: Writer, fund: FundRow, since: number): 
   await addToTotals(tx, new Map([[fund.id, tally]]));
   await tx
     .updateTable('funds')
-    .set({ ...flow, balance: netOf(flow), revision, ...plusBytes(freed.reduce((sum, bytes) => sum - bytes, 0)) })
+    .set({
+      ...flow,
+      balance: netOf(flow),
+      revision,
+      ...plusBytes(freed.reduce((sum, bytes) => sum - bytes, 0)),
+    })
     .where('id', '=', fund.id)
     .execute();
   return revision > since;

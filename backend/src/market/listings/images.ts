@@ -29,7 +29,9 @@ async function replaceImage(caller: Caller, id: string, imageKey: string | null,
 /** `readUpload` runs only for the provider, so that nobody else costs a conversion. */
 export async function setListingImage(caller: Caller, id: string, readUpload: () => Promise<Buffer>) {
   requireProvider(caller, await getListing(caller, id));
-  return storeImage(caller, await readUpload(), ({ storageKey, sizeBytes }) => replaceImage(caller, id, storageKey, sizeBytes));
+  return storeImage(caller, await readUpload(), ({ storageKey, sizeBytes }) =>
+    replaceImage(caller, id, storageKey, sizeBytes),
+  );
 }
 
 export async function removeListingImage(caller: Caller, id: string): Promise<void> {

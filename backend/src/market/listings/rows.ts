@@ -61,7 +61,11 @@ export async function updateListing(tx: Writer, id: string, changes: Partial<Lis
 
 /** Counts a locked listing's image in its provider's storage, in place of the one that it had. */
 export async function countImage(tx: Writer, id: string, imageBytes: number): Promise<void> {
-  const before = await tx.selectFrom('listings').select(['providerId', 'imageBytes']).where('id', '=', id).executeTakeFirstOrThrow();
+  const before = await tx
+    .selectFrom('listings')
+    .select(['providerId', 'imageBytes'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
   await tx.updateTable('listings').set({ imageBytes }).where('id', '=', id).execute();
   await countForUser(tx, before.providerId, imageBytes - before.imageBytes);
 }

@@ -52,7 +52,10 @@ async function requireFewListings(tx: Reader, providerId: string): Promise<void>
     .executeTakeFirstOrThrow();
   const most = LIMITS.listings;
   if (count >= most)
-    throw new Refusal('invalid', msg('You can have at most {most} listings, counting drafts. Delete one first.', { most }));
+    throw new Refusal(
+      'invalid',
+      msg('You can have at most {most} listings, counting drafts. Delete one first.', { most }),
+    );
 }
 
 function requireNoHold({ review }: Listing): void {

@@ -31,7 +31,8 @@ export class BundleWriter {
     };
     await db.write(async (tx) => {
       await countInFund(tx, this.fundId, Buffer.byteLength(data), userId);
-      await tx.insertInto('importParts')
+      await tx
+        .insertInto('importParts')
         .values({ ...part, statuses, data })
         .execute();
     });
@@ -82,8 +83,13 @@ export async function discardBundles(
             'in',
             partsOf(tx, fundId, bundleId).clearSelect().select('position').limit(PARTS_DELETED_AT_ONCE),
           )
-          .returning(({ fn }) => fn('octet_length', ['data']).as('bytes')).execute();
-        await countInFund(tx, fundId, parts.reduce((sum, { bytes }) => sum - Number(bytes), 0));
+          .returning(({ fn }) => fn('octet_length', ['data']).as('bytes'))
+          .execute();
+        await countInFund(
+          tx,
+          fundId,
+          parts.reduce((sum, { bytes }) => sum - Number(bytes), 0),
+        );
         return parts.length;
       });
     }

@@ -2,7 +2,8 @@ import type { Kysely } from 'kysely';
 import type { Engine } from '../database';
 import { runPortableDdl } from './portable-ddl';
 
-const lengths = (...columns: string[]) => columns.map((name) => `coalesce(octet_length("${name}"), 0)`).join(' + ');
+const lengths = (...columns: string[]) =>
+  columns.map((name) => `coalesce(octet_length("${name}"), 0)`).join(' + ');
 const sumOver = (table: string, bytes: string) =>
   `(select coalesce(sum(${bytes}), 0) from "${table}" where "fundId" = funds.id)`;
 const ENTRY_TEXTS = lengths('beneficiary', 'invoiceNo', 'note', 'lineItems', 'shares', 'searchText');
