@@ -57,9 +57,12 @@ test('the keyboard moves through rows, searches and records, and Tab follows wha
   await owner.addEntry(fund, { date: '2027-01-06', beneficiary: 'From elsewhere' });
   await expect(row(page, 'From elsewhere')).toBeVisible();
   await button(page, 'Coming up · 1').focus();
-  await press('Tab');
+  await press('Tab', 'Space');
+  await expect(page.getByRole('checkbox', { name: 'Select From elsewhere' })).toBeChecked();
+  await press('Escape', 'Tab');
+  await expect(page.getByRole('toolbar')).toBeHidden();
   await expect(row(page, 'From elsewhere')).toBeFocused();
-  await press('Tab', 'ArrowDown', 'Enter');
+  await press('Tab', 'Tab', 'ArrowDown', 'Enter');
   await expect(panel(page)).toContainText('Row 39.');
   await press(...Array(25).fill('ArrowDown'), 'ArrowUp');
   await expect(panel(page)).toContainText('Row 15.');

@@ -4,7 +4,6 @@ import { useAccount } from '@/context/account';
 import { useToday } from '@/hooks/screen/today';
 import { viewPositions } from '@/lib/sync/positions-view';
 import { useFundView } from './fund-view';
-import { usePeople } from './people';
 
 /** The function that gives anyone's arrears and pocket. */
 export function usePositions(fundId: string) {
@@ -15,7 +14,7 @@ export function usePositions(fundId: string) {
 
 /** What the user must pay to be settled with a fund. Below zero they are owed. */
 export function useOwnDebt(fundId: string): Hundredths {
-  const own = personFinder(usePeople(fundId))(useAccount().user.id);
+  const own = personFinder(useFundView(fundId)?.replica.parts.people ?? [])(useAccount().user.id);
   const positionOf = usePositions(fundId);
   return own && positionOf ? netOwed(positionOf(own.id)) : 0n;
 }
