@@ -9,5 +9,5 @@ say('Exporting the Android and iOS bundles');
 const out = mkdtempSync(join(tmpdir(), 'fundbook-native-'));
 // Hermes ships no bytecode compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-expo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', out, ...bytecode]);
+await expo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', out, ...bytecode]);
 rmSync(out, { recursive: true });

@@ -19,10 +19,10 @@ const CHECKS = {
   },
   types: {
     title: 'Checking types',
-    check() {
+    async check() {
       tool(['tsc']);
       // Writes the types of the app's routes, so that a link to a missing screen is an error.
-      expo(['customize', 'tsconfig.json']);
+      await expo(['customize', 'tsconfig.json']);
       tool(['tsc'], { cwd: MOBILE });
     },
   },

@@ -49,7 +49,7 @@ export function ensureWebBuilt() {
   const inputs = ['apps/mobile', 'packages', 'package-lock.json', 'scripts/lib/build-web.mjs'];
   return whenStale({ stamp: 'dist/web/.built', inputs }, async () => {
     say('Building the web app. This takes a minute or two the first time.');
-    expo(['export', '--platform', 'web', '--output-dir', WEB]);
+    await expo(['export', '--platform', 'web', '--output-dir', WEB]);
     await writeServiceWorker();
     const files = await readdir(WEB, { recursive: true });
     await Promise.all(

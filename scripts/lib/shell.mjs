@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -12,6 +13,9 @@ export function fail(message) {
   process.exit(1);
 }
 
+/** @param {string} program */
+const needsShell = (program) => process.platform === 'win32' && ['npm', 'npx'].includes(program);
+
 /**
  * Runs a program to its end, and ends this script if it fails.
  * @param {string} program
@@ -19,7 +23,30 @@ export function fail(message) {
  * @param {import('node:child_process').SpawnSyncOptions} [options]
  */
 export function run(program, args, options = {}) {
-  const shell = process.platform === 'win32' && ['npm', 'npx'].includes(program);
+  const shell = needsShell(program);
   const { status } = spawnSync(program, args, { cwd: ROOT, stdio: ['ignore', 2, 2], shell, ...options });
   if (status !== 0) fail(`Failed: ${program} ${args.join(' ')}`);
+}
+
+const DOT_EVERY_MS = 5000;
+
+/**
+ * As `run`, for a slow program. A line of dots shows that it is at work, and its output appears only if it fails.
+ * @param {string} program
+ * @param {string[]} args
+ * @param {{ cwd?: string, env?: NodeJS.ProcessEnv }} [options]
+ */
+export async function runQuietly(program, args, options = {}) {
+  const shell = needsShell(program);
+  const child = spawn(program, args, { cwd: ROOT, shell, ...options, stdio: ['ignore', 'pipe', 'pipe'] });
+  /** @type {Buffer[]} */
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => output.push(chunk));
+
+  process.stderr.write('  .');
+  const dots = setInterval(() => process.stderr.write('.'), DOT_EVERY_MS);
+  const [status] = await once(child, 'close');
+  clearInterval(dots);
+  if (status !== 0) fail(`${Buffer.concat(output)}\nFailed: ${program} ${args.join(' ')}`);
+  console.error(' done');
 }
