@@ -6,7 +6,7 @@ import { PASSWORD } from '../src/testing/client';
 import { newInstallation } from '../src/testing/installation';
 import { outcome } from '../src/testing/sharing';
 
-test('codes from before a transfer or a departure under 0.1.0 are closed, and its listings are found anew', async () => {
+test('codes from before a transfer or a departure under 0.1.0 are closed, who left is a person, and its listings are found anew', async () => {
   const site = await newInstallation();
   await cp(new URL('../../e2e/released/0.1.0/data', import.meta.url), site.env.DATA_DIR, { recursive: true });
   const old = new Sqlite(join(site.env.DATA_DIR, 'fundbook.sqlite'));
@@ -47,6 +47,11 @@ test('codes from before a transfer or a departure under 0.1.0 are closed, and it
     Promise.all(Object.keys(codes).map((code) => person.get(`/invites/${code}`).then(outcome)));
   expect(await previews(newcomer)).toEqual(['404 invite_invalid', '200', '200']);
   expect(await previews(leaver)).toEqual(['404 invite_invalid', '404 invite_invalid', '200']);
+
+  await newcomer.ok('POST', '/invites/CCCCCCCC/join');
+  const late = { kind: 'income', amount: '5', date: '2027-01-06', memberId: userId };
+  expect((await newcomer.ok('POST', `/funds/${fundId}/entries`, late)).entry.memberId).toBe(userId);
+  expect(await newcomer.ok('GET', `/funds/${fundId}/people/${userId}`)).toMatchObject({ id: userId, userId });
 
   await expect
     .poll(() => newcomer.ok('GET', '/listings?q=lifts+neighbour'))

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { openFund, press, type } from './app';
 
@@ -16,5 +16,9 @@ test('records a part payment from the grid, and hands a reminder to the share sh
   await press(/Charges and payments of Flat 1 · 30.00/);
   await press('Remind');
   await press('Share');
-  await waitFor(() => expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/February 2026: \$30\.00\n[^]*Thank you\.$/) }));
+  await waitFor(() =>
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringMatching(/February 2026: \$30\.00\n[^]*Thank you\.$/),
+    }),
+  );
 });

@@ -1,4 +1,4 @@
-import { localDayOf, may, t, type Member } from '@fundbook/shared';
+import { localDayOf, may, personFinder, t, type Member } from '@fundbook/shared';
 import { openEntries } from '@/components/ledger/links';
 import { Button, Card, Figure, Inline, OfflineNote, Sheet, Text } from '@/components/ui';
 import { useAccount } from '@/context/account';
@@ -8,6 +8,7 @@ import { ROLE_POWERS } from './wording';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { openPerson } from '@/components/dues/links';
 import { useHasPeopleOrDues } from '@/hooks/data/dues';
+import { usePeople } from '@/hooks/data/people';
 
 interface MemberSheetProps {
   fund: ShownFund;
@@ -24,6 +25,7 @@ export function MemberSheet({ fund, member, name, membership, onClose }: MemberS
   const { userId, role, joinedAt, leftAt } = member;
   const isOtherMember = userId !== useAccount().user.id && !leftAt;
   const hasPages = useHasPeopleOrDues(fund.id) || fund.splitsExpenses;
+  const personId = personFinder(usePeople(fund.id))(userId)?.id ?? userId;
   const otherRole = role === 'viewer' ? 'editor' : 'viewer';
   const actions = [
     {
@@ -70,7 +72,7 @@ export function MemberSheet({ fund, member, name, membership, onClose }: MemberS
               currency={fund.currency}
               onPress={() => {
                 onClose();
-                openEntries(fund.id, { kind, memberId: userId });
+                openEntries(fund.id, { kind, memberId: personId });
               }}
             >
               <Text variant="badge" tone="link">

@@ -5,15 +5,15 @@ import {
   paidByPerson,
   paymentKey,
   shareCharges,
+  type ChargeSources,
   type Day,
   type DuesAccount,
 } from '@fundbook/shared';
 import { readDuesCategoryIds } from '../../ledger/paying-dues';
 import type { Reader } from '../../common/database/database';
 import { sumsThrough } from '../../ledger/totals/kept-totals';
-import { readCharges, toFundCharge } from './charge-rows';
-import { readPlans, toFundPlan } from './plan-rows';
 import { readShareTotals } from './share-totals';
+import { readChargeSources } from './sources';
 
 /** Answers the function that gives the account of each of these people, at most a page of them, or of anyone. */
 export async function readDuesAccounts(
@@ -21,11 +21,9 @@ export async function readDuesAccounts(
   fundId: string,
   today: Day,
   personIds?: string[],
+  knownSources?: ChargeSources,
 ): Promise<(personId: string) => DuesAccount> {
-  const sources = {
-    duesPlans: (await readPlans(tx, fundId, { personIds })).map(toFundPlan),
-    charges: (await readCharges(tx, fundId, { personIds })).map(toFundCharge),
-  };
+  const sources = knownSources ?? (await readChargeSources(tx, fundId, personIds));
   const categoryIds = await readDuesCategoryIds(tx, fundId);
   const keys = personIds?.flatMap((personId) =>
     categoryIds.map((categoryId) => paymentKey(categoryId, personId)),

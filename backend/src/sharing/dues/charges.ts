@@ -23,8 +23,9 @@ import { requireOpen } from '../../ledger/closing';
 import { recordEvent } from '../../ledger/events';
 import { fundIdOf, loadMemberFund, lockFund, requirePermission } from '../../ledger/fund-access';
 import { someOf } from '../../ledger/people';
-import { chargesOf, readCharges, replaceLines } from './charge-rows';
+import { readCharges, replaceLines } from './charge-rows';
 import { countRows, requireLinesWithinLimit, withOwnIds } from './lines';
+import { chargesOf } from './sources';
 
 function describe({ label, date, lines }: Pick<Charge, 'label' | 'date' | 'lines'>) {
   return { label, date, total: toAmount(sumOf(lines.map(({ amount }) => toHundredths(amount)))) };

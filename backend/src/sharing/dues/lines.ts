@@ -4,11 +4,9 @@ import type { Reader } from '../../common/database/database';
 import { invalidField } from '../../common/errors';
 import { findPeople } from '../../ledger/people';
 
-/** Which rows to read. With `personIds`, only those people's lines come with them. */
-export interface Choice {
-  ids?: string[];
-  personIds?: string[] | undefined;
-}
+/** A fixed order for answers. */
+export const byPerson = <Line extends { personId: string }>(lines: Line[]): Line[] =>
+  lines.toSorted((a, b) => Number(a.personId > b.personId) - Number(a.personId < b.personId));
 
 /** Gives each line its person's own id. Someone from outside the fund, or named twice, is refused by their line. */
 export async function withOwnIds<Line extends { personId: string; from?: string | null }>(

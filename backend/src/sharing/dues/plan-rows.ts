@@ -1,38 +1,25 @@
 import {
+  earliestFirst,
   groupedLines,
   linesBetween,
-  toAmount,
   toHundredths,
+  ungroupedLines,
   type DuesPlan,
   type FundPlan,
   type Rate,
 } from '@fundbook/shared';
 import { statementChunks } from '../../common/database/chunks';
 import type { Reader, Writer } from '../../common/database/database';
-import type { Choice } from './lines';
+import { byPerson } from './lines';
+import { readFundPlans, type Choice } from './sources';
 
-export async function readPlans(tx: Reader, fundId: string, { ids, personIds }: Choice = {}) {
-  const rows = await tx
-    .selectFrom('duesPlans')
-    .selectAll()
-    .where('fundId', '=', fundId)
-    .orderBy('position')
-    .execute();
-  const plans = new Map<string, DuesPlan & { position: number }>();
-  for (const row of rows) if (!ids || ids.includes(row.id)) plans.set(row.id, { ...row, rates: [] });
-  if (plans.size === 0) return [];
-  let rates = tx
-    .selectFrom('rates')
-    .select(['planId', 'personId', 'holdsFrom', 'amount'])
-    .where('fundId', '=', fundId)
-    .orderBy('personId')
-    .orderBy('planId')
-    .orderBy('holdsFrom');
-  if (ids) rates = rates.where('planId', 'in', ids);
-  if (personIds) rates = rates.where('personId', 'in', personIds);
-  for (const { planId, personId, holdsFrom, amount } of await rates.execute())
-    plans.get(planId)?.rates.push({ personId, amount: toAmount(amount), from: holdsFrom || null });
-  return [...plans.values()];
+export async function readPlans(tx: Reader, fundId: string, choice?: Choice) {
+  const plans = await readFundPlans(tx, fundId, choice);
+  return plans.map((plan) => ({
+    ...plan,
+    fundId,
+    rates: earliestFirst(byPerson(ungroupedLines(plan.rates))),
+  }));
 }
 
 export const toFundPlan = (plan: DuesPlan): FundPlan => ({ ...plan, rates: groupedLines(plan.rates) });

@@ -17,12 +17,13 @@ import * as z from 'zod';
 import { instantFrom, type Clock } from '../../common/clock';
 import type { Reader } from '../../common/database/database';
 import { notFound } from '../../common/errors';
-import { mapPage, readCursor, toPage } from '../../common/paging';
+import { readCursor, toPage } from '../../common/paging';
 import type { Caller } from '../../common/services';
 import { loadMemberFund } from '../../ledger/fund-access';
 import { readPeople } from '../../ledger/people';
 import { sumsThrough } from '../../ledger/totals/kept-totals';
 import { readDuesAccounts } from '../dues/accounts';
+import { compareRanks, rankPeople } from './ranking';
 
 export const todayBy = (clock: Clock): Day => instantFrom(clock).slice(0, 10);
 
@@ -56,43 +57,20 @@ function toPerson({ charged, paid, arrears, pocket, ...person }: Figures): Perso
   };
 }
 
-/** Where someone stands in a list: by what they owe, the most first, and then by name. */
-type Rank = [arrears: bigint, name: string];
-const cursorRank = z.tuple([
-  z
-    .string()
-    .regex(/^-?\d+$/)
-    .transform(BigInt),
-  z.string(),
-]);
-
-function compareRanks([owedA, nameA]: Rank, [owedB, nameB]: Rank): number {
-  if (owedA !== owedB) return owedA > owedB ? -1 : 1;
-  return nameA < nameB ? -1 : Number(nameA > nameB);
-}
-
-function ranked<T extends FundPerson & { arrears?: bigint }>(people: T[]) {
-  return people
-    .map((person): { person: T; rank: Rank } => ({
-      person,
-      rank: [person.arrears ?? 0n, `${naturalKey(person.name)}\t${person.id}`],
-    }))
-    .sort((a, b) => compareRanks(a.rank, b.rank));
-}
-
-function pageOfPeople<T extends FundPerson>(people: T[], after: Rank | undefined, limit: number): Page<T> {
-  const rest = ranked(people).filter(({ rank }) => !after || compareRanks(rank, after) > 0);
-  return mapPage(
-    toPage(rest, limit, ({ rank }) => rank.map(String)),
-    ({ person }) => person,
-  );
-}
-
 /** Everyone's figures, those who owe most first. */
 export async function readArrears(tx: Reader, fundId: string, today: Day): Promise<Figures[]> {
   const people = (await readPeople(tx, fundId)).map(await readFigures(tx, fundId, today));
-  return ranked(people).map(({ person }) => person);
+  const ranked = people.map((person) => ({ person, owed: person.arrears, nameKey: naturalKey(person.name) }));
+  return ranked.sort(compareRanks).map(({ person }) => person);
 }
+
+const cursorRank = z.object({
+  owed: z
+    .string()
+    .regex(/^-?\d+$/)
+    .transform(BigInt),
+  nameKey: z.string(),
+});
 
 export function listPeople(
   { db, userId, clock }: Caller,
@@ -103,15 +81,17 @@ export function listPeople(
   const after = readCursor(query.cursor, cursorRank);
   const words = searchWords(query.q ?? '');
   return (order === 'arrears' ? db.scan : db.read)(async (tx) => {
-    await loadMemberFund(tx, userId, fundId);
-    const people = (await readPeople(tx, fundId)).filter(
-      ({ name }) => words.length === 0 || holdsWords(searchable(name), words),
-    );
-    if (order === 'arrears')
-      return mapPage(pageOfPeople(people.map(await readFigures(tx, fundId, today)), after, limit), toPerson);
-    const { items, nextCursor } = pageOfPeople(people, after, limit);
-    if (items.length === 0) return { items: [], nextCursor };
-    return { items: items.map(await readFigures(tx, fundId, today, items)).map(toPerson), nextCursor };
+    const fund = await loadMemberFund(tx, userId, fundId);
+    const rest = (await rankPeople(tx, fund, order === 'arrears' ? today : undefined))
+      .filter((rank) => !after || compareRanks(rank, after) > 0)
+      .filter(({ person }) => words.length === 0 || holdsWords(searchable(person.name), words));
+    const { items, nextCursor } = toPage(rest, limit, ({ owed, nameKey }) => ({
+      owed: String(owed),
+      nameKey,
+    }));
+    const people = items.map(({ person }) => person);
+    if (people.length === 0) return { items: [], nextCursor };
+    return { items: people.map(await readFigures(tx, fundId, today, people)).map(toPerson), nextCursor };
   });
 }
 

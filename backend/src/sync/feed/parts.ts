@@ -4,8 +4,7 @@ import { readFundPlaces } from '../../ledger/places';
 import type { Reader } from '../../common/database/database';
 import { selectMembers } from '../../sharing/members/service';
 import { readPeople } from '../../ledger/people';
-import { readCharges, toFundCharge } from '../../sharing/dues/charge-rows';
-import { readPlans, toFundPlan } from '../../sharing/dues/plan-rows';
+import { readFundCharges, readFundPlans } from '../../sharing/dues/sources';
 
 interface PartSource<T> {
   /** The types of the events that change it. */
@@ -22,11 +21,11 @@ const SOURCES: { [Name in keyof FundParts]: PartSource<FundParts[Name]> } = {
   places: { changedBy: /^(place|reconciliation)_/, read: readFundPlaces },
   duesPlans: {
     changedBy: /^(dues_|people_merged|person_claimed)/,
-    read: async (tx, fundId) => (await readPlans(tx, fundId)).map(toFundPlan),
+    read: readFundPlans,
   },
   charges: {
     changedBy: /^(charge_|people_merged|person_claimed)/,
-    read: async (tx, fundId) => (await readCharges(tx, fundId)).map(toFundCharge),
+    read: readFundCharges,
   },
   categories: {
     changedBy: /^category_/,

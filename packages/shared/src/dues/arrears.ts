@@ -24,8 +24,17 @@ export function duesAccountOf(
   const waived = charges.waivedThrough(today);
   const charged = charges.chargedThrough(today) - waived;
   const [cover, arrears] = [paid + waived, charged - paid];
-  const owingSince = arrears > 0n ? (charges.firstDayBeyond(cover) ?? null) : null;
-  return { charges, charged, paid, cover, arrears, owingSince };
+  return {
+    charges,
+    charged,
+    paid,
+    cover,
+    arrears,
+    // A search, which ranking thousands of people does not need.
+    get owingSince() {
+      return arrears > 0n ? (charges.firstDayBeyond(cover) ?? null) : null;
+    },
+  };
 }
 
 /** What the arrears are for, oldest first. The first may be the rest of a charge that is part paid. */
