@@ -10,14 +10,14 @@ const LAYERS = {
   'backend/src/insight': 'links statements dashboard reports',
   'backend/src/market': 'messages listings',
   'backend/src/sharing': 'activity members people dues',
-  'backend/src/books': 'imports places funds receipts entries categories',
+  'backend/src/books': 'imports places funds receipts schedules entries categories',
   'backend/src/sync': 'live feed',
   'apps/mobile': 'app rarer-screens components hooks context lib constants',
   'apps/mobile/components':
-    'shell settings auth language dashboard funds entries entry-form activity members people dues reports ledger sync fund-gate entry-facts receipts charts ui',
+    'shell settings auth language dashboard funds entries entry-form activity members people dues reports plans ledger sync fund-gate entry-facts receipts charts ui',
   'apps/mobile/hooks': 'data screen',
   'apps/mobile/lib': 'billing sync i18n platform',
-  'packages/shared/src': 'contract dues schemas language',
+  'packages/shared/src': 'contract plans dues schemas language',
 };
 
 function zonesIn([parent, line]) {

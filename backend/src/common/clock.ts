@@ -11,3 +11,6 @@ export function instantFrom(clock: Clock, laterByMs = 0): string {
 /** The day that a zone's calendar shows at an instant. Swedish writes a date as ISO 8601 does. */
 export const dayIn = (timeZone: string, instant: string): string =>
   new Date(instant).toLocaleDateString('sv-SE', { timeZone });
+
+/** The day in UTC, for a request that does not say what day it is. */
+export const todayBy = (clock: Clock): string => instantFrom(clock).slice(0, 10);

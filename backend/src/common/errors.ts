@@ -29,6 +29,7 @@ export class Refusal extends Error {
 
 const NOT_FOUND = {
   address: msg('This address was not found.'),
+  budget: msg('This budget was not found.'),
   category: msg('This category was not found.'),
   charge: msg('This charge was not found.'),
   conversation: msg('This conversation was not found.'),
@@ -47,6 +48,7 @@ const NOT_FOUND = {
   receipt: msg('This receipt was not found.'),
   reconciliation: msg('This reconciliation was not found.'),
   route: msg('This route was not found.'),
+  schedule: msg('This schedule was not found.'),
 };
 
 export type Findable = keyof typeof NOT_FOUND;

@@ -6,6 +6,7 @@ import { insertRows, preparedQuery } from '../common/database/prepared';
 import { keyInUse } from '../common/request-keys';
 import type { LockedFund } from './fund-access';
 import { bytesOfEvent, plusBytes, requireRoomForEvent } from './storage';
+import { MAY_FREE_SCHEDULES, retryRefusedSchedules } from './schedules/retrying';
 
 /** A new field needs only a default in its schema. For any other change, raise this and convert in `readEvent`. */
 const EVENT_FORMAT = 1;
@@ -65,6 +66,7 @@ export async function recordEvent(
   fund.revision = revision;
   await insertEvents(tx, [eventRow(fund, event, request)]);
   await requireRoomForEvent(tx, fund, event);
+  if (MAY_FREE_SCHEDULES.test(event.type)) await retryRefusedSchedules(tx, fund);
   return revision;
 }
 
@@ -77,7 +79,7 @@ export function readEvent({ fundId, detail }: Pick<EventRow, 'fundId' | 'format'
 }
 
 /** Events that only tell devices what to read again. Whoever unlinks a move may be no member of the fund. */
-export const UNTOLD: EventRow['type'][] = ['member_renamed', 'move_unlinked'];
+export const UNTOLD: EventRow['type'][] = ['member_renamed', 'move_unlinked', 'occurrences_changed'];
 
 export async function eventAt(tx: Reader, fundId: string, revision: number): Promise<FundEvent | undefined> {
   const row = await tx

@@ -136,7 +136,7 @@ export async function lockFund(
 /** The fund that holds a thing, such as an entry. It never changes, so it is safe to read before the lock. */
 export async function fundIdOf(
   tx: Reader,
-  table: 'entries' | 'categories' | 'duesPlans' | 'charges' | 'receipts' | 'reconciliations',
+  table: 'entries' | 'categories' | 'duesPlans' | 'charges' | 'budgets' | 'receipts' | 'reconciliations',
   id: string,
 ): Promise<string> {
   const row = await tx.selectFrom(table).select('fundId').where('id', '=', id).executeTakeFirst();

@@ -36,7 +36,9 @@ export function bytesOfEvent(event: LoggedEvent): number {
 
 /** None of these can be repeated without something that needs room, so they are never refused. */
 const isEnding = ({ type }: LoggedEvent) =>
-  /_(deleted?|removed|left|revoked|undone|unlinked)$/.test(type) || type === 'member_renamed';
+  /_(deleted?|removed|left|revoked|undone|unlinked)$/.test(type) ||
+  type === 'member_renamed' ||
+  type === 'occurrences_changed';
 
 /** A deleted fund counts no more, though it may take a while to erase. */
 export const bytesOfUser = (userId: Expression<unknown>) => sql<bigint>`(

@@ -8,6 +8,8 @@ import { serveSignIn } from '../accounts/sign-in/routes';
 import { serveProfile } from '../accounts/profile/routes';
 import { serveActivity } from '../sharing/activity/routes';
 import { serveBilling } from '../accounts/billing/routes';
+import { serveBudgets } from '../books/budgets/routes';
+import { serveSchedules } from '../books/schedules/routes';
 import { serveCategories } from '../books/categories/routes';
 import { notFound } from '../common/errors';
 import { OPEN, routesTagged, type Api } from '../common/http/api';
@@ -47,6 +49,8 @@ const DOMAINS: ((api: Api, services: Services) => void)[] = [
   serveInvites,
   servePeople,
   serveDues,
+  serveSchedules,
+  serveBudgets,
   serveSettlement,
   serveActivity,
   serveReceipts,

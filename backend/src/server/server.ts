@@ -10,10 +10,11 @@ import { replyToUnreadableRequest, replyWithError } from '../common/http/error-r
 import { useContractSchemas } from '../common/http/schemas';
 import { limitUnreadReplies } from '../common/http/unread-replies';
 import { serveWebApp } from '../common/http/web-app';
-import { runJobs } from '../common/jobs/runner';
+import { runJobs, runRounds } from '../common/jobs/runner';
 import type { Services } from '../common/services';
 import { LIVE_SOCKET_SETTINGS, LiveOnlyUpgrade } from '../sync/live/transport';
 import { BACKGROUND_JOBS } from './jobs';
+import { recordDueOccurrences } from '../books/schedules/timer';
 
 export interface ServerOptions extends ApiOptions, LinkedApps {
   trustProxy?: string | undefined;
@@ -88,5 +89,9 @@ export async function buildServer(services: Services, options: ServerOptions): P
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   else app.setNotFoundHandler(() => Promise.reject(notFound('address')));
   app.addHook('onClose', runJobs(services, BACKGROUND_JOBS));
+  app.addHook(
+    'onClose',
+    runRounds(services, (isStopped) => recordDueOccurrences(services, isStopped)),
+  );
   return app;
 }

@@ -8,12 +8,22 @@ import {
   sumsUpTo,
   type TotalsRange,
 } from './held-totals';
-import { NO_FLOW, flowToAmounts, netOf, sumOf, toAmount, toHundredths, type Hundredths } from './money';
+import {
+  NO_FLOW,
+  flowToAmounts,
+  netOf,
+  sumOf,
+  toAmount,
+  toHundredths,
+  type Flow,
+  type Hundredths,
+} from './money';
 import type { Category } from './schemas/category';
 import type { CurrencySummary, Dashboard, DashboardFund } from './schemas/dashboard';
 import type { Entry } from './schemas/entry';
 import type { Fund } from './schemas/fund';
 import { countOf, type Total } from './tally';
+import { lessRefunds } from './refunds';
 
 export const LATEST_ENTRIES = 5;
 
@@ -21,7 +31,7 @@ export const LATEST_ENTRIES = 5;
 export interface FundFigures {
   fund: Fund;
   totals: Total[];
-  categories: Pick<Category, 'id' | 'name'>[];
+  categories: Pick<Category, 'id' | 'name' | 'kind'>[];
 }
 
 /** Last month, up to today's day of the month or its own last day. */
@@ -65,19 +75,16 @@ function figuresToDate(totals: Total[], balance: Hundredths, today: Day) {
   };
 }
 
-/** Funds' categories of one name count as one. Largest first. */
-function expenseByName(
-  funds: FundFigures[],
-  sumsOf: (totals: Total[]) => Iterable<[string, { expense: Hundredths }]>,
-) {
+/** Less refunds. Funds' categories of one name count as one. Largest first. */
+function expenseByName(funds: FundFigures[], sumsOf: (totals: Total[]) => Iterable<[string, Flow]>) {
   const byName = new Map<string, { name: string | null; expense: Hundredths }>();
   for (const { totals, categories } of funds) {
-    const names = new Map(categories.map(({ id, name }) => [id, name]));
-    for (const [id, { expense }] of sumsOf(totals)) {
-      const name = names.get(id) ?? null;
+    const byId = new Map(categories.map((category) => [category.id, category]));
+    for (const [id, flow] of sumsOf(totals)) {
+      const { name = null, kind } = byId.get(id) ?? {};
       const key = nameKeyOf(name ?? '');
       const row = byName.get(key) ?? { name, expense: 0n };
-      row.expense += expense;
+      row.expense += lessRefunds(flow, kind).expense;
       byName.set(key, row);
     }
   }

@@ -1,6 +1,7 @@
-import { firstDayOf, monthOf, shiftDay, shiftMonth, type Day } from './dates';
+import { firstDayOf, lastDayOf, monthOf, shiftDay, shiftMonth, type Day } from './dates';
 import type { Dimension, Grain } from './schemas/total';
 import { NO_SUMS, addSums, countOf, subtractSums, type Sums, type Total } from './tally';
+import { budgetPeriodOn, type BudgetDates } from './budget-periods';
 
 /** A run of totals. `from` and `to` are periods of its grain, and are included. */
 export interface TotalsRange {
@@ -14,8 +15,37 @@ export const CHART_MONTHS = 6;
 /** Travel can set a device's day back by this much. */
 export const DAYS_SET_BACK = 2;
 
+/** The runs that together hold each category's totals from a day on: days, then months, then years. */
+export function categoryRangesSince(day: Day): (TotalsRange & { from: string })[] {
+  const month = shiftMonth(monthOf(shiftDay(day, -1)), 1);
+  const year = shiftMonth(month, 11).slice(0, 4);
+  const ranges = [
+    { dimension: 'category', grain: 'day', from: day, to: lastDayOf(shiftMonth(month, -1)) },
+    { dimension: 'category', grain: 'month', from: month, to: shiftMonth(`${year}-01`, -1) },
+  ] as const;
+  return [
+    ...ranges.filter(({ from, to }) => from <= to),
+    { dimension: 'category', grain: 'year', from: year },
+  ];
+}
+
+/** What budgets need of the time up to `day`. All that comes after it is held in any case, and so is every year. */
+function budgetRanges(budgets: BudgetDates[], day: Day): TotalsRange[] {
+  const lastUnheld: Partial<Record<Grain, string>> = { day, month: shiftMonth(monthOf(day), -1) };
+  const edges = budgets
+    .map((budget) => budgetPeriodOn(budget, day))
+    .flatMap(({ from, to }) => (to ? [from, shiftDay(to, 1)] : from));
+  // Of runs that end together the longest comes last, and stays.
+  const byEnd = new Map<string, TotalsRange>();
+  for (const range of [...new Set(edges)].sort().reverse().flatMap(categoryRangesSince)) {
+    const [to = ''] = [range.to, lastUnheld[range.grain] ?? ''].sort();
+    if (range.from <= to) byEnd.set(to, { ...range, to });
+  }
+  return [...byEnd.values()];
+}
+
 /** The kept totals that a device holds. They give its figures on this day and on every later one. */
-export function heldRanges(today: Day): TotalsRange[] {
+export function heldRanges(today: Day, budgets: BudgetDates[]): TotalsRange[] {
   const day = shiftDay(today, -DAYS_SET_BACK);
   const month = monthOf(day);
   /** All time, and the days that may lie ahead, which `sumsUpTo` takes off. */
@@ -34,6 +64,7 @@ export function heldRanges(today: Day): TotalsRange[] {
     { dimension: 'share', grain: 'day', from: firstDayOf(shiftMonth(month, -1)) },
     { dimension: 'place', grain: 'month', from: shiftMonth(month, 1 - CHART_MONTHS) },
     ...upToAnyDay('place'),
+    ...budgetRanges(budgets, day),
   ];
 }
 
@@ -47,8 +78,12 @@ export function isWithin(total: Total, { dimension, grain, from, to }: TotalsRan
 }
 
 /** Payments are held only for the categories that pay dues. */
-export function isHeldOn(today: Day, duesCategoryIds: string[]): (total: Total) => boolean {
-  const ranges = heldRanges(today);
+export function isHeldOn(
+  today: Day,
+  duesCategoryIds: string[],
+  budgets: BudgetDates[],
+): (total: Total) => boolean {
+  const ranges = heldRanges(today, budgets);
   const isWanted = ({ dimension, key }: Total) =>
     dimension !== 'payment' || duesCategoryIds.some((id) => key.startsWith(id));
   return (total) => countOf(total) > 0 && isWanted(total) && ranges.some((range) => isWithin(total, range));

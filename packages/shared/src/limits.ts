@@ -20,6 +20,10 @@ export const LIMITS = {
   charges: 5000,
   /** A fund's rates and the lines of its one-off charges, together. */
   duesLines: 100_000,
+  schedules: 500,
+  budgets: 500,
+  /** Of one schedule, recorded at once. */
+  missedOccurrences: 1000,
   entriesTogether: 1000,
   /** The line items and shares of those entries, at a usual length. */
   linesTogether: 5000,

@@ -32,6 +32,12 @@ const RULES = {
   addPerson: { least: 'editor', only: msg('Only the owner and editors can add people.') },
   changePerson: { least: 'owner', only: msg('Only the owner can rename, retire or merge people.') },
   changeDues: { least: 'owner', only: msg('Only the owner can change dues and charges.') },
+  addSchedule: { least: 'editor', only: msg('Only the owner and editors can add or change schedules.') },
+  changeOthersSchedule: {
+    least: 'owner',
+    only: msg('Only the owner can change a schedule that someone else set up.'),
+  },
+  changeBudgets: { least: 'owner', only: msg('Only the owner can set budgets and targets.') },
   editFund: { least: 'owner', only: msg('Only the owner can edit this fund.') },
   unarchive: {
     least: 'owner',
@@ -90,4 +96,8 @@ export const may = (action: FundAction, access: FundAccess): boolean => denialOf
 /** The action behind editing, deleting or restoring an entry, or changing its receipts. */
 export function entryChangeBy(userId: string, entry: { authorId: string }): FundAction {
   return entry.authorId === userId ? 'changeOwnEntry' : 'changeOthersEntry';
+}
+
+export function scheduleChangeBy(userId: string, schedule: { authorId: string }): FundAction {
+  return schedule.authorId === userId ? 'addSchedule' : 'changeOthersSchedule';
 }

@@ -39,7 +39,7 @@ export function routeText(entry: EntryContent & { fundId: string }, placeOf: Pla
 }
 
 /** The best short name that an entry has. */
-export function entryTitle(entry: EntrySnapshot): string {
+export function entryTitle(entry: Omit<EntryContent, 'date'> & Pick<EntrySnapshot, 'categoryName'>): string {
   const note = entry.note?.split('\n')[0];
   return entry.beneficiary ?? note ?? entry.lineItems[0]?.product ?? entry.categoryName ?? sortOf(entry);
 }

@@ -149,7 +149,7 @@ export function advancedReplica(replica: Replica, changes: FundChanges, today: D
     ...next,
     totals: new Tally(replica.totals)
       .follow(fresh)
-      .totals.filter(isHeldOn(today, duesCategoryIds(parts.categories))),
+      .totals.filter(isHeldOn(today, duesCategoryIds(parts.categories), parts.budgets)),
     totalsDay: today > replica.totalsDay ? today : replica.totalsDay,
     steps: steps.slice(-STEPS_KEPT),
     stepsSince: steps.at(-STEPS_KEPT - 1)?.revision ?? replica.stepsSince,

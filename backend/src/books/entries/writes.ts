@@ -6,7 +6,7 @@ import { writeEntries } from '../../ledger/writer/shared-commits';
 
 type Versioned = Pick<Amendment, 'version' | 'alone'>;
 
-async function writeOne(caller: Caller, change: EntryChange): Promise<Written> {
+export async function writeOne(caller: Caller, change: EntryChange): Promise<Written> {
   const [written] = await writeEntries(caller, [change]);
   if (!written) throw new Error('The writer answered nothing');
   return written;

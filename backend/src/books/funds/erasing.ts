@@ -14,6 +14,8 @@ const LARGE_TABLES = {
   entries: ['deleted', 'date', 'position'],
   totals: [...TOTAL_KEY],
   events: ['revision'],
+  occurrences: ['scheduleId', 'date'],
+  schedules: ['status', 'position'],
   rates: ['personId', 'planId', 'holdsFrom'],
   chargeLines: ['personId', 'chargeId'],
   importParts: ['bundleId', 'position'],

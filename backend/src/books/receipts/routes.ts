@@ -1,7 +1,8 @@
-import { receiptRoutes } from '@fundbook/shared';
+import { receiptRoutes, scheduleRoutes } from '@fundbook/shared';
 import { markingRepeat, routesTagged, type Api } from '../../common/http/api';
 import { readUpload, sendJpeg } from '../../common/http/image-transfer';
 import { addReceipt, loadReceiptImage, removeReceipt } from './service';
+import { attachToBill } from './bills';
 
 export function serveReceipts(api: Api): void {
   const on = routesTagged(api, 'Receipts');
@@ -10,6 +11,9 @@ export function serveReceipts(api: Api): void {
     const upload = () => readUpload(request);
     return markingRepeat(reply, await addReceipt(caller, params.id, upload, headers['idempotency-key']));
   });
+  on(scheduleRoutes.attach, (request) =>
+    attachToBill(request.caller, request.params.id, () => readUpload(request)),
+  );
   on(receiptRoutes.file, async ({ caller, params }, reply) =>
     sendJpeg(reply, await loadReceiptImage(caller, params.id)),
   );

@@ -16,6 +16,7 @@ import {
   loadMemberFund,
   type MemberFund,
 } from '../../ledger/fund-access';
+import { detachFromBill } from './bills';
 
 function requireRoomForReceipt(userId: string, fund: MemberFund, entry: Entry): void {
   requirePermission(entryChangeBy(userId, entry), fund);
@@ -110,6 +111,7 @@ export async function removeReceipt(caller: Caller, id: string, key?: string): P
     const row = await findReceipt(tx, receiptId);
     if (await findRepeated(tx, caller.userId, key, 'receipt_removed', receiptId)) return [];
     if (!fund || !row) throw notFound('receipt');
+    if (await detachFromBill(tx, fund, row)) return [row.storageKey];
 
     const entry = await loadEntry(tx, row.entryId);
     requirePermission(entryChangeBy(caller.userId, entry), fund);

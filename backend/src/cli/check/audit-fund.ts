@@ -9,6 +9,7 @@ import { auditMoves, auditPlaces } from './audit-places';
 import { FIGURES, type Difference, type Figures, type Worksheet } from './worksheet';
 import { auditPeople } from './audit-people';
 import { sharesProblemOf } from './audit-shares';
+import { auditPlans } from './audit-plans';
 
 export interface Audit {
   sheet: Worksheet;
@@ -154,4 +155,5 @@ export async function auditFund(tx: Reader, fundId: string, audit: Audit): Promi
   await auditPeople(tx, fundId, report);
   await auditMoney(tx, fund, { ...audit, report });
   await auditPlaces(tx, fund, report);
+  await auditPlans(tx, fundId, report);
 }

@@ -15,6 +15,7 @@ import { addShares } from './migrations/0011-shares';
 import { addImports } from './migrations/0012-imports';
 import { addLinks } from './migrations/0013-links';
 import { countStorage } from './migrations/0014-storage';
+import { addPlans } from './migrations/0015-plans';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -32,6 +33,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0012-imports': addImports,
   '0013-links': addLinks,
   '0014-storage': countStorage,
+  '0015-plans': addPlans,
 };
 
 export async function migrate({ direct, engine }: Database): Promise<void> {

@@ -12,6 +12,7 @@ import type {
   Total,
 } from '@fundbook/shared';
 import type { Generated } from 'kysely';
+import type { BudgetRow, OccurrenceRow, ScheduleRow } from './plan-tables';
 
 /** SQLite binds no booleans. */
 export type Flag = 0 | 1;
@@ -221,7 +222,8 @@ export interface TotalRow extends Total {
 }
 
 /** Activity leaves these out. They only tell devices what to read again. */
-export type LoggedEvent = FundEvent | { type: 'member_renamed' } | { type: 'move_unlinked'; entryId: string };
+export type LoggedEvent =
+  FundEvent | { type: 'member_renamed' | 'occurrences_changed' } | { type: 'move_unlinked'; entryId: string };
 
 /** A fund's log, only ever added to. It is the activity feed, each entry's history and the idempotency record. */
 export interface EventRow {
@@ -242,6 +244,7 @@ export interface EventRow {
 export interface ReceiptRow {
   id: string;
   fundId: string;
+  /** Or the id of a bill that is still to be recorded. */
   entryId: string;
   revision: number;
   storageKey: string;
@@ -379,6 +382,9 @@ export interface Tables {
   categories: CategoryRow;
   places: PlaceRow;
   reconciliations: ReconciliationRow;
+  schedules: ScheduleRow;
+  occurrences: OccurrenceRow;
+  budgets: BudgetRow;
   entries: EntryRow;
   totals: TotalRow;
   events: EventRow;

@@ -27,7 +27,7 @@ const fundRows = preparedQuery((tx, [[userId = ''] = []]) =>
 const categoryRows = preparedQuery((tx, [ids = []]) =>
   tx
     .selectFrom('categories')
-    .select(['fundId', 'id', 'name'])
+    .select(['fundId', 'id', 'name', 'kind'])
     .where('id', 'in', ids)
     .where('nameKey', 'is not', null),
 );

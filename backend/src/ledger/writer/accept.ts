@@ -8,12 +8,14 @@ import type { ActingFund, Batch, BatchEntry } from './batch';
 import { requireUnlocked } from './locked-entries';
 import { requirePlaceInUse } from './places';
 import { resolveReferences } from './references';
+import type { Addition } from './changes';
 
 /** An entry as a change would leave it. */
 export interface Proposal extends Pick<Entry, 'id' | 'deleted' | 'moveId' | 'countedOn'> {
   fund: ActingFund;
   content: EntryContent;
   before?: BatchEntry | undefined;
+  occurrence?: Addition['occurrence'];
 }
 
 /** The balance is recomputed from the fund's lifetime income and expense, which stay within 64 bits. */
@@ -48,11 +50,14 @@ function eventTypeOf({ before, deleted }: Proposal) {
 
 /** Adds a proposal to the batch, if it keeps the rules that hold for every entry whoever asks. */
 export function accept(batch: Batch, proposal: Proposal, request?: RequestKey): Entry {
-  const { id, before, moveId, countedOn } = proposal;
+  const { id, before, moveId, countedOn, occurrence } = proposal;
   const { id: fundId, actorId, now } = proposal.fund;
   const fund = batch.funds.get(fundId) ?? proposal.fund;
   const revision = fund.revision + 1;
   const { authorId = actorId, position = revision, createdAt = now, version = 0 } = before?.row ?? {};
+  // Of a move, the side that the money leaves by stands for the occurrence.
+  const inherited =
+    occurrence && id === (moveId ?? id) ? batch.claimOccurrence(proposal.fund, occurrence, id) : [];
   const { content, names } = resolveReferences(batch, fundId, authorId, proposal.content);
   requireUnlocked(fund, before?.entry, { ...content, deleted: proposal.deleted });
   requirePlaceInUse(batch, fundId, before?.entry, content);
@@ -73,12 +78,13 @@ export function accept(batch: Batch, proposal: Proposal, request?: RequestKey): 
   const next = fundAfter(fund, before?.row, row);
 
   const type = eventTypeOf(proposal);
-  const entry = toEntry({ ...row, ...names }, before?.entry.receipts ?? []);
+  const entry = toEntry({ ...row, ...names }, before?.entry.receipts ?? inherited);
   // A correction can delete or restore a starting balance and change it too.
   const previous = before && (type === 'entry_changed' || countedOn) ? snapshotOf(before.entry) : null;
+  const scheduled = occurrence && (occurrence.isAutomatic ? 'automatic' : 'manual');
   const event = eventRow(
     { id: fundId, revision, actorId, now },
-    { type, entryId: id, snapshot: snapshotOf(entry), previous },
+    { type, entryId: id, snapshot: snapshotOf(entry), previous, scheduled },
     request,
   );
   next.storedBytes += BigInt(

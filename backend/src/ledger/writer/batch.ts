@@ -1,4 +1,4 @@
-import type { Entry, Step } from '@fundbook/shared';
+import type { Entry, OccurrenceKey, Step } from '@fundbook/shared';
 import { readByEach } from '../../common/database/chunks';
 import type { Writer } from '../../common/database/database';
 import type {
@@ -25,6 +25,7 @@ import { withRoomCheck, type RoomCheck } from '../storage';
 import { nameOfUser } from '../users';
 import type { EntryChange, WriteRequest } from './changes';
 import { peopleNamedBy, type NamedPerson } from '../people';
+import { Agenda } from '../schedules/agenda';
 
 export type ActingFund = LockedFund & MemberFund;
 
@@ -60,6 +61,7 @@ export class Batch {
     readonly categories: Map<string, CategoryRow>,
     /** By fund and place. First places are not read. */
     readonly places: Map<string, PlaceRow>,
+    readonly agenda: Agenda,
     readonly requireRoom: RoomCheck,
   ) {
     for (const { row } of entries.values()) if (row.nature === 'opening') this.openingIds.add(row.id);
@@ -87,6 +89,14 @@ export class Batch {
     if (row.nature === 'opening') this.openingIds.add(row.id);
     this.accepted.push(change);
     this.undo.push(() => this.accepted.pop());
+  }
+
+  /** Answers the receipts that the occurrence's entry inherits. */
+  claimOccurrence({ id: fundId, actorId }: ActingFund, { scheduleId, date }: OccurrenceKey, entryId: string) {
+    const actorName = this.members.get(pairKey(fundId, actorId))?.name ?? '';
+    const receipts = this.agenda.claim({ fundId, scheduleId, date, entryId, actorId, actorName });
+    this.undo.push(() => this.agenda.takeBackLastClaim());
+    return receipts;
   }
 
   /** If `work` throws, all that it accepted is taken back. */
@@ -209,6 +219,10 @@ export async function loadBatch(tx: Writer, requests: WriteRequest[]): Promise<B
     mapBy(people, ({ fundId, askedId }) => pairKey(fundId, askedId)),
     mapBy(categories, ({ id }) => id),
     mapBy(places, ({ fundId, id }) => pairKey(fundId, id)),
+    await Agenda.load(
+      tx,
+      changes.flatMap((change) => (change.type === 'entry_added' && change.occurrence) || []),
+    ),
     requireRoom,
   );
 }

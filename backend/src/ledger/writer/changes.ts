@@ -1,4 +1,13 @@
-import type { Entry, EntryEdits, EntryInput, EntryWrite, MoveInput, Nature } from '@fundbook/shared';
+import type {
+  Entry,
+  EntryEdits,
+  EntryInput,
+  EntryWrite,
+  MoveInput,
+  Nature,
+  OccurrenceInput,
+  OccurrenceKey,
+} from '@fundbook/shared';
 import type { Refusal } from '../../common/errors';
 import type { Caller } from '../../common/services';
 
@@ -10,6 +19,8 @@ export interface Addition {
   input: Omit<EntryInput, 'nature'> & { nature?: Nature };
   /** Makes it a move. See `moveChange`. */
   to?: MoveTarget;
+  /** Records a day of a schedule. A repeat is told by what was `asked`, since the schedule may have changed. */
+  occurrence?: OccurrenceKey & { asked?: OccurrenceInput; isAutomatic?: boolean };
 }
 
 export interface Amendment {

@@ -11,7 +11,7 @@ import { findRepeated, hashOf } from './repeats';
 function propose(batch: Batch, fund: ActingFund, change: EntryChange) {
   if (change.type !== 'entry_added')
     return sidesOf(batch, proposeAmendment(batch, fund, change), change.alone);
-  const addition = proposeAddition(batch, fund, change);
+  const addition = { ...proposeAddition(batch, fund, change), occurrence: change.occurrence };
   return sidesOf(batch, change.to ? proposeMove(batch, addition, change.to) : addition);
 }
 
@@ -22,7 +22,7 @@ const needsRoom = (change: EntryChange) => change.type !== 'entry_deleted' && !(
 export function decide(batch: Batch, actorId: string, now: string, change: EntryChange): Written {
   const { type, fundId, key } = change;
   const fund = batch.fundFor({ actorId, now }, fundId);
-  if (!fund) throw notFound(type === 'entry_added' ? 'fund' : 'entry');
+  if (!fund) throw notFound(type !== 'entry_added' ? 'entry' : change.occurrence ? 'schedule' : 'fund');
   const answer = (entry: Entry, revision: number): Written => {
     const { balance } = batch.funds.get(fundId) ?? fund;
     const { moveId, otherSide } = entry;

@@ -10,7 +10,7 @@ import type { EntryChange } from './changes';
 export function hashOf(change: EntryChange): string {
   const subject =
     change.type === 'entry_added'
-      ? { ...change.input, to: change.to }
+      ? (change.occurrence ?? { ...change.input, to: change.to })
       : { ...change.edits, id: change.entryId, version: change.version, alone: change.alone };
   const fields = Object.entries(subject)
     .filter(([, value]) => value !== undefined)
@@ -22,7 +22,7 @@ export function hashOf(change: EntryChange): string {
 function wouldHaveMade(change: EntryChange, row: EventRow, authorId: string): boolean {
   const event = readEvent(row);
   if (!isEntryEvent(event) || event.type !== change.type || row.fundId !== change.fundId) return false;
-  if (change.type === 'entry_added' && change.to) return false;
+  if (change.type === 'entry_added' && (change.to ?? change.occurrence)) return false;
   const { snapshot, previous } = event;
   const isSameEntry =
     change.type === 'entry_added'

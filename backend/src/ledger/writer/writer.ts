@@ -4,7 +4,7 @@ import type { Writer } from '../../common/database/database';
 import { insertRows, updating } from '../../common/database/prepared';
 import { Refusal } from '../../common/errors';
 import { rewriteEntries } from '../entry-rows';
-import { insertEvents } from '../events';
+import { insertEvents, recordEvent } from '../events';
 import { ensureDuesCategory } from '../paying-dues';
 import { addToTotals } from '../totals/kept-totals';
 import { loadBatch, sentWith, type Batch } from './batch';
@@ -42,6 +42,14 @@ async function storeFigures(tx: Writer, { accepted, funds }: Batch): Promise<voi
     [...funds.values()].filter(({ id }) => tallies.has(id)),
     FUND_FIGURES,
   );
+}
+
+async function storeOccurrences(tx: Writer, { agenda, funds }: Batch): Promise<void> {
+  for (const { fundId, actorId } of await agenda.store(tx)) {
+    const fund = funds.get(fundId);
+    if (fund)
+      await recordEvent(tx, { ...fund, actorId, now: fund.updatedAt }, { type: 'occurrences_changed' });
+  }
 }
 
 function judge(batch: Batch, { caller, changes, explain }: WriteRequest): Written[] | Refusal {
@@ -86,6 +94,7 @@ export async function writeBatch(tx: Writer, requests: WriteRequest[]): Promise<
     batch.accepted.map(({ event }) => event),
   );
   await storeFigures(tx, batch);
+  await storeOccurrences(tx, batch);
   for (const [index, request] of requests.entries())
     if (Array.isArray(outcomes[index])) await provideForShares(tx, batch, request);
   return outcomes;
@@ -95,6 +104,13 @@ export async function writeBatch(tx: Writer, requests: WriteRequest[]): Promise<
 export async function writeWithin(tx: Writer, request: WriteRequest): Promise<Written[]> {
   if (request.changes.length === 0) return [];
   const [outcome = []] = await writeBatch(tx, [request]);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
+
+/** Judges a request as the writer would, and stores nothing. */
+export async function rehearse(tx: Writer, request: WriteRequest): Promise<Written[]> {
+  const outcome = judge(await loadBatch(tx, [request]), request);
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
 }

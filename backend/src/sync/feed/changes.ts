@@ -10,6 +10,8 @@ import { readChangedParts } from './parts';
 
 /** These move entries from one total to another without a step for each, or change which totals a device holds. */
 const REGROUPING: EventRow['type'][] = [
+  'budget_added',
+  'budget_changed',
   'category_deleted',
   'category_marked',
   'people_merged',

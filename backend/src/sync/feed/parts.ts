@@ -5,6 +5,8 @@ import type { Reader } from '../../common/database/database';
 import { selectMembers } from '../../sharing/members/service';
 import { readPeople } from '../../ledger/people';
 import { readFundCharges, readFundPlans } from '../../sharing/dues/sources';
+import { readBudgets } from '../../books/budgets/rows';
+import { readSchedules } from '../../ledger/schedules/rows';
 
 interface PartSource<T> {
   /** The types of the events that change it. */
@@ -19,6 +21,8 @@ const SOURCES: { [Name in keyof FundParts]: PartSource<FundParts[Name]> } = {
   },
   people: { changedBy: /^(member|people|person)_/, read: readPeople },
   places: { changedBy: /^(place|reconciliation)_/, read: readFundPlaces },
+  schedules: { changedBy: /^(schedule_|occurrences?_|import_undone)/, read: readSchedules },
+  budgets: { changedBy: /^budget_/, read: readBudgets },
   duesPlans: {
     changedBy: /^(dues_|people_merged|person_claimed)/,
     read: readFundPlans,

@@ -11,6 +11,7 @@ import {
   type Feeds,
   type FeedsInput,
   type FundStart,
+  type Total,
 } from '@fundbook/shared';
 import { readDuesCategoryIds } from '../../ledger/paying-dues';
 import { pageOfEntries } from '../../books/entries/reads';
@@ -25,9 +26,12 @@ import { readTotals } from '../../ledger/totals/kept-totals';
 import { readChanges } from './changes';
 import { markerAt, markerOf, readMarker } from './markers';
 import { readAllParts } from './parts';
+import { readBudgets } from '../../books/budgets/rows';
 
 /** Bounds one answer, and so the time that it takes from other requests. */
 const ENTRIES_PER_ANSWER = 1000;
+/** SQLite joins at most 500 selects in one statement. */
+const RANGES_PER_QUERY = 200;
 
 export function readFundFeed({ db, userId }: Caller, fundId: string, since: number): Promise<EntryChanges> {
   return db.read(async (tx) => {
@@ -42,8 +46,14 @@ export function readFundFeed({ db, userId }: Caller, fundId: string, since: numb
 }
 
 async function readHeldTotals(tx: Reader, fundId: string, today: Day) {
-  const totals = (await readTotals(tx, [fundId], heldRanges(today))).get(fundId) ?? [];
-  return totalsCodec.encode(totals.filter(isHeldOn(today, await readDuesCategoryIds(tx, fundId))));
+  const budgets = await readBudgets(tx, fundId);
+  const ranges = heldRanges(today, budgets);
+  let totals: Total[] = [];
+  while (ranges.length > 0)
+    totals = totals.concat(
+      (await readTotals(tx, [fundId], ranges.splice(0, RANGES_PER_QUERY))).get(fundId) ?? [],
+    );
+  return totalsCodec.encode(totals.filter(isHeldOn(today, await readDuesCategoryIds(tx, fundId), budgets)));
 }
 
 async function readStart(

@@ -7,6 +7,7 @@ import {
   publishListing,
   startThread,
 } from '../../../src/testing/market';
+import { BUDGET, scheduleFor } from '../../../src/testing/plans';
 
 const PEOPLE = ['owner', 'editor', 'viewer', 'former', 'stranger', 'friend'];
 
@@ -68,6 +69,11 @@ export async function newScene(cast, status) {
     owner.ok('POST', `${at}/dues`, duesFor({ personId })),
     owner.ok('POST', `${at}/charges`, chargeFor({ personId })),
   ]);
+  const [schedule, ownersSchedule, budget] = await Promise.all([
+    editor.ok('POST', `${at}/schedules`, scheduleFor()),
+    owner.ok('POST', `${at}/schedules`, scheduleFor()),
+    owner.ok('POST', `${at}/budgets`, BUDGET),
+  ]);
   const tidied = await editor.ok('POST', `${at}/bulk-changes`, {
     action: 'delete',
     entries: [await editor.addEntry(fund)],
@@ -86,6 +92,7 @@ export async function newScene(cast, status) {
     ...{ ownersImport, editorsPreview },
     ...{ ownersReceipt, editorsReceipt },
     ...{ place, reconciliation },
+    ...{ schedule, ownersSchedule, budget },
     ...{ link, payment },
     ...{ personId, duesPlan, charge, tidied },
     isUntouched: async () => (await owner.get(at)).body.revision === revision,
@@ -102,6 +109,8 @@ const USUAL_IDS = {
   receipts: (scene) => scene.editorsReceipt.id,
   links: (scene) => scene.link.id,
   dues: (scene) => scene.duesPlan.id,
+  schedules: (scene) => scene.schedule.id,
+  budgets: (scene) => scene.budget.id,
   charges: (scene) => scene.charge.id,
   categories: (scene) => scene.categoryId,
   listings: async (scene) => (await scene.newListing()).id,
@@ -116,6 +125,7 @@ export async function pathOf(scene, pattern, { id, userId = scene.viewer.id, que
     id: id ?? USUAL_IDS[pattern.split('/')[1]],
     userId,
     code: scene.code,
+    date: scene.schedule.startsOn,
     secret: scene.link.path.split('/').pop(),
     personId: scene.personId,
     placeId: scene.place.id,

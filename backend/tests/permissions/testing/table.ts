@@ -4,6 +4,7 @@ import { fileForm, longStatement } from '../../../src/testing/imports';
 import { LISTING, plainPhoto } from '../../../src/testing/market';
 import { moveOf } from '../../../src/testing/places';
 import { chargeFor, duesFor } from './scene';
+import { BUDGET, scheduleFor } from '../../../src/testing/plans';
 
 /** The table's columns. `former` was an editor and has been removed; `stranger` owns another fund. */
 export const CALLERS = ['owner', 'editor', 'viewer', 'former', 'stranger', 'signedOut'];
@@ -25,6 +26,7 @@ const upload = async () => imageForm(await plainPhoto());
 const newcomer = () => ({ identifier: randomUUID(), password: PASSWORD, recoveryCode: 'WRONG' });
 const ownersEntry = { about: "the owner's entry", id: (scene) => scene.ownersEntry.id };
 const ownersImport = { about: "the owner's finished one", id: (scene) => scene.ownersImport.id };
+const ownersSchedule = { about: "the owner's schedule", id: (scene) => scene.ownersSchedule.id };
 const draft = { about: 'a draft', id: async (scene) => (await scene.newDraft()).id };
 
 const KNOWN_MESSAGE = { id: randomUUID(), body: 'Hello' };
@@ -166,6 +168,26 @@ export const TABLE = [
   ['GET /links/:id/poster',              '200 403 403 404 404 401', 'same', { query: 'origin=https://funds.example.org' }],
   ['DELETE /links/:id',                  '204 403 403 404 404 401', 'same'],
   ['GET /view/:secret',                  '200 200 200 200 200 200', 'same'],
+
+  ['GET /funds/:id/schedules',           MEMBERS_READ,              'same'],
+  ['POST /funds/:id/schedules',          '201 201 403 404 404 401', 'arc arc 403 404 404 401', { body: scheduleFor() }],
+  ['POST /funds/:id/schedules',          '201 403 403 404 404 401', 'arc arc 403 404 404 401', { about: "in place of the owner's entry", body: (scene) => scheduleFor({ insteadOf: scene.ownersEntry }) }],
+  ['POST /funds/:id/schedules',          '201 404 403 404 404 401', 'arc arc 403 404 404 401', { about: "to the owner's other fund", body: (scene) => scheduleFor({ entry: { otherSide: { fundId: scene.otherFund.id } } }) }],
+  ['PATCH /schedules/:id',               '200 200 403 404 404 401', 'arc arc 403 404 404 401', { body: { paused: true } }],
+  ['PATCH /schedules/:id',               '200 403 403 404 404 401', 'arc 403 403 404 404 401', { ...ownersSchedule, body: { paused: true } }],
+  ['DELETE /schedules/:id',              '204 204 403 404 404 401', 'arc arc 403 404 404 401'],
+  ['DELETE /schedules/:id',              '204 403 403 404 404 401', 'arc 403 403 404 404 401', ownersSchedule],
+  ['POST /schedules/:id/receipts',       '201 201 403 404 404 401', 'arc arc 403 404 404 401', { body: upload }],
+  ['POST /schedules/:id/receipts',       '201 403 403 404 404 401', 'arc 403 403 404 404 401', { ...ownersSchedule, body: upload }],
+  ['GET /funds/:id/upcoming',            MEMBERS_READ,              'same'],
+  ['POST /schedules/:id/occurrences/:date', '201 201 403 404 404 401', 'arc arc 403 404 404 401', { id: ownersSchedule.id, body: { amount: '5' } }],
+  ['DELETE /schedules/:id/occurrences/:date', '204 204 403 404 404 401', 'arc arc 403 404 404 401', { id: ownersSchedule.id }],
+  ['POST /schedules/:id/occurrences/:date/restore', '204 204 403 404 404 401', 'arc arc 403 404 404 401'],
+  ['GET /funds/:id/budgets',             MEMBERS_READ,              'same'],
+  ['GET /funds/:id/budget-proposals',    MEMBERS_READ,              'same'],
+  ['POST /funds/:id/budgets',            '201 403 403 404 404 401', 'arc 403 403 404 404 401', { body: BUDGET }],
+  ['PATCH /budgets/:id',                 '200 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { amount: '5' } }],
+  ['DELETE /budgets/:id',                '204 403 403 404 404 401', 'arc 403 403 404 404 401'],
 
   ['GET /funds/:id/invites',             '200 403 403 404 404 401', 'same'],
   ['POST /funds/:id/invites',            '201 403 403 404 404 401', 'arc 403 403 404 404 401', { body: { role: 'editor' } }],

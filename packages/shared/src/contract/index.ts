@@ -12,6 +12,7 @@ export * from './members';
 export * from './messages';
 export * from './people';
 export * from './places';
+export * from './plans';
 export * from './receipts';
 export * from './reports';
 export * from './route';

@@ -126,7 +126,7 @@ export const beforeOpeningField = choiceField(['inside', 'extra'])
   .optional()
   .meta({ description: "Needed when the date is before the place's starting balance" });
 
-const entryFields = z.object({
+export const entryFields = z.object({
   kind: entryKindSchema,
   amount: amountField.optional(),
   date: dayField,
@@ -159,19 +159,19 @@ const overruledAmount = z.looseObject({
 });
 
 /** Line items decide the amount, so a number sent beside them is ignored, even one such as 0. */
-function withoutOverruledAmount(body: unknown): unknown {
+export function withoutOverruledAmount(body: unknown): unknown {
   const { data } = overruledAmount.safeParse(body);
   return data ? { ...data, amount: undefined } : body;
 }
 
+export const hasAmount = z.refine<{ amount?: string | undefined; lineItems?: Line[] | undefined }>(
+  (entry) => entry.amount !== undefined || entry.lineItems?.length,
+  { path: ['amount'], error: msg('Enter an amount') },
+);
+
 export const entryInput = z.preprocess(
   withoutOverruledAmount,
-  entryFields
-    .extend({ id: entryIdField, currency: expectedCurrencyField })
-    .refine((entry) => entry.amount !== undefined || entry.lineItems?.length, {
-      path: ['amount'],
-      error: msg('Enter an amount'),
-    }),
+  entryFields.extend({ id: entryIdField, currency: expectedCurrencyField }).check(hasAmount),
 );
 
 const ALONE = { description: 'Changes this side of a move between funds, and unlinks the other' };

@@ -12,6 +12,8 @@ import { personEventSchema } from './person';
 import { linkEventSchema } from './statement';
 import { bulkEventSchema } from './bulk';
 import { settlementEventSchema } from './settlement';
+import { budgetEventSchema } from './budget';
+import { scheduleEventSchema, skipEventSchema } from './schedule';
 
 const categorySnapshot = categorySchema.pick({ name: true, kind: true });
 const fundSnapshot = fundSchema.pick({
@@ -30,6 +32,8 @@ export const entryEventSchema = z.object({
   snapshot: entrySnapshotSchema,
   /** The version before, for `entry_changed`. */
   previous: entrySnapshotSchema.nullable(),
+  /** How an entry that is a schedule's occurrence was added. */
+  scheduled: z.enum(['automatic', 'manual']).optional(),
 });
 
 /** What a fund's log stores. People appear by id alone, so a deleted account leaves no name in it. */
@@ -45,6 +49,9 @@ export const fundEventSchema = z.discriminatedUnion('type', [
   linkEventSchema,
   settlementEventSchema,
   bulkEventSchema,
+  scheduleEventSchema,
+  skipEventSchema,
+  budgetEventSchema,
   z.object({
     type: z.enum(['receipt_added', 'receipt_removed']),
     entryId: z.string(),

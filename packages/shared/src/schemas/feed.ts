@@ -8,6 +8,8 @@ import { memberSchema } from './member';
 import { fundPlaceSchema } from './place';
 import { totalSchema } from './total';
 import { fundPersonSchema } from './person';
+import { fundBudgetSchema } from './budget';
+import { fundScheduleSchema } from './schedule';
 
 /** What a device holds of a fund beside its entries and totals. No entry changes these. */
 export const fundPartsSchema = z.object({
@@ -19,6 +21,9 @@ export const fundPartsSchema = z.object({
   charges: z.array(fundChargeSchema),
   categories: z.array(categorySchema.omit({ entryCount: true })),
   places: z.array(fundPlaceSchema),
+  /** Those that are paused or have something waiting. */
+  schedules: z.array(fundScheduleSchema),
+  budgets: z.array(fundBudgetSchema),
 });
 
 const appliedKeySchema = z.object({ key: z.string(), revision: z.int() });

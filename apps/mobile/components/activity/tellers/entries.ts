@@ -59,6 +59,13 @@ function tellEntry(event: EntryEvent, { fundId, actorId, actor, whom, nameOf, pl
         dayText(snapshot.date),
         snapshot.nature === 'ordinary' && whose,
       ),
+      ...(event.scheduled
+        ? [
+            event.scheduled === 'automatic'
+              ? t('Recorded automatically, by a schedule')
+              : t('From a schedule'),
+          ]
+        : []),
       ...(previous ? changeLines(previous, snapshot, nameOf, placeOf) : []),
     ],
     money: isWithinFund

@@ -12,6 +12,7 @@ import type { EventOf, EventType, Setting, Tellers, Telling } from './telling';
 import { PEOPLE_TELLERS } from './people';
 import { DUES_TELLERS } from './dues';
 import { BULK_TELLERS } from './bulk';
+import { PLAN_TELLERS } from './plans';
 
 const TELLERS: Tellers<EventType> = {
   ...ENTRY_TELLERS,
@@ -24,6 +25,7 @@ const TELLERS: Tellers<EventType> = {
   ...LINK_TELLERS,
   ...IMPORT_TELLERS,
   ...PLACE_TELLERS,
+  ...PLAN_TELLERS,
 };
 
 const tell = <Type extends EventType>(type: Type, event: EventOf<Type>, setting: Setting) =>
