@@ -1,5 +1,6 @@
 // Finds the rows that the books already have. Each entry matches one row at most.
 import { personFinder, searchable, shiftDay, type Day } from '@fundbook/shared';
+import { hash } from 'node:crypto';
 import { isNew, type EntryFileRow, type RowEntry } from '../reading/file-row';
 import { groupBy } from '../reading/ranking';
 import type { Archive, Books, KnownEntry } from './books';
@@ -13,6 +14,8 @@ type Comparable = RowEntry | KnownEntry;
 const moneyOf = ({ kind, amount }: Comparable) => `${kind} ${amount}`;
 /** The same whether a text was put under beneficiary or under note. */
 const textOf = ({ beneficiary, note }: Comparable) => searchable(`${beneficiary ?? ''} ${note ?? ''}`);
+/** A key is held for every candidate, and whole ones would take as much memory as the entries. */
+const shortKey = (parts: unknown[]) => hash('sha1', parts.join('\n'), 'base64');
 
 /** Only those with the money of some row, so that a large fund is never held whole. */
 async function readCandidates(rows: EntryFileRow[], archive: Archive, books: Books): Promise<KnownEntry[]> {
@@ -51,14 +54,14 @@ export async function markKnownRows(rows: EntryFileRow[], archive: Archive, book
     );
     if (naming.length === 0) continue;
     const keyOf = (entry: Comparable) =>
-      [
+      shortKey([
         entry.date,
         moneyOf(entry),
         entry.placeId,
         entry.nature === 'opening',
         ...fields.map((field) => entry[field]),
         textOf(entry),
-      ].join('\n');
+      ]);
     const same = groupBy(candidates, keyOf);
     for (const row of naming) {
       const entry = take(same.get(keyOf(row.entry)));

@@ -58,7 +58,7 @@ async function planNow(request: PlanRequest, host: Host): Promise<Planned> {
   clearTimeout(idle);
   thread ??= new Worker(new URL('./import-thread.mjs', import.meta.url), {
     execArgv: [],
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: 12 },
   });
   thread.ref();
   const outcome = await converse(thread, request, host).catch((error: unknown) => {

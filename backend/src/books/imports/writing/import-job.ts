@@ -15,6 +15,7 @@ import { isAdded } from '../planning/plan-schema';
 import type { RowEntry } from '../reading/file-row';
 import { partsOf, rowsIn } from '../storage/parts';
 import { loadImport, planOf, updateImport } from '../storage/records';
+import { giveWay } from './give-way';
 import { eraseNames } from './names';
 import { correctOpenings } from './openings';
 
@@ -35,39 +36,12 @@ const stateSchema = z.object({
 });
 type State = z.infer<typeof stateSchema>;
 
-function changeOf({ otherPlaceId, ...entry }: RowEntry, fundId: string, id: string): EntryChange[] {
-  const {
-    kind,
-    amount,
-    date,
-    nature,
-    categoryId,
-    memberId,
-    placeId,
-    beneficiary,
-    invoiceNo,
-    note,
-    lineItems,
-  } = entry;
+function changeOf(entry: RowEntry, fundId: string, id: string): EntryChange[] {
+  const { otherPlaceId } = entry;
   // Starting balances are corrected at the end, once.
-  const input = {
-    id,
-    kind,
-    amount,
-    date,
-    nature,
-    categoryId,
-    memberId,
-    placeId,
-    beneficiary,
-    invoiceNo,
-    note,
-    lineItems,
-    shares: entry.shares,
-    beforeOpening: 'extra',
-  } as const;
+  const input = { ...entry, id, otherSide: undefined, beforeOpening: 'extra' } as const;
   if (!otherPlaceId) return [{ type: 'entry_added', fundId, input }];
-  return kind === 'expense'
+  return entry.kind === 'expense'
     ? [{ type: 'entry_added', fundId, input, to: { fundId, placeId: otherPlaceId } }]
     : [];
 }
@@ -137,6 +111,7 @@ async function takeBack(tx: Writer, row: ImportRow, { fundBefore, failure }: Sta
 export const importJob = defineHoldingJob({
   type: 'import',
   state: stateSchema,
+  beforeStep: giveWay,
   async step(tx, state, { clock }) {
     const row = await loadImport(tx, clock, state.importId);
     if (state.failure) return (await takeBack(tx, row, state)) ? state : null;

@@ -5,6 +5,7 @@ import { lockFund } from '../../../ledger/fund-access';
 import { defineHoldingJob } from '../../../ledger/hold';
 import { writeWithin } from '../../../ledger/writer/writer';
 import { entriesAddedBy, loadImport, updateImport } from '../storage/records';
+import { giveWay } from './give-way';
 
 const ENTRIES_PER_STEP = 400;
 
@@ -20,6 +21,7 @@ export const undoImportJob = defineHoldingJob({
     /** The revision that added the entry which was deleted last. */
     reached: z.int(),
   }),
+  beforeStep: giveWay,
   async step(tx, state, { clock }) {
     const { fundId, importId, userId, since, reached } = state;
     const caller = { userId, clock };
