@@ -26,11 +26,21 @@ async function readCandidates(rows: EntryFileRow[], archive: Archive, books: Boo
   const sums = new Set(rows.map(({ entry }) => moneyOf(entry)));
   const personOf = personFinder(books.people);
   const now = (id: string) => personOf(id)?.id ?? id;
+  // Each entry comes with its own copy of texts that many share.
+  const texts = new Map<string | null, string | null>();
+  const once = (text: string | null) => texts.get(text) ?? texts.set(text, text).get(text);
   const candidates: KnownEntry[] = [];
   for (let page; (page = await archive.entries(range)).length > 0;) {
     for (const entry of page) {
       if (sums.has(moneyOf(entry)))
-        candidates.push(Object.assign(entry, { memberId: now(entry.memberId), placeId: now(entry.placeId) }));
+        candidates.push(
+          Object.assign(entry, {
+            date: once(entry.date),
+            beneficiary: once(entry.beneficiary),
+            memberId: now(entry.memberId),
+            placeId: now(entry.placeId),
+          }),
+        );
     }
   }
   return candidates;

@@ -87,8 +87,6 @@ export async function planImport({ importId, bytes, chosen, today, books }: Plan
     currency: books.currency,
     lessonsFor: archive.lessons,
   });
-  // The cells are the larger part of the memory, and are done with.
-  table.rows = [];
   const { rows, isOwnExport } = file;
   const usualPlace = [...books.places, ...books.people].find(
     ({ id, retired }) => id === file.lessons.placeId && !retired,

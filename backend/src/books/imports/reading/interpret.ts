@@ -6,7 +6,7 @@ import {
   type Reading,
   type ReadingPatch,
 } from '@fundbook/shared';
-import { UnreadableFile, cellAt, isEmpty, type Cell, type Table } from '../cells/table';
+import { UnreadableFile, cellAt, isEmpty, type Cell, type Row, type Table } from '../cells/table';
 import { likelyDecimalMarks, readFigure } from './amounts';
 import { withChosenColumns, type Lessons } from './choices';
 import { guessColumns, type FundFacts } from './columns';
@@ -107,6 +107,21 @@ function settleSigns(sums: Sum[], isSigned: boolean, chosen: ReadingPatch, lesso
   };
 }
 
+function settleMoney(
+  rows: Row[],
+  columns: Columns,
+  isSigned: boolean,
+  chosen: ReadingPatch,
+  lessons: Lessons,
+) {
+  const sums = rows.flatMap(({ cells }) => sumsIn(cells, columns));
+  const balances = rows.map(({ cells }) => cellAt(cells, columns.balance));
+  return {
+    mark: settleMark(sums, balances, chosen, lessons),
+    signs: settleSigns(sums, isSigned, chosen, lessons),
+  };
+}
+
 function doubtsAbout(columns: Columns, isGuess: boolean): Doubt[] {
   const { date, income, expense } = columns;
   const doubts: Doubt[] = date === null ? [{ type: 'noDateColumn' }] : [];
@@ -114,7 +129,7 @@ function doubtsAbout(columns: Columns, isGuess: boolean): Doubt[] {
   return isGuess ? [...doubts, { type: 'guessedMoney', income, expense }] : doubts;
 }
 
-/** From cells to rows. While a doubt is open, the rows follow its first answer. */
+/** From cells to rows, which uses the table up. While a doubt is open, the rows follow its first answer. */
 export async function interpret(table: Table, circumstances: Circumstances): Promise<Interpretation> {
   const { chosen, currency } = circumstances;
   const layout = findLayout(table.rows);
@@ -131,14 +146,7 @@ export async function interpret(table: Table, circumstances: Circumstances): Pro
   const dates = settleDates(layout, columns, circumstances, lessons);
   // Totals and footers, which have no date, have no say in how the entries are written.
   const dated = layout.body.filter(({ cells }) => dates.dayOf(cellAt(cells, columns.date)));
-  const sums = dated.flatMap(({ cells }) => sumsIn(cells, columns));
-  const mark = settleMark(
-    sums,
-    dated.map(({ cells }) => cellAt(cells, columns.balance)),
-    chosen,
-    lessons,
-  );
-  const signs = settleSigns(sums, Boolean(table.isSigned ?? own), chosen, lessons);
+  const { mark, signs } = settleMoney(dated, columns, Boolean(table.isSigned ?? own), chosen, lessons);
 
   const rows = readRows(layout, {
     columns,

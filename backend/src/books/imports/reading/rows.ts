@@ -204,11 +204,11 @@ class RowReader {
   }
 }
 
-/** Every row but the headings, as an entry or with the reason why it is none. */
+/** Every row but the headings, as an entry or with the reason why it is none. Cells are freed as they are read. */
 export function readRows(layout: Layout, rules: RowRules): FileRow[] {
   const reader = new RowReader(layout, rules);
   return [
     ...layout.above.map((row) => rowWithout(row, { code: isEmpty(row) ? 'empty' : 'title' })),
-    ...layout.body.map((row) => reader.read(row)),
+    ...layout.body.map(({ line, cells }) => reader.read({ line, cells: cells.splice(0) })),
   ];
 }

@@ -4,8 +4,8 @@ import { UnreadableFile } from '../cells/table';
 import type { PlanRequest } from '../planning/plan';
 import type { Call, FromThread, Host, Planned } from './messages';
 
-/** A file within the limits needs a fraction of either. */
-const HEAP_MEGABYTES = 400;
+/** A file within the limits needs well under either. */
+const HEAP_MEGABYTES = 320;
 const LONGEST_MS = 90_000;
 /** Long enough to answer a preview's questions without starting it again. */
 const IDLE_MS = 30_000;
@@ -58,7 +58,7 @@ async function planNow(request: PlanRequest, host: Host): Promise<Planned> {
   clearTimeout(idle);
   thread ??= new Worker(new URL('./import-thread.mjs', import.meta.url), {
     execArgv: [],
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: 12 },
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: 6 },
   });
   thread.ref();
   const outcome = await converse(thread, request, host).catch((error: unknown) => {
