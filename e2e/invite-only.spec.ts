@@ -32,7 +32,6 @@ test("a community's own server asks for an invite code, typed or from its link",
   await button(page, 'Sign up').click();
   await expect(shown(page)).toContainText('You need an invite code');
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/hosting/a.png' });
   await field(page, 'Invite code').fill(code.toLowerCase());
   await button(page, 'Sign up').click();
   await button(page, 'I have saved it').click();
@@ -44,7 +43,6 @@ test("a community's own server asks for an invite code, typed or from its link",
   await button(linked, ar('Create account')).click();
   await expect(field(linked, ar('Invite code'))).toHaveValue(code);
   expect(await englishOn(linked)).toEqual([]);
-  await linked.screenshot({ path: '/tmp/hosting/b.png' });
   await field(linked, ar('Username or email')).fill('bilal');
   await field(linked, ar('Password')).fill(PASSWORD);
   await button(linked, ar('Sign up')).click();

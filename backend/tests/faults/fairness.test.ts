@@ -3,12 +3,13 @@ import Sqlite from 'better-sqlite3';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import pg from 'pg';
+import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { DAY_MS } from '../../src/common/clock';
 import { fairShares } from '../../src/common/database/fair-shares';
 import { takeNextCommit } from '../../src/ledger/writer/next-commit';
-import { PASSWORD } from '../../src/testing/client';
+import { PASSWORD, imageForm } from '../../src/testing/client';
 import { attachPhoto } from '../../src/testing/installation';
 import { openLive, watchLive } from '../../src/testing/live-client';
 import { openRaw, requestHead } from '../../src/testing/raw-http';
@@ -156,4 +157,17 @@ test('a lock-out that began while the clock was ahead ends when it is put right'
   expect(await signIn(PASSWORD)).toBe(429);
   server.advanceClock(-365 * DAY_MS);
   expect(await signIn(PASSWORD)).toBe(200);
+});
+
+test('an image that would take twice the memory has half the pixels', async () => {
+  const owner = await server.signUp();
+  const path = `/entries/${(await owner.addEntry(await owner.createFund())).id}/receipts`;
+  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+    .toColourspace('cmyk')
+    .jpeg({ progressive: true })
+    .toBuffer();
+  await owner.ok('POST', path, imageForm(image));
+  // Its header now says 6000 by 8000.
+  image.write('17701f40', image.indexOf('ffc2', 0, 'hex') + 5, 'hex');
+  expect((await owner.post(path, imageForm(image))).body.error.message).toContain('25 megapixels');
 });

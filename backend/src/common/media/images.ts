@@ -15,8 +15,8 @@ sharp.unblock({
 sharp.cache(false);
 
 /**
- * A progressive or interlaced image is held whole while it is read, at up to 8 bytes a pixel, so large ones are read
- * one at a time. Those that the app has resized have a line of their own.
+ * A progressive or interlaced image is held whole while it is read, so large ones are read one at a time.
+ * Those that the app has resized have a line of their own.
  */
 const SMALL_PIXELS = LIMITS.imageSide ** 2;
 const [ownTurn, smallImages, largeImages] = [takingTurns(1), pLimit(1), pLimit(1)];
@@ -37,11 +37,14 @@ function unreadable(cause: unknown): never {
 async function toUprightJpeg(upload: Buffer) {
   if (upload.length === 0) unreadable('empty');
   const image = sharp(upload, { limitInputPixels: false, failOn: 'error' });
-  const { width, height } = await image.metadata().catch(unreadable);
-  if (width * height > LIMITS.imagePixels) {
+  const { width, height, isProgressive, space, depth } = await image.metadata().catch(unreadable);
+  // No camera makes these, and they take twice the memory of any other.
+  const isBulky = isProgressive && (space === 'cmyk' || depth === 'ushort');
+  const mostPixels = LIMITS.imagePixels / (isBulky ? 2 : 1);
+  if (width * height > mostPixels) {
     throw new Refusal(
       'too_large',
-      msg('An image can have at most {most} megapixels.', { most: LIMITS.imagePixels / 1e6 }),
+      msg('An image can have at most {most} megapixels.', { most: mostPixels / 1e6 }),
     );
   }
   const jpeg = image
