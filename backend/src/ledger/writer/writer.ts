@@ -5,7 +5,7 @@ import { insertRows, updating } from '../../common/database/prepared';
 import { Refusal } from '../../common/errors';
 import { rewriteEntries } from '../entry-rows';
 import { insertEvents, recordEvent } from '../events';
-import { ensureDuesCategory } from '../paying-dues';
+import { provideForShares } from '../paying-dues';
 import { addToTotals } from '../totals/kept-totals';
 import { loadBatch, sentWith, type Batch } from './batch';
 import type { WriteRequest, Written } from './changes';
@@ -67,17 +67,14 @@ function judge(batch: Batch, { caller, changes, explain }: WriteRequest): Writte
   }
 }
 
-/** Shares are charges, so a fund's first ones give it a category for their payments. */
-async function provideForShares(tx: Writer, batch: Batch, { caller, changes }: WriteRequest): Promise<void> {
+/** First shares give a fund a category for their payments. A job that holds the fund does that once it is done. */
+async function followShares(tx: Writer, batch: Batch, { caller, changes }: WriteRequest): Promise<void> {
   for (const fundId of new Set(
     changes.flatMap((change) => (sentWith(change)?.shares?.length ? change.fundId : [])),
   )) {
     const fund = batch.fundFor({ actorId: caller.userId, now: instantFrom(caller.clock) }, fundId);
-    if (!fund || !batch.accepted.some(({ row }) => row.fundId === fundId)) continue;
-    await ensureDuesCategory(tx, caller, fund).catch((error: unknown) => {
-      // The expense stands without it. Settling up meets the same refusal, and tells it.
-      if (!(error instanceof Refusal)) throw error;
-    });
+    if (fund && !fund.heldBy && batch.accepted.some(({ row }) => row.fundId === fundId))
+      await provideForShares(tx, caller, fund);
   }
 }
 
@@ -96,7 +93,7 @@ export async function writeBatch(tx: Writer, requests: WriteRequest[]): Promise<
   await storeFigures(tx, batch);
   await storeOccurrences(tx, batch);
   for (const [index, request] of requests.entries())
-    if (Array.isArray(outcomes[index])) await provideForShares(tx, batch, request);
+    if (Array.isArray(outcomes[index])) await followShares(tx, batch, request);
   return outcomes;
 }
 
