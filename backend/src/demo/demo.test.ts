@@ -1,3 +1,4 @@
+import { localDayOf } from '@fundbook/shared';
 import { readdir } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { httpClient } from '../testing/client';
@@ -13,12 +14,24 @@ test('the demo serves a year of books and a market to its fixed user, and touche
   onTestFinished(() => demo.stop().then(storage.remove));
 
   const { accessToken } = await httpClient(demo.origin).ok('POST', '/auth/demo');
-  const { funds, currencies } = await httpClient(demo.origin, accessToken).ok('GET', '/dashboard');
-  expect(funds.map(({ name }) => name)).toContain('Cedar Court');
+  const read = (path) => httpClient(demo.origin, accessToken).ok('GET', path);
+  const { funds, currencies } = await read('/dashboard');
+  const inFund = (name, path) => read(`/funds/${funds.find((fund) => fund.name === name).id}${path}`);
+  const itemsIn = async (name, path) => (await inFund(name, path)).items;
+  expect(funds).toHaveLength(6);
   expect(currencies[0].months.slice(0, 5).map(({ income }) => income)).not.toContain('0.00');
-  const listings = await httpClient(demo.origin, accessToken).ok('GET', '/listings');
-  expect(listings.items.map(({ promoted }) => promoted)).toEqual([true, false, false]);
-  expect((await httpClient(demo.origin, accessToken).ok('GET', '/conversations')).items).toHaveLength(1);
+
+  const [furthestBehind] = await itemsIn('Cedar Court', `/people?order=arrears&today=${localDayOf(new Date())}`);
+  expect(furthestBehind).toMatchObject({ name: 'Flat 7 Novak', arrears: '600.00' });
+  const [roof] = await itemsIn('Cedar Court', '/entries?q=roofing');
+  expect(localDayOf(new Date(roof.createdAt))).toBe(roof.date);
+  expect(await read(`/receipts/${roof.receipts[0].id}`)).toHaveLength(roof.receipts[0].sizeBytes);
+  expect((await inFund('Cedar Court', '')).closedThrough > roof.date).toBe(true);
+  expect((await itemsIn('مسجد النور', '/categories')).map(({ name }) => name).join()).not.toMatch(/[a-z]/);
+  expect((await inFund('Our flat', '/settlement')).payments).toHaveLength(2);
+
+  expect((await read('/listings')).items.map(({ promoted }) => promoted)).toEqual([true, false, false]);
+  expect((await read('/conversations')).items).toHaveLength(1);
   expect(await readdir(storage.env.DATA_DIR)).toEqual([]);
 });
 
