@@ -68,6 +68,16 @@ const progressSchema = z.object({
 export type Write = z.infer<typeof writeSchema>;
 export type PendingChange = Write & z.infer<typeof progressSchema>;
 
+/**
+ * The app of 0.1.0 marks a receipt's removal failed when a newer server has taken it, since it then asks a route
+ * that is gone. Removing twice is harmless, so one that failed in doubt is sent again.
+ */
+function withRemovalRetried(change: PendingChange): PendingChange {
+  const { table, op, status, inDoubt } = change;
+  const isRetried = table === 'receipts' && op === 'delete' && status.state === 'failed' && inDoubt;
+  return isRetried ? { ...change, status: { state: 'waiting' }, attempts: 0 } : change;
+}
+
 /** The change in a stored record, or undefined if it is damaged or from a newer release. */
 export function readChange(json: string): PendingChange | undefined {
   try {
@@ -76,7 +86,7 @@ export function readChange(json: string): PendingChange | undefined {
     // Throws on a figure that is no number.
     for (const entry of [change.payload.entry, change.table === 'entries' && change.payload.before])
       if (entry) postingsOf({ ...entry, deleted: false });
-    return change;
+    return withRemovalRetried(change);
   } catch {
     return undefined;
   }
