@@ -61,7 +61,7 @@ const withAllowance = (db: Database, bytesPerUser: number): Database => ({
 
 /** Nobody is served until the totals are whole again. A kill loses only the step under way. */
 async function finishUpgrade(services: Services): Promise<void> {
-  while (!(await recountJob.advance(services, RECOUNT_ID)))
+  while (!(await recountJob.advance(services, RECOUNT_ID, 1)))
     services.log.info('upgrading: adding up the entries');
 }
 
@@ -72,7 +72,7 @@ export async function openServices(settings: Settings): Promise<Services> {
   prepareDataDir(dataDir);
   const db = withAllowance(await connect(settings, log), settings.bytesPerUser);
   return closingOnFailure(db, async () => {
-    await migrate(db);
+    await migrate(db, (name) => log.info(`upgrading: ${name}`));
     const media = directoryMediaStore(dataPaths(dataDir).media);
     const services = {
       db,

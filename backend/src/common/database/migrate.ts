@@ -1,4 +1,4 @@
-import { Migrator, type Kysely } from 'kysely';
+import { Migrator, type Kysely, type Migration } from 'kysely';
 import { SetupError } from '../errors';
 import type { Database, Engine } from './database';
 import { createLedger } from './migrations/0001-ledger';
@@ -36,10 +36,19 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0015-plans': addPlans,
 };
 
-export async function migrate({ direct, engine }: Database): Promise<void> {
-  const migrations = Object.fromEntries(
-    Object.entries(MIGRATIONS).map(([name, run]) => [name, { up: (db: Kysely<unknown>) => run(db, engine) }]),
-  );
+/** `onUpgrade` hears of each migration as it begins, unless the database is new. They commit together. */
+export async function migrate({ direct, engine }: Database, onUpgrade?: (name: string) => void): Promise<void> {
+  let isNew = false;
+  const migrations: Record<string, Migration> = {};
+  for (const [name, run] of Object.entries(MIGRATIONS)) {
+    migrations[name] = {
+      up(db) {
+        isNew ||= run === createLedger;
+        if (!isNew) onUpgrade?.(name);
+        return run(db, engine);
+      },
+    };
+  }
   const migrator = new Migrator({ db: direct, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
