@@ -1,22 +1,28 @@
 import { spawnSync } from 'node:child_process';
-import { readFileSync, readdirSync } from 'node:fs';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PASSWORD, httpClient } from '../backend/src/testing/client';
 import { CLI, spawnServer } from '../backend/src/testing/process';
+import { RELEASES, putBack, recorded } from '../backend/src/testing/released';
 import { expect, test } from './support/fixtures';
 import { balance, shown } from './support/screens';
 
-const RELEASED = join(import.meta.dirname, 'released');
+/** What each queue holds beside the changes that all have. */
+const QUEUED = {
+  '0.1.0': { receipts: [{ width: 64 }], places: ['278.50'] },
+  '0.2.0': {
+    receipts: [{ width: 64 }, { storageKey: expect.stringMatching(/\.pdf$/) }],
+    places: ['258.50', '20.00'],
+  },
+};
 
-for (const release of readdirSync(RELEASED).filter((name) => /^\d/.test(name))) {
+for (const release of RELEASES) {
   test(`the data and the device queue of ${release} open whole`, async ({ browser }) => {
-    const { identifier, ...stored } = JSON.parse(
-      readFileSync(join(RELEASED, release, 'device.json'), 'utf8'),
-    );
+    const { identifier, ...stored } = recorded(release, 'device');
+    const { receipts, places } = QUEUED[release];
     const DATA_DIR = await mkdtemp(join(tmpdir(), 'fundbook-released-'));
-    await cp(join(RELEASED, release, 'data'), DATA_DIR, { recursive: true });
+    await putBack(release, { DATA_DIR });
     const { origin, stop } = await spawnServer({ DATA_DIR });
     const context = await browser.newContext({
       storageState: { cookies: [], origins: [{ origin, ...stored }] },
@@ -55,10 +61,13 @@ for (const release of readdirSync(RELEASED).filter((name) => /^\d/.test(name))) 
 
       await context.unrouteAll({ behavior: 'ignoreErrors' });
       await page.reload();
-      const painter = { beneficiary: 'Painter', amount: '66.00', receipts: [{ width: 64 }] };
+      const painter = { beneficiary: 'Painter', amount: '66.00', receipts };
       await expect.poll(() => itemsOf(`/funds/${fund.id}/entries?q=painter`)).toMatchObject([painter]);
       await expect.poll(async () => (await api.ok('GET', `/funds/${fund.id}`)).balance).toBe('278.50');
       await expect(shown(page)).not.toContainText(/waiting to sync/i);
+      await expect
+        .poll(() => itemsOf(`/funds/${fund.id}/places`))
+        .toMatchObject(places.map((balance) => ({ balance })));
 
       const check = spawnSync(process.execPath, [CLI, 'check'], {
         env: { ...process.env, DATA_DIR, DATABASE_URL: '' },

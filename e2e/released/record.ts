@@ -1,94 +1,111 @@
-// Records what this release stores, into a new folder named after it: npm run build && npx tsx e2e/released/record.ts
+// Records what this release stores, into a new folder named after it: npm run record-release
 import { chromium, expect } from '@playwright/test';
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import sharp from 'sharp';
-import { imageForm, signUpPerson } from '../../backend/src/testing/client';
-import { spawnServer } from '../../backend/src/testing/process';
+import { signUpPerson } from '../../backend/src/testing/client';
+import { runCommand, spawnServer } from '../../backend/src/testing/process';
+import { RELEASED } from '../../backend/src/testing/released';
 import manifest from '../../package.json' with { type: 'json' };
+import { fail, say } from '../../scripts/lib/shell.mjs';
+import { ensurePostgres } from '../../scripts/lib/programs.mjs';
+import { startThrowawayPostgres } from '../../scripts/lib/throwaway-postgres.mjs';
 import { PHONE_CONTEXT, browserOptions } from '../support/browser';
 import { signInContext } from '../support/fixtures';
-import { attach, balance, button, field, rows } from '../support/screens';
+import { attach, balance, button, field, radio, rows } from '../support/screens';
+import {
+  PHOTO,
+  keepCashBooks,
+  keepTreasurersBooks,
+  leaveDeletionUnfinished,
+  readAnswers,
+  tradeOnTheMarket,
+} from './contents';
 
-const folder = join(import.meta.dirname, manifest.version);
-const dataDir = join(folder, 'data');
-await mkdir(folder);
-const server = await spawnServer({ DATA_DIR: dataDir });
-const photo = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
-  .jpeg()
-  .toBuffer();
+async function printInvoice(browser) {
+  const page = await browser.newPage();
+  await page.setContent('<hr>');
+  return page.pdf();
+}
 
-const [owner, editor] = [
-  await signUpPerson(server.origin, 'Treasurer'),
-  await signUpPerson(server.origin, 'Neighbour'),
-];
-const fund = await owner.createFund({ name: 'Cedar Court', type: 'shared' });
-await owner.admit(fund, editor);
-await owner.addEntry(fund, {
-  kind: 'income',
-  amount: '500',
-  date: '2026-12-31',
-  beneficiary: 'Dues',
-  memberId: editor.id,
-});
-const water = await editor.addEntry(fund, {
-  amount: '120.50',
-  beneficiary: 'صيانة',
-  categoryId: await owner.categoryId(fund, 'Utilities'),
-});
-await owner.ok('PATCH', `/entries/${water.id}`, { version: 1, amount: '125' });
-await owner.ok('POST', `/entries/${water.id}/receipts`, imageForm(photo));
-await owner.addEntry(fund, {
-  beneficiary: 'Hardware shop',
-  lineItems: [{ product: 'LED bulb', qty: '2', unitPrice: '15.25' }],
-});
-await owner.addEntry(fund, { amount: '9', beneficiary: 'Mistake' });
-await owner.ok('DELETE', `/entries/${(await owner.addEntry(fund, { amount: '77' })).id}?version=1`);
-await owner.addEntry(await owner.createFund({ name: 'Shop', currency: 'VND' }), {
-  kind: 'income',
-  amount: '3000000000',
-});
-const listing = {
-  title: 'Lift repairs',
-  category: 'Repairs',
-  description: 'Servicing and repairs for small lifts.',
-  status: 'published',
-};
-const thread = await owner.ok('POST', '/conversations', {
-  listingId: (await editor.ok('POST', '/listings', listing)).id,
-});
-await owner.ok('POST', `/conversations/${thread.id}/messages`, { body: 'Hi' });
+/** Leaves a new entry with a photo and a PDF, an edit, a deletion and a move unsent. Answers the device's storage. */
+async function workOffline(browser, origin, owner, fund, pdf) {
+  const context = await browser.newContext({ ...PHONE_CONTEXT, baseURL: origin, serviceWorkers: 'block' });
+  await signInContext(context, origin, owner);
+  const page = await context.newPage();
+  await page.goto(`/fund/${fund.id}`);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Hardware shop'));
+  await context.route('**/api/**', (route) => route.abort());
 
+  await button(page, 'Add entry').click();
+  await field(page, 'Amount').fill('64');
+  await field(page, 'Beneficiary').fill('Painter');
+  await attach(page, { 'receipt.jpeg': PHOTO });
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'PDF').click()]);
+  await chooser.setFiles({ name: 'invoice.pdf', mimeType: 'application/pdf', buffer: pdf });
+  await button(page, 'Save').click();
+  await rows(page).filter({ hasText: 'Painter' }).click();
+  await button(page, 'Edit').click();
+  await field(page, 'Amount').fill('66');
+  await button(page, 'Save').click();
+  await rows(page).filter({ hasText: 'Mistake' }).click();
+  await button(page, 'Delete').click();
+  await button(page, 'Add entry').click();
+  await field(page, 'Amount').fill('20');
+  await radio(page, 'Move').click();
+  await button(page, 'Save').click();
+  await expect(balance(page)).toContainText('$278.50');
+
+  const [{ localStorage, indexedDB }] = (await context.storageState({ indexedDB: true })).origins;
+  await context.close();
+  return { identifier: owner.identifier, localStorage, indexedDB };
+}
+
+async function dumpFromPostgres(DATA_DIR) {
+  const postgres = await startThrowawayPostgres();
+  try {
+    expect(await runCommand({ DATA_DIR }, ['copy-to', postgres.url])).toMatchObject({ code: 0 });
+    const args = ['--inserts', '--no-owner', '--no-privileges', postgres.url];
+    const dump = execFileSync(join(ensurePostgres(), 'pg_dump'), args, { encoding: 'utf8' });
+    // Without comments, psql's commands and the session's settings, any version's driver can load it.
+    return dump.replace(/^(--.*|\\.*|SET .*|)\n/gm, '');
+  } finally {
+    await postgres.remove();
+  }
+}
+
+const folder = join(RELEASED, manifest.version);
+if (existsSync(folder))
+  fail(`${folder} exists. Raise the version, or delete the folder if that release is not out yet.`);
+
+const DATA_DIR = await mkdtemp(join(tmpdir(), 'fundbook-record-'));
 const browser = await chromium.launch(browserOptions());
-const context = await browser.newContext({
-  ...PHONE_CONTEXT,
-  baseURL: server.origin,
-  serviceWorkers: 'block',
-});
-await signInContext(context, server.origin, owner);
-const page = await context.newPage();
-await page.goto(`/fund/${fund.id}`);
-await page.waitForFunction(() => JSON.stringify(localStorage).includes('Hardware shop'));
-await context.route('**/api/**', (route) => route.abort());
+const server = await spawnServer({ DATA_DIR });
+try {
+  const pdf = await printInvoice(browser);
+  const owner = await signUpPerson(server.origin, 'Treasurer');
+  const editor = await signUpPerson(server.origin, 'Neighbour');
+  const fund = await keepCashBooks(owner, editor);
+  await keepTreasurersBooks(owner, editor, pdf);
+  await tradeOnTheMarket(owner, editor);
+  const unwanted = await editor.createFund();
+  await editor.addEntry(unwanted);
+  const answers = await readAnswers(owner);
+  const device = await workOffline(browser, server.origin, owner, fund, pdf);
+  await server.stop();
+  await leaveDeletionUnfinished(DATA_DIR, unwanted);
+  const dump = await dumpFromPostgres(DATA_DIR);
 
-await button(page, 'Add entry').click();
-await field(page, 'Amount').fill('64');
-await field(page, 'Beneficiary').fill('Painter');
-await attach(page, { 'receipt.jpeg': photo });
-await button(page, 'Save').click();
-await rows(page).filter({ hasText: 'Painter' }).click();
-await button(page, 'Edit').click();
-await field(page, 'Amount').fill('66');
-await button(page, 'Save').click();
-await rows(page).filter({ hasText: 'Mistake' }).click();
-await button(page, 'Delete').click();
-await expect(balance(page)).toContainText('$278.50');
-
-const [{ localStorage, indexedDB }] = (await context.storageState({ indexedDB: true })).origins;
-const device = { identifier: owner.identifier, localStorage, indexedDB };
-await writeFile(join(folder, 'device.json'), `${JSON.stringify(device, null, 2)}\n`);
-await browser.close();
-await server.stop();
-// The signing key and the lock are made anew by whichever server opens the folder.
-for (const name of await readdir(dataDir))
-  if (!['fundbook.sqlite', 'media'].includes(name)) await rm(join(dataDir, name));
+  // The signing key and the lock are made anew by whichever server opens the folder.
+  for (const name of ['fundbook.sqlite', 'media'])
+    await cp(join(DATA_DIR, name), join(folder, 'data', name), { recursive: true });
+  await writeFile(join(folder, 'postgres.sql'), dump);
+  for (const [name, value] of Object.entries({ answers, device }))
+    await writeFile(join(folder, `${name}.json`), `${JSON.stringify(value)}\n`);
+  say(`Recorded ${folder}`);
+} finally {
+  await Promise.all([browser.close(), server.stop()]);
+  await rm(DATA_DIR, { recursive: true });
+}

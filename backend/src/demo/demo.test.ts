@@ -21,7 +21,10 @@ test('the demo serves a year of books and a market to its fixed user, and touche
   expect(funds).toHaveLength(6);
   expect(currencies[0].months.slice(0, 5).map(({ income }) => income)).not.toContain('0.00');
 
-  const [furthestBehind] = await itemsIn('Cedar Court', `/people?order=arrears&today=${localDayOf(new Date())}`);
+  const [furthestBehind] = await itemsIn(
+    'Cedar Court',
+    `/people?order=arrears&today=${localDayOf(new Date())}`,
+  );
   expect(furthestBehind).toMatchObject({ name: 'Flat 7 Novak', arrears: '600.00' });
   const [roof] = await itemsIn('Cedar Court', '/entries?q=roofing');
   expect(localDayOf(new Date(roof.createdAt))).toBe(roof.date);

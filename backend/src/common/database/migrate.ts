@@ -37,7 +37,10 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
 };
 
 /** `onUpgrade` hears of each migration as it begins, unless the database is new. They commit together. */
-export async function migrate({ direct, engine }: Database, onUpgrade?: (name: string) => void): Promise<void> {
+export async function migrate(
+  { direct, engine }: Database,
+  onUpgrade?: (name: string) => void,
+): Promise<void> {
   let isNew = false;
   const migrations: Record<string, Migration> = {};
   for (const [name, run] of Object.entries(MIGRATIONS)) {
