@@ -27,12 +27,17 @@ export async function record(page, { kind = 'Expense', ...fields }) {
   await expect(balance(page)).toBeVisible();
 }
 
+/** A theme changes only colours. */
+const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
+
 /** Runs axe on the page as it is, in both themes. */
 export async function expectAccessible(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await expect(async () => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      // Legacy mode spares the tab that axe would open for each run.
+      const axe = new AxeBuilder({ page }).setLegacyMode();
+      const { violations } = await (colorScheme === 'dark' ? axe.withRules(COLOUR_RULES) : axe).analyze();
       expect(
         violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join('\n')}`),
       ).toEqual([]);
