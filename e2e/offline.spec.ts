@@ -1,7 +1,7 @@
 import { PASSWORD } from '../backend/src/testing/client';
 import { expect, test, today } from './support/fixtures';
 import { goOffline, stored } from './support/offline';
-import { balance, button, expectAccessible, field, group, record, rows, shown } from './support/screens';
+import { balance, button, expectAccessible, field, group, record, rows, shown, tab } from './support/screens';
 
 let owner, editor, fund;
 test.beforeEach(async ({ signUp }) => {
@@ -34,6 +34,29 @@ test('acceptance 8: an expense added offline shows with its badge, which clears 
   await expect(group(page, 'Total balance · USD')).toContainText('−$64.00');
   await expect(shown(page).locator('canvas')).toBeVisible();
   expect(await onServer()).toMatchObject([{ amount: '64.00' }]);
+});
+
+test('if the connection ends right after the first figures, entries can still be added and edited', async ({
+  open,
+}) => {
+  const page = await open(owner, `/fund/${fund.id}`, {
+    prepare: (page) => page.route(/\/web\/(?!index-).*\.js$/, (route) => route.abort()),
+  });
+  await expect(balance(page)).toContainText('$0.00');
+  await page.context().setOffline(true);
+  await record(page, { Amount: '5' });
+  await rows(page).click();
+  await button(page, 'Edit').click();
+  await field(page, 'Amount').fill('6');
+  await button(page, 'Save').click();
+  await expect(balance(page)).toContainText('−$6.00');
+
+  await tab(page, 'Members').click();
+  await expect(shown(page)).toContainText('This screen could not be loaded');
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await expect(shown(page)).toContainText('Bilal');
+  await expect.poll(onServer).toMatchObject([{ amount: '6.00' }]);
 });
 
 test('with no connection the app starts signed in, with a fund that was never opened', async ({ open }) => {

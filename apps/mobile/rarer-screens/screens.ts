@@ -1,11 +1,8 @@
 // The screens that a browser loads after the first figures. They are one chunk: with several, all that any two
-// of them share would be loaded up front.
+// of them share would be loaded up front. What records entries is not here: it must open if the connection ends early.
 export { ActivityFeed } from '@/components/activity/ActivityFeed';
 export { ChangeDetail } from '@/components/activity/ChangeDetail';
 export { Categories } from '@/components/categories/Categories';
-export { EntryDetail } from '@/components/entries/EntryDetail';
-export { EditEntry } from '@/components/entry-form/EditEntry';
-export { DuplicateEntry, EntryFromAddress } from '@/components/entry-form/NewEntryRoutes';
 export { ChargeForm } from '@/components/dues/ChargeForm';
 export { NewPlan } from '@/components/dues/PlanForm';
 export { RatesAndCharges } from '@/components/dues/RatesAndCharges';
@@ -39,5 +36,4 @@ export { Links } from '@/components/statements/Links';
 export { Slip } from '@/components/statements/Slip';
 export { Statement } from '@/components/statements/Statement';
 export { Subscription } from '@/components/subscription/Subscription';
-export { PendingChanges } from '@/components/sync/PendingChanges';
 export { SelectionBar } from '@/components/tidying/SelectionBar';

@@ -1,3 +1,1 @@
-import { rarer } from '@/rarer-screens';
-
-export default rarer((screens) => screens.PendingChanges);
+export { PendingChanges as default } from '@/components/sync/PendingChanges';

@@ -1,3 +1,1 @@
-import { rarer } from '@/rarer-screens';
-
-export default rarer((screens) => screens.EntryFromAddress);
+export { EntryFromAddress as default } from '@/components/entry-form/NewEntryRoutes';

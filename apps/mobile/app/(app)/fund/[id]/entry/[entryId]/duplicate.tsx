@@ -1,9 +1,9 @@
 import { msg } from '@fundbook/shared';
 import { entryRoute } from '@/components/entries/EntryRoute';
-import { rarer } from '@/rarer-screens';
+import { DuplicateEntry } from '@/components/entry-form/NewEntryRoutes';
 
 export default entryRoute(
   msg('New entry'),
-  rarer((screens) => screens.DuplicateEntry),
+  DuplicateEntry,
   { isForm: true },
 );

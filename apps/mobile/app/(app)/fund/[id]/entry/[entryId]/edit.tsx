@@ -1,9 +1,9 @@
 import { msg } from '@fundbook/shared';
 import { entryRoute } from '@/components/entries/EntryRoute';
-import { rarer } from '@/rarer-screens';
+import { EditEntry } from '@/components/entry-form/EditEntry';
 
 export default entryRoute(
   msg('Edit entry'),
-  rarer((screens) => screens.EditEntry),
+  EditEntry,
   { isForm: true },
 );

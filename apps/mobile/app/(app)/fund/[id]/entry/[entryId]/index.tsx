@@ -1,8 +1,8 @@
 import { msg } from '@fundbook/shared';
+import { EntryDetail } from '@/components/entries/EntryDetail';
 import { entryRoute } from '@/components/entries/EntryRoute';
-import { rarer } from '@/rarer-screens';
 
 export default entryRoute(
   msg('Entry'),
-  rarer((screens) => screens.EntryDetail),
+  EntryDetail,
 );
