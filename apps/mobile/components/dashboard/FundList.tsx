@@ -1,7 +1,7 @@
 import { netOf, t } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { TodaysBalance } from '@/components/funds/FundFigures';
 import {
   Badge,
@@ -24,13 +24,14 @@ import { moneyText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import type { SectionProps } from './section';
 import { OwnDebt } from '@/components/dues/OwnDebt';
+import { useTextScale } from '@/lib/platform/text-size';
 
 export const newFund = () => router.push('/fund/new');
 export const joinFund = () => router.push('/join');
 
 function FundRow({ fund }: { fund: ShownFund }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const { currency, waiting } = fund;
   const look = FUND_TYPE_LOOKS[fund.type];
   const isAnyPlaceShort = usePlaces(fund.id).some(

@@ -9,6 +9,7 @@ import { useFeedState } from '@/hooks/data/fund-view';
 import { themedStyles } from '@/hooks/screen/theme';
 import { useToday } from '@/hooks/screen/today';
 import { moneyText } from '@/lib/i18n/format';
+import { useTextScale } from '@/lib/platform/text-size';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { hasCharges } from '@/lib/sync/dues-view';
 import { useGridLayout } from './grid-layout';
@@ -32,7 +33,8 @@ function Grid({ fund }: { fund: ShownFund }) {
   const [paying, setPaying] = useState<{ ids: Set<string>; amount?: Hundredths | undefined }>();
   const search = usePersonSearch();
   const pull = usePullToRefresh(useFeedState().refetch);
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useTextScale();
 
   const payers = usePayers(fund.id, order);
   const isTicking = ticked !== undefined;

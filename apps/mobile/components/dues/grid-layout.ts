@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { SPACE, TARGET } from '@/constants/theme';
 import { usePaneWidth } from '@/hooks/screen/layout';
+import { useTextScale } from '@/lib/platform/text-size';
 
 const CHARACTER_WIDTH = 8;
 const MOST_COLUMNS = 13;
@@ -8,7 +8,7 @@ const MOST_COLUMNS = 13;
 /** How many periods fit between the names and the amounts, given the longest of each in characters. */
 export function useGridLayout(longestName: number, longestAmount: number, hasTicks: boolean) {
   const width = usePaneWidth();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const widthOf = (characters: number, share: number) =>
     Math.min(Math.max(characters, 7) * CHARACTER_WIDTH * fontScale + SPACE.gutter, width * share);
   const owedWidth = widthOf(Math.max(longestAmount, 8), 0.3);

@@ -1,7 +1,8 @@
 import { t, type SplitWay } from '@fundbook/shared';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, FieldError, Inline, Input, Money, Tap, Text, Tick, typedDecimal } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+import { useTextScale } from '@/lib/platform/text-size';
 import { readPart, startingText } from './split-values';
 
 interface SharerRowProps {
@@ -15,7 +16,7 @@ interface SharerRowProps {
 }
 
 export function SharerRow({ name, way, typed, amount, currency, onChange }: SharerRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const [isTicked, isExact] = [typed !== undefined, way === 'exact'];
   const { problem } = way === 'equal' ? {} : readPart(way, typed ?? '', currency);
   return (

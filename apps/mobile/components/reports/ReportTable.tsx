@@ -1,11 +1,12 @@
 import { t, toHundredths, type Report, type ReportRow } from '@fundbook/shared';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { Column, Inline, Money, Tap, Text } from '@/components/ui';
 import { KIND_LABELS } from '@/constants/labels';
 import { DENSE_ROW, SPACE } from '@/constants/theme';
 import { usePaneWidth } from '@/hooks/screen/layout';
 import { themedStyles } from '@/hooks/screen/theme';
 import { moneyText } from '@/lib/i18n/format';
+import { useTextScale } from '@/lib/platform/text-size';
 
 type Amounts = Report['totals'];
 
@@ -27,7 +28,7 @@ const figuresOf = ({ income, expense, net }: Amounts) => [
 ];
 
 export function useReportTable(totals: Amounts | undefined, currency: string): Table {
-  const width = usePaneWidth() / useWindowDimensions().fontScale;
+  const width = usePaneWidth() / useTextScale();
   if (width >= ONE_LINE_FROM) return { currency, figures: 'after' };
   const column = (width - 2 * SPACE.gutter - 2 * SPACE.tiles) / 3;
   const isTooLong = (totals ? figuresOf(totals) : []).some(

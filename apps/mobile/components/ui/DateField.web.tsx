@@ -2,6 +2,7 @@ import { LIMITS } from '@fundbook/shared';
 import type { CSSProperties } from 'react';
 import { RADIUS, SPACE, TARGET, TYPE } from '@/constants/theme';
 import { useColors, useScheme } from '@/hooks/screen/theme';
+import { useTextScale } from '@/lib/platform/text-size';
 import type { DateFieldProps } from './DateField';
 import { Field } from './Field';
 
@@ -9,7 +10,7 @@ import { Field } from './Field';
 export function DateField({ value, onChange, ...field }: DateFieldProps) {
   const colors = useColors();
   const style: CSSProperties = {
-    ...TYPE.input,
+    fontSize: TYPE.input.fontSize * useTextScale(),
     fontFamily: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
     colorScheme: useScheme(),
     boxSizing: 'border-box',

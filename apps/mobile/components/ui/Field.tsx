@@ -4,6 +4,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE, TARGET, TYPE } from '@/constants/theme';
 import { themedStyles, useColors } from '@/hooks/screen/theme';
+import { atReadersSize } from '@/lib/platform/text-size';
 import { useErrorInView } from './errors-in-view';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
@@ -57,7 +58,7 @@ export function Input({ label, hideLabel, hint, error, end, beside, style, ...pr
             aria-invalid={Boolean(error)}
             placeholderTextColor={useColors().muted}
             {...props}
-            style={[
+            style={atReadersSize([
               styles.box,
               styles.text,
               isRightToLeft() && styles.fromRight,
@@ -66,7 +67,7 @@ export function Input({ label, hideLabel, hint, error, end, beside, style, ...pr
               error && styles.wrong,
               Boolean(end) && styles.beforeEnd,
               style,
-            ]}
+            ])}
           />
           {end && <View style={styles.end}>{end}</View>}
         </View>

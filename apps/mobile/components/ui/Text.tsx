@@ -3,6 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'r
 import { TYPE, type Colors, type Notice } from '@/constants/theme';
 import { useColors } from '@/hooks/screen/theme';
 import { sideOf } from '@/lib/i18n/layout-direction';
+import { atReadersSize } from '@/lib/platform/text-size';
 
 export type Tone = 'text' | 'secondary' | 'muted' | 'link' | 'income' | 'expense' | 'onFill' | Notice;
 
@@ -25,13 +26,16 @@ export function Text({ variant = 'body', tone, centred, style, ...props }: TextP
   return (
     <NativeText
       {...props}
-      style={[
-        styles[variant],
-        centred ? styles.centred : styles[sideOf('start')],
-        isRightToLeft() && styles.joined,
-        { color },
-        style,
-      ]}
+      style={atReadersSize(
+        [
+          styles[variant],
+          centred ? styles.centred : styles[sideOf('start')],
+          isRightToLeft() && styles.joined,
+          { color },
+          style,
+        ],
+        props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier,
+      )}
     />
   );
 }

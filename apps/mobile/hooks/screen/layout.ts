@@ -3,10 +3,12 @@ import { useRoute } from 'expo-router/react-navigation';
 import { createContext, use, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { WIDTHS } from '@/constants/theme';
+import { useTextScale } from '@/lib/platform/text-size';
 
 /** Whether there is room for the sidebar, tables, and an entry beside its list. Large text needs more. */
 export function useIsWide(): boolean {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   return width >= WIDTHS.wide * fontScale;
 }
 

@@ -2,8 +2,4 @@ import { msg } from '@fundbook/shared';
 import { entryRoute } from '@/components/entries/EntryRoute';
 import { DuplicateEntry } from '@/components/entry-form/NewEntryRoutes';
 
-export default entryRoute(
-  msg('New entry'),
-  DuplicateEntry,
-  { isForm: true },
-);
+export default entryRoute(msg('New entry'), DuplicateEntry, { isForm: true });
