@@ -1,7 +1,8 @@
 import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
-import { expect, test } from './support/fixtures';
-import { balance, button, expectAccessible, radio, record, rows, shown, tab } from './support/screens';
+import { importFile } from '../backend/src/testing/imports';
+import { expect, test, today } from './support/fixtures';
+import { balance, button, expectAccessible, group, radio, record, rows, shown, tab } from './support/screens';
 
 let owner, fund;
 test.beforeEach(async ({ signUp }) => {
@@ -25,6 +26,7 @@ async function chooseDates(page, dates) {
 
 async function exportFile(page, label) {
   await button(page, 'Export').click();
+  await radio(page, 'CSV').click();
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
   await expect(page.getByRole('dialog')).toBeHidden();
   const text = await readFile(await download.path(), 'utf8');
@@ -109,9 +111,9 @@ test('the report and its entries download as CSV', async ({ open }) => {
   expect(await exportFile(page, 'This report')).toEqual({
     name: 'Home-by-beneficiary-from-2020-08-01.csv',
     rows: [
-      ['Beneficiary', 'Income', 'Expense', 'Net'],
-      ["'=1+1", '0.00', '5.00', '-5.00'],
-      ['Total', '0.00', '5.00', '-5.00'],
+      ['Beneficiary', 'Income', 'Expense', 'Net', 'Currency', 'From', 'To', 'Fund'],
+      ["'=1+1", '0.00', '5.00', '-5.00', 'USD', '2020-08-01', '', 'Home'],
+      ['Total', '0.00', '5.00', '-5.00', 'USD', '2020-08-01', '', 'Home'],
     ],
   });
   const { name, rows } = await exportFile(page, 'Its entries');
@@ -162,4 +164,55 @@ test('large amounts fit a small phone, and only the rows in view are drawn', asy
     const { x, width, height } = await figure.boundingBox();
     expect([x >= 16, x + width <= 305, height >= 14]).toEqual([true, true, true]);
   }
+});
+
+test('a financial year stands beside the one before, with quantities and prices', async ({ open }) => {
+  const year = Number(today().slice(0, 4)) - (today().slice(5) < '04' ? 1 : 0);
+  const buy = (date, product, qty, unitPrice) =>
+    owner.addEntry(fund, { date, lineItems: [{ product, qty, unitPrice }] });
+  await buy(`${year}-03-31`, 'Tea', '2', '2');
+  await buy(`${year - 1}-04-01`, 'Cups', '1', '4');
+  await buy(`${year}-04-01`, 'Tea', '3', '2');
+  const page = await open(owner, `/fund/${fund.id}/edit`);
+  await choose(page, 'Financial year starts in', 'April');
+  await button(page, 'Save').click();
+  await tab(page, 'Reports').click();
+  await choose(page, 'Group by', 'Product');
+  await page.getByRole('checkbox', { name: 'Compare with the period before' }).click();
+  await expect(button(page, 'Dates: This financial year')).toBeVisible();
+  await buy(`${year}-04-01`, 'Tea', '1', '4');
+  await expect(lines(page).filter({ hasText: 'Tea' })).toHaveText(
+    'Tea4 bought, average $2.50−$10.00−$4.00−$6.00',
+  );
+  await expect(lines(page).filter({ hasText: 'Cups' })).toHaveText('Cups$0.00−$4.00+$4.00');
+  await expect(group(page, 'Comparison')).toContainText('Expense$10.00Up 25% from $8.00');
+  await expectAccessible(page);
+});
+
+test('all funds stand side by side, and a long report is read as it is scrolled', async ({ open }) => {
+  const [shop, trip] = [
+    await owner.createFund({ name: 'Shop' }),
+    await owner.createFund({ name: 'Trip', currency: 'EUR' }),
+  ];
+  const purchases = Array.from({ length: 700 }, (_, index) => `2020-01-20,Seller ${index + 1},-${index + 1}`);
+  await importFile(owner, shop, ['Date,Payee,Amount', ...purchases]);
+  await owner.addEntry(trip, { amount: '7' });
+  const page = await open(owner, '/reports?group=beneficiary');
+  await choose(page, 'Fund', 'All funds');
+  await owner.addEntry(fund, { kind: 'income', amount: '350' });
+  await expect(group(page, 'USD').getByTestId('report-total')).toContainText(
+    '+$350.00−$245,350.00−$245,000.00',
+  );
+  await expect(group(page, 'EUR').getByTestId('report-total')).toContainText('−€7.00');
+  await expectAccessible(page);
+
+  await lines(page).filter({ hasText: 'Shop' }).click();
+  await expect(lines(page).filter({ hasText: 'Seller 700' })).toBeVisible();
+  await owner.addEntry(shop, { beneficiary: 'Seller 2', amount: '1000' });
+  await expect(button(page, 'Seller 2: income $0.00, expense $1,002.00, net −$1,002.00')).toBeVisible();
+  await total(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(page.getByRole('button', { name: /^Seller 1: / })).toBeVisible({ timeout: 1000 });
+  }).toPass();
 });

@@ -30,6 +30,7 @@ async function keepAFund(origin) {
   assert.equal((await person.ok('GET', `/funds/${fund.id}`)).balance, '379.50');
   const { importFile } = await tsImport('../backend/src/testing/imports.ts', import.meta.url);
   assert.equal((await importFile(person, fund, 'Date,Amount\n2027-01-20,-9.50')).balanceAfter, '370.00');
+  assert.equal((await person.get(`/funds/${fund.id}/export?format=xlsx`)).status, 200);
 }
 
 /** The page, what it links to, and the icon font and Skia, which its scripts load. @param {string} origin */

@@ -14,6 +14,7 @@ export function ensureServerBuilt() {
         cli: 'backend/src/cli/main.ts',
         'sqlite-thread': 'backend/src/common/database/sqlite-thread.mjs',
         'import-thread': 'backend/src/books/imports/thread/planner.ts',
+        'workbook-thread': 'backend/src/insight/reports/files/workbook-writer.ts',
       },
       outdir: 'dist',
       outExtension: { '.js': '.mjs' },

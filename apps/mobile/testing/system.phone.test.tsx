@@ -69,6 +69,7 @@ test("an entry is typed above the keyboard, dated in the system's picker, and ex
 
   await press('Reports', 'tab');
   await press('Export');
+  await press('CSV', 'radio');
   await press('Its entries');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(await new File(shareAsync.mock.lastCall[0]).text()).toMatch(/2020-02-29.*-42\.00/);

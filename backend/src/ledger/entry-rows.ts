@@ -1,4 +1,5 @@
 import {
+  FILE_TYPES,
   entrySearchText,
   linesSchema,
   nameKeyOf,
@@ -89,7 +90,8 @@ export function toReceipt({
   height,
   sizeBytes,
 }: Omit<ReceiptRow, 'revision'>): Receipt {
-  return { id, entryId, storageKey, width, height, sizeBytes, status: 'uploaded' };
+  const contentType = storageKey.endsWith('.pdf') ? FILE_TYPES.pdf : FILE_TYPES.jpg;
+  return { id, entryId, storageKey, contentType, width, height, sizeBytes, status: 'uploaded' };
 }
 
 export function toEntry(row: NamedEntryRow, receipts: Receipt[]): Entry {

@@ -69,15 +69,26 @@ export function linesFromCell(cell: string): Partial<Line>[] {
   });
 }
 
-/**
- * Where a spreadsheet could find the start of a formula, full-width signs included. Excel in many locales
- * splits at semicolons, and then ignores our quotes, so a cell can also start after one or after a line break.
- * A text's own apostrophes there get one more, so that taking one off is always right.
- */
-const CELL_START = String.raw`(^|[;\r\n])`;
-const FORMULA = String.raw`(?='*(?:[\p{Zs}\p{Cf}"]|[^\P{Cc}\r\n])*[-=+@−－＝＋＠﹣﹦﹢﹫])`;
-const BEFORE_FORMULA = new RegExp(CELL_START + FORMULA, 'gu');
-const GUARD = new RegExp(`${CELL_START}'${FORMULA}`, 'gu');
+/** The signs that start a formula, with their full-width twins. */
+const EQUALS = '=＝﹦';
+const SIGNS = `-+@−－＋＠﹣﹢﹫${EQUALS}`;
+/** Calls a function or another program, or ends in a way that would draw the next cell into a formula. */
+const COULD_ACT = /[\p{L}\p{N}]\(|\||[-+*/^&=<>(]$/u;
 
-export const withFormulaGuards = (text: string): string => text.replace(BEFORE_FORMULA, "$1'");
-export const withoutFormulaGuards = (text: string): string => text.replace(GUARD, '$1');
+/**
+ * A spreadsheet that expects the other separator ignores our quotes, so a cell can also start after a separator
+ * or a line break. A text's own apostrophes there get one more, so that taking one off is always right.
+ */
+function guardsFor(innerSigns: string) {
+  const before = (signs: string) => String.raw`(?='*(?:[\p{Zs}\p{Cf}"]|[^\P{Cc}\r\n])*[${signs}])`;
+  const at = (guard: string) =>
+    new RegExp(String.raw`^${guard}${before(SIGNS)}|(?<=[;,\r\n])${guard}${before(innerSigns)}`, 'gu');
+  return { missing: at(''), present: at("'") };
+}
+
+const [STRICT, MILD] = [guardsFor(SIGNS), guardsFor(EQUALS)];
+/** Inside harmless text, a list's dashes and a phone number's plus stay as they were typed. */
+const guardsOf = (text: string) => (COULD_ACT.test(text) ? STRICT : MILD);
+
+export const withFormulaGuards = (text: string): string => text.replace(guardsOf(text).missing, "'");
+export const withoutFormulaGuards = (text: string): string => text.replace(guardsOf(text).present, '');

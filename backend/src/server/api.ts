@@ -22,6 +22,7 @@ import { serveDashboard } from '../insight/dashboard/routes';
 import { serveEntries } from '../books/entries/routes';
 import { serveFunds } from '../books/funds/routes';
 import { serveListings } from '../market/listings/routes';
+import { readAllParts } from '../sync/feed/parts';
 import { serveFeeds } from '../sync/feed/routes';
 import { serveLive } from '../sync/live/routes';
 import { serveInvites, serveMembers } from '../sharing/members/routes';
@@ -56,7 +57,7 @@ const DOMAINS: ((api: Api, services: Services) => void)[] = [
   serveReceipts,
   serveImports,
   serveDashboard,
-  serveReports,
+  (api) => serveReports(api, readAllParts),
   serveStatements,
   serveLinks,
   serveListings,

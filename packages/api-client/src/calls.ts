@@ -1,5 +1,5 @@
 import { LIMITS, NO_JSON, type Page, type Route } from '@fundbook/shared';
-import type { AxiosRequestConfig } from 'axios';
+import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import * as z from 'zod';
 import { unreadableReply } from './failure';
 
@@ -33,6 +33,29 @@ export type RequestOf<R extends Route> = AnyRequest &
 
 /** Sends a request and answers its body. */
 export type Send = (config: AxiosRequestConfig) => Promise<unknown>;
+
+/** Makes a request in a way that keeps the answer out of memory. Only the body of a refusal is handed back. */
+export type Receiver = (
+  url: string,
+  headers: Record<string, string>,
+) => Promise<{
+  status: number;
+  headers: Record<string, string>;
+  refusal: ArrayBuffer | Uint8Array | undefined;
+}>;
+
+const plainHeaders = (headers: object): Record<string, string> =>
+  Object.fromEntries(Object.entries(headers).map(([name, value]) => [name.toLowerCase(), String(value)]));
+
+function adapterFor(receive: Receiver): AxiosAdapter {
+  return async (config) => {
+    const { status, headers, refusal } = await receive(
+      axios.getUri(config),
+      plainHeaders(config.headers.toJSON()),
+    );
+    return { config, status, statusText: '', headers: plainHeaders(headers), data: refusal };
+  };
+}
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 /** An export waits its turn, and is made whole before its first byte. */
@@ -78,6 +101,14 @@ export function createApi(send: Send) {
         bytesSchema,
         await send({ ...config, responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS }),
       );
+    },
+    /** For a file that may not fit in memory. */
+    async stream<R extends Route & { produces: string[] }>(
+      route: R,
+      request: RequestOf<R>,
+      receive: Receiver,
+    ) {
+      await send({ ...configOf(route, request), responseType: 'arraybuffer', adapter: adapterFor(receive) });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { PAGE_HEADER, SESSION_MODE_HEADER, figureTag, wordsTag } from '@fundbook/shared';
+import { FILE_TYPES, PAGE_HEADER, SESSION_MODE_HEADER, figureTag, wordsTag } from '@fundbook/shared';
 import axios, {
   AxiosError,
   type AxiosRequestConfig,
@@ -19,7 +19,7 @@ export interface TransportOptions {
 }
 
 const TIMEOUT_MS = 20_000;
-const OUR_TYPES = /^(application\/json|image\/jpeg|text\/csv)/;
+const OUR_TYPES = ['application/json', ...Object.values(FILE_TYPES)];
 
 const GATEWAY_TIMEOUT = 504;
 
@@ -52,10 +52,11 @@ export function createTransport({ origin, usesCookie, onReachable, adapter }: Tr
   http.interceptors.response.use(
     (response) => {
       if (response.status === GATEWAY_TIMEOUT && carriesFile(response.config)) throw tooSlow();
+      const type = String(response.headers['content-type']);
       const isOurs =
         response.status === 204 ||
         PAGE_HEADER in response.headers ||
-        OUR_TYPES.test(String(response.headers['content-type']));
+        OUR_TYPES.some((ours) => type.startsWith(ours));
       const failure = response.status < 300 && isOurs ? undefined : failureOf(withJsonError(response));
       onReachable?.(failure?.code !== 'unreachable');
       if (failure) throw failure;

@@ -1,3 +1,5 @@
+import { LIMITS } from './limits';
+
 /** A calendar day, `YYYY-MM-DD`. It is never an instant, so no time zone can move it. */
 export type Day = string;
 /** `YYYY-MM`. */
@@ -59,13 +61,11 @@ export function financialYear(day: Day, startMonth = 1, shift = 0): { from: Day;
 
 /** What a range is compared with: as many whole months, or else days, just before it. An open range has none. */
 export function periodBefore({ from, to }: DayRange): { from: Day; to: Day } | undefined {
-  if (!from || !to) return undefined;
+  if (!from || !to || from <= LIMITS.firstDay) return undefined;
   const [[fromYear, fromMonth], [toYear, toMonth]] = [partsOf(from), partsOf(to)];
   const months = (toYear - fromYear) * 12 + toMonth - fromMonth + 1;
   const days = (Date.parse(to) - Date.parse(from)) / 86_400_000 + 1;
   const isWholeMonths = from === firstDayOf(monthOf(from)) && to === lastDayOf(monthOf(to));
-  return {
-    from: isWholeMonths ? firstDayOf(shiftMonth(monthOf(from), -months)) : shiftDay(from, -days),
-    to: shiftDay(from, -1),
-  };
+  const start = isWholeMonths ? firstDayOf(shiftMonth(monthOf(from), -months)) : shiftDay(from, -days);
+  return { from: start < LIMITS.firstDay ? LIMITS.firstDay : start, to: shiftDay(from, -1) };
 }

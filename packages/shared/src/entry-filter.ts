@@ -10,7 +10,7 @@ export function entrySearchText(entry: EntryContent): string {
 }
 
 export interface TotalKey {
-  dimension: Exclude<Dimension, 'payment'>;
+  dimension: Exclude<Dimension, 'payment' | 'quantity' | 'millions'>;
   key: string;
 }
 

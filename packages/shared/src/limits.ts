@@ -39,6 +39,11 @@ export const LIMITS = {
   receipts: 5,
   pageSize: 50,
   largestPage: 200,
+  /** In one answer of the API. */
+  reportRows: 10_000,
+  reportFileRows: 100_000,
+  workbookRows: 50_000,
+  workbookBytes: 16 * 1024 * 1024,
   jsonBytes: 256 * 1024,
   /** For one user, at one moment. */
   openRequests: 500,

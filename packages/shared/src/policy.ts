@@ -44,6 +44,11 @@ const RULES = {
     only: msg('Only the owner can edit or unarchive this fund.'),
     whenArchived: true,
   },
+  exportEverything: {
+    least: 'owner',
+    only: msg('Only the owner can export everything.'),
+    whenArchived: true,
+  },
   deleteFund: { least: 'owner', only: msg('Only the owner can delete this fund.'), whenArchived: true },
   invite: { least: 'owner', only: msg('Only the owner can add or invite members.') },
   manageInvites: {

@@ -1,5 +1,6 @@
 import { nameKeyOf } from './folding';
 import { flowOf, lineShares, netOf, toHundredths, type Hundredths } from './money';
+import { quantityParts } from './quantities';
 import type { EntryContent, EntryKind } from './schemas/entry';
 import type { Dimension } from './schemas/total';
 import { splitAmounts } from './shares';
@@ -45,7 +46,10 @@ export function postingsOf(entry: CountedEntry): Posting[] {
     return { dimension, key, label: key && name.replace(/\s+/g, ' '), kind, amount };
   }
   const ofLines = lineShares(entry.lineItems);
-  const products = entry.lineItems.map((line, index) => byName('product', line.product, ofLines[index]));
+  const products = entry.lineItems.flatMap((line, index) => {
+    const product = byName('product', line.product, ofLines[index]);
+    return [product, ...quantityParts(line.qty).map((part) => ({ ...product, label: '', ...part }))];
+  });
   const ofPeople = splitAmounts(entry);
   return [
     inPlace,

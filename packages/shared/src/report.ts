@@ -10,13 +10,16 @@ import {
   type Flow,
 } from './money';
 import { entryNet, postingsOf, type CountedEntry, type Step } from './postings';
-import type { Balances, Report, ReportQuery } from './schemas/report';
+import { QUANTITY_UNITS, readQuantities, writeQuantities } from './quantities';
+import type { Balances, Report, ReportAmounts, ReportQuery } from './schemas/report';
 
 export interface ReportGroupSums extends Flow {
   /** '' for the entries that have no category, beneficiary or product. */
   key: string;
   label: string;
   count: number;
+  /** Of a product, in thousandths. */
+  quantities: Flow;
 }
 
 export interface ReportNames {
@@ -45,7 +48,8 @@ export function composeReport(
     const earlier = joined.get(key);
     const { income, expense } = earlier ? addFlows(earlier, part) : part;
     const label = earlier?.label ?? (key ? (byId?.get(key) ?? part.label) : none);
-    joined.set(key, { key, label, income, expense, count: part.count + (earlier?.count ?? 0) });
+    const quantities = earlier ? addFlows(earlier.quantities, part.quantities) : part.quantities;
+    joined.set(key, { key, label, income, expense, quantities, count: part.count + (earlier?.count ?? 0) });
   }
   const groups = [...joined.values()]
     .filter(({ count }) => count > 0)
@@ -56,6 +60,7 @@ export function composeReport(
       label: row.label,
       count: row.count,
       ...flowToAmounts(row),
+      ...(group === 'product' && writeQuantities(row.key ? row.quantities : undefined)),
     })),
     totals: flowToAmounts(groups.reduce<Flow>(addFlows, NO_FLOW)),
   };
@@ -71,18 +76,33 @@ export function reportAfter(
   function sumsOf(entry: CountedEntry | null, count: 1 | -1): ReportGroupSums[] {
     if (!entry || !isInRange(entry.date, query)) return [];
     const month = query.group === 'month' ? monthOf(entry.date) : undefined;
-    return postingsOf(entry)
-      .filter(({ dimension }) => dimension === (month ? 'fund' : query.group))
-      .map(({ key, label, kind, amount }) => ({
-        key: month ?? key,
-        label: month ?? label,
-        count,
-        ...flowOf(kind, amount * BigInt(count)),
-      }));
+    return postingsOf(entry).flatMap(({ dimension, key, label, kind, amount }) => {
+      const unit = QUANTITY_UNITS[dimension];
+      const flow = flowOf(kind, amount * (unit ?? 1n) * BigInt(count));
+      if (unit)
+        return query.group === 'product' ? { key, label, count: 0, ...NO_FLOW, quantities: flow } : [];
+      if (dimension !== (month ? 'fund' : query.group)) return [];
+      return { key: month ?? key, label: month ?? label, count, ...flow, quantities: NO_FLOW };
+    });
   }
-  const read = rows.map((row) => ({ ...row, key: row.key ?? '', ...flowFromAmounts(row) }));
+  const read = rows.map((row) => ({
+    ...row,
+    key: row.key ?? '',
+    ...flowFromAmounts(row),
+    quantities: readQuantities(row),
+  }));
   const moved = steps.flatMap(({ before, after }) => [...sumsOf(after, 1), ...sumsOf(before, -1)]);
   return composeReport([...read, ...moved], query, names);
+}
+
+/** A range's income and expense as they are after these changes to its fund's entries. */
+export function totalsAfter(totals: ReportAmounts, steps: Step[], range: DayRange): ReportAmounts {
+  const flows = (entry: CountedEntry | null, sign: bigint) =>
+    (entry && isInRange(entry.date, range) ? postingsOf(entry) : [])
+      .filter(({ dimension }) => dimension === 'fund')
+      .map(({ kind, amount }) => flowOf(kind, amount * sign));
+  const moved = steps.flatMap(({ before, after }) => [...flows(before, -1n), ...flows(after, 1n)]);
+  return flowToAmounts(moved.reduce(addFlows, flowFromAmounts(totals)));
 }
 
 /** A range's balances as they are after these changes to its fund's entries. */

@@ -1,12 +1,10 @@
-import { arrearsFileName, reportRoutes, t } from '@fundbook/shared';
+import { t } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Button, Failure, Field, IconButton, OfflineNote, Segments, Sheet } from '@/components/ui';
-import { useAccount } from '@/context/account';
-import { useAction } from '@/hooks/screen/actions';
+import { ExportChoices } from '@/components/reports/ExportChoices';
+import { Button, Field, IconButton, Segments, Sheet } from '@/components/ui';
+import { EXPORTS } from '@/hooks/data/exports';
 import { useToday } from '@/hooks/screen/today';
-import { messageOf } from '@/lib/i18n/format';
-import { saveCsv } from '@/lib/platform/save-file';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 
 export type GridOrder = 'arrears' | 'name';
@@ -18,19 +16,8 @@ interface GridMenuProps {
 }
 
 export function GridMenu({ fund, order, onOrder }: GridMenuProps) {
-  const { download } = useAccount().sync.api;
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
-  const exporting = useAction(
-    async () => {
-      setFailure(null);
-      const bytes = await download(reportRoutes.exportArrears, { params: { id: fund.id }, query: { today } });
-      await saveCsv(arrearsFileName(fund.name, today), bytes);
-      setIsOpen(false);
-    },
-    (error) => setFailure(messageOf(error)),
-  );
   const orders = [
     { value: 'arrears', label: t('Who owes most') },
     { value: 'name', label: t('Name') },
@@ -53,16 +40,11 @@ export function GridMenu({ fund, order, onOrder }: GridMenuProps) {
               router.push(`/fund/${fund.id}/dues`);
             }}
           />
-          <OfflineNote />
-          <Button
-            kind="secondary"
-            icon="download"
-            label={t('Export arrears')}
-            needsServer
-            busy={exporting.isBusy}
-            onPress={exporting.run}
+          <ExportChoices
+            sheets={[{ label: t('Export arrears'), icon: 'download', ...EXPORTS.arrears(fund, today) }]}
+            unsent={fund.waiting.count}
+            onDone={() => setIsOpen(false)}
           />
-          <Failure message={failure} />
         </Sheet>
       )}
     </>

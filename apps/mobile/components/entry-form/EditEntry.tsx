@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FundGate } from '@/components/fund-gate/FundGate';
 import { useAccount } from '@/context/account';
 import type { EntryRead } from '@/hooks/data/entries';
-import type { ReceiptSource } from '@/hooks/data/receipts';
+import { sourceOf, type ReceiptSource } from '@/hooks/data/receipts';
 import type { ShownEntry } from '@/lib/sync/overlay';
 import type { FundLabel } from '@/lib/sync/pending-change';
 import { EntryForm } from './EntryForm';
@@ -20,7 +20,7 @@ export function EditEntry({ entry, read }: { entry: ShownEntry; read: EntryRead 
     isCorrection: read.stuck.length > 0,
   });
   const existingReceipts: ReceiptSource[] = [
-    ...entry.receipts.map(({ id }) => ({ place: 'server' as const, id })),
+    ...entry.receipts.map(sourceOf),
     ...read.queuedReceipts.map(({ id }) => ({ place: 'queue' as const, id })),
   ];
 

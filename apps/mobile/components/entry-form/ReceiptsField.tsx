@@ -31,7 +31,9 @@ export function useFormReceipts(form: EntryFormApi, existing: ReceiptSource[]) {
     else set('removedReceiptIds', [...removedIds, id]);
   }
 
-  const picker = usePhotoPicker(room, (uris) => set('photos', [...form.getValues('photos'), ...uris]));
+  const picker = usePhotoPicker(room, (uris) => set('photos', [...form.getValues('photos'), ...uris]), {
+    takesPdfs: true,
+  });
   return { shown, hasRoom: room > 0, picker, remove };
 }
 

@@ -40,6 +40,7 @@ import { useToday } from '@/hooks/screen/today';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { FundLifecycle } from './FundLifecycle';
 import { OPENING_NAMES, OPENING_SHAPE, OpeningFields, readOpening } from './OpeningFields';
+import { YearStartField } from './YearStartField';
 
 const TYPE_HINTS = labels<FundType>({
   personal: msg('Your own money, with the shortest entry form.'),
@@ -50,7 +51,7 @@ const TYPE_HINTS = labels<FundType>({
 });
 
 const draftShape = fundSchema
-  .pick({ name: true, type: true, currency: true, description: true })
+  .pick({ name: true, type: true, currency: true, description: true, yearStartMonth: true })
   .extend(OPENING_SHAPE);
 
 const fundFormSchema = fundInput
@@ -72,6 +73,7 @@ export function FundForm({ fund }: { fund?: ShownFund }) {
       type: fund?.type ?? 'personal',
       currency: fund?.currency ?? user.defaultCurrency,
       description: fund?.description ?? '',
+      yearStartMonth: fund?.yearStartMonth ?? 1,
       openingAmount: '',
       openingDate: useToday(),
     },
@@ -142,6 +144,13 @@ export function FundForm({ fund }: { fund?: ShownFund }) {
                 />
               )}
             />
+            {fund && (
+              <Controller
+                control={control}
+                name="yearStartMonth"
+                render={({ field: { value = 1, onChange } }) => <YearStartField {...{ value, onChange }} />}
+              />
+            )}
             {!fund && <OpeningFields {...{ control, currency }} names={OPENING_NAMES} />}
             <FormInput
               control={control}

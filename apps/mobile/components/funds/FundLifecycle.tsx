@@ -1,5 +1,6 @@
 import { fundRoutes, t } from '@fundbook/shared';
 import { router } from 'expo-router';
+import { ExportEverything } from '@/components/reports/ExportEverything';
 import { Button, Column, SectionLabel } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { ask } from '@/context/questions';
@@ -73,6 +74,7 @@ export function FundLifecycle({ fund, isSaving, saveAndArchive, leave }: FundLif
   return (
     <Column style={{ marginTop: SPACE.cards }}>
       <SectionLabel>{t('When you are done with it')}</SectionLabel>
+      <ExportEverything fund={fund} />
       <Button
         kind="secondary"
         icon="archive"

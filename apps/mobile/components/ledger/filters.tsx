@@ -133,13 +133,16 @@ export function MemberFilter({ fundId, filter, onChange }: FilterProps) {
   );
 }
 
-export function DatesFilter({ filter, onChange }: FilterProps) {
+export function DatesFilter({ fundId, filter, onChange }: FilterProps) {
+  const yearStartMonth = useFundView(fundId)?.fund.yearStartMonth;
   const today = useToday();
   return (
     <SheetOpener
       label={t('Dates')}
-      chosen={filter.from || filter.to ? rangeName(filter, today) : undefined}
-      sheet={(close) => <RangeSheet value={filter} onChange={onChange} onClose={close} />}
+      chosen={filter.from || filter.to ? rangeName(filter, today, yearStartMonth) : undefined}
+      sheet={(close) => (
+        <RangeSheet value={filter} yearStartMonth={yearStartMonth} onChange={onChange} onClose={close} />
+      )}
     />
   );
 }

@@ -2,6 +2,7 @@ import { t, type Entry } from '@fundbook/shared';
 import { Badge, Button, Card, Inline, SectionLabel, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useSettling } from '@/hooks/data/pending';
+import { sourceOf } from '@/hooks/data/receipts';
 import { failureText } from '@/lib/sync/failure-text';
 import type { PendingChange } from '@/lib/sync/pending-change';
 import { ReceiptThumbnail } from './ReceiptThumbnail';
@@ -44,11 +45,11 @@ export function ReceiptGallery({ entry, queued }: { entry: Entry; queued: Pendin
     <Card>
       <SectionLabel>{t('Receipts')}</SectionLabel>
       <Inline wrap align="flex-start" style={{ rowGap: SPACE.tiles }}>
-        {receipts.map(({ id }, index) => (
+        {receipts.map((receipt, index) => (
           <ReceiptThumbnail
-            key={id}
+            key={receipt.id}
             fundId={fundId}
-            source={{ place: 'server', id }}
+            source={sourceOf(receipt)}
             label={t('Receipt {number}', { number: index + 1 })}
           >
             <Badge label={t('Uploaded')} />

@@ -1,11 +1,12 @@
+import { FILE_TYPES, fileWords, t } from '@fundbook/shared';
 import { useState, type ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
-import { Column, Icon, Tap } from '@/components/ui';
+import { ActivityIndicator, Image, StyleSheet } from 'react-native';
+import { Column, Icon, Tap, Text } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
-import { toast } from '@/context/toasts';
-import { useReceiptUri, type ReceiptSource } from '@/hooks/data/receipts';
+import { useReceiptFile, type ReceiptSource } from '@/hooks/data/receipts';
+import { useAction } from '@/hooks/screen/actions';
 import { themedStyles } from '@/hooks/screen/theme';
-import { messageOf } from '@/lib/i18n/format';
+import { saveFile } from '@/lib/platform/save-file';
 import { ImageViewer } from './ImageViewer';
 
 export const THUMBNAIL_SIZE = 80;
@@ -20,19 +21,33 @@ interface ReceiptThumbnailProps {
 
 export function ReceiptThumbnail({ fundId, source, label, children }: ReceiptThumbnailProps) {
   const styles = useStyles();
-  const { data: uri, error, refetch } = useReceiptUri(fundId, source);
+  const { data, error, refetch } = useReceiptFile(fundId, source);
+  const uri = data?.imageUri;
+  const isPdf = source.contentType === FILE_TYPES.pdf || data?.pdf !== undefined;
   const [isOpen, setIsOpen] = useState(false);
 
-  async function open() {
-    const read = uri ? undefined : await refetch();
-    if (read?.error) toast(messageOf(read.error));
+  const open = useAction(async () => {
+    const file = data ?? (await refetch({ throwOnError: true })).data;
+    // A PDF can hold scripts, so it is handed to the device's own viewer.
+    if (file?.pdf) await saveFile(fileWords(label), 'pdf', file.pdf);
     else setIsOpen(true);
-  }
+  });
 
   return (
     <Column gap="tight" style={styles.column}>
-      <Tap aria-label={label} onPress={open} style={styles.frame}>
-        {uri ? (
+      <Tap
+        aria-label={isPdf ? t('{receipt}, a PDF', { receipt: label }) : label}
+        onPress={open.run}
+        style={styles.frame}
+      >
+        {isPdf ? (
+          <Column gap="tight" style={styles.pdf}>
+            {open.isBusy ? <ActivityIndicator aria-hidden size={28} /> : <Icon name="file-pdf-o" size={28} />}
+            <Text variant="badge" tone="secondary">
+              {t('PDF')}
+            </Text>
+          </Column>
+        ) : uri ? (
           <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
         ) : (
           <Icon name={error ? 'refresh' : 'file-image-o'} size={22} tone="muted" />
@@ -46,6 +61,7 @@ export function ReceiptThumbnail({ fundId, source, label, children }: ReceiptThu
 
 const useStyles = themedStyles((colors) => ({
   column: { alignItems: 'center', alignSelf: 'flex-start' },
+  pdf: { alignItems: 'center' },
   frame: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,

@@ -1,55 +1,38 @@
-import { msg, t, type ReportQuery } from '@fundbook/shared';
-import { useState } from 'react';
-import { Button, Failure, OfflineNote, Sheet, Text } from '@/components/ui';
-import { useAction } from '@/hooks/screen/actions';
-import { useExport } from '@/hooks/data/reports';
-import { dotted, messageOf, rangeText } from '@/lib/i18n/format';
-import type { FundLabel } from '@/lib/sync/pending-change';
+import { t, type ReportChoices } from '@fundbook/shared';
+import { router } from 'expo-router';
+import { Button, Sheet, Text } from '@/components/ui';
+import { EXPORTS } from '@/hooks/data/exports';
+import { asParams } from '@/hooks/screen/address-state';
+import { dotted, rangeText } from '@/lib/i18n/format';
+import type { ShownFund } from '@/lib/sync/dashboard-view';
+import { ExportChoices } from './ExportChoices';
+import { ExportEverything } from './ExportEverything';
 
-const FILES = [
-  { file: 'report', label: msg('This report'), icon: 'table' },
-  { file: 'entries', label: msg('Its entries'), icon: 'list' },
-] as const;
-
-export function ExportSheet({
-  fund,
-  query,
-  onClose,
-}: {
-  fund: FundLabel;
-  query: ReportQuery;
+interface ExportSheetProps {
+  fund: ShownFund;
+  choices: ReportChoices;
   onClose(): void;
-}) {
-  const save = useExport(fund, query);
-  const [chosen, setChosen] = useState<keyof typeof save>();
-  const [failure, setFailure] = useState<string | null>(null);
-  const { run, isBusy } = useAction(
-    async (file: keyof typeof save) => {
-      setChosen(file);
-      setFailure(null);
-      // Only then close: iOS does not open the share sheet over a modal that is closing.
-      await save[file]();
-      onClose();
-    },
-    (error) => setFailure(messageOf(error)),
-  );
+}
+
+export function ExportSheet({ fund, choices, onClose }: ExportSheetProps) {
+  function openStatement() {
+    const range = asParams({ from: choices.from, to: choices.to, allTime: true });
+    onClose();
+    router.push({ pathname: '/fund/[id]/statement', params: { ...range, id: fund.id } });
+  }
   return (
-    <Sheet title={t('Export as CSV')} onClose={onClose}>
-      <Text tone="secondary">{dotted(fund.name, rangeText(query))}</Text>
-      <OfflineNote />
-      {FILES.map(({ file, label, icon }) => (
-        <Button
-          key={file}
-          label={label()}
-          icon={icon}
-          kind="secondary"
-          needsServer
-          disabled={isBusy}
-          busy={isBusy && chosen === file}
-          onPress={() => run(file)}
-        />
-      ))}
-      <Failure message={failure} />
+    <Sheet title={t('Export')} onClose={onClose}>
+      <Text tone="secondary">{dotted(fund.name, rangeText(choices))}</Text>
+      <ExportChoices
+        sheets={[
+          { label: t('This report'), icon: 'table', ...EXPORTS.report(fund, choices) },
+          { label: t('Its entries'), icon: 'list', ...EXPORTS.entries(fund, choices) },
+        ]}
+        unsent={fund.waiting.count}
+        onDone={onClose}
+      />
+      <Button kind="secondary" icon="print" label={t('Statement')} onPress={openStatement} />
+      <ExportEverything fund={fund} onDone={onClose} />
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ interface ReportBalancesProps {
 export function ReportBalances({ report: { balances, totals }, currency, onOpen }: ReportBalancesProps) {
   const hasMoved = toHundredths(balances.moved) !== 0n;
   if (!hasMoved && toHundredths(balances.opening) === 0n) return null;
-  const look = { currency, style: styles.figure };
+  const look = { currency, style: [styles.figure, hasMoved && styles.inPairs] };
   return (
     <Card role="group" aria-label={t('Balances')}>
       <Inline wrap align="flex-start">
@@ -35,5 +35,6 @@ export function ReportBalances({ report: { balances, totals }, currency, onOpen 
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexBasis: 120, minHeight: TARGET, justifyContent: 'center' },
+  figure: { flexGrow: 1, minHeight: TARGET, justifyContent: 'center' },
+  inPairs: { flexBasis: 120 },
 });

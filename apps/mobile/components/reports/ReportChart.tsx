@@ -40,7 +40,18 @@ function Months({ rows, query, ...chart }: ReportChartProps) {
   );
 }
 
-function Bars({ rows: all, query, currency, onOpen }: ReportChartProps) {
+interface ReportBarsProps extends Pick<ReportChartProps, 'rows' | 'currency'> {
+  labelOf?(row: ReportRow): string;
+  onPress(row: ReportRow): unknown;
+}
+
+/** `rows` come largest first. */
+export function ReportBars({
+  rows: all,
+  currency,
+  labelOf = ({ label }) => label,
+  onPress,
+}: ReportBarsProps) {
   const theme = useColors();
   const rows = all.slice(0, LARGEST);
   const ticks = axisTicks(rows.flatMap((row) => KINDS.map((kind) => toHundredths(row[kind]))));
@@ -64,7 +75,7 @@ function Bars({ rows: all, query, currency, onOpen }: ReportChartProps) {
         <View style={styles.plot}>
           <Chart
             height={rows.length * TARGET}
-            summary={rows.map((row) => rowInWords(labelled(row, query.group), currency)).join('\n')}
+            summary={rows.map((row) => rowInWords({ ...row, label: labelOf(row) }, currency)).join('\n')}
             shapesFor={(size) => flowBarShapes({ rows, ticks, colors }, size)}
           />
           <View style={styles.axis}>
@@ -76,12 +87,7 @@ function Bars({ rows: all, query, currency, onOpen }: ReportChartProps) {
         {/* For the finger and the pointer. The table's rows open the same entries for everyone. */}
         <View aria-hidden style={StyleSheet.absoluteFill}>
           {rows.map((row) => (
-            <Tap
-              key={row.key ?? ''}
-              tabIndex={-1}
-              onPress={() => onOpen(filterOf(row, query))}
-              style={styles.row}
-            >
+            <Tap key={row.key ?? ''} tabIndex={-1} onPress={() => onPress(row)} style={styles.row}>
               <Text
                 variant="meta"
                 tone="secondary"
@@ -89,7 +95,7 @@ function Bars({ rows: all, query, currency, onOpen }: ReportChartProps) {
                 maxFontSizeMultiplier={1.2}
                 style={styles.label}
               >
-                {labelled(row, query.group).label}
+                {labelOf(row)}
               </Text>
               <View style={styles.values}>
                 {KINDS.filter((kind) => toHundredths(row[kind]) !== 0n).map((kind) => (
@@ -114,7 +120,15 @@ function Bars({ rows: all, query, currency, onOpen }: ReportChartProps) {
 }
 
 export function ReportChart(props: ReportChartProps) {
-  return props.query.group === 'month' ? <Months {...props} /> : <Bars {...props} />;
+  const { query, onOpen } = props;
+  if (query.group === 'month') return <Months {...props} />;
+  return (
+    <ReportBars
+      {...props}
+      labelOf={(row) => labelled(row, query.group).label}
+      onPress={(row) => onOpen(filterOf(row, query))}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,121 +1,145 @@
-import { reportQuery, t, type EntryFilter } from '@fundbook/shared';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { openEntries } from '@/components/ledger/links';
-import { SyncStrip } from '@/components/sync/SyncStrip';
 import {
-  Button,
-  Column,
+  REPORT_GROUP_NAMES,
+  financialYear,
+  periodBefore,
+  reportChoices,
+  t,
+  type EntryFilter,
+} from '@fundbook/shared';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { openEntries } from '@/components/ledger/links';
+import {
+  Chip,
   Empty,
   Inline,
+  Loading,
   PagedList,
   PickerField,
-  RangeSheet,
   ReadFailure,
-  Screen,
-  SelectField,
   optionsOf,
-  rangeName,
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useReport } from '@/hooks/data/reports';
+import { usePagedReport } from '@/hooks/data/reports';
 import { useAddressState } from '@/hooks/screen/address-state';
-import { useIsWide } from '@/hooks/screen/layout';
 import { useIsOnline } from '@/hooks/screen/online';
 import { useToday } from '@/hooks/screen/today';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { ExportSheet } from './ExportSheet';
-import { filterOf, labelled, within } from './report-rows';
+import { filterOf, labelled, tradeText, within } from './report-rows';
 import { ReportBalances } from './ReportBalances';
 import { ReportChart } from './ReportChart';
+import { ReportComparison } from './ReportComparison';
+import { ReportFields, ReportScreen } from './ReportFrame';
 import { ReportLine, ReportTotal, useReportTable } from './ReportTable';
 
-const groupOptions = () =>
-  optionsOf({
-    category: t('Category'),
-    beneficiary: t('Beneficiary'),
-    member: t('Member'),
-    product: t('Product'),
-    month: t('Month'),
-  });
+/** No name folds to this. */
+const REST_KEY = ' rest';
 
 /** With a `picker` of funds it is the app's tab; without, a fund's own. */
 export function Reports({ fund, picker }: { fund: ShownFund; picker?: ReactNode }) {
-  const [{ group, from, to }, changeQuery] = useAddressState(reportQuery);
-  const query = { group, from, to };
-  const [sheet, setSheet] = useState<'dates' | 'export' | null>(null);
-  const { data: report, error, refetch } = useReport(fund.id, query);
+  const { currency, yearStartMonth } = fund;
+  const [choices, choose] = useAddressState(reportChoices);
+  const { query, report, rows, earlier, before, ...paging } = usePagedReport(fund.id, choices);
   const isOnline = useIsOnline();
-  const isWide = useIsWide();
-  const dates = rangeName(query, useToday());
-  const table = useReportTable(report?.totals, fund.currency);
-  const read = { data: report?.rows, error, refetch, hasNextPage: false, fetchNextPage: refetch };
-  const close = () => setSheet(null);
+  const today = useToday();
+  const total = report && { ...report.totals, before: before?.totals };
+  const table = useReportTable(total, currency);
+  const rest = report?.rest;
+  const data = useMemo(
+    () => (rows && rest ? [...rows, { key: REST_KEY, label: t('All other rows'), ...rest }] : rows),
+    [rows, rest],
+  );
+  const read = { data, ...paging };
   const open = (filter: EntryFilter) => openEntries(fund.id, within(query, filter));
+
+  function toggleComparison() {
+    // Nothing lies before a range with an open end.
+    const range = periodBefore(query) ? {} : financialYear(today, yearStartMonth);
+    choose({ ...range, compare: !earlier });
+  }
 
   const header = (
     <>
-      <Inline wrap align="flex-start" style={styles.choices}>
-        {picker && <Column style={isWide ? styles.choice : styles.wholeLine}>{picker}</Column>}
-        <Column style={styles.choice}>
+      <ReportFields
+        fundPicker={picker}
+        groupPicker={
           <PickerField
             label={t('Group by')}
-            options={groupOptions()}
-            value={group}
-            onChange={(chosen) => changeQuery({ group: chosen })}
+            options={optionsOf(REPORT_GROUP_NAMES)}
+            value={query.group}
+            onChange={(group) => choose({ group })}
           />
-        </Column>
-        <Column style={styles.choice}>
-          <SelectField label={t('Dates')} value={dates} onPress={() => setSheet('dates')} />
-        </Column>
+        }
+        range={query}
+        yearStartMonth={yearStartMonth}
+        onRange={choose}
+      />
+      <Inline style={styles.chips}>
+        <Chip
+          role="checkbox"
+          aria-checked={Boolean(earlier)}
+          chosen={Boolean(earlier)}
+          icon={earlier ? 'check' : 'columns'}
+          label={t('Compare with the period before')}
+          onPress={toggleComparison}
+        />
       </Inline>
-      {report && error && isOnline && <ReadFailure read={read} />}
-      {report && <ReportBalances report={report} currency={fund.currency} onOpen={open} />}
+      {report && read.error && (isOnline || (earlier && !before)) && <ReadFailure read={read} />}
+      {report && earlier && !before && !read.error && <Loading heights={[112]} />}
+      {report && earlier && before && (
+        <ReportComparison
+          now={report.totals}
+          before={before.totals}
+          {...{ earlier, currency }}
+          onOpen={open}
+        />
+      )}
+      {report && <ReportBalances report={report} currency={currency} onOpen={open} />}
       {report && report.rows.length > 0 && (
-        <>
-          <ReportChart rows={report.rows} query={query} currency={fund.currency} onOpen={open} />
-          <ReportTotal totals={report.totals} {...table} onPress={() => open({})} />
-        </>
+        <ReportChart rows={report.rows} query={query} currency={currency} onOpen={open} />
+      )}
+      {total && rows && rows.length > 0 && (
+        <View style={styles.head}>
+          <ReportTotal totals={total} {...table} onPress={() => open({})} />
+        </View>
       )}
     </>
   );
 
   return (
-    <Screen
-      list
-      spreads
-      title={t('Reports')}
+    <ReportScreen
       kind={picker ? 'tab' : 'page'}
-      strip={<SyncStrip />}
-      actions={
-        <Button
-          kind="link"
-          icon="share-square-o"
-          label={t('Export')}
-          style={styles.export}
-          onPress={() => setSheet('export')}
-        />
-      }
+      exportSheet={(close) => <ExportSheet fund={fund} choices={choices} onClose={close} />}
     >
       <PagedList
         read={read}
         header={header}
         empty={<Empty icon="calendar-o" message={t('No entries in this period')} />}
         keyExtractor={({ key }) => key ?? ''}
-        renderItem={({ item }) => (
-          <ReportLine row={labelled(item, group)} {...table} onPress={() => open(filterOf(item, query))} />
-        )}
+        renderItem={({ item }) =>
+          item.key === REST_KEY ? (
+            <ReportLine
+              row={item}
+              detail={read.hasNextPage ? undefined : t('Export the report to see each of them.')}
+              {...table}
+            />
+          ) : (
+            <ReportLine
+              row={labelled(item, query.group)}
+              detail={tradeText(item, currency)}
+              {...table}
+              onPress={() => open(filterOf(item, query))}
+            />
+          )
+        }
       />
-      {sheet === 'dates' && <RangeSheet value={query} onChange={changeQuery} onClose={close} />}
-      {sheet === 'export' && <ExportSheet fund={fund} query={query} onClose={close} />}
-    </Screen>
+    </ReportScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  choices: { rowGap: SPACE.cards },
-  // Each starts at the width of its text, so that long dates get a line of their own and are not cut.
-  choice: { flexGrow: 1, maxWidth: '100%' },
-  wholeLine: { width: '100%' },
-  export: { paddingHorizontal: SPACE.cards },
+  chips: { marginVertical: -SPACE.tight },
+  // Reaches past the header's padding, to join the rows.
+  head: { marginHorizontal: -SPACE.gutter, marginBottom: -SPACE.tight },
 });

@@ -5,7 +5,10 @@ import { Button, Empty, Loaded, PickerField, Screen } from '@/components/ui';
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
 import { useDashboard } from '@/hooks/data/funds';
 import { dotted } from '@/lib/i18n/format';
+import { FundsReport } from './FundsReport';
 import { Reports } from './Reports';
+
+const ALL_FUNDS = 'all';
 
 export function ReportsTab() {
   const dashboard = useDashboard();
@@ -13,8 +16,9 @@ export function ReportsTab() {
   const funds = dashboard.data?.funds ?? [];
   const fund =
     funds.find(({ id }) => id === chosenId) ?? funds.find(({ status }) => status === 'active') ?? funds[0];
+  const showsAll = chosenId === ALL_FUNDS && funds.length > 1;
   // The fund that was shown first stays, also when it is archived or the list's order changes.
-  if (fund && fund.id !== chosenId) setChosenId(fund.id);
+  if (fund && !showsAll && fund.id !== chosenId) setChosenId(fund.id);
 
   if (!fund) {
     return (
@@ -35,11 +39,20 @@ export function ReportsTab() {
     detail: dotted(currency, status === 'archived' && t('Archived')),
     icon: FUND_TYPE_LOOKS[type].icon,
   }));
-  return (
-    <Reports
-      key={fund.id}
-      fund={fund}
-      picker={<PickerField label={t('Fund')} options={options} value={fund.id} onChange={setChosenId} />}
+  const all = {
+    value: ALL_FUNDS,
+    label: t('All funds'),
+    detail: t('Side by side'),
+    icon: 'th-list',
+  } as const;
+  const picker = (
+    <PickerField
+      label={t('Fund')}
+      options={funds.length > 1 ? [all, ...options] : options}
+      value={showsAll ? ALL_FUNDS : fund.id}
+      onChange={setChosenId}
     />
   );
+  if (showsAll) return <FundsReport funds={funds} picker={picker} onChoose={setChosenId} />;
+  return <Reports key={fund.id} fund={fund} picker={picker} />;
 }

@@ -31,6 +31,12 @@ export function chartedMonths(rows: ReportRow[], { from, to }: DayRange, today: 
   );
 }
 
+/** Without the rows in which nothing came in or went out. */
+export function busiestFirst(rows: ReportRow[]): ReportRow[] {
+  const turnover = (row: ReportRow) => toHundredths(row.income) + toHundredths(row.expense);
+  return rows.filter(turnover).sort((a, b) => Number(turnover(b) - turnover(a)));
+}
+
 interface BarChart {
   rows: ReportRow[];
   ticks: Hundredths[];

@@ -1,5 +1,10 @@
 import {
   NO_CATEGORY,
+  PLACES,
+  decimalPlaces,
+  numberText,
+  t,
+  tradeOf,
   type DayRange,
   type EntryFilter,
   type ReportGroup,
@@ -8,10 +13,31 @@ import {
 } from '@fundbook/shared';
 import { daysOf } from '@/components/charts/MonthChart';
 import { groupName } from '@/components/ledger/wording';
+import { typedDecimal } from '@/components/ui';
+import { dotted, moneyText, monthText } from '@/lib/i18n/format';
 
-export function labelled(row: ReportRow, group: ReportGroup): ReportRow {
-  if (group === 'month' || group === 'member') return row;
+export function labelled<Row extends ReportRow>(row: Row, group: ReportGroup): Row {
+  if (group === 'member') return row;
+  if (group === 'month') return { ...row, label: monthText(row.label) };
   return { ...row, label: groupName(group, row.key === null ? null : row.label) };
+}
+
+/** How much of a product was bought and sold, and at what price. Blank for any other row. */
+export function tradeText(row: ReportRow, currency: string): string {
+  const [bought, sold] = [tradeOf(row, 'expense'), tradeOf(row, 'income')].map(
+    (trade) =>
+      trade && {
+        qty: numberText(Number(trade.qty), { maximumFractionDigits: PLACES.qty }),
+        price:
+          decimalPlaces(trade.price) > PLACES.amount
+            ? typedDecimal(trade.price)
+            : moneyText(trade.price, currency),
+      },
+  );
+  return dotted(
+    bought && t('{qty} bought, average {price}', { qty: bought.qty, price: bought.price }),
+    sold && t('{qty} sold, average {price}', { qty: sold.qty, price: sold.price }),
+  );
 }
 
 /** A filter kept inside the report's dates. */

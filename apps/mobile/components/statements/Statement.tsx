@@ -31,7 +31,7 @@ export function Statement({ fund }: { fund: ShownFund }) {
   const today = useToday();
   const people = usePeople(fund.id);
   const person = personFinder(people)(memberId ?? '');
-  const range = from || to || allTime || memberId ? { from, to } : financialYear(today);
+  const range = from || to || allTime || memberId ? { from, to } : financialYear(today, fund.yearStartMonth);
   const page = usePage(fund.id, statementRoutes.statement, {
     params: { id: fund.id },
     query: { ...lists, ...range, memberId, today },
@@ -55,7 +55,12 @@ export function Statement({ fund }: { fund: ShownFund }) {
   const controls = (
     <>
       <Inline wrap>
-        <Chip opens icon="calendar" label={rangeName(range, today)} onPress={() => setSheet('dates')} />
+        <Chip
+          opens
+          icon="calendar"
+          label={rangeName(range, today, fund.yearStartMonth)}
+          onPress={() => setSheet('dates')}
+        />
         {(people.length > 1 || memberId) && (
           <Chip
             opens
@@ -93,6 +98,7 @@ export function Statement({ fund }: { fund: ShownFund }) {
       />
       {sheet === 'dates' && (
         <RangeSheet
+          yearStartMonth={fund.yearStartMonth}
           value={range}
           onChange={(chosen) => change({ ...chosen, allTime: !chosen.from && !chosen.to })}
           onClose={onClose}

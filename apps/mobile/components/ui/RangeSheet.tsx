@@ -1,5 +1,6 @@
 import {
   dayRangeFields,
+  financialYear,
   firstDayOf,
   lastDayOf,
   monthOf,
@@ -20,25 +21,29 @@ import { Sheet } from './Sheet';
 
 const rangeSchema = z.object(dayRangeFields).check(rangeInOrder);
 
-function rangePresets(today: Day): Record<string, DayRange> {
+/** Years and quarters start with `yearStartMonth`. */
+function rangePresets(today: Day, yearStartMonth = 1): Record<string, DayRange> {
   const months = (first: string, last = first): DayRange => ({
     from: firstDayOf(first),
     to: lastDayOf(last),
   });
-  const year = (number: number) => months(`${number}-01`, `${number}-12`);
-  const thisYear = Number(today.slice(0, 4));
+  const quarterStart = shiftMonth(monthOf(today), -((Number(today.slice(5, 7)) + 12 - yearStartMonth) % 3));
+  const quarter = (first: string) => months(first, shiftMonth(first, 2));
+  const isCalendarYear = yearStartMonth === 1;
   return {
     [t('This month')]: months(monthOf(today)),
     [t('Last month')]: months(shiftMonth(monthOf(today), -1)),
-    [t('This year')]: year(thisYear),
-    [t('Last year')]: year(thisYear - 1),
+    [t('This quarter')]: quarter(quarterStart),
+    [t('Last quarter')]: quarter(shiftMonth(quarterStart, -3)),
+    [isCalendarYear ? t('This year') : t('This financial year')]: financialYear(today, yearStartMonth),
+    [isCalendarYear ? t('Last year') : t('Last financial year')]: financialYear(today, yearStartMonth, -1),
     [t('All time')]: {},
   };
 }
 
 /** A preset's name, or the dates. */
-export function rangeName(range: DayRange, today: Day): string {
-  const preset = Object.entries(rangePresets(today)).find(
+export function rangeName(range: DayRange, today: Day, yearStartMonth?: number): string {
+  const preset = Object.entries(rangePresets(today, yearStartMonth)).find(
     ([, { from, to }]) => from === range.from && to === range.to,
   );
   return preset?.[0] ?? rangeText(range);
@@ -46,15 +51,17 @@ export function rangeName(range: DayRange, today: Day): string {
 
 export function RangeSheet({
   value,
+  yearStartMonth,
   onChange,
   onClose,
 }: {
   value: DayRange;
+  yearStartMonth?: number | undefined;
   onChange(range: DayRange): void;
   onClose(): void;
 }) {
   const today = useToday();
-  const presets = rangePresets(today);
+  const presets = rangePresets(today, yearStartMonth);
   const [range, setRange] = useState(value);
   const [errors, setErrors] = useState<{ from?: string[]; to?: string[] }>({});
 
@@ -70,7 +77,7 @@ export function RangeSheet({
       <Chips
         label={t('Presets')}
         options={Object.keys(presets).map((name) => ({ value: name, label: name }))}
-        value={rangeName(value, today)}
+        value={rangeName(value, today, yearStartMonth)}
         onChange={(name) => choose(presets[name])}
       />
       <DateField

@@ -31,20 +31,30 @@ export function useFromFund<T>(fundId: string, select: (view: FundView) => T) {
   return { data: useMemo(() => view && select(view), [view, select]), ...useFeedState() };
 }
 
-/** Figures that only the server can add up. They are read once, and `stepsAfter` then keeps them current. */
+/** Answers the query for figures that only the server can add up. They are read once, and `stepsAfter` keeps them current. */
+export function useFiguresQuery() {
+  const { reader } = useAccount().sync;
+  const isInView = useIsInView();
+  return <T extends { revision: number }>(
+    fundId: string,
+    name: QueryKey,
+    request: () => Promise<T>,
+    isNeeded: boolean,
+  ) => ({
+    queryKey: fundKey(fundId, ...name),
+    queryFn: () => reader.read(fundId, request),
+    enabled: isInView && isNeeded,
+    staleTime: Infinity,
+    structuralSharing: false,
+    meta: { changedBy: () => false },
+  });
+}
+
 export function useServerFigures<T extends { revision: number }>(
   fundId: string,
   name: QueryKey,
   request: () => Promise<T>,
   isNeeded = true,
 ) {
-  const { reader } = useAccount().sync;
-  return useQuery({
-    queryKey: fundKey(fundId, ...name),
-    queryFn: () => reader.read(fundId, request),
-    enabled: useIsInView() && isNeeded,
-    staleTime: Infinity,
-    structuralSharing: false,
-    meta: { changedBy: () => false },
-  });
+  return useQuery(useFiguresQuery()(fundId, name, request, isNeeded));
 }

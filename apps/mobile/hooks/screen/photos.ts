@@ -1,10 +1,11 @@
-import { t } from '@fundbook/shared';
+import { FILE_TYPES, LIMITS, isPdf, t } from '@fundbook/shared';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { watchDroppedFiles } from '@/lib/platform/dropped-files';
 import { dropPhotoCopy } from '@/lib/platform/photo-copies';
 import { withWayBack } from '@/lib/platform/photo-recovery';
 import { pickPhotos, shrinkPhoto, type Photo, type PhotoSource } from '@/lib/platform/photos';
+import { contentAt } from '@/lib/platform/picked-files';
 import { useAction } from './actions';
 import { usePickingScreen } from './photo-recovery';
 
@@ -15,11 +16,35 @@ const unreadable = ({ fileName }: Photo) =>
     ? t('{fileName} could not be read as an image. Try a JPEG or PNG.', { fileName })
     : t('That file could not be read as an image. Try a JPEG or PNG.');
 
+const claimsToBePdf = ({ mimeType, fileName }: Photo) =>
+  mimeType === FILE_TYPES.pdf || /\.pdf$/i.test(fileName ?? '');
+
+async function problemOfPdf({ uri, fileName }: Photo): Promise<string | undefined> {
+  const name = fileName ?? t('PDF');
+  const content = await contentAt(uri);
+  if (content.size > LIMITS.imageBytes)
+    return t('{name} is too large. A receipt can be at most 5 MB.', { name });
+  return isPdf(await content.bytes()) ? undefined : t('{name} could not be read as a PDF.', { name });
+}
+
+/** Answers the URI of what to keep, or why nothing can be. */
+async function prepared(file: Photo, takesPdfs: boolean): Promise<string | { message: string }> {
+  if (!takesPdfs || !claimsToBePdf(file)) return shrinkPhoto(file);
+  const message = await problemOfPdf(file);
+  if (!message) return file.uri;
+  dropPhotoCopy(file.uri);
+  return { message };
+}
+
 /**
- * Takes up to `room` photos that are picked, dropped or pasted, and resizes them. One that fails is reported,
+ * Takes up to `room` files that are picked, dropped or pasted, and resizes the photos. One that fails is reported,
  * and the others are kept. The files are not encrypted, so they last only as long as the screen.
  */
-export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unknown) {
+export function usePhotoPicker(
+  room: number,
+  onPicked: (uris: string[]) => unknown,
+  { takesPdfs = false } = {},
+) {
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
   const [isShrinking, setIsShrinking] = useState(false);
   const [copies] = useState(() => new Set<string>());
@@ -37,11 +62,9 @@ export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unkno
     const uris: string[] = [];
     setIsShrinking(true);
     for (const photo of photos.slice(0, room)) {
-      try {
-        uris.push(await shrinkPhoto(photo));
-      } catch {
-        setProblem({ message: unreadable(photo) });
-      }
+      const outcome = await prepared(photo, takesPdfs).catch(() => ({ message: unreadable(photo) }));
+      if (typeof outcome === 'string') uris.push(outcome);
+      else setProblem(outcome);
     }
     setIsShrinking(false);
     for (const uri of uris) copies.add(uri);
@@ -52,6 +75,7 @@ export function usePhotoPicker(room: number, onPicked: (uris: string[]) => unkno
   const addDropped = useEffectEvent(add);
   useEffect(() => (isFocused ? watchDroppedFiles((files) => addDropped(files)) : undefined), [isFocused]);
   const screen = usePickingScreen(add);
-  const pick = (source: PhotoSource) => run(() => withWayBack(screen, () => pickPhotos(source, room)));
+  const pick = (source: PhotoSource) =>
+    run(() => withWayBack(screen, () => pickPhotos(source, room, takesPdfs)));
   return { pick, isBusy, isShrinking, problem };
 }

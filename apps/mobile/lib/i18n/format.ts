@@ -34,6 +34,10 @@ export function shortDayText(day: Day, today: Day = localDayOf(new Date())): str
 
 export const shortMonthText = (month: Month) => calendarText(firstDayOf(month), { month: 'short' });
 
+/** From 1 to 12. */
+export const monthName = (month: number) =>
+  calendarText(`2000-${String(month).padStart(2, '0')}-01`, { month: 'long' });
+
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 export const timeText = (instant: string) => dateText(new Date(instant), TIME);

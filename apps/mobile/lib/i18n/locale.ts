@@ -10,6 +10,7 @@ import {
   type Digits,
   type Language,
   type Separators,
+  type SheetStyle,
 } from '@fundbook/shared';
 import currencyByRegion from 'country-to-currency';
 import { getLocales } from 'expo-localization';
@@ -48,6 +49,12 @@ export const SEPARATORS: Separators = {
     return marks().slice(-1);
   },
 };
+
+/** Spreadsheets expect semicolons where the comma is the decimal mark, and in Switzerland, which groups by apostrophes. */
+export function csvSeparators(): SheetStyle {
+  const decimalMark = SEPARATORS.decimal === ',' ? ',' : '.';
+  return { decimalMark, delimiter: decimalMark === ',' || /['’]/.test(SEPARATORS.group) ? ';' : ',' };
+}
 
 /** Curaçao and Sint Maarten have changed their guilder, which the package and older phones do not know. */
 const SUCCESSORS: Record<string, string> = { ANG: 'XCG' };

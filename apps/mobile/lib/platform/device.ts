@@ -8,12 +8,11 @@ export interface KeyValueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-/** Lasting storage for images that wait to be uploaded. */
+/** Lasting storage for photos and PDFs that wait to be uploaded. */
 export interface ImageVault {
   keep(id: string, uri: string): Promise<void>;
   upload<T>(id: string, send: (image: FilePart) => Promise<T>): Promise<T>;
-  /** A URI that an Image can show. */
-  preview(id: string): Promise<string>;
+  read(id: string): Promise<Uint8Array>;
   discard(id: string): Promise<void>;
 }
 

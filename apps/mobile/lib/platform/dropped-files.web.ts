@@ -1,5 +1,8 @@
 import type { DroppedFile } from './dropped-files';
 
+export const withAddresses = (files: ArrayLike<File>): DroppedFile[] =>
+  Array.from(files, (file) => ({ uri: URL.createObjectURL(file), fileName: file.name, mimeType: file.type }));
+
 /** Hands over the files that are dropped on the page or pasted into it, until the answer is called. */
 export function watchDroppedFiles(onFiles: (files: DroppedFile[]) => void): () => void {
   const watching = new AbortController();
@@ -8,13 +11,7 @@ export function watchDroppedFiles(onFiles: (files: DroppedFile[]) => void): () =
   function take(event: Event, data: DataTransfer | null) {
     if (!data?.files.length) return;
     event.preventDefault();
-    onFiles(
-      Array.from(data.files, (file) => ({
-        uri: URL.createObjectURL(file),
-        fileName: file.name,
-        mimeType: file.type,
-      })),
-    );
+    onFiles(withAddresses(data.files));
   }
 
   function allowDrop(event: DragEvent) {

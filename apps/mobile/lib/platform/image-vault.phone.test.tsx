@@ -36,7 +36,7 @@ test('keeps an image encrypted, through an emptied cache and a restart', async (
   emptyCache();
   const vault = startVault();
   expect(await vault.upload('a', contentOf)).toEqual(plain);
-  expect(await vault.preview('a')).toBe(`data:image/jpeg;base64,${plain.toString('base64')}`);
+  expect(Buffer.from(await vault.read('a'))).toEqual(plain);
 });
 
 test('makes its key once, also for images kept together', async () => {

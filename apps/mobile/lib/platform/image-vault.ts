@@ -1,6 +1,5 @@
 import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
-import { jpegUri } from './jpeg-uri';
 import type { ImageVault } from './device';
 import { keychain } from './keychain';
 import { UPLOADS_FOLDER, dropPhotoCopy } from './photo-copies';
@@ -51,13 +50,14 @@ export const imageVault: ImageVault = {
     // React Native uploads only from a file, so a plain copy lasts as long as the request.
     const uri = await plainCopyOf(id);
     try {
-      return await send({ uri, name: 'receipt.jpg', type: 'image/jpeg' });
+      // The server tells a file's kind from its bytes.
+      return await send({ uri, name: 'receipt', type: 'application/octet-stream' });
     } finally {
       dropPhotoCopy(uri);
     }
   },
 
-  preview: async (id) => jpegUri(await unseal(id)),
+  read: unseal,
 
   async discard(id) {
     const file = sealedFile(id);

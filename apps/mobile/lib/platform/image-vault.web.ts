@@ -1,6 +1,5 @@
 import { t } from '@fundbook/shared';
 import { createStore, del, get, set } from 'idb-keyval';
-import { jpegUri } from './jpeg-uri';
 import type { ImageVault } from './device';
 
 const store = createStore('fundbook', 'queued-receipts');
@@ -11,6 +10,7 @@ async function load(id: string): Promise<ArrayBuffer> {
   return bytes;
 }
 
+/** A PDF gets this type too: the server goes by the bytes, and under it a browser runs nothing. */
 const blobOf = async (id: string) => new Blob([await load(id)], { type: 'image/jpeg' });
 
 export const plainCopyOf = async (id: string): Promise<string> => URL.createObjectURL(await blobOf(id));
@@ -19,6 +19,6 @@ export const imageVault: ImageVault = {
   // Bytes and not a Blob, which Safari cannot store in a private window.
   keep: async (id, uri) => set(id, await (await fetch(uri)).arrayBuffer(), store),
   upload: async (id, send) => send(await blobOf(id)),
-  preview: async (id) => jpegUri(await load(id)),
+  read: async (id) => new Uint8Array(await load(id)),
   discard: (id) => del(id, store),
 };

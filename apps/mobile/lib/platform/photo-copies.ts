@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 /** Where an image is decrypted for as long as it is being sent. */
 export const UPLOADS_FOLDER = 'uploads';
 
-/** With the folder that expo-image-manipulator writes to. */
-const FOLDERS = [UPLOADS_FOLDER, 'ImageManipulator'];
+/** With the folders that expo-image-manipulator and expo-document-picker write to. */
+const FOLDERS = [UPLOADS_FOLDER, 'ImageManipulator', 'DocumentPicker'];
 
 /** Deletes a plain copy of a photo. Only the cache holds copies, so the user's own file is never touched. */
 export function dropPhotoCopy(uri: string): void {

@@ -1,10 +1,11 @@
-import { LIMITS } from '@fundbook/shared';
+import { FILE_TYPES, LIMITS } from '@fundbook/shared';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { dropPhotoCopy } from './photo-copies';
+import { pickFiles } from './picked-files';
 
-export type PhotoSource = 'camera' | 'gallery';
+export type PhotoSource = 'camera' | 'gallery' | 'files';
 export type Photo = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'mimeType' | 'fileName'>;
 
 const JPEG = { format: SaveFormat.JPEG, compress: 0.7 };
@@ -24,7 +25,16 @@ async function takePhoto(): Promise<Photo[] | 'denied'> {
 }
 
 /** Answers no photos if the user backs out. The gallery is the system's own picker, which needs no permission. */
-export async function pickPhotos(source: PhotoSource, most: number): Promise<Photo[] | 'denied'> {
+export async function pickPhotos(
+  source: PhotoSource,
+  most: number,
+  takesPdfs = false,
+): Promise<Photo[] | 'denied'> {
+  if (source === 'files' || Platform.OS === 'web') {
+    const capture = source === 'camera';
+    const types = takesPdfs && !capture ? ['image/*', FILE_TYPES.pdf] : ['image/*'];
+    return pickFiles({ types, multiple: most > 1 && !capture, capture });
+  }
   if (source === 'camera') return takePhoto();
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: 'images',

@@ -1,6 +1,8 @@
+import { fileWords } from '@fundbook/shared';
+import { File } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { saveFile } from './save-file';
 
 /** In points. */
 const [A4, LETTER] = [
@@ -25,6 +27,9 @@ export async function printPage(html: string): Promise<void> {
 
 /** A browser has none: its print dialog saves the PDF. */
 export const sharePdf: ((html: string, name: string[]) => Promise<void>) | undefined = async (html, name) => {
-  const { uri } = await printToFileAsync(onPaper(html));
-  await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name.join('-') });
+  const made = new File((await printToFileAsync(onPaper(html))).uri);
+  const bytes = await made.bytes();
+  // It has a random name, and would outlast a sign-out.
+  made.delete();
+  await saveFile(name.map(fileWords).filter(Boolean).join('-'), 'pdf', bytes);
 };

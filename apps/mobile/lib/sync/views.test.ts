@@ -1,4 +1,4 @@
-import { REPORT_GROUPS } from '@fundbook/shared';
+import { REPORT_GROUPS, sumAmounts } from '@fundbook/shared';
 import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { anyDay, anyEntry, anyRange } from '../../../../backend/src/testing/arbitraries';
@@ -42,6 +42,7 @@ test('with changes waiting, and on any later day, a device shows what the server
       const filter = { beneficiary: 'ali', ...range };
       const earlier = {
         reports: await Promise.all(queries.map((query) => read('reports', query))),
+        starts: await Promise.all(queries.map((query) => read('reports', { ...query, limit: 2 }))),
         totals: await read('totals', filter),
       };
       await addInBulk(server, person, fund, entries.slice(0, 10).map(contentOf));
@@ -63,9 +64,19 @@ test('with changes waiting, and on any later day, a device shows what the server
         expect(latest.map(({ date }) => date)).toEqual(after.latest.map(({ date }) => date));
       }
       for (const [index, query] of queries.entries()) {
-        expect(figuresOf(viewReport(view, query, earlier.reports[index]))).toEqual(
-          figuresOf(await read('reports', query)),
+        const whole = figuresOf(await read('reports', query));
+        expect(figuresOf(viewReport(view, query, earlier.reports[index]))).toEqual(whole);
+        // As on a device that lacks entries, and has read only the largest rows.
+        const start = viewReport(
+          { ...view, replica: { ...view.replica, ends: {} } },
+          query,
+          earlier.starts[index],
         );
+        expect(whole.rows).toEqual(expect.arrayContaining(figuresOf(start).rows));
+        expect([start.totals, sumAmounts(start.rows.concat(start.rest ?? []))]).toEqual([
+          whole.totals,
+          whole.totals,
+        ]);
       }
       expect(viewTotals(view, filter, earlier.totals)).toEqual(viewTotals(view, filter, undefined));
       expect(viewTotals(view, filter, earlier.totals).count).toBe((await read('totals', filter)).count);

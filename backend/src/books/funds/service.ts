@@ -41,12 +41,13 @@ export function toFund(fund: MemberFund): Fund {
   return { ...fund, currencyFixed: fund.currencyFixed === 1, balance: toAmount(fund.balance) };
 }
 
-const describe = ({ name, type, currency, description, status }: FundRow) => ({
+const describe = ({ name, type, currency, description, status, yearStartMonth }: FundRow) => ({
   name,
   type,
   currency,
   description,
   status,
+  yearStartMonth,
 });
 
 export async function hasRoomForFund(tx: Reader, caller: Caller, owner: UserRow): Promise<boolean> {
@@ -121,6 +122,7 @@ export function createFund(caller: Caller, { opening, ...input }: FundInput): Pr
     await tx
       .insertInto('funds')
       .values({
+        yearStartMonth: 1,
         ...input,
         id,
         ownerId: userId,

@@ -77,7 +77,13 @@ test('a preview writes nothing, the result equals it, and Activity has one line 
   }
 });
 
-test.each(['en', 'ar'])('an export in %s comes back as the same books', async (language) => {
+test.each([
+  ['en', ''],
+  ['ar', ''],
+  ['en', 'decimalMark=,'],
+  ['en', 'format=xlsx'],
+  ['ar', 'format=xlsx'],
+])('an export in %s comes back as the same books %s', async (language, style) => {
   const [cash, flat, elsewhere] = [
     await owner.ok('POST', `${at}/places`, { name: 'Cash', opening: { amount: '-20', date: '2025-06-01' } }),
     await owner.ok('POST', `${at}/people`, { name: 'شقة ١٢' }),
@@ -115,7 +121,7 @@ test.each(['en', 'ar'])('an export in %s comes back as the same books', async (l
       note: 'Float',
     });
 
-  const file = (await owner.get(`${at}/export`, { 'accept-language': language })).body;
+  const file = (await owner.get(`${at}/export?${style}`, { 'accept-language': language })).body;
   const copy = await owner.createFund();
   expect(await importFile(owner, copy, file)).toMatchObject({
     status: 'done',
@@ -145,7 +151,8 @@ test.each(['en', 'ar'])('an export in %s comes back as the same books', async (l
     new: 0,
     similar: 0,
     unreadable: 0,
-    skipped: 0,
+    // A workbook's two lines of title.
+    skipped: style === 'format=xlsx' ? 2 : 0,
   });
   const [{ id }] = await owner.listAll(`/funds/${copy.id}/imports`);
   expect([(await undo({ id })).body.balanceAfter, await booksOf(copy)]).toEqual(['0.00', []]);

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Reader, Writer } from '../../common/database/database';
 import type { ReceiptRow } from '../../common/database/tables';
 import { Refusal, notFound } from '../../common/errors';
-import { storeImage } from '../../common/media/images';
+import { storeImageOrPdf } from '../../common/media/pdfs';
 import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { toReceipt } from '../../ledger/entry-rows';
@@ -40,7 +40,7 @@ export async function attachToBill(
         .where('id', '=', receiptId)
         .executeTakeFirstOrThrow(() => notFound('receipt')),
     );
-  return storeImage(caller, await readUpload(), (image) =>
+  return storeImageOrPdf(caller, await readUpload(), (stored) =>
     createOnce(caller, read, async (tx) => {
       const { fund, schedule } = await lockSchedule(tx, caller, id);
       requireChangeable(userId, fund, schedule);
@@ -52,7 +52,7 @@ export async function attachToBill(
           msg('A bill can hold at most {most} receipts.', { most: LIMITS.receipts }),
         );
       const revision = await recordScheduleEvent(tx, fund, 'schedule_receipt_added', schedule);
-      const row = { ...image, id: randomUUID(), fundId: fund.id, entryId: id, revision };
+      const row = { ...stored, id: randomUUID(), fundId: fund.id, entryId: id, revision };
       await tx.insertInto('receipts').values(row).execute();
       await countInFund(tx, fund.id, row.sizeBytes, userId);
       return row.id;

@@ -5,7 +5,8 @@ import { keyInUse } from '../../common/request-keys';
 import { eventsByKey, readEvent, recordEvent } from '../../ledger/events';
 import type { Reader } from '../../common/database/database';
 import { Refusal, invalidField, notFound } from '../../common/errors';
-import { loadImage, storeImage } from '../../common/media/images';
+import { loadImage } from '../../common/media/images';
+import { storeImageOrPdf } from '../../common/media/pdfs';
 import { discardImages } from '../../common/media/store';
 import type { Caller } from '../../common/services';
 import { loadEntry, toReceipt } from '../../ledger/entry-rows';
@@ -66,7 +67,7 @@ export async function addReceipt(
 
   const upload = await readUpload();
   const hash = createHash('sha256').update(upload).digest('base64url');
-  return storeImage(caller, upload, (image) =>
+  return storeImageOrPdf(caller, upload, (stored) =>
     db.write(async (tx): Promise<AddedReceipt & { isRepeat?: true }> => {
       const fund = await lockFund(tx, caller, fundId, 'entry');
       const repeated = await findRepeated(tx, userId, key, 'receipt_added', entryId);
@@ -76,7 +77,7 @@ export async function addReceipt(
       }
       const entry = await loadEntry(tx, entryId);
       requireRoomForReceipt(userId, fund, entry);
-      const row = { ...image, id: randomUUID(), fundId: fund.id, entryId };
+      const row = { ...stored, id: randomUUID(), fundId: fund.id, entryId };
       const receipt = toReceipt(row);
       const event = { type: 'receipt_added', entryId, receipt, snapshot: snapshotOf(entry) } as const;
       const revision = await recordEvent(tx, fund, event, key ? { key, hash } : undefined);
@@ -89,11 +90,11 @@ export async function addReceipt(
   );
 }
 
-export async function loadReceiptImage(caller: Caller, id: string): Promise<Buffer> {
+export async function loadReceiptFile(caller: Caller, id: string) {
   const receipt = await findReceipt(caller.db.direct, id);
   if (!receipt) throw notFound('receipt');
   await loadMemberFund(caller.db.direct, caller.userId, receipt.fundId, 'receipt');
-  return loadImage(caller, receipt.storageKey);
+  return { contentType: toReceipt(receipt).contentType, bytes: await loadImage(caller, receipt.storageKey) };
 }
 
 /** A device whose upload got no answer knows the receipt only by the key that it sent. */

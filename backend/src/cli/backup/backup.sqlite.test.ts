@@ -15,8 +15,9 @@ import { expect, test } from 'vitest';
 import { mediaPath } from '../../common/media/directory-store';
 import { lockDataDir } from '../../config/data-lock';
 import { readSettings } from '../../config/settings';
-import { signUpPerson } from '../../testing/client';
+import { imageForm, signUpPerson } from '../../testing/client';
 import { attachPhoto, newInstallation, whileWriting } from '../../testing/installation';
+import { samplePdf } from '../../testing/pdfs';
 import { runCommand, withFileSizeLimit } from '../../testing/process';
 import { backup } from './backup';
 
@@ -34,8 +35,9 @@ async function booksInUse() {
   return { site, server, owner, fund, entry, receipt, folder };
 }
 
-test('a backup made during writes restores to sound books, with the same images and sign-ins', async () => {
-  const { site, owner, fund, receipt, folder } = await booksInUse();
+test('a backup made during writes restores to sound books, with the same receipts and sign-ins', async () => {
+  const { site, owner, fund, entry, receipt, folder } = await booksInUse();
+  const pdf = await owner.ok('POST', `/entries/${entry.id}/receipts`, imageForm(samplePdf()));
   const busy = await owner.createFund({ name: 'Busy' });
   expect(await whileWriting(owner, busy, () => site.run('backup', folder))).toMatchObject({ code: 0 });
   for (const name of ['', ...filesIn(folder)])
@@ -54,6 +56,10 @@ test('a backup made during writes restores to sound books, with the same images 
   expect(await restored.ok('GET', `/receipts/${receipt.id}`)).toEqual(
     await owner.ok('GET', `/receipts/${receipt.id}`),
   );
+  expect(await restored.ok('GET', `/receipts/${pdf.id}`)).toEqual(samplePdf());
+  writeFileSync(mediaPath(join(copy.env.DATA_DIR, 'media'), pdf.storageKey), '%PDF-1.4');
+  const { code, stdout, stderr } = await copy.run('check');
+  expect([code, stdout + stderr]).toEqual([1, expect.stringContaining(`receipt ${pdf.id} is damaged`)]);
 });
 
 test('a device that saw changes made after the backup is told to read the fund again', async () => {

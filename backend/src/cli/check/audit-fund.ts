@@ -1,4 +1,16 @@
-import { NO_FLOW, Tally, addFlows, counted, flowOf, linesTotal, netOf, toAmount } from '@fundbook/shared';
+import {
+  NO_FLOW,
+  PLACES,
+  QUANTITY_UNITS,
+  Tally,
+  addFlows,
+  counted,
+  flowOf,
+  fromScaled,
+  linesTotal,
+  netOf,
+  toAmount,
+} from '@fundbook/shared';
 import type { Reader } from '../../common/database/database';
 import { pastCursor } from '../../common/database/expressions';
 import type { EntryRow, FundRow } from '../../common/database/tables';
@@ -77,9 +89,11 @@ function describeDifference({
   incomeCount,
   expenseCount,
 }: Difference) {
+  const unit = QUANTITY_UNITS[dimension];
+  const figure = (sum: bigint) => (unit ? fromScaled(sum * unit, PLACES.qty, 0) : toAmount(sum));
   const parts = [
-    income && `${toAmount(income)} in income`,
-    expense && `${toAmount(expense)} in expense`,
+    income && `${figure(income)} in income`,
+    expense && `${figure(expense)} in expense`,
     incomeCount && `${incomeCount} in its count of income entries`,
     expenseCount && `${expenseCount} in its count of expense entries`,
   ];

@@ -16,6 +16,7 @@ import { addImports } from './migrations/0012-imports';
 import { addLinks } from './migrations/0013-links';
 import { countStorage } from './migrations/0014-storage';
 import { addPlans } from './migrations/0015-plans';
+import { addYearsAndQuantities } from './migrations/0016-years-and-quantities';
 
 /** Add to the end. A released migration is never changed: users' databases have already run it. */
 const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -34,6 +35,7 @@ const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promis
   '0013-links': addLinks,
   '0014-storage': countStorage,
   '0015-plans': addPlans,
+  '0016-years-and-quantities': addYearsAndQuantities,
 };
 
 /** `onUpgrade` hears of each migration as it begins, unless the database is new. They commit together. */

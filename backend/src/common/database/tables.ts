@@ -73,6 +73,7 @@ export interface FundRow {
   description: string | null;
   status: FundStatus;
   closedThrough: string | null;
+  yearStartMonth: number;
   /** No starting balance is dated after this, so a later entry is judged without reading any. */
   openedOn: string | null;
   /** The sums of all its entries of each kind. */

@@ -1,11 +1,10 @@
 import { LIMITS, msg } from '@fundbook/shared';
-import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal, notFound } from '../errors';
 import type { Caller, Services } from '../services';
 import { takingTurns } from '../turns';
-import { discardImages } from './store';
+import { storeFile, type StoredFile } from './store';
 
 // Every other decoder stays off, so that no upload reaches an SVG or TIFF parser.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -20,13 +19,6 @@ sharp.cache(false);
  */
 const SMALL_PIXELS = LIMITS.imageSide ** 2;
 const [ownTurn, smallImages, largeImages] = [takingTurns(1), pLimit(1), pLimit(1)];
-
-export interface StoredImage {
-  storageKey: string;
-  width: number;
-  height: number;
-  sizeBytes: number;
-}
 
 function unreadable(cause: unknown): never {
   throw new Refusal('unsupported_type', msg('This file is not a readable JPEG, PNG or WebP image.'), {
@@ -56,32 +48,14 @@ async function toUprightJpeg(upload: Buffer) {
   return inLine(() => jpeg.toBuffer({ resolveWithObject: true })).catch(unreadable);
 }
 
-/**
- * Stores an upload as an upright JPEG with no metadata, then lets `record` refer to it. The file goes again
- * if `record` refuses, or answers with another image.
- */
+/** Stores an upload as an upright JPEG with no metadata. */
 export async function storeImage<T extends { storageKey: string }>(
   services: Caller,
   upload: Buffer,
-  record: (image: StoredImage) => Promise<T>,
+  record: (image: StoredFile) => Promise<T>,
 ): Promise<T> {
   const { data, info } = await ownTurn(services.userId, () => toUprightJpeg(upload));
-  const storageKey = `${randomUUID()}.jpg`;
-  await services.media.put(storageKey, data);
-  try {
-    const recorded = await record({
-      storageKey,
-      width: info.width,
-      height: info.height,
-      sizeBytes: info.size,
-    });
-    if (recorded.storageKey !== storageKey) await discardImages(services, [storageKey]);
-    return recorded;
-  } catch (error) {
-    // After any other failure the commit may have happened, and a spare file is better than a lost one.
-    if (error instanceof Refusal) await discardImages(services, [storageKey]);
-    throw error;
-  }
+  return storeFile(services, { bytes: data, ending: 'jpg', width: info.width, height: info.height }, record);
 }
 
 export async function loadImage({ media }: Services, storageKey: string): Promise<Buffer> {

@@ -51,7 +51,7 @@ export async function getLinkPage(
   }
   const year = await db.read(async (tx) => {
     const fund = await loadLinkedFund(tx, fundId);
-    const range = financialYear(today, 1, -yearsBack);
+    const range = financialYear(today, fund.yearStartMonth, -yearsBack);
     const hasEarlier = (await countEntries(tx, fundId, { to: shiftDay(range.from, -1) })) > 0;
     return { summary: await readFundSummary(tx, fund, range, today), yearsBack, hasEarlier };
   });

@@ -7,8 +7,8 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { serverForTests } from '../../testing/server';
-import { EXPORTS_PER_USER } from './export';
-import { spool } from './spool';
+import { spool } from './files/spool';
+import { EXPORTS_PER_USER } from './files/turns';
 
 const server = serverForTests();
 /** With their long notes, far more than a socket's buffers hold. */

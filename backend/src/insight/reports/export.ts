@@ -1,27 +1,35 @@
-import { csvFileName, msg, type EntryFilter } from '@fundbook/shared';
+import {
+  FILE_NAMES,
+  LIMITS,
+  inLanguage,
+  isUnfiltered,
+  rangeText,
+  t,
+  type EntryFilter,
+  type SheetStyle,
+} from '@fundbook/shared';
 import { pastCursor } from '../../common/database/expressions';
 import type { Reader } from '../../common/database/database';
 import type { FundRow } from '../../common/database/tables';
-import { Refusal } from '../../common/errors';
 import type { Caller } from '../../common/services';
 import { matching } from '../../ledger/entry-filter';
 import { loadMemberFund } from '../../ledger/fund-access';
-import { csvHeading, csvLines, type CsvFile } from './csv';
+import { titled, type Download, type Sheet } from './files/sheet';
+import { sheetFile } from './files/sheet-file';
+import type { Turn } from './files/turns';
+import { TooLargeForWorkbook } from './files/workbook';
 import { loadSheet } from './sheet-rows';
-import { spool, type Append } from './spool';
 
-/** Other requests get their turn between pieces. */
 const ENTRIES_PER_PIECE = 100;
-/** Each unfinished export holds a file on disk. */
-export const EXPORTS_PER_USER = 4;
 
-async function writeEntries(
+/** Oldest first. Its rows are read as they are taken, so take them inside the transaction. */
+export async function entriesSheet(
   tx: Reader,
   fund: FundRow,
   filter: EntryFilter,
   reader: Pick<Caller, 'userId' | 'language'>,
-  append: Append,
-): Promise<void> {
+  { requireWanted }: Turn,
+): Promise<Sheet> {
   const { titles, cellsOf } = await loadSheet(tx, fund, reader);
   const entries = tx
     .selectFrom('entries')
@@ -34,61 +42,58 @@ async function writeEntries(
   // The cursor takes the place of `from`, or the database may seek to `from` again for every piece.
   const matchingAnyStart = await matching(tx, fund.id, { ...filter, from: undefined });
 
-  await append(csvHeading(titles));
-  for (let piece = entries; ;) {
-    const rows = await piece.execute();
-    await append(csvLines(rows.map(cellsOf)));
-    const last = rows[ENTRIES_PER_PIECE - 1];
-    if (!last) return;
-    piece = entries
-      .clearWhere()
-      .where(matchingAnyStart)
-      .where(pastCursor(['date', 'position'], 'asc', [last.date, last.position]));
+  async function* pieces() {
+    for (let piece = entries; ;) {
+      requireWanted();
+      const rows = await piece.execute();
+      yield rows.map(cellsOf);
+      const last = rows[ENTRIES_PER_PIECE - 1];
+      if (!last) return;
+      piece = entries
+        .clearWhere()
+        .where(matchingAnyStart)
+        .where(pastCursor(['date', 'position'], 'asc', [last.date, last.position]));
+    }
   }
+  const isWhole = isUnfiltered({ ...filter, from: undefined, to: undefined });
+  return inLanguage(reader.language, () => ({
+    ...titled(fund.name, isWhole ? t('Entries') : t('Filtered entries'), rangeText(filter), fund.currency),
+    headings: titles,
+    pieces: pieces(),
+  }));
 }
 
-/**
- * Exports entries, oldest first, from one snapshot. They go to disk before they are sent, so a slow reader
- * holds no database connection, and one export at a time, so a connection stays free for searches.
- */
-export function createExporter() {
-  let lastInLine: Promise<unknown> = Promise.resolve();
-  const unfinished = new Set<{ userId: string }>();
+export async function fitsWorkbook(tx: Reader, fundId: string, filter: EntryFilter): Promise<boolean> {
+  const spare = await tx
+    .selectFrom('entries')
+    .select('position')
+    .where(await matching(tx, fundId, filter))
+    .limit(1)
+    .offset(LIMITS.workbookRows)
+    .executeTakeFirst();
+  return spare === undefined;
+}
 
-  function takeSlot(userId: string): () => void {
-    if ([...unfinished].filter((slot) => slot.userId === userId).length >= EXPORTS_PER_USER) {
-      const message = msg('Too many exports at once: the limit is {most}. Wait for one to finish.', {
-        most: EXPORTS_PER_USER,
-      });
-      throw new Refusal('rate_limited', message, { retryAfterSeconds: 10 });
-    }
-    const slot = { userId };
-    unfinished.add(slot);
-    return () => unfinished.delete(slot);
-  }
-
-  return async (
-    { db, userId, language }: Caller,
-    fundId: string,
-    filter: EntryFilter,
-    isWanted: () => boolean,
-  ): Promise<CsvFile> => {
-    await loadMemberFund(db.direct, userId, fundId);
-    const release = takeSlot(userId);
-    const turn = lastInLine.then(() =>
-      spool((append) =>
-        db.scan(async (tx) => {
-          const fund = await loadMemberFund(tx, userId, fundId);
-          await writeEntries(tx, fund, filter, { userId, language }, async (text) => {
-            if (!isWanted()) throw new Refusal('invalid', msg('The download was cancelled.'));
-            await append(text);
-          });
-          return csvFileName(fund.name, filter);
-        }),
-      ),
-    );
-    lastInLine = turn.then(({ body }) => void body.once('close', release), release);
-    const { result: name, body, size } = await turn;
-    return { name, body, size };
-  };
+/** From one snapshot. The file is whole before it is sent, so a slow reader holds no database connection. */
+export async function exportEntries(
+  caller: Caller,
+  fundId: string,
+  { format, decimalMark, delimiter, ...filter }: EntryFilter & SheetStyle,
+  turn: Turn,
+): Promise<Download> {
+  const { db, userId } = caller;
+  await loadMemberFund(db.direct, userId, fundId);
+  if (format === 'xlsx' && !(await db.scan((tx) => fitsWorkbook(tx, fundId, filter))))
+    throw new TooLargeForWorkbook();
+  return turn.inLine(userId, () =>
+    sheetFile({ format, decimalMark, delimiter }, (take) =>
+      db.scan(async (tx) => {
+        const fund = await loadMemberFund(tx, userId, fundId);
+        return take(
+          FILE_NAMES.entries(fund.name, filter),
+          await entriesSheet(tx, fund, filter, caller, turn),
+        );
+      }),
+    ),
+  );
 }

@@ -23,7 +23,7 @@ function splitByProduct(entry) {
     100_000n;
   return entry.lineItems.map((line, index, lines) => {
     const share = roundedTotal(lines.slice(0, index + 1)) - roundedTotal(lines.slice(0, index));
-    return [line.product.toLowerCase(), { ...entry, amount: String(share) }];
+    return [line.product.toLowerCase(), { ...entry, amount: String(share), qty: scaled(line.qty, 3) }];
   });
 }
 
@@ -86,6 +86,14 @@ test('for any entries and range, every grouping is a plain grouping with the sam
           expect(totals).toEqual(plainTotals(within));
           expect(rows).toHaveLength(expected.size);
           for (const row of rows) expect(row).toMatchObject(expected.get(row.key));
+          for (const row of group === 'product' ? rows.filter(({ key }) => key) : []) {
+            const lines = within.flatMap(splitByProduct).filter(([key]) => key === row.key);
+            const qtyOf = (kinds) =>
+              lines.reduce((sum, [, line]) => sum + (kinds.test(line.kind) ? line.qty : 0n), 0n);
+            expect([row.qty, row.incomeQty, row.expenseQty].map((qty) => scaled(qty, 3))).toEqual(
+              [/./, /income/, /expense/].map(qtyOf),
+            );
+          }
         }
       }
     },
@@ -118,8 +126,107 @@ test('rows are named, and ordered by size or by month', async () => {
   expect(await nets({ from: '2026-04-01', to: '2026-04-30' })).toEqual(['Food -30.00']);
   expect(await report(owner, fund, { from: '2026-05-02' })).toEqual({
     rows: [],
+    nextCursor: null,
     revision: 6,
     balances: { opening: '470.00', moved: '0.00', closing: '470.00' },
     totals: { income: '0.00', expense: '0.00', net: '0.00' },
   });
+});
+
+test('pages hold each row once, in order, and each has the whole totals', async () => {
+  const owner = await server.signUp();
+  const fund = await owner.createFund();
+  for (const [month, amount] of ['3', '9', '3', '1', '3'].entries())
+    await owner.addEntry(fund, { beneficiary: `Shop ${month}`, amount, date: `2026-0${month + 1}-01` });
+  for (const group of ['beneficiary', 'month']) {
+    const whole = await report(owner, fund, { group });
+    const pages = [await report(owner, fund, { group, limit: 2 })];
+    while (pages.at(-1).nextCursor)
+      pages.push(await report(owner, fund, { group, limit: 2, cursor: pages.at(-1).nextCursor }));
+    expect(pages.map(({ rows, totals }) => [rows.length, totals.net])).toEqual([
+      [2, '-19.00'],
+      [2, '-19.00'],
+      [1, '-19.00'],
+    ]);
+    expect(pages.flatMap(({ rows }) => rows)).toEqual(whole.rows);
+  }
+  for (const [field, value] of [
+    ['limit', 10_001],
+    ['cursor', 'LTE'],
+  ])
+    expect((await owner.get(`/funds/${fund.id}/reports?${field}=${value}`)).body.error.fields).toHaveProperty(
+      field,
+    );
+});
+
+test('an answer stops at 10,000 rows, and a file has them all', async () => {
+  const owner = await server.signUp();
+  const fund = await owner.createFund();
+  for (let entry = 0; entry < 51; entry++) {
+    const line = (_, index) => ({ product: `Part ${entry}-${index}`, qty: '1', unitPrice: '1' });
+    await owner.addEntry(fund, { lineItems: Array.from({ length: 200 }, line) });
+  }
+  const { rows, totals, nextCursor } = await report(owner, fund, { group: 'product' });
+  expect([rows.length, totals.expense, nextCursor]).toEqual([10_000, '10200.00', expect.any(String)]);
+  const file = String(await report(owner, fund, { group: 'product', format: 'csv' }));
+  expect(new Set(file.match(/^Part [\d-]+/gm)).size).toBe(10_200);
+});
+
+test('quantities stay exact past 64 bits', async () => {
+  const owner = await server.signUp();
+  const fund = await owner.createFund();
+  const lineItems = Array(200).fill({ product: 'Sand', qty: '999999999999.001', unitPrice: '0.0001' });
+  for (let entry = 0; entry < 50; entry++) await owner.addEntry(fund, { lineItems });
+  expect((await report(owner, fund, { group: 'product' })).rows).toMatchObject([{ qty: '9999999999990010' }]);
+});
+
+test('all funds stand side by side, each currency apart, without moves or starting balances', async () => {
+  const [owner, other] = [await server.signUp(), await server.signUp('Bilal')];
+  const shop = await owner.createFund({ name: 'shop', opening: { amount: '900', date: '2026-01-01' } });
+  const trip = await owner.createFund({ name: 'Trip', currency: 'EUR' });
+  const [block, hidden] = [await other.createFund({ name: 'Tower' }), await other.createFund()];
+  await other.admit(block, owner, 'viewer');
+  for (const fund of [block, hidden]) await other.addEntry(fund, { amount: '7' });
+  await owner.addEntry(shop, { kind: 'income', amount: '50' });
+  await owner.addEntry(shop, { date: '2026-12-31' });
+  await owner.ok('POST', '/moves', {
+    amount: '5',
+    toAmount: '4',
+    date: '2027-01-05',
+    from: { fundId: shop.id },
+    to: { fundId: trip.id },
+  });
+
+  const flow = (income, expense, net) => ({ income, expense, net });
+  const nothing = flow('0.00', '0.00', '0.00');
+  expect(await owner.ok('GET', '/reports?from=2027-01-01')).toEqual({
+    currencies: [
+      { currency: 'EUR', rows: [{ key: trip.id, label: 'Trip', ...nothing }], totals: nothing },
+      {
+        currency: 'USD',
+        rows: [
+          { key: shop.id, label: 'shop', ...flow('50.00', '0.00', '50.00') },
+          { key: block.id, label: 'Tower', ...flow('0.00', '7.00', '-7.00') },
+        ],
+        totals: flow('50.00', '7.00', '43.00'),
+      },
+    ],
+  });
+  expect(String(await owner.ok('GET', '/reports?from=2027-01-01&format=csv'))).toContain(
+    'Total,50.00,7.00,43.00,USD,890.00,-5.00,928.00,2027-01-01,\r\n',
+  );
+});
+
+test('a fund has its own financial year, and Activity tells of a change', async () => {
+  const owner = await server.signUp();
+  const { id, yearStartMonth } = await owner.createFund();
+  expect(yearStartMonth).toBe(1);
+  for (const month of [0, 13, 1.5, null])
+    expect((await owner.patch(`/funds/${id}`, { yearStartMonth: month })).body.error.fields).toHaveProperty(
+      'yearStartMonth',
+    );
+  await owner.ok('PATCH', `/funds/${id}`, { yearStartMonth: 4 });
+  const [{ event }] = await owner.listAll(`/funds/${id}/activity`);
+  expect(event).toMatchObject({ fund: { yearStartMonth: 4 }, previous: { yearStartMonth: 1 } });
+  expect(await owner.ok('PATCH', `/funds/${id}`, { name: 'Club' })).toMatchObject({ yearStartMonth: 4 });
 });

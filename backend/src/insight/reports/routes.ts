@@ -1,39 +1,59 @@
-import { reportRoutes } from '@fundbook/shared';
+import { FILE_TYPES, msg, reportRoutes } from '@fundbook/shared';
 import type { FastifyReply } from 'fastify';
+import { Refusal } from '../../common/errors';
 import { routesTagged, type Api } from '../../common/http/api';
-import type { CsvFile } from './csv';
-import { createExporter } from './export';
-import { getReport, getReportCsv } from './service';
+import { exportArchive, type PartsReader } from './archive/archive';
 import { exportArrears } from './arrears';
+import { exportEntries } from './export';
+import type { Download } from './files/sheet';
+import { createExportLine, type Turn } from './files/turns';
+import { exportFundsReport, exportReport } from './report-files';
+import { getFundsReport, getReport } from './service';
 
 /** A reader who takes nothing for this long is dropped, which frees the export's file. */
 const STALLED_MS = 60_000;
 
-function sendCsv(reply: FastifyReply, { name, body, size }: CsvFile) {
-  const plainName = name.replace(/[^\w.-]/g, '_');
+function send(reply: FastifyReply, { name, ending, body, size }: Download) {
+  const fullName = `${name}.${ending}`;
+  const plainName = fullName.replace(/[^\w.-]/g, '_');
   reply.raw.setTimeout(STALLED_MS);
+  if (size !== undefined) reply.header('content-length', size);
   return reply
-    .type('text/csv; charset=utf-8')
-    .header('content-length', size)
+    .type(ending === 'csv' ? `${FILE_TYPES.csv}; charset=utf-8` : FILE_TYPES[ending])
     .header(
       'content-disposition',
-      `attachment; filename="${plainName}"; filename*=UTF-8''${encodeURIComponent(name)}`,
+      `attachment; filename="${plainName}"; filename*=UTF-8''${encodeURIComponent(fullName)}`,
     )
     .send(body);
 }
 
-export function serveReports(api: Api): void {
+export function serveReports(api: Api, readParts: PartsReader): void {
   const on = routesTagged(api, 'Reports');
-  const exportEntries = createExporter();
-  on(reportRoutes.ofFund, async ({ caller, params, query: { format, ...query } }, reply) =>
-    format === 'csv'
-      ? sendCsv(reply, await getReportCsv(caller, params.id, query))
-      : getReport(caller, params.id, query),
+  const inLine = createExportLine();
+  const turnOf = (reply: FastifyReply): Turn => ({
+    inLine,
+    requireWanted() {
+      if (reply.raw.destroyed) throw new Refusal('invalid', msg('The download was cancelled.'));
+    },
+  });
+
+  on(reportRoutes.ofFund, async ({ caller, params, query: { format = 'json', ...query } }, reply) =>
+    format === 'json'
+      ? getReport(caller, params.id, query)
+      : send(reply, await exportReport(caller, params.id, { ...query, format })),
+  );
+  on(reportRoutes.ofAllFunds, async ({ caller, query: { format = 'json', ...query } }, reply) =>
+    format === 'json'
+      ? { currencies: await getFundsReport(caller, query) }
+      : send(reply, await exportFundsReport(caller, { ...query, format })),
   );
   on(reportRoutes.exportArrears, async ({ caller, params, query }, reply) =>
-    sendCsv(reply, await exportArrears(caller, params.id, query.today)),
+    send(reply, await exportArrears(caller, params.id, query)),
   );
   on(reportRoutes.exportEntries, async ({ caller, params, query }, reply) =>
-    sendCsv(reply, await exportEntries(caller, params.id, query, () => !reply.raw.destroyed)),
+    send(reply, await exportEntries(caller, params.id, query, turnOf(reply))),
+  );
+  on(reportRoutes.exportArchive, async ({ caller, params, query }, reply) =>
+    send(reply, await exportArchive(caller, params.id, query, { ...turnOf(reply), readParts })),
   );
 }

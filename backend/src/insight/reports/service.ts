@@ -1,25 +1,29 @@
 import {
-  REPORT_GROUP_NAMES,
+  LIMITS,
+  NO_FLOW,
   REPORT_NONE_LABELS,
   composeReport,
-  csvFileName,
+  flowToAmounts,
   inLanguage,
-  t,
-  toHundredths,
+  reportByFund,
+  type CurrencyReport,
+  type DayRange,
+  type PageQuery,
+  type Report,
   type ReportAsOf,
   type ReportGroup,
-  type ReportGroupSums,
   type ReportQuery,
+  type ReportedFund,
 } from '@fundbook/shared';
-import { sql } from 'kysely';
-import { Readable } from 'node:stream';
 import type { Reader } from '../../common/database/database';
 import { preparedQuery } from '../../common/database/prepared';
+import { cursorNumber, readCursor, toPage } from '../../common/paging';
 import type { Caller } from '../../common/services';
-import { loadMemberFund } from '../../ledger/fund-access';
-import { totalsWithin } from '../../ledger/totals/kept-totals';
+import { fundsOf, loadMemberFund } from '../../ledger/fund-access';
+import { requireReleased } from '../../ledger/hold';
+import { SUMS, totalsWithin } from '../../ledger/totals/kept-totals';
 import { readBalances } from './balances';
-import { csvHeading, csvLines, type CsvFile } from './csv';
+import { sumsOfGroups, type Slice } from './group-sums';
 import { categoryNames, memberNames } from './names';
 
 const NAMES: Partial<Record<ReportGroup, typeof memberNames>> = {
@@ -27,59 +31,72 @@ const NAMES: Partial<Record<ReportGroup, typeof memberNames>> = {
   member: memberNames,
 };
 
-const GROUP_SUMS = [
-  sql<bigint>`sum(income)`.as('income'),
-  sql<bigint>`sum(expense)`.as('expense'),
-  sql<bigint>`sum("incomeCount" + "expenseCount")`.as('count'),
-];
-
-const groupRows = preparedQuery((tx, [[fundId = ''] = []], { group, ...range }: ReportQuery) => {
-  const isByMonth = group === 'month';
-  const key = isByMonth ? sql<string>`substr(period, 1, 7)` : sql<string>`key`;
-  const label = isByMonth ? key : sql<string>`min(label)`;
-  const totals = isByMonth
-    ? totalsWithin(tx, fundId, 'fund', range, 'month')
-    : totalsWithin(tx, fundId, group, range);
-  return totals.select([key.as('key'), label.as('label'), ...GROUP_SUMS]).groupBy(key);
-});
-
-async function sumsOfGroups(
-  tx: Reader,
-  fundId: string,
-  { group, from, to }: ReportQuery,
-): Promise<ReportGroupSums[]> {
-  const rows = await groupRows(tx, [[fundId]], { group, from, to });
-  return rows.map((row) => ({ ...row, count: Number(row.count) }));
-}
+/** The others have a few thousand rows at most. */
+const isByName = ({ group }: ReportQuery) => group === 'beneficiary' || group === 'product';
 
 /** Read from kept totals, so its cost follows the number of groups and not of entries. */
-function addUp({ db, userId, language }: Caller, fundId: string, query: ReportQuery) {
-  const mayHaveManyGroups = query.group === 'beneficiary' || query.group === 'product';
-  return (mayHaveManyGroups ? db.scan : db.read)(async (tx) => {
-    const fund = await loadMemberFund(tx, userId, fundId);
-    const names = {
-      byId: await NAMES[query.group]?.(tx, fundId, language),
-      none: inLanguage(language, () => REPORT_NONE_LABELS[query.group] ?? ''),
-    };
-    const report = composeReport(await sumsOfGroups(tx, fundId, query), query, names);
-    return { fund, report: { ...report, balances: await readBalances(tx, fundId, query) } };
+export async function readRows(
+  tx: Reader,
+  fundId: string,
+  query: ReportQuery,
+  language: Caller['language'],
+  slice: Slice = { offset: 0, limit: LIMITS.reportRows },
+): Promise<Report['rows']> {
+  const names = {
+    byId: await NAMES[query.group]?.(tx, fundId, language),
+    none: inLanguage(language, () => REPORT_NONE_LABELS[query.group] ?? ''),
+  };
+  if (isByName(query)) return composeReport(await sumsOfGroups(tx, fundId, query, slice), query, names).rows;
+  const { rows } = composeReport(await sumsOfGroups(tx, fundId, query), query, names);
+  return rows.slice(slice.offset, slice.offset + slice.limit);
+}
+
+const flowWithin = preparedQuery((tx, [[fundId = ''] = []], range: DayRange) =>
+  totalsWithin(tx, fundId, 'fund', range).select(SUMS),
+);
+
+/** What every grouping of a range adds up to. */
+async function readFigures(
+  tx: Reader,
+  fundId: string,
+  { from, to }: DayRange,
+): Promise<Omit<Report, 'rows'>> {
+  const [flow = NO_FLOW] = await flowWithin(tx, [[fundId]], { from, to });
+  return { totals: flowToAmounts(flow), balances: await readBalances(tx, fundId, { from, to }) };
+}
+
+export async function readReport(
+  tx: Reader,
+  fundId: string,
+  query: ReportQuery,
+  language: Caller['language'],
+  slice?: Slice,
+): Promise<Report> {
+  return {
+    rows: await readRows(tx, fundId, query, language, slice),
+    ...(await readFigures(tx, fundId, query)),
+  };
+}
+
+export function getReport(
+  { db, userId, language }: Caller,
+  fundId: string,
+  { cursor, limit = LIMITS.reportRows, ...query }: ReportQuery & Partial<PageQuery>,
+): Promise<ReportAsOf> {
+  const offset = readCursor(cursor, cursorNumber.nonnegative()) ?? 0;
+  return (isByName(query) ? db.scan : db.read)(async (tx) => {
+    const { revision } = await loadMemberFund(tx, userId, fundId);
+    const report = await readReport(tx, fundId, query, language, { offset, limit: limit + 1 });
+    const { items, nextCursor } = toPage(report.rows, limit, () => offset + limit);
+    return { ...report, rows: items, nextCursor, revision };
   });
 }
 
-export async function getReport(caller: Caller, fundId: string, query: ReportQuery): Promise<ReportAsOf> {
-  const { fund, report } = await addUp(caller, fundId, query);
-  return { ...report, revision: fund.revision };
-}
-
-export async function getReportCsv(caller: Caller, fundId: string, query: ReportQuery): Promise<CsvFile> {
-  const { fund, report } = await addUp(caller, fundId, query);
-  const text = inLanguage(caller.language, () => {
-    const rows = [...report.rows, { label: t('Total'), ...report.totals }];
-    return (
-      csvHeading([REPORT_GROUP_NAMES[query.group], t('Income'), t('Expense'), t('Net')]) +
-      csvLines(rows.map((row) => [row.label, ...[row.income, row.expense, row.net].map(toHundredths)]))
-    );
+export function getFundsReport({ db, userId, language }: Caller, range: DayRange): Promise<CurrencyReport[]> {
+  return db.scan(async (tx) => {
+    const funds: ReportedFund[] = [];
+    for (const fund of requireReleased(await fundsOf(tx, userId).orderBy('funds.createdAt').execute()))
+      funds.push({ fund, ...(await readFigures(tx, fund.id, range)) });
+    return inLanguage(language, () => reportByFund(funds));
   });
-  const bytes = Buffer.from(text);
-  return { name: csvFileName(fund.name, query), body: Readable.from(bytes), size: bytes.length };
 }

@@ -14,7 +14,7 @@ import {
 } from '../../ledger/entry-sheet';
 import { fundsOf } from '../../ledger/fund-access';
 import { readFundPlaces } from '../../ledger/places';
-import type { Cell } from './csv';
+import type { Cell } from './files/sheet';
 import { categoryNames, memberNames } from './names';
 
 /** A total keeps its row after its entries are deleted, so this holds for those too. */
@@ -72,6 +72,7 @@ export async function loadSheet(
     const { otherSide } = entry;
     const cells: Record<SheetColumn, Cell | undefined> = {
       ...entry,
+      date: { day: entry.date },
       kind: words.get(entry.kind),
       amount: signedHundredths(entry),
       currency: fund.currency,

@@ -4,6 +4,7 @@ import { anyDay, anyEntry, anyRange, plainTotals } from '../../testing/arbitrari
 import { statementOf } from '../../testing/pages';
 import { booksOf, recordMove } from '../../testing/places';
 import { serverForTests } from '../../testing/server';
+import { rowsIn } from '../../testing/workbooks';
 
 const server = serverForTests();
 
@@ -46,7 +47,7 @@ async function keepBooks(owner, { opening, steps }) {
   return { fund, books };
 }
 
-test('statement, report and ledger agree on any range of any books', async () => {
+test('statement, report, workbook and ledger agree on any range of any books', async () => {
   const owner = await server.signUp();
   await server.grantPremium(owner);
   await fc.assert(
@@ -67,6 +68,16 @@ test('statement, report and ledger agree on any range of any books', async () =>
         };
         const report = await books.report(range);
         expect(report).toMatchObject({ totals, balances });
+
+        const workbook = async (part) =>
+          rowsIn(await owner.ok('GET', `${books.at}/${part}?format=xlsx&${new URLSearchParams(range)}`));
+        const nets = new Map((await workbook('reports')).map((row) => [row[0], row[3]]));
+        expect(
+          ['Opening balance', 'Total', 'Moved', 'Closing balance'].map((label) => Number(nets.get(label))),
+        ).toEqual([balances.opening, totals.net, balances.moved, balances.closing].map(Number));
+        expect((await workbook('export')).slice(3).map(([date, , amount]) => [date, amount])).toEqual(
+          inside.map((entry) => [new Date(entry.date), Number(plainTotals([entry]).net)]),
+        );
 
         const { tables } = await statementOf(owner, fund, { ...range, entries: true });
         const figuresOf = (rows) =>

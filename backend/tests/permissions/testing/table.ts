@@ -78,6 +78,9 @@ export const TABLE = [
   ['GET /funds/:id/reports',             MEMBERS_READ,              'same', { query: 'group=member' }],
   ['GET /funds/:id/reports',             MEMBERS_READ,              'same', { about: 'as CSV', query: 'group=member&format=csv' }],
   ['GET /funds/:id/export',              MEMBERS_READ,              'same'],
+  ['GET /funds/:id/export',              MEMBERS_READ,              'same', { about: 'as a workbook', query: 'format=xlsx' }],
+  ['GET /funds/:id/archive',             '200 403 403 404 404 401', 'same'],
+  ['GET /reports',                       SIGNED_IN,                 'same'],
 
   ['GET /funds/:id/entries',             MEMBERS_READ,              'same'],
   ['GET /funds/:id/entries',             MEMBERS_READ,              'same', { about: 'deleted ones', query: 'deleted=true' }],

@@ -1,6 +1,7 @@
+import { FILE_TYPES } from '../files';
 import { idParams } from '../schemas/fields';
 import { addedReceiptSchema } from '../schemas/receipt';
-import { IMAGE_UPLOAD, NO_JSON, type Routes } from './route';
+import { NO_JSON, type Routes } from './route';
 
 export const receiptRoutes = {
   add: {
@@ -9,16 +10,17 @@ export const receiptRoutes = {
     summary: 'Attach a receipt',
     params: idParams,
     keyed: true,
-    ...IMAGE_UPLOAD,
+    upload: true,
+    description: 'Send a JPEG, PNG, WebP or PDF of at most 5 MB as the multipart field `file`.',
     creates: true,
     reply: addedReceiptSchema,
   },
   file: {
     method: 'GET',
     path: '/receipts/:id',
-    summary: "Fetch a receipt's JPEG",
+    summary: "Fetch a receipt's JPEG or PDF",
     params: idParams,
-    produces: ['image/jpeg'],
+    produces: [FILE_TYPES.jpg, FILE_TYPES.pdf],
     reply: NO_JSON,
   },
   remove: {

@@ -22,6 +22,7 @@ const fundSnapshot = fundSchema.pick({
   currency: true,
   description: true,
   status: true,
+  yearStartMonth: true,
 });
 
 export const ENTRY_EVENT_TYPES = ['entry_added', 'entry_changed', 'entry_deleted', 'entry_restored'] as const;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { msg } from '../language';
 import { LIMITS } from '../limits';
 import {
   choiceField,
@@ -27,6 +28,8 @@ export const fundSchema = z.object({
   status: fundStatusSchema,
   /** Nothing dated on or before this day can change. */
   closedThrough: z.string().nullable(),
+  /** The month, from 1 to 12, in which its financial year starts. */
+  yearStartMonth: z.int().default(1),
   balance: moneySchema,
   /** Grows with every change to the fund or to anything in it. */
   revision: z.int(),
@@ -36,11 +39,14 @@ export const fundSchema = z.object({
   updatedAt: instantSchema,
 });
 
+const MONTH = { error: msg('Choose a month from 1 to 12') };
+
 const fundFields = z.object({
   name: textField(1, 60),
   type: choiceField(FUND_TYPES),
   currency: currencyField,
   description: optionalTextField(LIMITS.longText),
+  yearStartMonth: z.int(MONTH).min(1, MONTH).max(12, MONTH).optional(),
 });
 export const fundInput = fundFields.extend({ opening: openingField });
 export const fundPatch = fundFields

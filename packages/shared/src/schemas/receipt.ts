@@ -1,9 +1,12 @@
 import * as z from 'zod';
+import { FILE_TYPES } from '../files';
 
 export const receiptSchema = z.object({
   id: z.string(),
   entryId: z.string(),
   storageKey: z.string(),
+  contentType: z.enum([FILE_TYPES.jpg, FILE_TYPES.pdf]).default(FILE_TYPES.jpg),
+  /** In pixels, and 0 for a PDF. */
   width: z.int(),
   height: z.int(),
   sizeBytes: z.int(),

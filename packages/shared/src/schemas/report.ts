@@ -1,32 +1,88 @@
 import * as z from 'zod';
-import type { DayRange } from '../dates';
 import { labels, msg } from '../language';
-import { choiceField, dayRangeFields, flowSchema, moneySchema, rangeInOrder } from './fields';
+import { LIMITS } from '../limits';
+import {
+  choiceField,
+  dayRangeFields,
+  flagField,
+  flowSchema,
+  moneySchema,
+  pageQuery,
+  rangeInOrder,
+  wholeNumberField,
+} from './fields';
 
 export const REPORT_GROUPS = ['category', 'beneficiary', 'member', 'product', 'month'] as const;
+const SHEET_FORMATS = ['xlsx', 'csv'] as const;
 
-export const reportQuery = z
+export const sheetStyleQuery = z.object({
+  format: choiceField(SHEET_FORMATS).optional(),
+  decimalMark: choiceField(['.', ',']).optional().meta({ description: 'Of a CSV file. A point by default' }),
+  delimiter: choiceField([',', ';'])
+    .optional()
+    .meta({ description: 'Of a CSV file. By default a comma, or a semicolon beside decimal commas' }),
+});
+
+const jsonOrSheet = { ...sheetStyleQuery.shape, format: choiceField(['json', ...SHEET_FORMATS]).optional() };
+
+/** What the Reports screen keeps in its address. */
+export const reportChoices = z
   .object({
     group: choiceField(REPORT_GROUPS).default('category'),
-    format: choiceField(['json', 'csv']).optional(),
     ...dayRangeFields,
+    compare: flagField.optional().meta({ description: 'Gives a file columns for the period before' }),
   })
   .check(rangeInOrder);
 
+export const reportQuery = reportChoices.safeExtend({
+  ...jsonOrSheet,
+  cursor: pageQuery.shape.cursor,
+  limit: wholeNumberField(1, LIMITS.reportRows).default(LIMITS.reportRows),
+});
+
+export const fundsReportQuery = z.object({ ...dayRangeFields, ...jsonOrSheet }).check(rangeInOrder);
+
+const qtySchema = z.string().nullable().optional();
+
 export const reportSchema = z.object({
-  /** `key` is null for the entries that have no category, beneficiary or product. */
-  rows: z.array(flowSchema.extend({ key: z.string().nullable(), label: z.string(), count: z.int() })),
+  rows: z.array(
+    flowSchema.extend({
+      /** Null for the entries that have no category, beneficiary or product. */
+      key: z.string().nullable(),
+      label: z.string(),
+      count: z.int(),
+      qty: qtySchema.meta({ description: 'Of a product: sold and bought together' }),
+      incomeQty: qtySchema,
+      expenseQty: qtySchema,
+    }),
+  ),
+  /** Of all rows, on every page. */
   totals: flowSchema,
   /** opening + income − expense + moved = closing. `opening` holds the starting balances inside the range too. */
   balances: z.object({ opening: moneySchema, moved: moneySchema, closing: moneySchema }),
+  nextCursor: z.string().nullable(),
   revision: z.int(),
 });
 
-export type ReportQuery = Omit<z.output<typeof reportQuery>, 'format'>;
+export const fundsReportSchema = z.object({
+  currencies: z.array(
+    z.object({
+      currency: z.string(),
+      rows: z.array(flowSchema.extend({ key: z.string(), label: z.string() })),
+      totals: flowSchema,
+    }),
+  ),
+});
+
+export type SheetStyle = z.output<typeof sheetStyleQuery>;
+export type SheetFormat = (typeof SHEET_FORMATS)[number];
+export type ReportChoices = z.output<typeof reportChoices>;
+export type ReportQuery = Omit<ReportChoices, 'compare'>;
 export type ReportGroup = ReportQuery['group'];
 export type ReportAsOf = z.infer<typeof reportSchema>;
-export type Report = Omit<ReportAsOf, 'revision'>;
+export type Report = Omit<ReportAsOf, 'revision' | 'nextCursor'>;
 export type Balances = Report['balances'];
+export type ReportAmounts = Report['totals'];
 export type ReportRow = Omit<Report['rows'][number], 'count'>;
 
 export const REPORT_GROUP_NAMES: Record<ReportGroup, string> = labels({
@@ -43,22 +99,3 @@ export const REPORT_NONE_LABELS: Partial<Record<ReportGroup, string>> = labels({
   beneficiary: msg('None'),
   product: msg('No product'),
 });
-
-/** Keeps a file's name under 255 bytes in any script. */
-const NAME_LETTERS = 40;
-
-/**
- * Such as "Home-by-category-from-2027-01-01.csv", or "Home-entries.csv" without a group. Only letters and
- * digits of the fund's name are kept, so it is safe in a path and in a header.
- */
-function fileName(fundName: string, ...parts: (string | undefined)[]): string {
-  const letters = [...fundName].slice(0, NAME_LETTERS).join('');
-  const words = letters.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Fund'];
-  return `${[...words, ...parts].filter(Boolean).join('-')}.csv`;
-}
-
-export function csvFileName(fundName: string, { group, from, to }: DayRange & Partial<ReportQuery>): string {
-  return fileName(fundName, group ? `by-${group}` : 'entries', from && `from-${from}`, to && `to-${to}`);
-}
-
-export const arrearsFileName = (fundName: string, today: string) => fileName(fundName, 'arrears', today);

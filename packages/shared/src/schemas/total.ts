@@ -18,6 +18,9 @@ export const totalSchema = z.object({
     'share',
     'beneficiary',
     'product',
+    // Of a product, counted as `QUANTITY_UNITS` says and not in money.
+    'quantity',
+    'millions',
     'place',
     'opening',
     'move',

@@ -1,7 +1,7 @@
 import { t, type FundStatus } from '@fundbook/shared';
 import { fromTo } from '@/components/entry-facts/wording';
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
-import { dotted } from '@/lib/i18n/format';
+import { dotted, monthName } from '@/lib/i18n/format';
 import type { Tellers, TypesOf } from './telling';
 
 function changeSentence(before: FundStatus, now: FundStatus, actor: string): string {
@@ -26,6 +26,11 @@ export const FUND_TELLERS: Tellers<TypesOf<'fund'>> = {
         ...fromTo(t('Name'), before.name, fund.name),
         ...fromTo(t('Type'), FUND_TYPE_LOOKS[before.type].label, FUND_TYPE_LOOKS[fund.type].label),
         ...fromTo(t('Currency'), before.currency, fund.currency),
+        ...fromTo(
+          t('Financial year starts in'),
+          monthName(before.yearStartMonth),
+          monthName(fund.yearStartMonth),
+        ),
         ...fromTo(t('Description'), before.description, fund.description),
       ],
     };

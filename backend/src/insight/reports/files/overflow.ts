@@ -1,7 +1,7 @@
 import { msg } from '@fundbook/shared';
 import { promisify } from 'node:util';
 import { deflateRaw, inflateRaw } from 'node:zlib';
-import { Refusal } from '../../common/errors';
+import { Refusal } from '../../../common/errors';
 
 /** Room for about two million entries. */
 const MOST_BYTES_IN_ALL = 100 * 2 ** 20;
