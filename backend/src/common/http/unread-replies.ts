@@ -54,7 +54,7 @@ export function limitUnreadReplies(app: FastifyInstance): void {
       }
       hold(reply, sender, bytes);
     }
-    if (isLarge || payload instanceof Readable) reply.raw.setTimeout(STALLED_MS);
+    if (isLarge || payload instanceof Readable) reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
     proceed();
   });
 }
