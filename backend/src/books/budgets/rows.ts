@@ -6,7 +6,7 @@ import {
   type FundBudget,
 } from '@fundbook/shared';
 import type { Reader } from '../../common/database/database';
-import type { BudgetRow } from '../../common/database/plan-tables';
+import type { BudgetRow } from '../../common/database/tables';
 
 export type StoredBudget = FundBudget & Pick<BudgetRow, 'position'>;
 

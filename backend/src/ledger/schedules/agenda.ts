@@ -9,7 +9,7 @@ import {
 } from '@fundbook/shared';
 import { readByEach, statementChunks } from '../../common/database/chunks';
 import type { Reader, Writer } from '../../common/database/database';
-import type { OccurrenceRow } from '../../common/database/plan-tables';
+import type { OccurrenceRow } from '../../common/database/tables';
 import { Refusal, notFound } from '../../common/errors';
 import { nameOfUser } from '../users';
 import { saveSchedule, schedulesById, type StoredSchedule } from './rows';

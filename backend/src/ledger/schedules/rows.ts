@@ -7,7 +7,7 @@ import {
 } from '@fundbook/shared';
 import { readByEach } from '../../common/database/chunks';
 import type { Reader, Writer } from '../../common/database/database';
-import type { ScheduleRow } from '../../common/database/plan-tables';
+import type { ScheduleRow } from '../../common/database/tables';
 import { startOfDayIn } from '../../common/time-zones';
 import { loadReceipts } from '../entry-rows';
 

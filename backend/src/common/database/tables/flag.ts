@@ -1,0 +1,3 @@
+
+/** SQLite binds no booleans. */
+export type Flag = 0 | 1;
