@@ -1,15 +1,16 @@
 import {
   dayRangeFields,
   financialYear,
-  firstDayOf,
-  lastDayOf,
-  monthOf,
+  localDateOf,
+  localDayOf,
   rangeInOrder,
-  shiftMonth,
   t,
   type Day,
   type DayRange,
 } from '@fundbook/shared';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
 import * as z from 'zod';
 import { useToday } from '@/hooks/screen/today';
@@ -23,18 +24,18 @@ const rangeSchema = z.object(dayRangeFields).check(rangeInOrder);
 
 /** Years and quarters start with `yearStartMonth`. */
 function rangePresets(today: Day, yearStartMonth = 1): Record<string, DayRange> {
-  const months = (first: string, last = first): DayRange => ({
-    from: firstDayOf(first),
-    to: lastDayOf(last),
+  /** So many whole months, from the one that lies `back` months before this one. */
+  const months = (back: number, count = 1): DayRange => ({
+    from: localDayOf(startOfMonth(addMonths(localDateOf(today), -back))),
+    to: localDayOf(endOfMonth(addMonths(localDateOf(today), count - 1 - back))),
   });
-  const quarterStart = shiftMonth(monthOf(today), -((Number(today.slice(5, 7)) + 12 - yearStartMonth) % 3));
-  const quarter = (first: string) => months(first, shiftMonth(first, 2));
+  const intoQuarter = (Number(today.slice(5, 7)) + 12 - yearStartMonth) % 3;
   const isCalendarYear = yearStartMonth === 1;
   return {
-    [t('This month')]: months(monthOf(today)),
-    [t('Last month')]: months(shiftMonth(monthOf(today), -1)),
-    [t('This quarter')]: quarter(quarterStart),
-    [t('Last quarter')]: quarter(shiftMonth(quarterStart, -3)),
+    [t('This month')]: months(0),
+    [t('Last month')]: months(1),
+    [t('This quarter')]: months(intoQuarter, 3),
+    [t('Last quarter')]: months(intoQuarter + 3, 3),
     [isCalendarYear ? t('This year') : t('This financial year')]: financialYear(today, yearStartMonth),
     [isCalendarYear ? t('Last year') : t('Last financial year')]: financialYear(today, yearStartMonth, -1),
     [t('All time')]: {},

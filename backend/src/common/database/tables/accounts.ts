@@ -1,4 +1,3 @@
-
 /** A deleted account keeps its row, emptied, so that its entries keep their author. */
 export interface UserRow {
   id: string;

@@ -1,4 +1,12 @@
-import type { Category, EntryContent, FundEvent, FundStatus, FundType, Reconciliation, Total } from '@fundbook/shared';
+import type {
+  Category,
+  EntryContent,
+  FundEvent,
+  FundStatus,
+  FundType,
+  Reconciliation,
+  Total,
+} from '@fundbook/shared';
 import type { Flag } from './flag';
 import type { ListingRow } from './market';
 

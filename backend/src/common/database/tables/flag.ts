@@ -1,3 +1,2 @@
-
 /** SQLite binds no booleans. */
 export type Flag = 0 | 1;

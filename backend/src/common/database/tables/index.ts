@@ -1,10 +1,29 @@
 import type { Generated } from 'kysely';
 import type { AttemptRow, RefreshTokenRow, RequestKeyRow, SessionRow, UserRow } from './accounts';
-import type { CategoryRow, EntryRow, EventRow, FundRow, PlaceRow, ReceiptRow, ReconciliationRow, ReportedVersionRow, TotalRow } from './books';
+import type {
+  CategoryRow,
+  EntryRow,
+  EventRow,
+  FundRow,
+  PlaceRow,
+  ReceiptRow,
+  ReconciliationRow,
+  ReportedVersionRow,
+  TotalRow,
+} from './books';
 import type { ImportPartRow, ImportRow } from './imports';
 import type { ConversationRow, ListingReportRow, ListingRow, MessageRow, PromotionRow } from './market';
 import type { BudgetRow, OccurrenceRow, ScheduleRow } from './plans';
-import type { ChargeLineRow, ChargeRow, DuesPlanRow, InviteRow, LinkRow, MembershipRow, PersonRow, RateRow } from './sharing';
+import type {
+  ChargeLineRow,
+  ChargeRow,
+  DuesPlanRow,
+  InviteRow,
+  LinkRow,
+  MembershipRow,
+  PersonRow,
+  RateRow,
+} from './sharing';
 
 export type * from './accounts';
 export type * from './books';
