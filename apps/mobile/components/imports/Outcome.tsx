@@ -1,11 +1,12 @@
-import { listText, t, type Import } from '@fundbook/shared';
+import { alphabetical, listText, t, type Import } from '@fundbook/shared';
 import { Banner, Card, Column, Fact, Icon, Inline, Money, Text } from '@/components/ui';
 import { dayText, dotted, moneyText, rangeText } from '@/lib/i18n/format';
 import { entriesText } from './wording';
 
 const NAMES_SHOWN = 8;
 
-function namesText(names: string[]): string {
+function namesText(unsorted: string[]): string {
+  const names = alphabetical(unsorted, (name) => name);
   const more = names.length - NAMES_SHOWN;
   return listText(more > 1 ? [...names.slice(0, NAMES_SHOWN), t('{more, number} more', { more })] : names);
 }
@@ -27,7 +28,7 @@ function BalanceCheck({ outcome: { runningBalance, currency } }: { outcome: Impo
   const inBooks = moneyText(runningBalance.inBooks, currency);
   const cause =
     breaksAt === null
-      ? t('A starting balance or some entries may be missing.')
+      ? t('A starting balance may be missing, or an entry missing or counted twice.')
       : t('The file’s balance stops following its rows at line {line}.', { line: breaksAt });
   return (
     <Banner

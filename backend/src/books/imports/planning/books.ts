@@ -1,5 +1,6 @@
 // What a plan needs to know of the fund. It is all plain data, since it crosses to another thread.
 import type { Day, Entry, FundPerson, FundPlace } from '@fundbook/shared';
+import type { CategoryRow } from '../../../common/database/tables';
 import type { Lessons } from '../reading/choices';
 
 export interface Books {
@@ -7,7 +8,7 @@ export interface Books {
   currency: string;
   closedThrough: Day | null;
   mayAddPlaces: boolean;
-  categories: { id: string; name: string }[];
+  categories: Pick<CategoryRow, 'id' | 'name' | 'paysDues'>[];
   people: FundPerson[];
   places: FundPlace[];
   /** By place: the day on which its starting balance was counted. */

@@ -1,13 +1,14 @@
 // Finds the rows that the books already have. Each entry matches one row at most.
-import { personFinder, searchable, shiftDay, type Day } from '@fundbook/shared';
+import { personFinder, searchable, shiftDay } from '@fundbook/shared';
 import { hash } from 'node:crypto';
 import { isNew, type EntryFileRow, type RowEntry } from '../reading/file-row';
 import { groupBy } from '../reading/ranking';
 import type { Archive, Books, KnownEntry } from './books';
+import { chequeNamedBy, chequeOfEntry, mentionFinder } from './mentions';
+import { SIMILAR_DAYS, pairAtAnyDistance, pairNearby } from './pairing';
 
-export const SIMILAR_DAYS = 3;
-/** Nearest first. */
-const DAYS_APART = [0, -1, 1, -2, 2, -SIMILAR_DAYS, SIMILAR_DAYS];
+/** Banks honour a cheque for six months. */
+const CHEQUE_DAYS = 183;
 
 type Comparable = RowEntry | KnownEntry;
 
@@ -22,7 +23,8 @@ async function readCandidates(rows: EntryFileRow[], archive: Archive, books: Boo
   const days = [...new Set(rows.map(({ entry }) => entry.date))].sort();
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return [];
-  const range = { from: shiftDay(first, -SIMILAR_DAYS), to: shiftDay(last, SIMILAR_DAYS) };
+  const daysBack = rows.some(({ entry }) => chequeNamedBy(entry)) ? CHEQUE_DAYS : SIMILAR_DAYS;
+  const range = { from: shiftDay(first, -daysBack), to: shiftDay(last, SIMILAR_DAYS) };
   const sums = new Set(rows.map(({ entry }) => moneyOf(entry)));
   const personOf = personFinder(books.people);
   const now = (id: string) => personOf(id)?.id ?? id;
@@ -86,21 +88,43 @@ export async function markKnownRows(rows: EntryFileRow[], archive: Archive, book
   const left = candidates.filter(
     ({ id, isFormer, nature }) => !used.has(id) && !isFormer && nature !== 'opening',
   );
-  function markSimilar(keyOf: (entry: Comparable, day: Day) => string, daysApart: number[]): void {
-    const groups = groupBy(left, (entry) => keyOf(entry, entry.date));
-    for (const days of groups.size > 0 ? daysApart : []) {
-      for (const [date, ofDay] of groupBy(rows.filter(isNew), ({ entry }) => entry.date)) {
-        const day = shiftDay(date, days);
-        for (const row of ofDay) {
-          const entry = row.entry.nature !== 'opening' && take(groups.get(keyOf(row.entry, day)));
-          if (!entry) continue;
-          row.status = 'similar';
-          row.reason = { code: 'similar', day, value: entry.beneficiary ?? undefined };
-        }
+  const sums = new Set(left.map(moneyOf));
+  const doubtful = rows.filter(({ entry }) => entry.nature !== 'opening' && sums.has(moneyOf(entry)));
+  markSimilarRows(doubtful, left, books);
+}
+
+/** The surest likeness goes first, so that no row takes the entry which is plainly another's. */
+function markSimilarRows(rows: EntryFileRow[], entries: KnownEntry[], { people }: Books): void {
+  const left = new Set(entries);
+  const mentionedIn = mentionFinder(people);
+  const personIn = (entry: Comparable) => entry.memberId ?? mentionedIn(entry)?.id;
+  // An entry is its author's unless it says otherwise, so only a person with no account is surely the payer.
+  const payers = new Map(people.flatMap(({ id, name, userId }) => (userId ? [] : [[id, name]])));
+  const inPlace = (entry: Comparable) => `${moneyOf(entry)} ${entry.placeId}`;
+  const ofAnyone = (entry: Comparable) => (payers.has(personIn(entry) ?? '') ? '' : inPlace(entry));
+  const sharing = (detailOf: (entry: Comparable) => string | undefined) => (entry: Comparable) => {
+    const detail = detailOf(entry);
+    return detail ? `${inPlace(entry)} ${detail}` : '';
+  };
+
+  /** An empty key matches nothing. */
+  function mark(keyOfRow: (entry: Comparable) => string, keyOfEntry = keyOfRow, pair = pairNearby): void {
+    const groups = groupBy([...left], keyOfEntry);
+    for (const [key, alike] of groupBy(rows.filter(isNew), ({ entry }) => keyOfRow(entry))) {
+      const group = key && groups.get(key);
+      for (const [row, entry] of group ? pair(alike, group) : []) {
+        left.delete(entry);
+        const value = [entry.beneficiary, payers.get(entry.memberId)].filter(Boolean).join(' · ');
+        row.status = 'similar';
+        row.reason = { code: 'similar', day: entry.date, value: value || undefined };
       }
     }
   }
-  markSimilar((entry, day) => `${day} ${moneyOf(entry)} ${entry.placeId}`, DAYS_APART);
+  mark(sharing(chequeNamedBy), sharing(chequeOfEntry), pairAtAnyDistance);
+  mark(sharing(personIn));
+  // One flat's payment is never its neighbour's.
+  mark(inPlace, ofAnyone);
+  mark(ofAnyone, inPlace);
   // The very same line in another place may be this one misfiled, or a second account's own fee.
-  markSimilar((entry, day) => `${day} ${moneyOf(entry)} ${textOf(entry)}`, [0]);
+  mark((entry) => `${entry.date} ${moneyOf(entry)} ${textOf(entry)}`);
 }

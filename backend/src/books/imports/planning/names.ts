@@ -1,8 +1,8 @@
 // Finds the category, person and place that each row names, and notes those that the fund lacks.
-import { LIMITS, NO_PERSON, caseless, msg, nameKeyOf, namesOfPeople, searchable } from '@fundbook/shared';
+import { LIMITS, NO_PERSON, caseless, msg, nameKeyOf, namesOfPeople, searchable, sumOf, toHundredths, type EntryKind } from '@fundbook/shared';
 import { createHash } from 'node:crypto';
 import type { Doubt } from '../reading/doubts';
-import { setAside, type EntryFileRow } from '../reading/file-row';
+import { setAside, type EntryFileRow, type RowEntry } from '../reading/file-row';
 import { inAnyLanguage, pocketReader } from '../reading/own-export';
 import { groupBy } from '../reading/ranking';
 import type { Books } from './books';
@@ -108,6 +108,16 @@ export function checkPlaces(rows: EntryFileRow[], { places, mayAddPlaces }: Book
   }
 }
 
+/** Beside this many times as much expense, a category's income is taken for refunds. */
+const EXPENSE_TO_REFUNDS = 4n;
+
+function kindOfCategory(entries: RowEntry[]): EntryKind | 'both' {
+  const total = (kind: EntryKind) =>
+    sumOf(entries.map((entry) => (entry.kind === kind ? toHundredths(entry.amount) : 0n)));
+  if (total('expense') === 0n) return 'income';
+  return total('expense') >= total('income') * EXPENSE_TO_REFUNDS ? 'expense' : 'both';
+}
+
 /** What the fund must be given before these rows can be added. */
 export function namesToMake(rows: EntryFileRow[], books: Books): { makes: Makes; doubts: Doubt[] } {
   function lacking(known: Named[], named: [id?: string, name?: string][]): Named[] {
@@ -122,10 +132,7 @@ export function namesToMake(rows: EntryFileRow[], books: Books): { makes: Makes;
     categories: lacking(
       books.categories,
       entries.map((entry) => [entry.categoryId, entry.categoryName]),
-    ).map((category) => {
-      const [kind = 'both', other] = new Set(byCategory.get(category.id)?.map((entry) => entry.kind));
-      return { ...category, kind: other ? 'both' : kind };
-    }),
+    ).map((category) => ({ ...category, kind: kindOfCategory(byCategory.get(category.id) ?? []) })),
     people: lacking(
       books.people,
       entries.flatMap((entry): [string?, string?][] => [

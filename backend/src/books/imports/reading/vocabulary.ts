@@ -116,6 +116,12 @@ const TOTAL = new RegExp(
 );
 export const namesTotal = (words: string): boolean => TOTAL.test(words);
 
+const CHEQUE = new RegExp(
+  `(?:^| )(?:${list('cheque, check, chq, chk, scheck, assegno, شيك').join('|')}) (?:\\p{L}+ )?(\\d{3,})(?: |$)`,
+  'u',
+);
+export const chequeNumberIn = (words: string): string | undefined => CHEQUE.exec(words)?.[1];
+
 /** In a column of statuses: no money has moved. */
 export const namesUnsettled =
   startingWith(`pending, declined, denied, failed, reverted, rejected, cancelled, canceled, void,
