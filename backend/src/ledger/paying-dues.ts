@@ -52,7 +52,7 @@ export async function setPaysDues(
   });
 }
 
-/** A fund that charges needs a category for payments: the chosen one, one called Dues, or a new one. Answers its id. */
+/** A fund that charges needs a category for payments: the chosen one, a marked one, one called Dues, or a new one. Answers its id. */
 export async function ensureDuesCategory(
   tx: Writer,
   { language }: Pick<Caller, 'language'>,
@@ -62,9 +62,7 @@ export async function ensureDuesCategory(
   const all = await categoriesOf(tx, fund.id).orderBy('position').execute();
   const chosen = all.find(({ id }) => id === chosenId);
   if (chosenId && !chosen) throw invalidField('categoryId', msg('Choose a category of this fund'));
-  const marked = all.find(({ paysDues }) => paysDues);
-  if (marked) return marked.id;
-  const category = chosen ?? inLanguage(language, () => all.find(isNamedDues));
+  const category = chosen ?? all.find(({ paysDues }) => paysDues) ?? inLanguage(language, () => all.find(isNamedDues));
   if (!category)
     return insertCategory(tx, fund, {
       name: inLanguage(language, () => t('Dues')),

@@ -16,7 +16,6 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
 import { FormInput, Text, typedAmountField } from '@/components/ui';
 import { useChargeSources } from '@/hooks/data/dues';
 import { useCurrentPeople } from '@/hooks/data/people';
@@ -27,7 +26,7 @@ import { AmountFields } from './AmountFields';
 import { ChargingScreen } from './ChargingScreen';
 import { FormDate, chosenDayField } from './FormDate';
 import { CHARGE_KINDS, type ChargeKind } from './links';
-import { PaidIntoField } from './PaidIntoField';
+import { PaidIntoField, paidIntoValue, usePaidInto } from './PaidIntoField';
 
 export const CHARGE_TITLES = labels<ChargeKind>({
   levy: msg('One-off charge'),
@@ -47,11 +46,13 @@ export function ChargeForm({ fund, charge }: { fund: ShownFund; charge?: FundCha
   const params = useLocalSearchParams<{ kind?: string; personId?: string }>();
   const sources = useChargeSources(fund.id);
   const people = useCurrentPeople(fund.id);
+  const { categoryFor } = usePaidInto(fund.id);
   const today = useToday();
   const isWaiver = charge
     ? charge.lines.every(({ amount }) => amount.startsWith('-'))
     : params.kind === 'waiver';
   const kind = isWaiver ? 'waiver' : (CHARGE_KINDS.find((known) => known === params.kind) ?? 'levy');
+  const asksCategory = !charge && !isWaiver;
   // A waiver is typed without its minus.
   const asTyped = (lines: ChargeLine[]) => (isWaiver ? negated(lines) : lines);
 
@@ -74,7 +75,7 @@ export function ChargeForm({ fund, charge }: { fund: ShownFund; charge?: FundCha
 
   const rule = isWaiver ? typedAmountField(fund.currency) : typedAmountField(fund.currency, balanceField);
   const schema = amountValuesSchema
-    .extend({ label: chargeInput.shape.label, date: chosenDayField, categoryId: z.string() })
+    .extend({ label: chargeInput.shape.label, date: chosenDayField, categoryId: paidIntoValue })
     .transform(({ label, date, categoryId, ...amounts }, context) => {
       // In a pasted list, 0 stands beside those who owe nothing.
       const lines = asTyped(readAmounts(amounts, rule, context)).filter(({ amount }) => amount !== '0.00');
@@ -84,11 +85,11 @@ export function ChargeForm({ fund, charge }: { fund: ShownFund; charge?: FundCha
           path: [amounts.isEach ? 'personIds' : 'amount'],
           message: t('Must not be 0'),
         });
-      return { label, date, categoryId: categoryId || undefined, lines };
+      return { label, date, categoryId: asksCategory ? categoryFor(label, categoryId) : undefined, lines };
     });
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { ...firstValues(), categoryId: '' },
+    defaultValues: { ...firstValues(), categoryId: null },
   });
   const others = sources.charges.filter(({ id }) => id !== charge?.id);
 
@@ -97,7 +98,7 @@ export function ChargeForm({ fund, charge }: { fund: ShownFund; charge?: FundCha
       {...{ fund, form, schema }}
       title={CHARGE_TITLES[kind]}
       propose={(body) => ({
-        sources: { ...sources, charges: [...others, { ...body, id: '', lines: groupedLines(body.lines) }] },
+        sources: { ...sources, categoryId: body.categoryId, charges: [...others, { ...body, id: '', lines: groupedLines(body.lines) }] },
         send: ({ call }) =>
           charge
             ? call(chargeRoutes.edit, { params: { id: charge.id }, body })
@@ -115,7 +116,7 @@ export function ChargeForm({ fund, charge }: { fund: ShownFund; charge?: FundCha
       {!charge && <Text tone="secondary">{EXPLANATIONS[kind]}</Text>}
       <FormInput control={form.control} name="label" label={t('What it is for')} />
       <FormDate control={form.control} name="date" label={t('Date')} />
-      {!charge && <PaidIntoField fundId={fund.id} />}
+      {asksCategory && <PaidIntoField fund={fund} namedBy="label" />}
       <AmountFields {...{ fund, rule }} label={t('Amount')} takesMinus={kind === 'debt'} />
     </ChargingScreen>
   );

@@ -1,4 +1,4 @@
-import { listText, t, type ChargeSources } from '@fundbook/shared';
+import { listText, t } from '@fundbook/shared';
 import type { FundbookApi } from '@fundbook/api-client';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
@@ -10,12 +10,13 @@ import { useNameOf } from '@/hooks/data/people';
 import { useAction, useSubmit } from '@/hooks/screen/actions';
 import { goBack, useDiscardGuard } from '@/hooks/screen/navigation';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
+import type { ProposedCharges } from '@/lib/sync/dues-view';
 import { ArrearsEffect, useArrearsEffect } from './ArrearsEffect';
 import { gridAddress } from './links';
 
 /** A change to what people are charged: the request, and the plans and charges as it would leave them. */
 export interface Proposal {
-  sources: ChargeSources;
+  sources: ProposedCharges;
   send(api: FundbookApi): Promise<unknown>;
 }
 

@@ -25,7 +25,7 @@ import { AmountFields } from './AmountFields';
 import { ChargingScreen } from './ChargingScreen';
 import { FormDate, chosenDayField } from './FormDate';
 import { gridAddress } from './links';
-import { PaidIntoField } from './PaidIntoField';
+import { PaidIntoField, paidIntoValue, usePaidInto } from './PaidIntoField';
 import { INTERVAL_LABELS } from './wording';
 
 const termsSchema = z.object({
@@ -57,12 +57,13 @@ function TermsFields() {
 export function NewPlan({ fund, rates }: { fund: ShownFund; rates?: ChargeLine[] }) {
   const sources = useChargeSources(fund.id);
   const people = useCurrentPeople(fund.id);
+  const { categoryFor } = usePaidInto(fund.id);
   const rule = typedAmountField(fund.currency, rateAmountField);
   const schema = termsSchema
-    .extend({ ...amountValuesSchema.shape, categoryId: z.string() })
+    .extend({ ...amountValuesSchema.shape, categoryId: paidIntoValue })
     .transform(({ name, every, startsOn, categoryId, ...amounts }, context) => ({
       ...{ name, every, startsOn, endsOn: null },
-      categoryId: categoryId || undefined,
+      categoryId: categoryFor(name, categoryId),
       rates: readAmounts(amounts, rule, context).map((line) => ({ ...line, from: null })),
     }));
   const form = useForm({
@@ -72,7 +73,7 @@ export function NewPlan({ fund, rates }: { fund: ShownFund; rates?: ChargeLine[]
       name: sources.duesPlans.length > 0 ? '' : t('Dues'),
       every: 'month' as const,
       startsOn: firstDayOf(monthOf(useToday())),
-      categoryId: '',
+      categoryId: null,
     },
   });
   return (
@@ -82,6 +83,7 @@ export function NewPlan({ fund, rates }: { fund: ShownFund; rates?: ChargeLine[]
       propose={(body) => ({
         sources: {
           ...sources,
+          categoryId: body.categoryId,
           duesPlans: [...sources.duesPlans, { ...body, id: '', rates: groupedLines(body.rates) }],
         },
         send: ({ call }) => call(duesRoutes.add, { params: { id: fund.id }, body }),
@@ -89,7 +91,7 @@ export function NewPlan({ fund, rates }: { fund: ShownFund; rates?: ChargeLine[]
       onDone={() => router.dismissTo(gridAddress(fund.id))}
     >
       <TermsFields />
-      <PaidIntoField fundId={fund.id} />
+      <PaidIntoField fund={fund} namedBy="name" />
       <AmountFields {...{ fund, rule }} label={t('Rate')} />
     </ChargingScreen>
   );

@@ -39,6 +39,10 @@ test("a device's arrears are the server's, and move at once offline", async () =
   const donations = await owner.categoryId(fund, 'Donations');
   await pay(flat, '30', today, { categoryId: donations });
   await expectBoth('1050.00');
+  await eventually(() => {
+    const proposed = { ...device.fundView().replica.parts, categoryId: donations };
+    expect(toAmount(viewAccounts(device.fundView(), today, proposed)(flat).arrears)).toBe('1020.00');
+  });
   await owner.ok('PATCH', `/categories/${donations}`, { paysDues: true });
   await expectBoth('1020.00');
 

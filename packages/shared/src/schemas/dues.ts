@@ -38,7 +38,7 @@ const rateInput = z.object({
 const LIST = { error: msg('Send a list') };
 const paidInto = idField
   .optional()
-  .meta({ description: 'A category to mark `paysDues`, if the fund has none' });
+  .meta({ description: 'The category of its payments, which is marked `paysDues`' });
 
 export const endsAfterStart = z.refine<Pick<PlanTerms, 'startsOn'> & Partial<PlanTerms>>(
   ({ startsOn, endsOn }) => !endsOn || startsOn <= endsOn,
