@@ -173,3 +173,17 @@ test('closed books are marked, a late entry gets a new date, and a move can leav
   await expect.poll(booksOf(owner, other).balance).toBe('0.00');
   expect(await booksOf(owner, fund).balance()).toBe('-47.00');
 });
+
+test('a transfer that was recorded as an expense becomes a move', async ({ signUp, open }) => {
+  const owner = await signUp();
+  const [fund, reserve] = [await owner.createFund(), await owner.createFund({ name: 'Reserve' })];
+  await owner.addEntry(fund, { kind: 'expense', amount: '2000', beneficiary: 'Transfer', date: today() });
+  const page = await open(owner, `/fund/${fund.id}`);
+  await rows(page).click();
+  await button(page, 'Make it a move').click();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => owner.listAll(`/funds/${fund.id}/entries`))
+    .toMatchObject([{ nature: 'move', amount: '2000.00', note: 'Transfer' }]);
+  expect(await booksOf(owner, reserve).balance()).toBe('2000.00');
+});

@@ -62,7 +62,8 @@ export async function ensureDuesCategory(
   const all = await categoriesOf(tx, fund.id).orderBy('position').execute();
   const chosen = all.find(({ id }) => id === chosenId);
   if (chosenId && !chosen) throw invalidField('categoryId', msg('Choose a category of this fund'));
-  const category = chosen ?? all.find(({ paysDues }) => paysDues) ?? inLanguage(language, () => all.find(isNamedDues));
+  const category =
+    chosen ?? all.find(({ paysDues }) => paysDues) ?? inLanguage(language, () => all.find(isNamedDues));
   if (!category)
     return insertCategory(tx, fund, {
       name: inLanguage(language, () => t('Dues')),

@@ -44,7 +44,12 @@ export function useArrearsEffect({ id, currency }: ShownFund) {
           total('from') === total('to')
             ? t('This changes what was charged up to today.')
             : t('Arrears go from {from} to {to}.', { from: total('from'), to: total('to') }),
-        detail: dotted(credit('to') > credit('from') && t('{amount} would be paid ahead', { amount: moneyText(credit('to'), currency) }), ...named, more > 0 && t('{more, number} more', { more })),
+        detail: dotted(
+          credit('to') > credit('from') &&
+            t('{amount} would be paid ahead', { amount: moneyText(credit('to'), currency) }),
+          ...named,
+          more > 0 && t('{more, number} more', { more }),
+        ),
       };
     },
     [view, people, today, currency],

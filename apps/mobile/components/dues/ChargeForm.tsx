@@ -98,7 +98,11 @@ export function ChargeForm({ fund, charge }: { fund: ShownFund; charge?: FundCha
       {...{ fund, form, schema }}
       title={CHARGE_TITLES[kind]}
       propose={(body) => ({
-        sources: { ...sources, categoryId: body.categoryId, charges: [...others, { ...body, id: '', lines: groupedLines(body.lines) }] },
+        sources: {
+          ...sources,
+          categoryId: body.categoryId,
+          charges: [...others, { ...body, id: '', lines: groupedLines(body.lines) }],
+        },
         send: ({ call }) =>
           charge
             ? call(chargeRoutes.edit, { params: { id: charge.id }, body })

@@ -14,6 +14,7 @@ import {
 import { router } from 'expo-router';
 import { openSettleUp } from '@/components/dues/links';
 import { entryTitle } from '@/components/entry-facts/wording';
+import { useMoveEnds } from '@/components/entry-form/move-ends';
 import { openPocketMove } from '@/components/ledger/place-links';
 import { Banner, Button, Inline, Prompt } from '@/components/ui';
 import { useAccount } from '@/context/account';
@@ -75,13 +76,14 @@ export function PocketPrompt({ fund, entry }: EntryProps) {
   );
 }
 
-/** A move's way to its other side, and any other entry's way to or from being the starting balance. */
+/** A move's way to its other side, and any other entry's way to becoming a move, or to and from the starting balance. */
 export function NatureLink({ fund, entry }: EntryProps) {
   const { user, sync } = useAccount();
   const { nature, kind, date, placeId, otherSide } = entry;
   const opening = useOpening(fund.id, placeId);
   const isOtherFundHeld = useFundView(otherSide?.fundId ?? '') !== undefined;
   const isInPlace = useFundParts(fund.id)?.places.some(({ id }) => id === placeId);
+  const hasMoveEnd = useMoveEnds(fund.id).likeliestFrom(placeId) !== undefined;
   const isEarliest = !useFundView(fund.id)?.entries.some(
     (other) => other.placeId === placeId && !other.deleted && newestFirst(other, entry) > 0,
   );
@@ -118,12 +120,26 @@ export function NatureLink({ fund, entry }: EntryProps) {
       return <Button kind="link" label={label} onPress={turn.run} />;
     }
     const mayBeStart = isInPlace && !opening && (kind === 'income' || isEarliest);
+    const mayBeMove =
+      hasMoveEnd && !entry.reconciliationId && entry.shares.length + entry.receipts.length === 0;
+    const makeMove = () => router.push(`/fund/${fund.id}/entry/${entry.id}/move`);
     return (
-      mayBeStart && (
-        <Button kind="link" icon="flag-o" label={t('Make it the starting balance')} onPress={turn.run} />
+      (mayBeStart || mayBeMove) && (
+        <>
+          {mayBeMove && <Button kind="link" icon="exchange" label={t('Make it a move')} onPress={makeMove} />}
+          {mayBeStart && (
+            <Button kind="link" icon="flag-o" label={t('Make it the starting balance')} onPress={turn.run} />
+          )}
+        </>
       )
     );
   }
   const shown = link();
-  return shown && <Inline>{shown}</Inline>;
+  return (
+    shown && (
+      <Inline wrap gap="gutter" style={{ rowGap: 0 }}>
+        {shown}
+      </Inline>
+    )
+  );
 }

@@ -11,7 +11,14 @@ import { moveOf, otherSideValues, useMoveEnds } from './move-ends';
 import type { SavedEntry } from './saving';
 import { habitualSplit } from './split-habit';
 
-export function NewEntry({ fundId: firstFundId, prefill }: { fundId: string; prefill: EntryEdits }) {
+interface NewEntryProps {
+  fundId: string;
+  prefill: EntryEdits;
+  /** It is deleted once the new entry is saved. */
+  replaces?: Entry;
+}
+
+export function NewEntry({ fundId: firstFundId, prefill, replaces }: NewEntryProps) {
   const { user, sync } = useAccount();
   const [fundId, setFundId] = useState(firstFundId);
   const lastFund = useLastFund();
@@ -51,6 +58,9 @@ export function NewEntry({ fundId: firstFundId, prefill }: { fundId: string; pre
           onFundChange={setFundId}
           save={async (saved) => {
             const { id } = await add(fund, saved);
+            const firstFund = sync.views.of(firstFundId)?.fund;
+            if (replaces && !replaces.deleted && firstFund)
+              await sync.outbox.deleteEntry(firstFund, replaces);
             lastFund.remember(fund.id);
             return id;
           }}

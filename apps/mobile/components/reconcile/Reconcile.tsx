@@ -30,6 +30,7 @@ import {
 import { ask } from '@/context/questions';
 import { toast } from '@/context/toasts';
 import { useFundChange } from '@/hooks/data/funds';
+import { useNameOf } from '@/hooks/data/people';
 import { useFundParts, useOpening, usePlaceOf } from '@/hooks/data/places';
 import { useReconciliations, useUnreconciled } from '@/hooks/data/reconciling';
 import { useSubmit } from '@/hooks/screen/actions';
@@ -67,6 +68,7 @@ function ReconcilePlace({ fund, place }: { fund: ShownFund; place: FundPlace }) 
   const changeFund = useFundChange();
   const opening = useOpening(id, place.id);
   const placeOf = usePlaceOf(id);
+  const nameOf = useNameOf(id);
   const { form, forget } = useStatementForm(fund, place.id, {
     date: today,
     tickedIds: opening ? [opening.id] : [],
@@ -180,6 +182,7 @@ function ReconcilePlace({ fund, place }: { fund: ShownFund; place: FundPlace }) 
             entry={item}
             currency={currency}
             route={routeText(item, placeOf)}
+            payer={item.memberId === item.authorId ? null : nameOf(item.memberId, item.memberName)}
             isTicked={ticks.has(item.id)}
             onToggle={() => toggle(item.id)}
           />

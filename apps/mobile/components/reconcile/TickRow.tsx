@@ -13,13 +13,16 @@ interface TickRowProps {
   currency: string;
   /** A move's two ends. */
   route: string | null;
+  /** Whose payment it is, if not its author's. */
+  payer: string | null;
   isTicked: boolean;
   onToggle(): void;
 }
 
-export function TickRow({ entry, currency, route, isTicked, onToggle }: TickRowProps) {
+export function TickRow({ entry, currency, route, payer, isTicked, onToggle }: TickRowProps) {
   const styles = useStyles();
   const title = entryTitle(entry);
+  const note = entry.note?.split('\n')[0];
   return (
     <Inline gap="hair" style={[styles.row, isTicked && styles.ticked]}>
       <Tap role="checkbox" aria-checked={isTicked} onPress={onToggle} style={styles.tick}>
@@ -34,7 +37,9 @@ export function TickRow({ entry, currency, route, isTicked, onToggle }: TickRowP
             {dotted(
               shortDayText(entry.date),
               route,
+              payer,
               entry.invoiceNo,
+              note !== title && note,
               entry.isWaiting && t('Waiting to sync'),
             )}
           </Text>

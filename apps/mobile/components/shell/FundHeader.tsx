@@ -2,9 +2,9 @@ import { t } from '@fundbook/shared';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FundFigures } from '@/components/funds/FundFigures';
-import { Button, Chip, Inline, Text } from '@/components/ui';
+import { Button, Chip, IconButton, Inline, Text } from '@/components/ui';
 import { SPACE, TARGET } from '@/constants/theme';
-import { useCoveredProps } from '@/hooks/screen/layout';
+import { useCoveredProps, usePaneWidth } from '@/hooks/screen/layout';
 import { themedStyles } from '@/hooks/screen/theme';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import type { Tab } from './TabBar';
@@ -16,9 +16,13 @@ interface FundHeaderProps {
   onAdd: (() => unknown) | undefined;
 }
 
+/** With less, as beside an open entry, the buttons would wrap and push the list down. */
+const WORDED_BUTTONS_FROM = 1000;
+
 /** The top of every page of a fund on a wide window. */
 export function FundHeader({ fund, pills, buttons, onAdd }: FundHeaderProps) {
   const styles = useStyles();
+  const isTight = usePaneWidth() < WORDED_BUTTONS_FROM;
   return (
     <View
       {...useCoveredProps()}
@@ -33,9 +37,13 @@ export function FundHeader({ fund, pills, buttons, onAdd }: FundHeaderProps) {
           <FundFigures fund={fund} />
         </Inline>
         <Inline>
-          {buttons.map(({ label, open }) => (
-            <Button key={label} kind="secondary" label={label} onPress={open} style={styles.button} />
-          ))}
+          {buttons.map(({ label, icon, open }) =>
+            isTight ? (
+              <IconButton key={label} {...{ label, icon }} tone="link" onPress={open} />
+            ) : (
+              <Button key={label} kind="secondary" label={label} onPress={open} style={styles.button} />
+            ),
+          )}
           {onAdd && <Button label={t('Add entry')} onPress={onAdd} style={styles.button} />}
         </Inline>
       </Inline>

@@ -99,10 +99,23 @@ test('the first charge marks a category that is already called Dues, and only th
 });
 
 test('a levy counts what was already paid into a category of its own', async () => {
-  const { owner, fund, at, ids: [flat], setUp, read } = await duesFund(server, ['Flat 1']);
+  const {
+    owner,
+    fund,
+    at,
+    ids: [flat],
+    setUp,
+    read,
+  } = await duesFund(server, ['Flat 1']);
   await setUp([{ personId: flat, amount: '50' }]);
   const { id: categoryId } = await owner.ok('POST', `${at}/categories`, { name: 'Roof levy' });
-  await owner.addEntry(fund, { kind: 'income', amount: '300', date: '2027-01-05', memberId: flat, categoryId });
+  await owner.addEntry(fund, {
+    kind: 'income',
+    amount: '300',
+    date: '2027-01-05',
+    memberId: flat,
+    categoryId,
+  });
   const lines = [{ personId: flat, amount: '300' }];
   await owner.ok('POST', `${at}/charges`, { label: 'Roof', date: '2027-01-02', categoryId, lines });
   expect((await read(flat, '2027-01-31')).arrears).toBe('50.00');

@@ -45,7 +45,8 @@ export function followHabits(rows: EntryFileRow[], habits: Habit[], books: Books
 
   const ofDues = books.categories.filter(({ paysDues }) => paysDues);
   const commonest =
-    usual(habits, ({ categoryId }) => categoryId, new Map(ofDues.map((dues) => [dues.id, dues]))) ?? ofDues[0];
+    usual(habits, ({ categoryId }) => categoryId, new Map(ofDues.map((dues) => [dues.id, dues]))) ??
+    ofDues[0];
   for (const entry of payments.filter(({ categoryId }) => !categoryId)) {
     const text = searchable([entry.beneficiary, entry.note].join(' '));
     const category = ofDues.find(({ name }) => text.includes(searchable(name))) ?? commonest;

@@ -12,8 +12,13 @@ const referenceOf = (text: string | null | undefined) =>
     .replace(/\b0+(?=\d)/g, '');
 
 /** Answers the function that finds the one person whom an income names. A name of one word must be the whole text. */
-export function mentionFinder(people: FundPerson[]): (entry: Texts & { kind: EntryKind }) => FundPerson | undefined {
-  const byName = groupBy(people.filter(({ name, retired }) => !retired && referenceOf(name)), ({ name }) => referenceOf(name));
+export function mentionFinder(
+  people: FundPerson[],
+): (entry: Texts & { kind: EntryKind }) => FundPerson | undefined {
+  const byName = groupBy(
+    people.filter(({ name, retired }) => !retired && referenceOf(name)),
+    ({ name }) => referenceOf(name),
+  );
   const names = [...byName.keys()].map((name) => name.split(' '));
   const firstWords = new Set(names.map(([first]) => first));
   const longestFirst = [...new Set(names.map(({ length }) => length))].sort((a, b) => b - a);

@@ -1,5 +1,16 @@
 // Finds the category, person and place that each row names, and notes those that the fund lacks.
-import { LIMITS, NO_PERSON, caseless, msg, nameKeyOf, namesOfPeople, searchable, sumOf, toHundredths, type EntryKind } from '@fundbook/shared';
+import {
+  LIMITS,
+  NO_PERSON,
+  caseless,
+  msg,
+  nameKeyOf,
+  namesOfPeople,
+  searchable,
+  sumOf,
+  toHundredths,
+  type EntryKind,
+} from '@fundbook/shared';
 import { createHash } from 'node:crypto';
 import type { Doubt } from '../reading/doubts';
 import { setAside, type EntryFileRow, type RowEntry } from '../reading/file-row';
