@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { balance, button, expectAccessible, field, group, radio, rows, shown } from './support/screens';
+import { balance, button, expectAccessible, field, group, radio, rows, shown, tab } from './support/screens';
 
 test('three flatmates split, also offline, see what they owe and settle up, with no set-up', async ({
   signUp,
@@ -19,6 +19,10 @@ test('three flatmates split, also offline, see what they owe and settle up, with
   await button(page, 'Save').click();
   await expect(shown(page)).toContainText('You are owed $66.66');
   await expect(bens.getByTestId('fund-card')).toContainText('You owe $33.33');
+
+  await tab(page, 'Members').click();
+  await expect(shown(page).getByTestId('member-row')).toHaveText([/Is owed \$66\.66/, /Owes \$33\.33/, /Owes \$33\.33/]);
+  await tab(page, 'Entries').click();
 
   // The next expense starts split.
   await page.context().setOffline(true);

@@ -1,23 +1,4 @@
-import {
-  Recurrence,
-  calendarText,
-  labels,
-  lacksShareDays,
-  monthOf,
-  msg,
-  periodAt,
-  sumOf,
-  t,
-  unpaidCharges,
-  type DatedCharge,
-  type Day,
-  type DuesAccount,
-  type Interval,
-  type Period,
-  type PeriodState,
-  type PersonCharges,
-  type PlanTerms,
-} from '@fundbook/shared';
+import { Recurrence, calendarText, labels, lacksShareDays, magnitude, monthOf, msg, netOwed, periodAt, sumOf, t, unpaidCharges, type DatedCharge, type Day, type DuesAccount, type Hundredths, type Interval, type Period, type PeriodState, type PersonCharges, type PlanTerms } from '@fundbook/shared';
 import { dayText, dotted, moneyText, monthText, rangeText, shortDayText } from '@/lib/i18n/format';
 
 export const INTERVAL_LABELS = labels<Interval>({
@@ -77,6 +58,15 @@ export function standingText({ charges, arrears, owingSince }: DuesAccount, curr
     : t('Owes nothing');
 }
 
+/** The same for someone whose pocket counts too, as it does when they settle up. */
+export function netStandingText(account: DuesAccount, pocket: Hundredths, currency: string): string {
+  if (pocket === 0n) return standingText(account, currency);
+  const debt = netOwed({ ...account, pocket });
+  const amount = moneyText(magnitude(debt), currency);
+  if (debt === 0n) return t('Owes nothing');
+  return debt > 0n ? t('Owes {amount}', { amount }) : t('Is owed {amount}', { amount });
+}
+
 /** What a charge is for: its period, or the day of a one-off. */
 export function chargeTimeText({ date, every }: DatedCharge): string {
   return every ? periodText(periodAt(new Recurrence(date, every), 0), every) : dayText(date);
@@ -90,6 +80,7 @@ export function reminderText(
   fund: { name: string; currency: string },
   account: DuesAccount,
   today: Day,
+  pocket: Hundredths,
 ) {
   const unpaid = unpaidCharges(account, today);
   const line = (label: string, time: string, amount: bigint) =>
@@ -107,7 +98,10 @@ export function reminderText(
     });
     return line(chargeLabel(charge), span, sumOf(alike.map(({ amount }) => amount)));
   });
-  const amount = moneyText(account.arrears, fund.currency);
+  const inPocket = moneyText(pocket, fund.currency);
+  if (pocket < 0n) lines.push(t('• Paid from your pocket: {amount}', { amount: inPocket }));
+  if (pocket > 0n) lines.push(t('• The fund’s money that you hold: {amount}', { amount: inPocket }));
+  const amount = moneyText(netOwed({ ...account, pocket }), fund.currency);
   return [
     t('Hello {name},', { name }),
     [t('A friendly reminder from {fund} that {amount} is due:', { fund: fund.name, amount }), ...lines].join(

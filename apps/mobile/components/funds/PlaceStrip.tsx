@@ -24,6 +24,10 @@ export function PlaceStrip({ fund, chosenId, onChoose }: PlaceStripProps) {
   if (chosenId && !places.some(({ id }) => id === chosenId))
     places.push({ id: chosenId, balance: '0', isPocket: false });
   if (places.length < 2) return null;
+  // People who pay only from their pockets have no use for the one empty place.
+  const isEmpty = ({ id, balance }: (typeof places)[number]) => id !== chosenId && toHundredths(balance) === 0n;
+  const hasOnePlace = places.filter(({ isPocket }) => !isPocket).length === 1;
+  const shown = hasOnePlace ? places.filter((place) => !isEmpty(place)) : places;
   return (
     <ScrollView
       horizontal
@@ -32,7 +36,7 @@ export function PlaceStrip({ fund, chosenId, onChoose }: PlaceStripProps) {
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {places.map(({ id, balance, isPocket }) => (
+      {shown.map(({ id, balance, isPocket }) => (
         <Tap
           key={id}
           role="checkbox"

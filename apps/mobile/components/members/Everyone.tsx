@@ -12,7 +12,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { openAddPeople, openNewPlan, openPerson } from '@/components/dues/links';
 import { SEARCH_FROM, usePersonSearch } from '@/components/dues/PersonSearch';
-import { standingText } from '@/components/dues/wording';
+import { netStandingText } from '@/components/dues/wording';
 import {
   Chip,
   Column,
@@ -21,7 +21,6 @@ import {
   ListCell,
   ListHeading,
   Loaded,
-  OfflineNote,
   Row,
   Text,
   usePullToRefresh,
@@ -30,7 +29,7 @@ import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/context/account';
 import { useDuesAccounts } from '@/hooks/data/dues';
 import { useMembers, useNameOf, usePeople } from '@/hooks/data/people';
-import { useIsOnline } from '@/hooks/screen/online';
+import { useNettedPockets } from '@/hooks/data/positions';
 import { dotted } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { Initial } from './Initial';
@@ -74,9 +73,9 @@ export function Everyone({ fund, offersDues, children }: EveryoneProps) {
   const read = useMembers(fund.id);
   const people = usePeople(fund.id);
   const accountOf = useDuesAccounts(fund.id);
+  const pocketOf = useNettedPockets(fund);
   const nameOf = useNameOf(fund.id);
   const membership = useMembership(fund);
-  const isOnline = useIsOnline();
   const search = usePersonSearch();
   const pull = usePullToRefresh(() => sync.refresher.fundChanged(fund.id, { atOnce: true }));
   const [openId, setOpenId] = useState<string>();
@@ -93,7 +92,7 @@ export function Everyone({ fund, offersDues, children }: EveryoneProps) {
   const others = people.filter((person) => !person.userId && search.matches(person));
   const items = [
     ...section(
-      t('Members · paid in and out'),
+      fund.splitsExpenses ? t('Members') : t('Members · paid in and out'),
       found.filter(({ leftAt }) => !leftAt),
     ),
     ...section(
@@ -110,6 +109,12 @@ export function Everyone({ fund, offersDues, children }: EveryoneProps) {
     ),
   ];
 
+  function standingOf(personId: string) {
+    const [account, pocket] = [accountOf?.(personId), pocketOf(personId)];
+    const hasFigures = account && (fund.splitsExpenses || account.charges !== NO_CHARGES);
+    return hasFigures ? netStandingText(account, pocket, fund.currency) : undefined;
+  }
+
   function rowOf({ item }: { item: Item }) {
     if (typeof item === 'string') return <ListHeading>{item}</ListHeading>;
     if ('role' in item)
@@ -118,14 +123,14 @@ export function Everyone({ fund, offersDues, children }: EveryoneProps) {
           member={item}
           name={titleOf(item)}
           currency={fund.currency}
+          standing={fund.splitsExpenses ? standingOf(personFinder(people)(item.userId)?.id ?? item.userId) : undefined}
           onPress={() => setOpenId(item.userId)}
         />
       );
-    const account = accountOf?.(item.id);
     return (
       <Row
         title={item.name}
-        detail={account && account.charges !== NO_CHARGES && standingText(account, fund.currency)}
+        detail={standingOf(item.id)}
         start={<Initial name={item.name} />}
         end={<Icon name="angle-right" tone="muted" />}
         onPress={() => openPerson(fund.id, item.id)}
@@ -134,9 +139,8 @@ export function Everyone({ fund, offersDues, children }: EveryoneProps) {
   }
 
   const searchBox = people.length >= SEARCH_FROM && search.box;
-  const header = (children || searchBox || !isOnline) && (
+  const header = (children || searchBox) && (
     <Column gap="tiles" style={{ padding: SPACE.gutter, paddingBottom: 0 }}>
-      <OfflineNote />
       {children}
       {searchBox}
     </Column>

@@ -8,10 +8,12 @@ interface MemberRowProps {
   member: Member;
   name: string;
   currency: string;
+  /** What they owe or are owed, in place of their payments. */
+  standing: string | undefined;
   onPress(): void;
 }
 
-export function MemberRow({ member, name, currency, onPress }: MemberRowProps) {
+export function MemberRow({ member, name, currency, standing, onPress }: MemberRowProps) {
   const [paidIn, paidOut] = [hundredthsOf(member.paidIn), -hundredthsOf(member.paidOut)];
   return (
     <Row
@@ -21,7 +23,7 @@ export function MemberRow({ member, name, currency, onPress }: MemberRowProps) {
       onPress={onPress}
       start={<Initial name={member.displayName} />}
       detail={
-        <Inline wrap>
+        standing ?? <Inline wrap>
           {paidIn !== 0n && <Money signed variant="meta" value={paidIn} currency={currency} />}
           {paidOut !== 0n && <Money signed variant="meta" value={paidOut} currency={currency} />}
           {paidIn === 0n && paidOut === 0n && <Text variant="meta">{t('No payments')}</Text>}

@@ -45,10 +45,11 @@ export function Members({ fund }: { fund: ShownFund }) {
   );
   if (!hasParts) {
     return (
-      <Screen {...screen} list actions={<SeatCount fund={fund} />}>
+      <Screen {...screen} list strip={<SyncStrip />} actions={<SeatCount fund={fund} />}>
         <Everyone fund={fund} offersDues>
           {(archived || invites) && (
             <>
+              {invites && <OfflineNote />}
               {archived}
               {invites}
             </>

@@ -1,18 +1,17 @@
-import { SUMMED_SHARES, may, personFinder, t, type AccountLine, type Entry } from '@fundbook/shared';
+import { SUMMED_SHARES, may, netOwed, personFinder, t, toHundredths, type AccountLine, type Entry } from '@fundbook/shared';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { Payer } from '@/components/dues/GridRow';
+import { openSettleUp } from '@/components/dues/links';
 import { PaymentSheet } from '@/components/dues/PaymentSheet';
 import { Found } from '@/components/dues/routes';
-import { chargeLabel, chargeTimeText, sinceText } from '@/components/dues/wording';
+import { chargeLabel, chargeTimeText } from '@/components/dues/wording';
 import { openEntries, openEntry } from '@/components/ledger/links';
 import {
-  Badge,
   Banner,
   Button,
   Column,
   Empty,
-  Figure,
   IconButton,
   Inline,
   Money,
@@ -21,41 +20,20 @@ import {
   Screen,
   SectionLabel,
   Text,
-  Tile,
   figuresAtEnd,
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useAccountLines, useDuesAccounts, useDuesCategories } from '@/hooks/data/dues';
+import { useAccountLines, useChargeSources, useDuesAccounts, useDuesCategories } from '@/hooks/data/dues';
 import { usePeople } from '@/hooks/data/people';
+import { usePlaces } from '@/hooks/data/places';
+import { useNettedPockets } from '@/hooks/data/positions';
 import { dayText, dotted, moneyText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
+import { hasCharges } from '@/lib/sync/dues-view';
 import { PersonMenu } from './PersonMenu';
 import { ReminderSheet } from './ReminderSheet';
 import { PocketNote } from './PocketNote';
-
-function Standing({ person, account, currency }: Payer & { currency: string }) {
-  const { arrears, owingSince, charged, paid } = account;
-  return (
-    <Tile hero label={arrears < 0n ? t('In credit') : t('Owes')}>
-      <Money
-        variant="hero"
-        value={arrears < 0n ? -arrears : arrears}
-        currency={currency}
-        tone={arrears > 0n ? 'expense' : 'text'}
-      />
-      <Inline wrap>
-        {owingSince && (
-          <Text tone="secondary">{t('Since {day}', { day: sinceText(account.charges, owingSince) })}</Text>
-        )}
-        {person.retired && <Badge tone="warning" label={t('Retired|a person')} />}
-      </Inline>
-      <Inline spread style={{ marginTop: SPACE.tiles }}>
-        <Figure label={t('Charged')} value={charged} currency={currency} />
-        <Figure atEnd label={t('Paid')} value={paid} currency={currency} />
-      </Inline>
-    </Tile>
-  );
-}
+import { Standing } from './Standing';
 
 function LineRow({ fund, line }: { fund: ShownFund; line: AccountLine<Entry & { isWaiting?: boolean }> }) {
   const { currency } = fund;
@@ -97,16 +75,27 @@ function PersonPage({ fund, person, account }: Payer & { fund: ShownFund }) {
   const lines = useAccountLines(fund.id, person.id, account);
   const [sheet, setSheet] = useState<'payment' | 'reminder'>();
   const onClose = () => setSheet(undefined);
-  const mayRecord = useDuesCategories(fund.id).length > 0 && may('addEntry', fund);
+  const pocket = useNettedPockets(fund)(person.id);
+  const maySettle = fund.splitsExpenses && may('addEntry', fund);
+  const hasDues = hasCharges(useChargeSources(fund.id));
+  const isAnyoneOutOfPocket = usePlaces(fund.id).some(({ isPocket, balance }) => isPocket && toHundredths(balance) < 0n);
+  // A payment into the fund would then repay nobody.
+  const paysOthers = fund.splitsExpenses && !hasDues && isAnyoneOutOfPocket;
+  const mayRecord = useDuesCategories(fund.id).length > 0 && may('addEntry', fund) && !paysOthers;
 
   const header = (
     <>
-      <Standing {...{ person, account, currency }} />
-      <PocketNote fund={fund} personId={person.id} />
-      {mayRecord && (
+      <Standing {...{ person, account, pocket, currency }} />
+      {!fund.splitsExpenses && <PocketNote fund={fund} personId={person.id} />}
+      {(mayRecord || maySettle) && (
         <Inline wrap style={{ rowGap: SPACE.tiles }}>
-          <Button label={t('Record payment')} onPress={() => setSheet('payment')} style={{ flexGrow: 1 }} />
-          {account.arrears > 0n && (
+          {mayRecord && (
+            <Button label={t('Record payment')} onPress={() => setSheet('payment')} style={{ flexGrow: 1 }} />
+          )}
+          {maySettle && (
+            <Button kind={mayRecord ? 'secondary' : 'primary'} icon="handshake-o" label={t('Settle up')} onPress={() => openSettleUp(fund.id)} style={{ flexGrow: 1 }} />
+          )}
+          {netOwed({ ...account, pocket }) > 0n && (
             <Button
               kind="secondary"
               icon="bell-o"

@@ -5,6 +5,7 @@ import type { Payer } from '@/components/dues/GridRow';
 import { reminderText } from '@/components/dues/wording';
 import { Button, Failure, Input, Sheet } from '@/components/ui';
 import { toast } from '@/context/toasts';
+import { useNettedPockets } from '@/hooks/data/positions';
 import { useLinkAddress, useLinkMaker } from '@/hooks/data/statements';
 import { useAction } from '@/hooks/screen/actions';
 import { useToday } from '@/hooks/screen/today';
@@ -20,7 +21,8 @@ export function ReminderSheet({
   onClose,
 }: Payer & { fund: ShownFund; onClose(): void }) {
   const today = useToday();
-  const [message, setMessage] = useState(() => reminderText(person.name, fund, account, today));
+  const pocket = useNettedPockets(fund)(person.id);
+  const [message, setMessage] = useState(() => reminderText(person.name, fund, account, today, pocket));
   const [failure, setFailure] = useState<string | null>(null);
   const send = useAction(
     async (by: 'sharing' | 'copying') => {
