@@ -41,7 +41,8 @@ export function viewLedger({ replica, fund, entries }: FundView, filter: EntryFi
     const isHeld = end !== undefined && isUpTo(end, entry);
     if (!(isHeld || entry.isWaiting) || !matches(entry)) continue;
     lines.push({ entry, runningBalance: hasBalances && isHeld ? balance : null });
-    if (hasBalances) balance -= entryNet(entry);
+    // Between the two sides of a move within the fund, it had neither more nor less.
+    if (hasBalances && entry.otherSide?.fundId !== fund.id) balance -= entryNet(entry);
   }
   return lines;
 }
