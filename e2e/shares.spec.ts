@@ -21,7 +21,11 @@ test('three flatmates split, also offline, see what they owe and settle up, with
   await expect(bens.getByTestId('fund-card')).toContainText('You owe $33.33');
 
   await tab(page, 'Members').click();
-  await expect(shown(page).getByTestId('member-row')).toHaveText([/Is owed \$66\.66/, /Owes \$33\.33/, /Owes \$33\.33/]);
+  await expect(shown(page).getByTestId('member-row')).toHaveText([
+    /Is owed \$66\.66/,
+    /Owes \$33\.33/,
+    /Owes \$33\.33/,
+  ]);
   await tab(page, 'Entries').click();
 
   // The next expense starts split.

@@ -1,4 +1,26 @@
-import { Recurrence, calendarText, labels, lacksShareDays, magnitude, monthOf, msg, netOwed, periodAt, sumOf, t, unpaidCharges, type DatedCharge, type Day, type DuesAccount, type Hundredths, type Interval, type Period, type PeriodState, type PersonCharges, type PlanTerms } from '@fundbook/shared';
+import {
+  Recurrence,
+  calendarText,
+  labels,
+  lacksShareDays,
+  magnitude,
+  monthOf,
+  msg,
+  netOwed,
+  periodAt,
+  sumOf,
+  t,
+  unpaidCharges,
+  type DatedCharge,
+  type Day,
+  type DuesAccount,
+  type Hundredths,
+  type Interval,
+  type Period,
+  type PeriodState,
+  type PersonCharges,
+  type PlanTerms,
+} from '@fundbook/shared';
 import { dayText, dotted, moneyText, monthText, rangeText, shortDayText } from '@/lib/i18n/format';
 
 export const INTERVAL_LABELS = labels<Interval>({

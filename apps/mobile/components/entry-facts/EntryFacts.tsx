@@ -2,7 +2,7 @@ import { t, type Entry, type EntryContent } from '@fundbook/shared';
 import { Fact } from '@/components/ui';
 import type { NameOf } from '@/hooks/data/people';
 import { useFundParts, usePlaceOf } from '@/hooks/data/places';
-import { ENTRY_FIELDS, FIELD_NAMES } from './wording';
+import { ENTRY_FIELDS, FIELD_NAMES, beneficiaryLabel } from './wording';
 
 interface EntryFactsProps {
   entry: Entry;
@@ -28,7 +28,9 @@ export function EntryFacts({ entry, nameOf, withLines = false, withMember = true
   };
   const [from, to] = [t('From|where money leaves'), t('To|where money arrives')];
   const ends = entry.kind === 'expense' ? { placeId: from, otherSide: to } : { placeId: to, otherSide: from };
-  const labels: Partial<Record<keyof EntryContent, string>> = entry.otherSide ? ends : {};
+  const labels: Partial<Record<keyof EntryContent, string>> = entry.otherSide
+    ? ends
+    : { beneficiary: beneficiaryLabel(entry.kind) };
   return FIELD_NAMES.filter((field) => isShown[field] ?? true).map((field) => (
     <Fact
       key={field}

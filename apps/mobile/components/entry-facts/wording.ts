@@ -9,6 +9,7 @@ import {
   t,
   toAmount,
   type EntryContent,
+  type EntryKind,
   type EntrySnapshot,
   type Line,
   type Phrase,
@@ -25,6 +26,10 @@ export function sortOf({ nature, kind }: Pick<EntryContent, 'nature' | 'kind'>):
   if (nature === 'ordinary') return KIND_LABELS[kind];
   return nature === 'move' ? t('Move') : t('Starting balance');
 }
+
+/** On income, the other party is whoever paid. */
+export const beneficiaryLabel = (kind: EntryKind) =>
+  kind === 'income' ? t('Received from') : t('Beneficiary');
 
 /** "Bank → Cash" for a move. Between funds it names only the other one. */
 export function routeText(entry: EntryContent & { fundId: string }, placeOf: PlaceOf): string | null {

@@ -1,11 +1,13 @@
-import { t } from '@fundbook/shared';
 import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { beneficiaryLabel } from '@/components/entry-facts/wording';
 import type { EntryFieldProps } from './field-props';
 import { usualCategoryId } from './habits';
 import { NameField } from './NameField';
 
 /** A known beneficiary brings its usual category, unless the user has chosen one. */
 export function BeneficiaryField({ form, fund }: EntryFieldProps) {
+  const label = beneficiaryLabel(useWatch({ control: form.control, name: 'kind' }));
   const hasBrought = useRef(false);
 
   function bringCategory(usual: string | undefined) {
@@ -23,7 +25,7 @@ export function BeneficiaryField({ form, fund }: EntryFieldProps) {
       {...{ form, fund }}
       name="beneficiary"
       what="beneficiary"
-      label={t('Beneficiary')}
+      label={label}
       recall={usualCategoryId}
       onRecall={bringCategory}
     />

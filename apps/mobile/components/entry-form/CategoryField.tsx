@@ -4,6 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { Chip, Field, Inline, PickerSheet } from '@/components/ui';
 import { useFundCategories } from '@/hooks/data/categories';
 import { useHeldEntries } from '@/hooks/data/past-entries';
+import { useCategoryHabit } from './category-habit';
 import type { EntryFieldProps } from './field-props';
 import { likeliestCategories, suitsKind } from './habits';
 
@@ -18,6 +19,7 @@ export function CategoryField({ form, fund }: EntryFieldProps) {
   const categories = useFundCategories(fund.id).data ?? [];
   const likeliest = likeliestCategories(categories, useHeldEntries(fund.id), kind).slice(0, CHIPS);
   const chips = new Set([...likeliest, ...categories.filter(({ id }) => id === value)]);
+  useCategoryHabit({ form, fund });
   if (categories.length === 0) return null;
 
   function choose(categoryId: string | null) {

@@ -34,10 +34,9 @@ export function EntryFields({ form, fund, isNew, recorded, lines, receipts, onSa
   const field = { form, fund };
   const { control } = form;
   const [memberId, nature] = useWatch({ control, name: ['memberId', 'nature'] });
-  // A fund of one has nobody to ask about.
-  const member = usePeople(fund.id).some(({ id, aliases }) => ![id, ...aliases].includes(memberId)) && (
-    <MemberField {...field} />
-  );
+  const hasOthers = usePeople(fund.id).some(({ id, aliases }) => ![id, ...aliases].includes(memberId));
+  // A fund of one has nobody to ask about, but a group's collections are not its treasurer's.
+  const member = (hasOthers || fund.type === 'shared') && <MemberField {...field} />;
   const lineItems = <LineItemsField {...field} lines={lines} />;
   const rareFields: RareField[] = [
     {

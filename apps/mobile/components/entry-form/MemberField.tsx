@@ -7,7 +7,7 @@ import type { EntryFieldProps } from './field-props';
 /** Lets a treasurer record someone else's payment. */
 export function MemberField({ form, fund }: EntryFieldProps) {
   const {
-    field: { value, onChange },
+    field: { value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control: form.control, name: 'memberId' });
   const options = usePersonOptions(fund.id);
@@ -18,7 +18,10 @@ export function MemberField({ form, fund }: EntryFieldProps) {
       options={options}
       value={personOf(value)?.id ?? value}
       error={error?.message}
-      onChange={onChange}
+      onChange={(memberId) => {
+        onChange(memberId);
+        onBlur();
+      }}
     />
   );
 }

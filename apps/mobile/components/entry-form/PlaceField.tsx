@@ -42,7 +42,10 @@ export function PlaceField({ form, fund }: EntryFieldProps) {
       <PickerField
         label={nature === 'ordinary' ? forOrdinary : t('Place')}
         options={ids.map((placeId) => ({ value: placeId, label: placeOf({ placeId }) }))}
-        onChange={field.onChange}
+        onChange={(placeId) => {
+          field.onChange(placeId);
+          field.onBlur();
+        }}
         {...{ value, error }}
       />
     );

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lastPrice, likeliestCategories, usualCategoryId } from './habits';
+import { categoryHabit, lastPrice, likeliestCategories, usualCategoryId } from './habits';
 
 const entriesIn = (ids, kind = 'expense') => ids.map((categoryId) => ({ kind, categoryId }));
 
@@ -22,6 +22,18 @@ test("a beneficiary's usual category outlasts one exception, and follows a chang
   expect(usualCategoryId(entriesIn(['gifts', null, null, null, 'food', 'food']))).toBe('food');
   expect(usualCategoryId(entriesIn([...Array(5).fill('fuel'), ...Array(80).fill('food')]))).toBe('fuel');
   expect(usualCategoryId(entriesIn([null]))).toBeUndefined();
+});
+
+test("collections are usually in cash and nobody's, whatever other categories and kinds do", () => {
+  const entries = [
+    ['income', 'gifts', 'bank', 'ali'],
+    ['income', 'gifts', 'cash', 'none'],
+    ['income', 'gifts', 'cash', 'none'],
+    ...Array(3).fill(['expense', 'gifts', 'bank', 'ali']),
+    ...Array(3).fill(['income', null, 'bank', 'ali']),
+  ].map(([kind, categoryId, placeId, memberId]) => ({ kind, categoryId, placeId, memberId }));
+  expect(categoryHabit(entries, 'income', 'gifts')).toEqual({ placeId: 'cash', memberId: 'none' });
+  expect(categoryHabit(entries, 'income', null)).toEqual({});
 });
 
 test("a product's last price is the newest under its name, in any case", () => {

@@ -36,6 +36,15 @@ export function likeliestCategories(
 export const usualCategoryId = (entries: EntryContent[]): string | undefined =>
   byFrequency(categoryIdsOf(entries).slice(0, RECENT))[0];
 
+/** The place that a category's money usually goes through, and whose it usually is. */
+export function categoryHabit(entries: EntryContent[], kind: EntryKind, categoryId: string | null) {
+  const alike = entries
+    .filter((entry) => categoryId && entry.categoryId === categoryId && entry.kind === kind)
+    .slice(0, RECENT);
+  const usual = (name: 'placeId' | 'memberId') => byFrequency(alike.map((entry) => entry[name]))[0];
+  return { placeId: usual('placeId'), memberId: usual('memberId') };
+}
+
 export function lastPrice(entries: EntryContent[], product: string): string | undefined {
   const lines = entries.flatMap(({ lineItems }) => lineItems);
   return lines.find((line) => nameKeyOf(line.product) === nameKeyOf(product))?.unitPrice;

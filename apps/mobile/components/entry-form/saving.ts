@@ -71,6 +71,7 @@ export function useSaving({ form, fund, isNew, recorded, draft, save }: SavingOp
         fund,
       ),
       ...(asksWhose && { memberId: '' }),
+      ...(memberId === NO_PERSON && { memberId }),
       isCategoryChosen: false,
     });
     setSavedCount(savedCount + 1);

@@ -25,7 +25,8 @@ export function PlaceStrip({ fund, chosenId, onChoose }: PlaceStripProps) {
     places.push({ id: chosenId, balance: '0', isPocket: false });
   if (places.length < 2) return null;
   // People who pay only from their pockets have no use for the one empty place.
-  const isEmpty = ({ id, balance }: (typeof places)[number]) => id !== chosenId && toHundredths(balance) === 0n;
+  const isEmpty = ({ id, balance }: (typeof places)[number]) =>
+    id !== chosenId && toHundredths(balance) === 0n;
   const hasOnePlace = places.filter(({ isPocket }) => !isPocket).length === 1;
   const shown = hasOnePlace ? places.filter((place) => !isEmpty(place)) : places;
   return (

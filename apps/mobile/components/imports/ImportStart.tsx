@@ -20,6 +20,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { useImportChange, useImports } from '@/hooks/data/imports';
 import { useAction } from '@/hooks/screen/actions';
 import { useIsWide } from '@/hooks/screen/layout';
+import { useIsOnline } from '@/hooks/screen/online';
 import { themedStyles } from '@/hooks/screen/theme';
 import { dotted, instantText, messageOf } from '@/lib/i18n/format';
 import {
@@ -38,6 +39,7 @@ export function ImportStart({ fund }: { fund: ShownFund }) {
   const change = useImportChange(fund.id);
   const canDrop = useIsWide() && Platform.OS === 'web';
   const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
   const [isPasting, setIsPasting] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const showFailure = (error: unknown) => setFailure(messageOf(error));
@@ -98,7 +100,7 @@ export function ImportStart({ fund }: { fund: ShownFund }) {
   return (
     <Screen list title={t('Import into {name}', { name: fund.name })} parent={`/fund/${fund.id}`}>
       <PagedList
-        read={imports}
+        read={isOnline ? imports : { ...imports, data: imports.data ?? [] }}
         header={header}
         empty={null}
         keyExtractor={({ id }) => id}

@@ -123,7 +123,9 @@ export function Everyone({ fund, offersDues, children }: EveryoneProps) {
           member={item}
           name={titleOf(item)}
           currency={fund.currency}
-          standing={fund.splitsExpenses ? standingOf(personFinder(people)(item.userId)?.id ?? item.userId) : undefined}
+          standing={
+            fund.splitsExpenses ? standingOf(personFinder(people)(item.userId)?.id ?? item.userId) : undefined
+          }
           onPress={() => setOpenId(item.userId)}
         />
       );

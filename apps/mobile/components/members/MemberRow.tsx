@@ -23,11 +23,13 @@ export function MemberRow({ member, name, currency, standing, onPress }: MemberR
       onPress={onPress}
       start={<Initial name={member.displayName} />}
       detail={
-        standing ?? <Inline wrap>
-          {paidIn !== 0n && <Money signed variant="meta" value={paidIn} currency={currency} />}
-          {paidOut !== 0n && <Money signed variant="meta" value={paidOut} currency={currency} />}
-          {paidIn === 0n && paidOut === 0n && <Text variant="meta">{t('No payments')}</Text>}
-        </Inline>
+        standing ?? (
+          <Inline wrap>
+            {paidIn !== 0n && <Money signed variant="meta" value={paidIn} currency={currency} />}
+            {paidOut !== 0n && <Money signed variant="meta" value={paidOut} currency={currency} />}
+            {paidIn === 0n && paidOut === 0n && <Text variant="meta">{t('No payments')}</Text>}
+          </Inline>
+        )
       }
       end={
         <Inline gap="cards">

@@ -1,4 +1,13 @@
-import { SUMMED_SHARES, may, netOwed, personFinder, t, toHundredths, type AccountLine, type Entry } from '@fundbook/shared';
+import {
+  SUMMED_SHARES,
+  may,
+  netOwed,
+  personFinder,
+  t,
+  toHundredths,
+  type AccountLine,
+  type Entry,
+} from '@fundbook/shared';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { Payer } from '@/components/dues/GridRow';
@@ -78,7 +87,9 @@ function PersonPage({ fund, person, account }: Payer & { fund: ShownFund }) {
   const pocket = useNettedPockets(fund)(person.id);
   const maySettle = fund.splitsExpenses && may('addEntry', fund);
   const hasDues = hasCharges(useChargeSources(fund.id));
-  const isAnyoneOutOfPocket = usePlaces(fund.id).some(({ isPocket, balance }) => isPocket && toHundredths(balance) < 0n);
+  const isAnyoneOutOfPocket = usePlaces(fund.id).some(
+    ({ isPocket, balance }) => isPocket && toHundredths(balance) < 0n,
+  );
   // A payment into the fund would then repay nobody.
   const paysOthers = fund.splitsExpenses && !hasDues && isAnyoneOutOfPocket;
   const mayRecord = useDuesCategories(fund.id).length > 0 && may('addEntry', fund) && !paysOthers;
@@ -93,7 +104,13 @@ function PersonPage({ fund, person, account }: Payer & { fund: ShownFund }) {
             <Button label={t('Record payment')} onPress={() => setSheet('payment')} style={{ flexGrow: 1 }} />
           )}
           {maySettle && (
-            <Button kind={mayRecord ? 'secondary' : 'primary'} icon="handshake-o" label={t('Settle up')} onPress={() => openSettleUp(fund.id)} style={{ flexGrow: 1 }} />
+            <Button
+              kind={mayRecord ? 'secondary' : 'primary'}
+              icon="handshake-o"
+              label={t('Settle up')}
+              onPress={() => openSettleUp(fund.id)}
+              style={{ flexGrow: 1 }}
+            />
           )}
           {netOwed({ ...account, pocket }) > 0n && (
             <Button

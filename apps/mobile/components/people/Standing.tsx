@@ -5,14 +5,24 @@ import { Badge, Figure, Inline, Money, Text, Tile } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 
 /** What a person owes or is owed, over the figures that it comes from. */
-export function Standing({ person, account, pocket, currency }: Payer & { pocket: Hundredths; currency: string }) {
+export function Standing({
+  person,
+  account,
+  pocket,
+  currency,
+}: Payer & { pocket: Hundredths; currency: string }) {
   const { arrears, owingSince, charged, paid } = account;
   const hasPocket = pocket !== 0n;
   const debt = hasPocket ? netOwed({ arrears, pocket }) : arrears;
   const inTheirFavour = hasPocket ? t('Is owed') : t('In credit');
   return (
     <Tile hero label={debt < 0n ? inTheirFavour : t('Owes')}>
-      <Money variant="hero" value={magnitude(debt)} currency={currency} tone={debt > 0n ? 'expense' : 'text'} />
+      <Money
+        variant="hero"
+        value={magnitude(debt)}
+        currency={currency}
+        tone={debt > 0n ? 'expense' : 'text'}
+      />
       <Inline wrap>
         {owingSince && !hasPocket && (
           <Text tone="secondary">{t('Since {day}', { day: sinceText(account.charges, owingSince) })}</Text>
@@ -23,7 +33,12 @@ export function Standing({ person, account, pocket, currency }: Payer & { pocket
         <Figure label={t('Charged')} value={charged} currency={currency} />
         <Figure atEnd={!hasPocket} label={t('Paid')} value={paid} currency={currency} />
         {hasPocket && (
-          <Figure atEnd label={pocket < 0n ? t('Out of pocket') : t('Holds for the fund')} value={magnitude(pocket)} currency={currency} />
+          <Figure
+            atEnd
+            label={pocket < 0n ? t('Out of pocket') : t('Holds for the fund')}
+            value={magnitude(pocket)}
+            currency={currency}
+          />
         )}
       </Inline>
     </Tile>

@@ -72,7 +72,7 @@ export function Statement({ fund }: { fund: ShownFund }) {
         {!memberId && hasArrears && listChip('arrears', t('Arrears'))}
         {!memberId && listChip('entries', t('Every entry'))}
       </Inline>
-      {hasUnsent && (
+      {hasUnsent && page.data !== undefined && (
         <Banner tone="warning" message={t('Changes that are waiting to sync are not in it yet.')} />
       )}
     </>

@@ -12,7 +12,7 @@ import {
 import { useMemo } from 'react';
 import { useAccount } from '@/context/account';
 import { viewMembers } from '@/lib/sync/parts-view';
-import { useFromFund } from './fund-view';
+import { useFromFund, useFundView } from './fund-view';
 import { useFundParts } from './places';
 
 /** A fund's members, then its former members, who have `leftAt`. */
@@ -75,6 +75,7 @@ export function useNameOf(fundId: string): NameOf {
 export function usePersonOptions(fundId: string) {
   const [people, nameOf, isMember] = [usePeople(fundId), useNameOf(fundId), useIsMember(fundId)];
   const own = personFinder(people)(useAccount().user.id);
+  const isForGroup = useFundView(fundId)?.fund.type === 'shared';
   const hasGone = (person: FundPerson) =>
     person.retired || (person.id === person.userId && !isMember(person));
   const placeOf = (person: FundPerson) => (person === own ? 0 : hasGone(person) ? 2 : 1);
@@ -86,5 +87,7 @@ export function usePersonOptions(fundId: string) {
       keywords: person.name,
       ...(hasGone(person) && { detail: person.retired ? t('Retired|a person') : t('Former member') }),
     }));
-  return people.length > 1 ? [...options, { value: NO_PERSON, label: nameOf(NO_PERSON) }] : options;
+  return people.length > 1 || isForGroup
+    ? [...options, { value: NO_PERSON, label: nameOf(NO_PERSON) }]
+    : options;
 }

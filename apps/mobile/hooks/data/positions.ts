@@ -14,7 +14,9 @@ export function usePositions(fundId: string) {
 }
 
 /** Where expenses are split, a pocket is set against its holder's shares. Elsewhere it is kept apart from dues. */
-export function useNettedPockets(fund: Pick<ShownFund, 'id' | 'splitsExpenses'>): (personId: string) => Hundredths {
+export function useNettedPockets(
+  fund: Pick<ShownFund, 'id' | 'splitsExpenses'>,
+): (personId: string) => Hundredths {
   const positionOf = usePositions(fund.id);
   return (personId) => (fund.splitsExpenses && positionOf ? positionOf(personId).pocket : 0n);
 }

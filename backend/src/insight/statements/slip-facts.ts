@@ -1,4 +1,12 @@
-import { hasSlip, isEntryEvent, msg, type Day, type Entry, type EntrySnapshot } from '@fundbook/shared';
+import {
+  NO_PERSON,
+  hasSlip,
+  isEntryEvent,
+  msg,
+  type Day,
+  type Entry,
+  type EntrySnapshot,
+} from '@fundbook/shared';
 import type { Reader } from '../../common/database/database';
 import type { FundRow } from '../../common/database/tables';
 import { Refusal } from '../../common/errors';
@@ -65,7 +73,7 @@ export async function readSlipFacts(
     number: entry.position,
     authorName: entry.authorName,
     payment,
-    isPayerKnown: !payment.beneficiary || payment.memberId !== recorderId,
+    isPayerKnown: payment.memberId !== NO_PERSON && (!payment.beneficiary || payment.memberId !== recorderId),
     voidedBy,
     original: earlier[0],
   };

@@ -158,8 +158,9 @@ test('a slip keeps its number, which no other gets, and tells what became of its
   const later = await Promise.all(Array.from({ length: 5 }, receive));
   expect(new Set([number, ...(await Promise.all(later.map(numberOf)))]).size).toBe(6);
   const sale = await slipOf(await owner.addEntry(fund, { kind: 'income', beneficiary: 'Acme' }));
-  expect(sale).toContain('Beneficiary Acme');
-  expect(sale).not.toContain('Received from');
+  expect(sale).toMatch(/Received from Acme\s*Date/);
+  const collection = await slipOf(await owner.addEntry(fund, { kind: 'income', memberId: 'none' }));
+  expect(collection).not.toContain('Received from');
   expect(outcome(await owner.get(`/entries/${(await owner.addEntry(fund)).id}/slip`))).toBe('400 invalid');
 });
 

@@ -12,7 +12,8 @@ const atLeastZero = (value: bigint) => (value > 0n ? value : 0n);
 const lesser = (a: bigint, b: bigint) => (a < b ? a : b);
 
 /** What someone must pay to be settled. Below zero they are owed. Credit is left alone. */
-export const netOwed = ({ arrears, pocket }: Omit<Position, 'personId'>): Hundredths => atLeastZero(arrears) + pocket;
+export const netOwed = ({ arrears, pocket }: Omit<Position, 'personId'>): Hundredths =>
+  atLeastZero(arrears) + pocket;
 
 export const isSettled = ({ arrears, pocket }: Position): boolean => arrears <= 0n && pocket === 0n;
 

@@ -21,10 +21,9 @@ export function Slip({
       shownName(version.memberName),
     );
   const facts = [
-    [t('Received from'), isPayerKnown && shownName(payment.memberName)],
+    [t('Received from'), dotted(isPayerKnown && shownName(payment.memberName), payment.beneficiary)],
     [t('Date'), dayText(payment.date)],
     [t('Category'), payment.categoryName],
-    [t('Beneficiary'), payment.beneficiary],
     [t('Invoice number'), payment.invoiceNo],
     [t('Note'), payment.note],
     [t('Recorded by'), shownName(authorName)],
