@@ -65,7 +65,7 @@ export function useDraft<Values extends FieldValues & { photos?: string[] }, Out
     let unsubscribe: (() => void) | undefined;
     openForms.add(address);
     if (useToast.getState()?.message === reminder()) dismissToast();
-    void slot.load().then((draft) => {
+    void slot.open().then((draft) => {
       if (!isOpen) return slot.dropCopies();
       if (draft) restore(draft);
       keep(form.getValues());
@@ -78,7 +78,7 @@ export function useDraft<Values extends FieldValues & { photos?: string[] }, Out
       isOpen = false;
       openForms.delete(address);
       unsubscribe?.();
-      slot.dropCopies();
+      slot.close();
     };
   }, [form, slot, address]);
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 import { newId } from './ids';
 import { imageVault, plainCopyOf } from './image-vault';
+import { isOpenInOtherTab, markOpen } from './other-tabs';
 import { dropPhotoCopy } from './photo-copies';
 
 const draftSchema = z.object({
@@ -48,9 +49,24 @@ export class DraftSlot {
   private latest: Draft | null = null;
   private isFinished = false;
   private writing = Promise.resolve();
+  private unmark = () => {};
 
   constructor(userId: string, address: string) {
     this.key = prefixOf(userId) + address;
+  }
+
+  /** Loads the draft for this tab alone. One that another tab has open is left to it, or both could save it. */
+  async open(): Promise<Draft | undefined> {
+    this.unmark = markOpen(this.key);
+    if (!(await isOpenInOtherTab(this.key))) return this.load();
+    this.unmark();
+    this.isFinished = true;
+    return undefined;
+  }
+
+  close(): void {
+    this.unmark();
+    this.dropCopies();
   }
 
   async load(): Promise<Draft | undefined> {
@@ -107,7 +123,8 @@ export async function latestDraftAddress(userId: string): Promise<string | undef
   );
   // A slot that is not named by an address, such as a statement's ticks, is meant to be left.
   const recent = drafts.filter(({ key, savedAt }) => key.includes('/') && savedAt > Date.now() - RECENT_MS);
-  return recent.sort((a, b) => b.savedAt - a.savedAt)[0]?.key.slice(prefixOf(userId).length);
+  const key = recent.sort((a, b) => b.savedAt - a.savedAt)[0]?.key;
+  return key && !(await isOpenInOtherTab(key)) ? key.slice(prefixOf(userId).length) : undefined;
 }
 
 export async function eraseDrafts(userId: string): Promise<void> {

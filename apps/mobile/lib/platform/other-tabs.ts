@@ -4,3 +4,10 @@ import type { TabChannel } from './device';
 export function openTabChannel<T>(_name: string, _hear: (message: T) => void): TabChannel<T> {
   return { tell: () => {}, close: () => {} };
 }
+
+/** Tells other tabs that this one has something open. Answers what ends that. */
+export function markOpen(_name: string): () => void {
+  return () => {};
+}
+
+export const isOpenInOtherTab = async (_name: string): Promise<boolean> => false;
