@@ -154,11 +154,15 @@ export function reapplication(server: Entry, seen: Entry, mine: Entry, answers?:
 
 /** An entry as its author's own payment in another fund, which has other people and categories. */
 export function contentForFund(entry: Entry, categories: Pick<Category, 'id' | 'name'>[]): NamedContent {
-  const { kind, amount, date, beneficiary, invoiceNo, note, lineItems } = entry;
   const category = categories.find(({ name }) => nameKeyOf(name) === nameKeyOf(entry.categoryName ?? ''));
-  const kept = { kind, amount, date, beneficiary, invoiceNo, note, lineItems, categoryId: category?.id };
   return {
-    ...newContent(kept, entry.authorId),
+    ...contentOf(entry),
+    nature: 'ordinary',
+    placeId: '',
+    otherSide: null,
+    shares: [],
+    memberId: entry.authorId,
+    categoryId: category?.id ?? null,
     categoryName: category?.name ?? null,
     memberName: entry.authorName,
   };
