@@ -2,7 +2,7 @@ import type { Day } from './dates';
 import { magnitude } from './decimal';
 import { toAmount, type Hundredths } from './money';
 import { entryNet, type Step } from './postings';
-import type { Entry, EntryContent, EntrySnapshot } from './schemas/entry';
+import type { BeforeOpening, Entry, EntryContent, EntrySnapshot } from './schemas/entry';
 
 /** A sum with a sign, as an entry holds it. */
 export function kindAndAmountOf(net: Hundredths): Pick<EntryContent, 'kind' | 'amount'> {
@@ -30,17 +30,57 @@ export function comesBefore(day: Day, { before, after }: Step<Placed>): boolean 
 /** The day on which the money was counted, however far the starting balance has been moved back since. */
 export const dayCounted = ({ countedOn, date }: Entry): Day => countedOn ?? date;
 
-/** The starting balance with an entry taken out of it, so that the two together are what was counted. */
-export function openingWithout<T extends Entry>(opening: T, inside: EntryContent): T {
-  const net = entryNet(opening) - entryNet(inside);
+/** The day on which one of these places' starting balances was counted, if this date lies before it. */
+export function dayCountedAfter(date: Day, entries: Entry[], placeIds: string[]): Day | undefined {
+  const openings = entries.filter(isStartingBalance);
+  const days = placeIds.flatMap((placeId) => openingOf(openings, placeId) ?? []).map(dayCounted);
+  return days.find((day) => date && date < day);
+}
+
+/** The starting balance with a sum taken out of it from a day on, so that the two together are what was counted. */
+export function openingWithout<T extends Entry>(opening: T, taken: Hundredths, from: Day = opening.date): T {
+  const net = entryNet(opening) - taken;
   return {
     ...opening,
     ...(net !== 0n && kindAndAmountOf(net)),
     deleted: net === 0n,
-    date: inside.date < opening.date ? inside.date : opening.date,
+    date: from < opening.date ? from : opening.date,
     countedOn: dayCounted(opening),
     version: opening.version + 1,
   };
+}
+
+/** The undo of an import puts a starting balance back as it was, and its deleted entries are still inside it. */
+function isInside(entry: Entry | null, opening: Entry): entry is Entry {
+  if (!entry?.countedOn || entry.nature === 'opening' || entry.placeId !== opening.placeId) return false;
+  return entry.countedOn === (entry.deleted ? dayCounted(opening) : opening.countedOn);
+}
+
+/** The day of the count that an entry is inside after a change. It stays inside while it stays before that day. */
+export function countHolding(
+  opening: Entry | undefined,
+  step: { before: Entry | null; after: Placed },
+  answer: BeforeOpening | undefined,
+): Day | null {
+  if (!opening) return null;
+  const day = dayCounted(opening);
+  const stays = isInside(step.before, opening) && step.after.date < day;
+  return stays || (answer === 'inside' && comesBefore(day, step)) ? day : null;
+}
+
+/** The starting balances that a change corrects: whatever happens to the entries inside one, what was counted stays. */
+export function openingsCorrectedBy<T extends Entry>(entries: T[], { before, after }: Step<Entry>): T[] {
+  if (!before?.countedOn && !after.countedOn) return [];
+  const others = entries.filter(({ id }) => id !== after.id);
+  return [...new Set([before?.placeId ?? after.placeId, after.placeId])].flatMap((placeId) => {
+    const opening = openingOf(others, placeId);
+    if (!opening) return [];
+    const netInside = (entry: Entry | null) => (isInside(entry, opening) ? entryNet(entry) : 0n);
+    const isHeld = after.nature !== 'opening' && after.placeId === placeId && after.countedOn && !after.deleted;
+    const taken = (isHeld ? entryNet(after) : 0n) - netInside(before);
+    const corrected = openingWithout(opening, taken, isHeld ? after.date : opening.date);
+    return taken === 0n && corrected.date === opening.date ? [] : corrected;
+  });
 }
 
 /** Someone who redates, moves, deletes or restores a starting balance states it afresh. */

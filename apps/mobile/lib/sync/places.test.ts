@@ -40,6 +40,22 @@ test('what a device shows offline of moves and corrections is what the server th
   ]);
 });
 
+test('an entry inside the starting balance is corrected and deleted offline, and the balance stays', async () => {
+  const { owner, fund, here } = await twoFunds();
+  const { id } = await owner.addEntry(fund, { amount: '7', date: '2026-04-01', beforeOpening: 'inside' });
+  const device = await simulatedDevice(server.origin, owner, fund);
+  device.goOffline();
+  const typo = await device.add({ amount: '300.00', date: '2026-05-01', beforeOpening: 'inside' });
+  await device.sync.outbox.editEntry(fund, typo, { ...typo, amount: '30.00' });
+  await device.remove(id);
+  const { amount, version } = device.fundView().entries.find(({ nature }) => nature === 'opening');
+  expect([device.balance(), amount]).toEqual(['100.00', '130.00']);
+
+  device.goOnline();
+  await eventually(() => expect(device.changes()).toEqual([]));
+  expect([await here.balance(), await here.opening()]).toMatchObject(['100.00', { amount, version }]);
+});
+
 test('a queued change moves both funds, also when one side and the starting balance are too old to be in its list', async () => {
   const { owner, fund, reserve, here, there } = await twoFunds();
   const [out, into] = await recordMove(owner, '40', here.end(), there.end(), { date: '2026-07-01' });

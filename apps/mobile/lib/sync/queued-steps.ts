@@ -1,13 +1,4 @@
-import {
-  comesBefore,
-  dayCounted,
-  isStartingBalance,
-  openingOf,
-  openingWithout,
-  otherSideOf,
-  type Entry,
-  type Step,
-} from '@fundbook/shared';
+import { countHolding, isStartingBalance, openingOf, openingsCorrectedBy, otherSideOf, type Entry, type Step } from '@fundbook/shared';
 import { entryIdsOf, isUnsent, type EntryChange, type PendingChange } from './pending-change';
 import { renamerFor, type Replica } from './replica';
 
@@ -67,11 +58,15 @@ export function playQueue(replica: Replica, changes: PendingChange[], replicas: 
     if (before && before.version >= entry.version) return;
     if (before && !before.moveId && entry.id !== change.payload.entry.id) return;
 
-    const made = step(before, entry, change);
-    if (change.payload.beforeOpening !== 'inside' || entry.deleted) return;
-    const opening = openingOf([...shown.values()], entry.placeId);
-    if (opening && comesBefore(dayCounted(opening), made))
-      step(opening, openingWithout(opening, entry), change);
+    const { beforeOpening } = change.payload;
+    const mayBeInside = beforeOpening === 'inside' || before?.countedOn;
+    const openings = mayBeInside ? [...shown.values()].filter((other) => isStartingBalance(other) && other.id !== entry.id) : [];
+    const countedOn =
+      entry.nature === 'opening'
+        ? entry.countedOn
+        : countHolding(openingOf(openings, entry.placeId), { before, after: entry }, beforeOpening);
+    for (const corrected of openingsCorrectedBy(openings, step(before, { ...entry, countedOn }, change)))
+      step(shown.get(corrected.id) ?? null, corrected, change);
   }
 
   for (const change of changes) {

@@ -74,7 +74,9 @@ async function carryOut(
   // One side of a move takes the other with it.
   const byMove = new Map<string, EntryChange[]>();
   let count = 0;
-  for (const id of entryIds) {
+  // Starting balances go first, because a change to an entry inside one would raise its version.
+  const isOpening = (id: string) => Number(entries.get(id)?.nature === 'opening');
+  for (const id of entryIds.toSorted((a, b) => isOpening(b) - isOpening(a))) {
     const entry = entries.get(id);
     const changes = amendmentsOf(entry).map((change) => ({
       ...change,

@@ -15,12 +15,19 @@ import { UNTOLD, eventAt, readEvent } from '../../ledger/events';
 import type { Amendment } from '../../ledger/writer/changes';
 import { changeTogether } from './together';
 
+interface Done extends Step<EntrySnapshot> {
+  /** A starting balance that only followed the entries inside it. */
+  isCorrection: boolean;
+  /** The entry was inside the starting balance of the place that it left. */
+  wasInside?: true;
+}
+
 /** For each entry that a line of Activity stands for, how it was before and how it was left. */
 async function readSteps(
   tx: Reader,
   fundId: string,
   revision: number,
-): Promise<Map<string, Step<EntrySnapshot>>> {
+): Promise<Map<string, Done>> {
   const line = await eventAt(tx, fundId, revision);
   if (!line || !('set' in line || 'payments' in line))
     throw invalidField(
@@ -36,14 +43,29 @@ async function readSteps(
     .where('type', 'not in', UNTOLD)
     .orderBy('revision')
     .execute();
-  const steps = new Map<string, Step<EntrySnapshot>>();
-  for (const event of rows.map(readEvent).filter(isEntryEvent))
-    steps.set(event.entryId, { ...(steps.get(event.entryId) ?? stepOf(event)), after: event.snapshot });
+  const steps = new Map<string, Done>();
+  let latest: Done | undefined;
+  for (const event of rows.map(readEvent).filter(isEntryEvent)) {
+    const { entryId, snapshot: after, previous } = event;
+    const isCorrection = after.nature === 'opening' && previous !== null;
+    const done = { ...(steps.get(entryId) ?? { ...stepOf(event), isCorrection }), after };
+    steps.set(entryId, done);
+    // A correction is logged just after the change that caused it.
+    if (!isCorrection) latest = done;
+    else if (latest?.before?.placeId === after.placeId) latest.wasInside = true;
+  }
   return steps;
 }
 
+/** Its amount comes back by itself, as the entries inside it are taken back. */
+function datedBack(opening: Entry, { before, after }: Done): Amendment[] {
+  if (!before || before.date === after.date || opening.date !== after.date) return [];
+  const { id: entryId, version } = opening;
+  return [{ type: 'entry_changed', entryId, version, corrected: { ...opening, date: before.date } }];
+}
+
 /** Takes back each part of a step that still stands. */
-function reversal(entry: Entry, { before, after }: Step<EntrySnapshot>): Amendment[] {
+function reversal(entry: Entry, { before, after, wasInside }: Done): Amendment[] {
   const changedSince = editsBetween(after, entry);
   const edits = Object.entries(editsBetween(after, before ?? after)).filter(
     ([field]) => !(field in changedSince),
@@ -53,11 +75,10 @@ function reversal(entry: Entry, { before, after }: Step<EntrySnapshot>): Amendme
   const amendments: Omit<Amendment, 'entryId' | 'version'>[] = [];
   if (entry.deleted !== endsDeleted)
     amendments.push({ type: endsDeleted ? 'entry_deleted' : 'entry_restored' });
-  // A starting balance that the change corrected is among the entries, and is put back like the rest.
   if (!endsDeleted && edits.length > 0)
     amendments.push({
       type: 'entry_changed',
-      edits: { ...Object.fromEntries(edits), beforeOpening: 'extra' },
+      edits: { ...Object.fromEntries(edits), beforeOpening: wasInside ? 'inside' : 'extra' },
     });
   return amendments.map((amendment, index) => ({
     ...amendment,
@@ -71,7 +92,8 @@ export function undoChange(caller: Caller, fundId: string, revision: number): Pr
     const steps = await readSteps(tx, fundId, revision);
     function amendmentsOf(entry: Entry | undefined) {
       const step = entry && steps.get(entry.id);
-      return step ? reversal(entry, step) : [];
+      if (!step) return [];
+      return step.isCorrection ? datedBack(entry, step) : reversal(entry, step);
     }
     return { type: 'bulk_undo', set: {}, entryIds: [...steps.keys()], amendmentsOf };
   });

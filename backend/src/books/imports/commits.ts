@@ -129,7 +129,7 @@ export async function undoImport(caller: Caller, id: string): Promise<Import> {
         'entry_reconciled',
         msg('Some of its entries are reconciled. The owner must undo that reconciliation first.'),
       );
-    await restoreOpenings(tx, caller, fund.id, row.corrections);
+    await restoreOpenings(tx, caller, row);
     await updateImport(tx, id, { status: 'undoing', done: 0 });
     return undoImportJob.add(tx, {
       fundId: fund.id,

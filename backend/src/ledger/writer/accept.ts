@@ -80,7 +80,8 @@ export function accept(batch: Batch, proposal: Proposal, request?: RequestKey): 
   const type = eventTypeOf(proposal);
   const entry = toEntry({ ...row, ...names }, before?.entry.receipts ?? inherited);
   // A correction can delete or restore a starting balance and change it too.
-  const previous = before && (type === 'entry_changed' || countedOn) ? snapshotOf(before.entry) : null;
+  const isCorrection = content.nature === 'opening' && countedOn;
+  const previous = before && (type === 'entry_changed' || isCorrection) ? snapshotOf(before.entry) : null;
   const scheduled = occurrence && (occurrence.isAutomatic ? 'automatic' : 'manual');
   const event = eventRow(
     { id: fundId, revision, actorId, now },

@@ -36,7 +36,10 @@ export interface Amendment {
   otherFundId?: string | null;
 }
 
-export type EntryChange = (Addition | Amendment) & { fundId: string; key?: string | undefined };
+export type EntryChange = (Addition | Amendment) & {
+ fundId: string; key?: string | undefined;
+  /** The caller corrects the starting balances itself, once for many entries. */
+  leavesOpenings?: true };
 
 /** One user's changes, which all take effect or none. */
 export interface WriteRequest {

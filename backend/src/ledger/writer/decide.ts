@@ -1,10 +1,10 @@
 import { toAmount, type Entry } from '@fundbook/shared';
 import { notFound } from '../../common/errors';
 import { accept } from './accept';
-import type { ActingFund, Batch } from './batch';
+import { sentWith, type ActingFund, type Batch } from './batch';
 import type { EntryChange, Written } from './changes';
 import { proposeMove, sidesOf } from './moves';
-import { followOpening } from './openings';
+import { besideOpening, followOpening } from './openings';
 import { proposeAddition, proposeAmendment } from './proposals';
 import { findRepeated, hashOf } from './repeats';
 
@@ -35,10 +35,11 @@ export function decide(batch: Batch, actorId: string, now: string, change: Entry
   if (repeated) return { ...answer(repeated.entry, repeated.revision), isRepeat: true };
 
   const [own, other] = propose(batch, fund, change);
-  const { beforeOpening } = (change.type === 'entry_added' ? change.input : change.edits) ?? {};
-  const entry = accept(batch, own, key ? { key, hash: hashOf(change) } : undefined);
-  if (other) followOpening(batch, other, accept(batch, other), beforeOpening);
-  followOpening(batch, own, entry, beforeOpening);
+  const { beforeOpening } = sentWith(change) ?? {};
+  const request = key ? { key, hash: hashOf(change) } : undefined;
+  const entry = accept(batch, besideOpening(batch, own, beforeOpening), request);
+  if (other) followOpening(batch, other, accept(batch, besideOpening(batch, other, beforeOpening)), change);
+  followOpening(batch, own, entry, change);
   for (const side of needsRoom(change) ? [own, other] : []) {
     const grown = side && batch.funds.get(side.fund.id);
     if (grown) batch.requireRoom(grown, actorId);

@@ -83,7 +83,7 @@ export const entrySchema = entrySnapshotSchema.extend({
   lineItems: z.array(lineSchema.extend({ id: z.string(), entryId: z.string() })),
   shares: sharesWithAmountsSchema.default([]),
   receipts: z.array(receiptSchema),
-  /** The date that a starting balance had before entries inside it moved it back. */
+  /** The date that a starting balance had before entries inside it moved it back. Those entries bear it too. */
   countedOn: optionalText,
   /** Orders the entries of one day by creation. */
   position: z.int(),

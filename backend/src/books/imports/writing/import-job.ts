@@ -1,4 +1,4 @@
-import { ENGLISH, LANGUAGE_NAMES, inLanguage, msg, toAmount } from '@fundbook/shared';
+import { ENGLISH, LANGUAGE_NAMES, inLanguage, msg, toAmount, type BeforeOpening } from '@fundbook/shared';
 import * as z from 'zod';
 import type { Writer } from '../../../common/database/database';
 import type { ImportRow } from '../../../common/database/tables';
@@ -36,13 +36,13 @@ const stateSchema = z.object({
 });
 type State = z.infer<typeof stateSchema>;
 
-function changeOf(entry: RowEntry, fundId: string, id: string): EntryChange[] {
+function changeOf(entry: RowEntry, fundId: string, id: string, beforeOpening: BeforeOpening): EntryChange[] {
   const { otherPlaceId } = entry;
-  // Starting balances are corrected at the end, once.
-  const input = { ...entry, id, otherSide: undefined, beforeOpening: 'extra' } as const;
-  if (!otherPlaceId) return [{ type: 'entry_added', fundId, input }];
+  const input = { ...entry, id, otherSide: undefined, beforeOpening };
+  const change = { type: 'entry_added', fundId, input, leavesOpenings: true } as const;
+  if (!otherPlaceId) return [change];
   return entry.kind === 'expense'
-    ? [{ type: 'entry_added', fundId, input, to: { fundId, placeId: otherPlaceId } }]
+    ? [{ ...change, to: { fundId, placeId: otherPlaceId } }]
     : [];
 }
 
@@ -53,7 +53,7 @@ async function writeNextPage(
   row: ImportRow,
   { page, firstId }: State,
 ): Promise<number | undefined> {
-  const { isNewestFirst, reading } = planOf(row);
+  const { isNewestFirst, reading, inside } = planOf(row);
   const pages = partsOf(tx, row.fundId, row.rowsId).orderBy('position', isNewestFirst ? 'desc' : 'asc');
   const next = await (
     page === undefined ? pages : pages.where('position', isNewestFirst ? '<' : '>', page)
@@ -62,9 +62,10 @@ async function writeNextPage(
   const added = rowsIn(next).filter((one) => isAdded(one, reading));
   if (isNewestFirst) added.reverse();
   const idAt = (index: number) => firstId.slice(0, -5) + (row.done + index).toString(16).padStart(5, '0');
+  const beforeOpening = inside.length > 0 ? 'inside' : 'extra';
   await writeWithin(tx, {
     caller,
-    changes: added.flatMap(({ entry }, index) => changeOf(entry, row.fundId, idAt(index))),
+    changes: added.flatMap(({ entry }, index) => changeOf(entry, row.fundId, idAt(index), beforeOpening)),
   });
   await updateImport(tx, row.id, { done: row.done + added.length });
   return next.position;
