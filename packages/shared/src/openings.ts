@@ -76,7 +76,8 @@ export function openingsCorrectedBy<T extends Entry>(entries: T[], { before, aft
     const opening = openingOf(others, placeId);
     if (!opening) return [];
     const netInside = (entry: Entry | null) => (isInside(entry, opening) ? entryNet(entry) : 0n);
-    const isHeld = after.nature !== 'opening' && after.placeId === placeId && after.countedOn && !after.deleted;
+    const isHeld =
+      after.nature !== 'opening' && after.placeId === placeId && after.countedOn && !after.deleted;
     const taken = (isHeld ? entryNet(after) : 0n) - netInside(before);
     const corrected = openingWithout(opening, taken, isHeld ? after.date : opening.date);
     return taken === 0n && corrected.date === opening.date ? [] : corrected;

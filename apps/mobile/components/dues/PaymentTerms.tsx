@@ -1,20 +1,12 @@
-import {
-  beforeOpeningField,
-  closedThroughPhrase,
-  dayCounted,
-  isClosed,
-  openingOf,
-  t,
-  type BeforeOpening,
-} from '@fundbook/shared';
+import { beforeOpeningField, closedThroughPhrase, dayCountedAfter, isClosed, t } from '@fundbook/shared';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { Chips, Field, PickerField, type Option } from '@/components/ui';
+import { PickerField } from '@/components/ui';
 import { useDuesCategories } from '@/hooks/data/dues';
 import { useFundView } from '@/hooks/data/fund-view';
 import { usePlaceOf } from '@/hooks/data/places';
-import { dayText } from '@/lib/i18n/format';
 import type { FundView } from '@/lib/sync/overlay';
+import { BeforeOpeningChoice } from './BeforeOpeningChoice';
 import { FormDate, chosenDayField } from './FormDate';
 
 const termsSchema = z.object({
@@ -25,18 +17,12 @@ const termsSchema = z.object({
 });
 type Terms = z.input<typeof termsSchema>;
 
-/** The day of the place's starting balance, if the payment lies before it. */
-function laterOpening(view: FundView | undefined, date: string, placeId: string) {
-  const opening = openingOf(view?.entries ?? [], placeId);
-  return opening && date && date < dayCounted(opening) ? dayCounted(opening) : undefined;
-}
-
 /** What the server would refuse is told while the sheet is still open. */
 export const paymentTermsSchema = (view: FundView | undefined) =>
   termsSchema.superRefine(({ date, placeId, beforeOpening }, context) => {
     if (view && date && isClosed(view.fund, date))
       context.addIssue({ code: 'custom', path: ['date'], message: closedThroughPhrase(view.fund)() });
-    else if (!beforeOpening && laterOpening(view, date, placeId))
+    else if (!beforeOpening && dayCountedAfter(date, view?.entries ?? [], [placeId]))
       context.addIssue({ code: 'custom', path: ['beforeOpening'], message: t('Choose one of these') });
   });
 
@@ -52,11 +38,7 @@ export function PaymentTerms({ fundId }: { fundId: string }) {
   const { field: category } = useController({ control, name: 'categoryId' });
   const { field: place } = useController({ control, name: 'placeId' });
   const { field: answer, fieldState } = useController({ control, name: 'beforeOpening' });
-  const openedOn = laterOpening(view, useWatch({ control, name: 'date' }), place.value);
-  const answers: Option<BeforeOpening | null | undefined>[] = [
-    { value: 'inside', label: t('Already in the starting balance') },
-    { value: 'extra', label: t('On top of it') },
-  ];
+  const openedOn = dayCountedAfter(useWatch({ control, name: 'date' }), view?.entries ?? [], [place.value]);
   return (
     <>
       <FormDate control={control} name="date" label={t('Date')} />
@@ -72,17 +54,12 @@ export function PaymentTerms({ fundId }: { fundId: string }) {
         <PickerField label={t('Paid into')} options={places} value={place.value} onChange={place.onChange} />
       )}
       {openedOn && (
-        <Field
-          label={t('This is dated before the starting balance of {day}.', { day: dayText(openedOn) })}
+        <BeforeOpeningChoice
+          day={openedOn}
+          value={answer.value}
+          onChange={answer.onChange}
           error={fieldState.error?.message}
-        >
-          <Chips
-            label={t('Starting balance')}
-            options={answers}
-            value={answer.value}
-            onChange={answer.onChange}
-          />
-        </Field>
+        />
       )}
     </>
   );

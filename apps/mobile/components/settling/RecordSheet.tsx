@@ -1,7 +1,16 @@
-import { msg, settlementRoutes, t, type Settlement, type SettlementPayment } from '@fundbook/shared';
+import {
+  beforeOpeningField,
+  dayCountedAfter,
+  msg,
+  settlementRoutes,
+  t,
+  type Settlement,
+  type SettlementPayment,
+} from '@fundbook/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
+import { BeforeOpeningChoice } from '@/components/dues/BeforeOpeningChoice';
 import { FormDate, chosenDayField } from '@/components/dues/FormDate';
 import { SomeAtATime } from '@/components/dues/PersonSearch';
 import {
@@ -19,6 +28,7 @@ import {
 } from '@/components/ui';
 import { TYPE } from '@/constants/theme';
 import { absorbSecondTap } from '@/context/tap-shield';
+import { useFundView } from '@/hooks/data/fund-view';
 import { useFundChange } from '@/hooks/data/funds';
 import { useFundParts } from '@/hooks/data/places';
 import { useUndo } from '@/hooks/data/undo';
@@ -46,18 +56,32 @@ export function RecordSheet({
   const today = useToday();
   const places = useFundParts(id)?.places.filter(({ retired }) => !retired) ?? [];
   const sole = payments.length === 1 ? payments[0] : undefined;
-  const schema = z.object({
-    amount: sole ? typedAmountField(currency) : z.string(),
-    date: chosenDayField.refine((day) => day <= today, {
-      error: msg('Record a payment once it has been made'),
-    }),
-    placeId: z.string(),
-  });
+  const entries = useFundView(id)?.entries ?? [];
+  const openingAhead = (date: string, placeId: string) =>
+    dayCountedAfter(
+      date,
+      entries,
+      payments.flatMap(({ fromId, toId }) => [fromId ?? placeId, toId ?? placeId]),
+    );
+  const schema = z
+    .object({
+      amount: sole ? typedAmountField(currency) : z.string(),
+      date: chosenDayField.refine((day) => day <= today, {
+        error: msg('Record a payment once it has been made'),
+      }),
+      placeId: z.string(),
+      beforeOpening: beforeOpeningField,
+    })
+    .refine(({ date, placeId, beforeOpening }) => beforeOpening ?? !openingAhead(date, placeId), {
+      path: ['beforeOpening'],
+      error: msg('Choose one of these'),
+    });
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { amount: typedDecimal(sole?.amount ?? ''), date: today, placeId: places[0]?.id ?? id },
   });
   const { control } = form;
+  const openedOn = openingAhead(...useWatch({ control, name: ['date', 'placeId'] }));
 
   const { submit, isBusy, failure } = useSubmit(form, async ({ amount, ...terms }) => {
     const body = { ...terms, today, revision, payments: sole ? [{ ...sole, amount }] : payments };
@@ -107,6 +131,15 @@ export function RecordSheet({
               error={error?.message}
               {...{ value, onChange }}
             />
+          )}
+        />
+      )}
+      {openedOn && (
+        <Controller
+          control={control}
+          name="beforeOpening"
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <BeforeOpeningChoice day={openedOn} error={error?.message} {...{ value, onChange }} />
           )}
         />
       )}

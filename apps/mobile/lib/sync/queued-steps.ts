@@ -1,4 +1,12 @@
-import { countHolding, isStartingBalance, openingOf, openingsCorrectedBy, otherSideOf, type Entry, type Step } from '@fundbook/shared';
+import {
+  countHolding,
+  isStartingBalance,
+  openingOf,
+  openingsCorrectedBy,
+  otherSideOf,
+  type Entry,
+  type Step,
+} from '@fundbook/shared';
 import { entryIdsOf, isUnsent, type EntryChange, type PendingChange } from './pending-change';
 import { renamerFor, type Replica } from './replica';
 
@@ -60,7 +68,9 @@ export function playQueue(replica: Replica, changes: PendingChange[], replicas: 
 
     const { beforeOpening } = change.payload;
     const mayBeInside = beforeOpening === 'inside' || before?.countedOn;
-    const openings = mayBeInside ? [...shown.values()].filter((other) => isStartingBalance(other) && other.id !== entry.id) : [];
+    const openings = mayBeInside
+      ? [...shown.values()].filter((other) => isStartingBalance(other) && other.id !== entry.id)
+      : [];
     const countedOn =
       entry.nature === 'opening'
         ? entry.countedOn

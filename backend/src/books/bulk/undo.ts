@@ -23,11 +23,7 @@ interface Done extends Step<EntrySnapshot> {
 }
 
 /** For each entry that a line of Activity stands for, how it was before and how it was left. */
-async function readSteps(
-  tx: Reader,
-  fundId: string,
-  revision: number,
-): Promise<Map<string, Done>> {
+async function readSteps(tx: Reader, fundId: string, revision: number): Promise<Map<string, Done>> {
   const line = await eventAt(tx, fundId, revision);
   if (!line || !('set' in line || 'payments' in line))
     throw invalidField(

@@ -32,7 +32,16 @@ test('what was counted stays when an entry inside it is corrected, deleted or re
   const entry = await add();
   const toCash = { placeId: cash.id, beforeOpening: 'inside' };
   const throughZero = { kind: 'income', amount: '100' };
-  for (const what of [{ amount: '3' }, 'delete', 'restore', throughZero, 'delete', 'restore', toCash, 'delete'])
+  for (const what of [
+    { amount: '3' },
+    'delete',
+    'restore',
+    throughZero,
+    'delete',
+    'restore',
+    toCash,
+    'delete',
+  ])
     expect(await amend(entry, what)).toEqual(COUNTED);
   const [out] = await recordMove(owner, '5', books.end(), books.end(cash), EARLY);
   for (const what of [{ amount: '8' }, { date: '2026-11-01' }, 'delete'])
@@ -54,7 +63,11 @@ test('it stays through changes to many entries and their undo', async () => {
   await undo(deleted);
   expect(await books.balances()).toEqual(COUNTED);
 
-  const moved = await together(entries, { action: 'edit', set: { placeId: cash.id }, beforeOpening: 'extra' });
+  const moved = await together(entries, {
+    action: 'edit',
+    set: { placeId: cash.id },
+    beforeOpening: 'extra',
+  });
   expect(await books.balances()).toEqual({ Main: '100.00', Cash: '-40.00' });
   await undo(moved);
   expect(await books.balances()).toEqual(COUNTED);
@@ -64,7 +77,12 @@ test('it stays through changes to many entries and their undo', async () => {
 });
 
 test('it stays when imported rows are corrected, the import is undone and a row is restored', async () => {
-  const rows = ['Date,Description,Amount', '2026-11-25,Dues,130', '2026-11-26,Lamp,-30', '2026-11-27,Bulb,-2'];
+  const rows = [
+    'Date,Description,Amount',
+    '2026-11-25,Dues,130',
+    '2026-11-26,Lamp,-30',
+    '2026-11-27,Bulb,-2',
+  ];
   const { id } = await importFile(owner, fund, rows, { beforeOpening: 'inside' });
   const [bulb, lamp] = await owner.listAll(`${books.at}/entries?kind=expense`);
   expect([await amend(bulb, 'delete'), await amend(lamp, { amount: '3' })]).toEqual([COUNTED, COUNTED]);

@@ -37,9 +37,11 @@ export interface Amendment {
 }
 
 export type EntryChange = (Addition | Amendment) & {
- fundId: string; key?: string | undefined;
+  fundId: string;
+  key?: string | undefined;
   /** The caller corrects the starting balances itself, once for many entries. */
-  leavesOpenings?: true };
+  leavesOpenings?: true;
+};
 
 /** One user's changes, which all take effect or none. */
 export interface WriteRequest {

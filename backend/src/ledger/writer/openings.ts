@@ -1,4 +1,20 @@
-import { LIMITS, TOO_LARGE, comesBefore, contentOf, countHolding, dayText, entryChangeBy, may, msg, openingOf, openingsCorrectedBy, toHundredths, type BeforeOpening, type Entry, type Step } from '@fundbook/shared';
+import {
+  LIMITS,
+  TOO_LARGE,
+  comesBefore,
+  contentOf,
+  countHolding,
+  dayText,
+  entryChangeBy,
+  may,
+  msg,
+  openingOf,
+  openingsCorrectedBy,
+  toHundredths,
+  type BeforeOpening,
+  type Entry,
+  type Step,
+} from '@fundbook/shared';
 import { Refusal, invalidField } from '../../common/errors';
 import { accept, type Proposal } from './accept';
 import { sentWith, type ActingFund, type Batch } from './batch';
@@ -18,17 +34,27 @@ function acceptCorrection(batch: Batch, fund: ActingFund, corrected: Entry): voi
 }
 
 const otherOpening = (batch: Batch, fund: ActingFund, entry: Pick<Entry, 'id' | 'placeId'>) =>
-  openingOf(batch.openingsOf(fund.id).filter(({ id }) => id !== entry.id), entry.placeId);
+  openingOf(
+    batch.openingsOf(fund.id).filter(({ id }) => id !== entry.id),
+    entry.placeId,
+  );
 
 /** Marks whether the entry will be inside its place's starting balance. */
 export function besideOpening(batch: Batch, proposal: Proposal, answer: BeforeOpening | undefined): Proposal {
   const { id, fund, before, content } = proposal;
   if (content.nature === 'opening') return proposal;
   const step = { before: before?.entry ?? null, after: content };
-  return { ...proposal, countedOn: countHolding(otherOpening(batch, fund, { ...content, id }), step, answer) };
+  return {
+    ...proposal,
+    countedOn: countHolding(otherOpening(batch, fund, { ...content, id }), step, answer),
+  };
 }
 
-function requireAnswer(opening: Entry | undefined, step: Step<Entry>, answer: BeforeOpening | undefined): void {
+function requireAnswer(
+  opening: Entry | undefined,
+  step: Step<Entry>,
+  answer: BeforeOpening | undefined,
+): void {
   const { after } = step;
   if (!opening || opening.deleted || after.deleted) return;
   if (after.nature === 'opening')
@@ -47,7 +73,12 @@ function requireAnswer(opening: Entry | undefined, step: Step<Entry>, answer: Be
 }
 
 /** A place has one starting balance, and an entry dated before it is either inside it or extra. */
-export function followOpening(batch: Batch, { fund, before }: Proposal, after: Entry, change: EntryChange): void {
+export function followOpening(
+  batch: Batch,
+  { fund, before }: Proposal,
+  after: Entry,
+  change: EntryChange,
+): void {
   const step = { before: before?.entry ?? null, after };
   requireAnswer(otherOpening(batch, fund, after), step, sentWith(change)?.beforeOpening);
   if (change.leavesOpenings) return;

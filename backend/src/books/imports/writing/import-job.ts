@@ -41,9 +41,7 @@ function changeOf(entry: RowEntry, fundId: string, id: string, beforeOpening: Be
   const input = { ...entry, id, otherSide: undefined, beforeOpening };
   const change = { type: 'entry_added', fundId, input, leavesOpenings: true } as const;
   if (!otherPlaceId) return [change];
-  return entry.kind === 'expense'
-    ? [{ ...change, to: { fundId, placeId: otherPlaceId } }]
-    : [];
+  return entry.kind === 'expense' ? [{ ...change, to: { fundId, placeId: otherPlaceId } }] : [];
 }
 
 /** Oldest first, so that the entries of one day keep their order. Answers the page that it wrote, if one was left. */

@@ -37,7 +37,8 @@ export const undoImportJob = defineHoldingJob({
       // One side of a move takes the other with it.
       const oneSideEach = [...new Map(entries.map((entry) => [entry.moveId ?? entry.id, entry])).values()];
       const changes = oneSideEach.map(
-        ({ id, version }) => ({ type: 'entry_deleted', fundId, entryId: id, version, leavesOpenings: true }) as const,
+        ({ id, version }) =>
+          ({ type: 'entry_deleted', fundId, entryId: id, version, leavesOpenings: true }) as const,
       );
       const written = await writeWithin(tx, { caller, changes });
       await updateImport(tx, importId, {
