@@ -77,16 +77,9 @@ export function isWithin(total: Total, { dimension, grain, from, to }: TotalsRan
   );
 }
 
-/** Payments are held only for the categories that pay dues. */
-export function isHeldOn(
-  today: Day,
-  duesCategoryIds: string[],
-  budgets: BudgetDates[],
-): (total: Total) => boolean {
+export function isHeldOn(today: Day, budgets: BudgetDates[]): (total: Total) => boolean {
   const ranges = heldRanges(today, budgets);
-  const isWanted = ({ dimension, key }: Total) =>
-    dimension !== 'payment' || duesCategoryIds.some((id) => key.startsWith(id));
-  return (total) => countOf(total) > 0 && isWanted(total) && ranges.some((range) => isWithin(total, range));
+  return (total) => countOf(total) > 0 && ranges.some((range) => isWithin(total, range));
 }
 
 export function sumWithin(totals: Total[], range: TotalsRange): Sums {

@@ -30,13 +30,13 @@ export function FundHeader({ fund, pills, buttons, onAdd }: FundHeaderProps) {
       style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}
     >
       <Inline gap="wide" wrap style={styles.top}>
-        <Inline gap="wide" style={styles.facts}>
+        <Inline gap="wide" style={[styles.facts, isTight && styles.tightFacts]}>
           <Text variant="title" role="heading" aria-level={1} numberOfLines={1} style={styles.name}>
             {fund.name}
           </Text>
           <FundFigures fund={fund} />
         </Inline>
-        <Inline>
+        <Inline gap={isTight ? 'hair' : 'tiles'}>
           {buttons.map(({ label, icon, open }) =>
             isTight ? (
               <IconButton key={label} {...{ label, icon }} tone="link" onPress={open} />
@@ -67,6 +67,7 @@ const useStyles = themedStyles((colors) => ({
   header: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.cardBorder },
   top: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.cards, rowGap: SPACE.tight },
   facts: { flexGrow: 1, maxWidth: '100%' },
+  tightFacts: { flexBasis: 480 },
   name: { flexShrink: 1, maxWidth: 360 },
   button: { minHeight: TARGET },
   pills: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.tight },

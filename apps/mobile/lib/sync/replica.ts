@@ -1,6 +1,5 @@
 import {
   Tally,
-  duesCategoryIds,
   isHeldOn,
   isUnfiltered,
   newestFirst,
@@ -147,9 +146,7 @@ export function advancedReplica(replica: Replica, changes: FundChanges, today: D
   const steps = [...replica.steps, ...fresh];
   return {
     ...next,
-    totals: new Tally(replica.totals)
-      .follow(fresh)
-      .totals.filter(isHeldOn(today, duesCategoryIds(parts.categories), parts.budgets)),
+    totals: new Tally(replica.totals).follow(fresh).totals.filter(isHeldOn(today, parts.budgets)),
     totalsDay: today > replica.totalsDay ? today : replica.totalsDay,
     steps: steps.slice(-STEPS_KEPT),
     stepsSince: steps.at(-STEPS_KEPT - 1)?.revision ?? replica.stepsSince,

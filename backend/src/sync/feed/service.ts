@@ -13,7 +13,6 @@ import {
   type FundStart,
   type Total,
 } from '@fundbook/shared';
-import { readDuesCategoryIds } from '../../ledger/paying-dues';
 import { pageOfEntries } from '../../books/entries/reads';
 import { toFund } from '../../books/funds/service';
 import type { Reader } from '../../common/database/database';
@@ -53,7 +52,7 @@ async function readHeldTotals(tx: Reader, fundId: string, today: Day) {
     totals = totals.concat(
       (await readTotals(tx, [fundId], ranges.splice(0, RANGES_PER_QUERY))).get(fundId) ?? [],
     );
-  return totalsCodec.encode(totals.filter(isHeldOn(today, await readDuesCategoryIds(tx, fundId), budgets)));
+  return totalsCodec.encode(totals.filter(isHeldOn(today, budgets)));
 }
 
 async function readStart(
