@@ -164,8 +164,9 @@ export class FeedReader {
       const feeds = await this.api.call(feedRoutes.ofAllFunds, { body: { today, markers, ...asked } });
       if (this.isStopped) return;
 
+      // A change made since the question needs another, even if it is applied: the answer may be older still.
       const isAnsweredFor = (change: PendingChange) =>
-        !isUnsent(change) || (change.inDoubt ? asked.keys.includes(change.id) : askedAbout.has(change.id));
+        isUnsent(change) && change.inDoubt ? asked.keys.includes(change.id) : askedAbout.has(change.id);
       const isUsable = feeds.started.every(
         ({ fund: { id } }) =>
           this.replicas.of(id)?.marker === held.find(({ fund }) => fund.id === id)?.marker &&
