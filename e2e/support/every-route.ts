@@ -4,6 +4,7 @@ import { imageForm } from '../../backend/src/testing/client';
 import { fileForm } from '../../backend/src/testing/imports';
 import { plainPhoto, publishListing, startThread } from '../../backend/src/testing/market';
 import { today } from './fixtures';
+import { BUDGET, plansOf } from '../../backend/src/testing/plans';
 
 /** The app's routes, from its files, so that a new one is never left out. */
 export const ROUTES = readdirSync(new URL('../../apps/mobile/app', import.meta.url), { recursive: true })
@@ -62,12 +63,19 @@ export async function arabicAccount(signUp) {
   });
   const { id: charge } = await owner.ok('POST', `${at}/charges`, { label: 'السطح', date: today(), lines });
 
+  const schedule = await plansOf(owner, fund).add({
+    startsOn: today(),
+    entry: { beneficiary: 'عقد المصعد' },
+  });
+  const budget = await owner.ok('POST', `${at}/budgets`, BUDGET);
   // By the segment before the parameter.
   const values = {
     change,
     person,
     dues,
     charge,
+    'scheduled-entry': schedule.id,
+    budget: budget.id,
     fund: fund.id,
     entry: entry.id,
     import: preview.id,

@@ -12,3 +12,5 @@ export function rarer<Props extends object>(
 }
 
 export function loadRarerScreens(): void {}
+
+export const useRarerScreens = (): Screens | undefined => screens;

@@ -43,3 +43,5 @@ export function rarer<Props extends object>(
     return screen ? createElement(screen, props) : meanwhile;
   };
 }
+
+export const useRarerScreens = (): Screens | undefined => useLoading(({ screens }) => screens);

@@ -7,6 +7,12 @@ export { ChargeForm } from '@/components/dues/ChargeForm';
 export { NewPlan } from '@/components/dues/PlanForm';
 export { RatesAndCharges } from '@/components/dues/RatesAndCharges';
 export { EditChargeRoute, EditPlanRoute, RatesRoute } from '@/components/dues/routes';
+export {
+  EditSchedule,
+  RecordOccurrence,
+  RepeatEntry,
+  UnpayEntry,
+} from '@/components/entry-form/ScheduleForms';
 export { FundForm } from '@/components/funds/FundForm';
 export { ImportDetail } from '@/components/imports/ImportDetail';
 export { ImportStart } from '@/components/imports/ImportStart';
@@ -16,6 +22,12 @@ export { Members } from '@/components/members/Members';
 export { Thread } from '@/components/messages/Thread';
 export { Threads } from '@/components/messages/Threads';
 export { Places } from '@/components/places/Places';
+export { EditBudget, NewBudget } from '@/components/plans/BudgetForm';
+export { ComingUp } from '@/components/plans/ComingUp';
+export { NeedsAttention } from '@/components/plans/NeedsAttention';
+export { Plans } from '@/components/plans/Plans';
+export { ProjectTarget } from '@/components/plans/ProjectTarget';
+export { ScheduleDetail } from '@/components/plans/ScheduleDetail';
 export { Reconcile } from '@/components/reconcile/Reconcile';
 export { AddPeople } from '@/components/people/AddPeople';
 export { PersonRoute } from '@/components/people/PersonPage';

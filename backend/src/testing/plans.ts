@@ -1,5 +1,3 @@
-import { recordDueOccurrences } from '../books/schedules/timer';
-
 export const scheduleFor = ({ entry, ...terms } = {}) => ({
   entry: { kind: 'expense', amount: '450', beneficiary: 'Lift service', ...entry },
   every: 'month',
@@ -11,14 +9,6 @@ export const scheduleFor = ({ entry, ...terms } = {}) => ({
 export const BUDGET = { kind: 'expense', amount: '400', every: 'month', startsOn: '2027-01-01' };
 
 export const occurrenceAt = ({ id }, date) => `/schedules/${id}/occurrences/${date}`;
-
-/** A round of the timer at this instant. Tests schedule far ahead, so that the server's own timer has nothing to do. */
-export const tickAt = (services, instant) =>
-  recordDueOccurrences({
-    ...services,
-    clock: () => new Date(instant),
-    log: { error: ({ err }) => Promise.reject(err) },
-  });
 
 /** Shortcuts for one person's dealings with one fund's plans. */
 export function plansOf(person, fund) {

@@ -1,6 +1,5 @@
 import { Stack, router } from 'expo-router';
-import { useEffect } from 'react';
-import { SelectionBarContext } from '@/components/ledger/selection';
+import { useEffect, type ReactNode } from 'react';
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { Panes } from '@/components/shell/Panes';
 import { takeHeldInvite } from '@/context/invite-link';
@@ -8,11 +7,10 @@ import { useAccountUpdates } from '@/hooks/data/account';
 import { useDashboard } from '@/hooks/data/funds';
 import { useDraftReminder } from '@/hooks/data/drafts';
 import { useReturnToPicking } from '@/hooks/screen/photo-recovery';
-import { loadRarerScreens, rarer } from '@/rarer-screens';
+import { loadRarerScreens, useRarerScreens } from '@/rarer-screens';
+import { LatePartsContext } from '@/components/ledger/late-parts';
 
 export const unstable_settings = { anchor: '(tabs)' };
-
-const SelectionBar = rarer((screens) => screens.SelectionBar, null);
 
 /** Once the figures show, so that the other screens open at once, and offline. */
 function RarerScreensLoader() {
@@ -21,6 +19,10 @@ function RarerScreensLoader() {
     if (hasFigures) requestAnimationFrame(loadRarerScreens);
   }, [hasFigures]);
   return null;
+}
+
+function LatePartsProvider({ children }: { children: ReactNode }) {
+  return <LatePartsContext value={useRarerScreens()}>{children}</LatePartsContext>;
 }
 
 function Screens() {
@@ -43,9 +45,9 @@ function Screens() {
 export default function SignedIn() {
   return (
     <AccountProvider>
-      <SelectionBarContext value={SelectionBar}>
+      <LatePartsProvider>
         <Screens />
-      </SelectionBarContext>
+      </LatePartsProvider>
       <RarerScreensLoader />
     </AccountProvider>
   );

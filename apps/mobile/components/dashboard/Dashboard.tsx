@@ -1,5 +1,5 @@
 import { t } from '@fundbook/shared';
-import { useState, type ComponentType } from 'react';
+import { use, useState, type ComponentType } from 'react';
 import { StaleNotice } from '@/components/fund-gate/StaleNotice';
 import { SyncStrip } from '@/components/sync/SyncStrip';
 import { Button, Column, Empty, Inline, Loaded, Screen } from '@/components/ui';
@@ -14,11 +14,18 @@ import { LatestEntries } from './LatestEntries';
 import type { FigureFilter, SectionProps } from './section';
 import { SpendingCard } from './SpendingCard';
 import { TrendCard } from './TrendCard';
+import { LatePartsContext } from '@/components/ledger/late-parts';
+
+function Attention() {
+  const late = use(LatePartsContext);
+  return late && <late.NeedsAttention />;
+}
 
 /** In a phone's order. Where there is room for two columns, each goes to its own. */
 const SECTIONS: { Section: ComponentType<SectionProps>; column: 1 | 2 }[] = [
   { Section: Hero, column: 1 },
   { Section: ActiveFunds, column: 1 },
+  { Section: Attention, column: 2 },
   { Section: TrendCard, column: 2 },
   { Section: SpendingCard, column: 2 },
   { Section: LatestEntries, column: 1 },

@@ -23,7 +23,9 @@ function useFilterIn(fundId: string, figure: FigureFilter) {
     if (categoryName === undefined) return filter;
     if (categoryName === null) return { ...filter, categoryId: NO_CATEGORY };
     const category = categories.data?.find(({ name }) => caseless(name) === caseless(categoryName));
-    return category ? { ...filter, categoryId: category.id } : categories.data && null;
+    // Its refunds are in the figure too.
+    const kind = category?.kind === 'expense' ? undefined : filter.kind;
+    return category ? { ...filter, kind, categoryId: category.id } : categories.data && null;
   }, [figure, categories.data]);
   return { ...categories, data };
 }

@@ -17,6 +17,7 @@ import { EntryFacts } from '@/components/entry-facts/EntryFacts';
 import { HistoryCard } from './HistoryCard';
 import { LineItemsCard } from './LineItemsCard';
 import { SharesCard } from './SharesCard';
+import { EntryPlans } from './EntryPlans';
 
 function Details({ fund, entry, read }: { fund: ShownFund; entry: ShownEntry; read: EntryRead }) {
   const nameOf = useNameOf(fund.id);
@@ -48,6 +49,7 @@ function Details({ fund, entry, read }: { fund: ShownFund; entry: ShownEntry; re
       {!stuck && <PocketPrompt {...{ fund, entry }} />}
       {/* A new change would wait behind the stuck one, unseen. */}
       {!stuck && may('addEntry', fund) && <EntryActions fund={fund} entry={entry} />}
+      {!stuck && may('addEntry', fund) && <EntryPlans fund={fund} entry={entry} />}
       <Card role="group" aria-label={t('Details')}>
         <EntryFacts entry={entry} nameOf={nameOf} withMember={hasOthers} />
         {hasOthers && <Fact label={t('Recorded by')} value={nameOf(entry.authorId, entry.authorName)} />}

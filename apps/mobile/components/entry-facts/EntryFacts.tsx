@@ -1,11 +1,11 @@
-import { t, type Entry, type EntryContent } from '@fundbook/shared';
+import { t, type EntryContent } from '@fundbook/shared';
 import { Fact } from '@/components/ui';
 import type { NameOf } from '@/hooks/data/people';
 import { useFundParts, usePlaceOf } from '@/hooks/data/places';
-import { ENTRY_FIELDS, FIELD_NAMES, beneficiaryLabel } from './wording';
+import { ENTRY_FIELDS, FIELD_NAMES, beneficiaryLabel, type EntryWording } from './wording';
 
 interface EntryFactsProps {
-  entry: Entry;
+  entry: EntryWording & { fundId: string };
   nameOf: NameOf;
   withLines?: boolean;
   withMember?: boolean;
@@ -22,6 +22,7 @@ export function EntryFacts({ entry, nameOf, withLines = false, withMember = true
     lineItems: withLines,
     shares: withLines,
     nature: false,
+    date: entry.date !== '',
     categoryId: isOrdinary,
     memberId: withMember && isOrdinary,
     placeId: hasOtherPlaces || entry.placeId !== entry.fundId || entry.otherSide?.fundId === entry.fundId,

@@ -65,10 +65,12 @@ function sharesText(entry: EntryContent, nameOf: NameOf): string | null {
   return lines.join('\n') || null;
 }
 
+export type EntryWording = EntryContent & Pick<EntrySnapshot, 'categoryName'> & { memberName?: string };
+
 interface FieldText {
   readonly label: string;
   /** Null for an empty field. */
-  of(entry: EntrySnapshot & { memberName?: string }, nameOf: NameOf, placeOf: PlaceOf): string | null;
+  of(entry: EntryWording, nameOf: NameOf, placeOf: PlaceOf): string | null;
 }
 
 const field = (label: Phrase, of: FieldText['of']): FieldText => ({

@@ -37,7 +37,14 @@ export function CategoryField({ form, fund }: EntryFieldProps) {
   ];
 
   return (
-    <Field label={t('Category')}>
+    <Field
+      label={t('Category')}
+      hint={
+        refunds.some(({ id }) => id === value)
+          ? t('A refund: budgets and the Dashboard take it off the spending.')
+          : undefined
+      }
+    >
       <Inline wrap gap="tight" role="group" aria-label={t('Category')}>
         {[...chips].map(({ id, name }) => (
           <Chip

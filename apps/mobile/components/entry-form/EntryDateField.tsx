@@ -1,5 +1,5 @@
 import { t } from '@fundbook/shared';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/ui';
 import type { EntryFieldProps } from './field-props';
 
@@ -8,5 +8,8 @@ export function EntryDateField({ form: { control } }: EntryFieldProps) {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'date' });
-  return <DateField label={t('Date')} error={error?.message} {...{ value, onChange }} />;
+  const isUnpaid = useWatch({ control, name: 'plan.isUnpaid' });
+  return (
+    <DateField label={isUnpaid ? t('Due date') : t('Date')} error={error?.message} {...{ value, onChange }} />
+  );
 }

@@ -68,7 +68,8 @@ export function EntryFields({ form, fund, isNew, recorded, lines, receipts, onSa
       <ReceiptsField fundId={fund.id} receipts={receipts} />
     </>
   );
-  const beforeOpening = <BeforeOpeningField {...field} recorded={recorded} />;
+  const isUnpaid = useWatch({ control, name: 'plan.isUnpaid' });
+  const beforeOpening = !isUnpaid && <BeforeOpeningField {...field} recorded={recorded} />;
   const note = <FormInput control={control} name="note" label={t('Note')} multiline />;
 
   if (nature !== 'ordinary') {

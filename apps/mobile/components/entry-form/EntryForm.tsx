@@ -13,10 +13,15 @@ import { FundChoice } from './FundChoice';
 import { useFormReceipts } from './ReceiptsField';
 import { RemainderOffer, SaveBar } from './SaveBar';
 import { useSaving, type SavedEntry } from './saving';
+import { useIsOnline } from '@/hooks/screen/online';
+import { isPlanned } from './plan-values';
+import { PlanFields } from './PlanFields';
 
 interface EntryFormProps {
   fund: ShownFund;
   start: EntryFormValues;
+  /** Where it is not simply a new entry or an edit. */
+  title?: string;
   /** The entry that is being changed, as the books have it. */
   recorded?: Entry | undefined;
   existingReceipts?: ReceiptSource[];
@@ -24,12 +29,13 @@ interface EntryFormProps {
   lostBecause: string | undefined;
   /** A new entry can go to another fund. */
   onFundChange?(fundId: string): void;
-  save(entry: SavedEntry): Promise<string>;
+  save(entry: SavedEntry): Promise<string | void>;
 }
 
 export function EntryForm({
   fund,
   start,
+  title,
   recorded,
   existingReceipts = [],
   lostBecause,
@@ -49,9 +55,11 @@ export function EntryForm({
   });
   const lines = useFieldArray({ control: form.control, name: 'lineItems' });
   const receipts = useFormReceipts(form, existingReceipts);
-  const { submit, failure, savedCount } = useSaving({ form, fund, isNew, recorded, draft, save });
+  const { submit, isBusy, failure, savedCount } = useSaving({ form, fund, isNew, recorded, draft, save });
 
-  const disabled = Boolean(lostBecause) || receipts.picker.isBusy;
+  const needsServer = useWatch({ control: form.control, name: 'plan', compute: isPlanned });
+  const isOnline = useIsOnline();
+  const disabled = Boolean(lostBecause) || (needsServer && (isBusy || !isOnline)) || receipts.picker.isBusy;
   const onSave = () => disabled || submit(false);
   const nature = useWatch({ control: form.control, name: 'nature' });
   const onSaveAndAdd = isNew && nature === 'ordinary' ? () => disabled || submit(true) : undefined;
@@ -60,7 +68,9 @@ export function EntryForm({
     <FormKeys {...{ onSave, onSaveAndAdd }}>
       <Screen
         kind="form"
-        title={nature === 'opening' ? t('Starting balance') : isNew ? t('New entry') : t('Edit entry')}
+        title={
+          title ?? (nature === 'opening' ? t('Starting balance') : isNew ? t('New entry') : t('Edit entry'))
+        }
         parent={`/fund/${fund.id}`}
         actions={onFundChange && <FundChoice {...{ form, fund }} onChange={onFundChange} />}
         footer={
@@ -77,6 +87,7 @@ export function EntryForm({
         ) : (
           <EntryFields key={savedCount} {...{ form, fund, isNew, recorded, lines, receipts, onSave }} />
         )}
+        <PlanFields {...{ form, fund, isNew }} />
       </Screen>
     </FormKeys>
   );

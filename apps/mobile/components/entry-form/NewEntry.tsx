@@ -10,15 +10,19 @@ import { formValuesOf, type EntryFormValues } from './form-values';
 import { moveOf, otherSideValues, useMoveEnds } from './move-ends';
 import type { SavedEntry } from './saving';
 import { habitualSplit } from './split-habit';
+import { NO_PLAN, isPlanned, type PlanValues } from './plan-values';
+import { useScheduling } from './scheduling';
 
 interface NewEntryProps {
   fundId: string;
   prefill: EntryEdits;
+  plan?: PlanValues;
   /** It is deleted once the new entry is saved. */
   replaces?: Entry;
 }
 
-export function NewEntry({ fundId: firstFundId, prefill, replaces }: NewEntryProps) {
+export function NewEntry({ fundId: firstFundId, prefill, replaces, plan = NO_PLAN }: NewEntryProps) {
+  const scheduling = useScheduling();
   const { user, sync } = useAccount();
   const [fundId, setFundId] = useState(firstFundId);
   const lastFund = useLastFund();
@@ -54,9 +58,12 @@ export function NewEntry({ fundId: firstFundId, prefill, replaces }: NewEntryPro
       {(fund, lostBecause) => (
         <EntryForm
           {...{ fund, lostBecause }}
-          start={startOf(fund)}
+          start={{ ...startOf(fund), plan }}
           onFundChange={setFundId}
           save={async (saved) => {
+            const unpaid = saved.plan.isUnpaid && !replaces?.deleted ? replaces : undefined;
+            if (isPlanned(saved.plan)) await scheduling.add(fund.id, saved, unpaid);
+            if (saved.plan.isUnpaid) return undefined;
             const { id } = await add(fund, saved);
             const firstFund = sync.views.of(firstFundId)?.fund;
             if (replaces && !replaces.deleted && firstFund)

@@ -26,6 +26,7 @@ import {
   typedLinesTotal,
 } from './line-values';
 import { readSplit, splitValuesOf, splitValuesSchema } from './split-values';
+import { NO_PLAN, planValuesSchema, type PlanValues } from './plan-values';
 
 /** The Entry form's values: an entry's content with its numbers as typed, and what only the form needs. */
 export const formValuesSchema = entryContentSchema.omit({ shares: true }).extend({
@@ -38,6 +39,7 @@ export const formValuesSchema = entryContentSchema.omit({ shares: true }).extend
   beforeOpening: beforeOpeningField.unwrap().nullable(),
   /** Of a move's other side. */
   otherCurrency: z.string(),
+  plan: planValuesSchema,
   photos: z.array(z.string()),
   removedReceiptIds: z.array(z.string()),
 });
@@ -46,6 +48,7 @@ export type EntryFormValues = z.infer<typeof formValuesSchema>;
 
 export interface EntryFormResult {
   content: EntryContent & Answers;
+  plan: PlanValues;
   receipts: ReceiptEdits;
   /** The version on which the edit was begun, which a draft remembers. */
   version: number;
@@ -72,6 +75,7 @@ export function formValuesOf(
     fundId: fund.id,
     version,
     isCategoryChosen: content.categoryId !== null,
+    plan: NO_PLAN,
     photos: [],
     removedReceiptIds: [],
   };
@@ -110,6 +114,9 @@ export function entryFormSchema(currency: string) {
     const lineItems = rows.map(([row, line]) => read(lineSchema, line, 'lineItems', row) ?? line);
     const isAmountTyped = rows.length === 0 && values.amount.trim() !== '';
     const amount = isAmountTyped ? read(amountSchema, values.amount, 'amount') : undefined;
+    const { plan } = values;
+    if (plan.every !== 'once' && plan.endsOn && plan.endsOn < values.date)
+      report(['plan'], t('The end date is before the start date'));
     if (!values.date) report(['date'], t('Choose a date'));
     if (!values.memberId && isOrdinary) report(['memberId'], t('Choose whose payment this is'));
 
@@ -149,6 +156,7 @@ export function entryFormSchema(currency: string) {
         ...(move && { nature: 'move', otherSide: { ...move, amount: otherAmount ?? null } }),
         beforeOpening: data.beforeOpening,
       },
+      plan,
       receipts: { added: values.photos, removedIds: values.removedReceiptIds },
       version: values.version,
     };

@@ -34,8 +34,8 @@ interface SavingOptions extends EntryFieldProps {
   isNew: boolean;
   recorded: Entry | undefined;
   draft: DraftGuard;
-  /** Answers the entry's id. */
-  save(entry: SavedEntry): Promise<string>;
+  /** Answers the entry's id, or nothing if it has only scheduled one. */
+  save(entry: SavedEntry): Promise<string | void>;
 }
 
 /** Saves the entry and confirms it, since the list may not show it. Then it closes the form or starts the next. */
@@ -77,7 +77,26 @@ export function useSaving({ form, fund, isNew, recorded, draft, save }: SavingOp
     setSavedCount(savedCount + 1);
   }
 
-  const { submit, failure } = useSubmit(form, async ({ content, ...result }, andAnother: boolean) => {
+  function confirm(entryId: string, content: EntryContent) {
+    const payer = personOf(content.memberId);
+    const amount = moneyText(signedHundredths(content), fund.currency, { signed: true });
+    if (content.nature === 'move')
+      toast(t('Moved {amount}', { amount: moneyText(content.amount, fund.currency) }));
+    else
+      toast(
+        !payer || isOwn(payer.id) || content.nature === 'opening'
+          ? t('Saved {amount}', { amount })
+          : t('Saved {amount} for {name}', { amount, name: payer.name }),
+        payer && !isOwn(payer.id) && hasSlip(content)
+          ? slipAction({ id: entryId, fundId: fund.id })
+          : undefined,
+      );
+    void sync.outbox
+      .outcomeFor(entryId)
+      .then((outcome) => outcome === 'stuck' && sayRefused(t('Your change was not saved.')));
+  }
+
+  const { submit, isBusy, failure } = useSubmit(form, async ({ content, ...result }, andAnother: boolean) => {
     // A key can be pressed again while the form is still sliding away.
     if (isClosing.current) return;
     const categoryName = categories.find(({ id }) => id === content.categoryId)?.name ?? null;
@@ -86,33 +105,19 @@ export function useSaving({ form, fund, isNew, recorded, draft, save }: SavingOp
     if (!payer && content.memberId !== NO_PERSON && payers.length > 0 && content.nature === 'ordinary')
       return form.setError('memberId', { message: t('Choose whose payment this is') });
     const memberName = payer?.name ?? '';
-    const problem = bookProblemOf(sync.views.of, fund.id, recorded, content);
+    const problem = !result.plan.isUnpaid && bookProblemOf(sync.views.of, fund.id, recorded, content);
     if (problem) return form.setError(problem.field, { message: problem.message });
     const isChanged = recorded && Object.keys(editsBetween(recorded, content)).length > 0;
     const answers = isChanged ? await askAboutOtherSide(recorded, content.date) : {};
     if (!answers) return;
     const entryId = await save({ ...result, content: { ...content, ...answers, categoryName, memberName } });
 
-    const amount = moneyText(signedHundredths(content), fund.currency, { signed: true });
-    if (content.nature === 'move')
-      toast(t('Moved {amount}', { amount: moneyText(content.amount, fund.currency) }));
-    else
-      toast(
-        !payer || isOwn(payer.id) || content.nature === 'opening'
-          ? t('Saved {amount}', { amount })
-          : t('Saved {amount} for {name}', { amount, name: memberName }),
-        payer && !isOwn(payer.id) && hasSlip(content)
-          ? slipAction({ id: entryId, fundId: fund.id })
-          : undefined,
-      );
-    void sync.outbox
-      .outcomeFor(entryId)
-      .then((outcome) => outcome === 'stuck' && sayRefused(t('Your change was not saved.')));
+    if (entryId) confirm(entryId, content);
     absorbSecondTap();
     if (andAnother) return startNext(content);
     isClosing.current = true;
     draft.leave(() => goBackFrom(fund.id));
   });
 
-  return { submit, failure, savedCount };
+  return { submit, isBusy, failure, savedCount };
 }

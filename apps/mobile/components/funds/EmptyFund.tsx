@@ -4,6 +4,7 @@ import { Button, Empty } from '@/components/ui';
 import { FUND_TYPE_LOOKS } from '@/constants/labels';
 import { useAddEntry } from '@/hooks/data/add-entry';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
+import { useFundParts } from '@/hooks/data/places';
 
 const FIRST_STEPS = labels<FundType>({
   personal: msg('No entries yet. Start with something that you spent or received today.'),
@@ -22,17 +23,30 @@ export function EmptyFund({ fund }: { fund: ShownFund }) {
   const { id, type } = fund;
   const addEntry = useAddEntry(id);
   const { icon } = FUND_TYPE_LOOKS[type];
+  const hasBudgets = Boolean(useFundParts(id)?.budgets.length);
   if (!addEntry) return <Empty icon={icon} message={t('No entries yet.')} />;
 
   const isForPeople = type === 'household' || type === 'shared';
   const invitesFirst = isForPeople && fund.memberCount === 1 && may('invite', fund);
+  const aimsFirst = type === 'project' && !hasBudgets && may('changeBudgets', fund);
+  const message = aimsFirst
+    ? t(
+        'No entries yet. Say how much the project is to raise, and every entry will show how far it has come.',
+      )
+    : FIRST_STEPS[isForPeople && !invitesFirst ? 'personal' : type];
   return (
-    <Empty icon={icon} message={FIRST_STEPS[isForPeople && !invitesFirst ? 'personal' : type]}>
+    <Empty icon={icon} message={message}>
+      {aimsFirst && (
+        <Button
+          label={t('Set a target')}
+          onPress={() => router.push(`/fund/${id}/budget/new?kind=income&every=once`)}
+        />
+      )}
       {invitesFirst && (
         <Button label={t('Invite people')} onPress={() => router.navigate(`/fund/${id}/members`)} />
       )}
       <Button
-        kind={invitesFirst ? 'link' : 'primary'}
+        kind={invitesFirst || aimsFirst ? 'link' : 'primary'}
         label={type === 'business' ? t('Record an invoice') : t('Record the first entry')}
         onPress={addEntry}
       />

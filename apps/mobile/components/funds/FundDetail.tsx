@@ -19,10 +19,12 @@ import { EmptyFund } from './EmptyFund';
 import { FundFigures } from './FundFigures';
 import { PlaceStrip } from './PlaceStrip';
 import { SettleLine } from './SettleLine';
+import { LatePartsContext } from '@/components/ledger/late-parts';
 
 export function FundDetail({ fund }: { fund: ShownFund }) {
   const styles = useStyles();
   const isWide = useIsWide();
+  const late = use(LatePartsContext);
   // Otherwise it was opened from a figure, and is about that figure.
   const isTab = use(FrameContext) !== null;
   const [filter, changeFilter] = useAddressState(entryFilterQuery);
@@ -90,6 +92,7 @@ export function FundDetail({ fund }: { fund: ShownFund }) {
         alwaysBounceVertical={false}
       >
         {!isWide && !showsSearch && (isTab || !isFiltered) && <FundFigures fund={fund} />}
+        {isTab && late && fund.type === 'project' && <late.ProjectTarget fund={fund} />}
         {isTab && (
           <PlaceStrip
             fund={fund}

@@ -59,6 +59,31 @@ function UnreadableRows({ preview, isBusy, onChange, onShow }: OpenPointsProps) 
   );
 }
 
+function ScheduledRows({ preview: { scheduledCount: count, reading }, isBusy, onChange }: ReadingControls) {
+  const isMatched = reading.scheduled !== 'add';
+  return (
+    <Point
+      tone="info"
+      title={t('{count, plural, one {# row matches} other {# rows match}} what waits under Coming up.', {
+        count,
+      })}
+      detail={
+        isMatched
+          ? t('The import records those, so that they do not count twice.')
+          : t('Those will go on waiting.')
+      }
+    >
+      <Button
+        kind="link"
+        label={isMatched ? t('Different: keep them waiting') : t('The same: record them')}
+        needsServer
+        disabled={isBusy}
+        onPress={() => onChange({ scheduled: isMatched ? 'add' : 'match' })}
+      />
+    </Point>
+  );
+}
+
 /** What the user must settle before the import. */
 export function OpenPoints(props: OpenPointsProps) {
   const { preview, isBusy, onChange, onShow } = props;
@@ -86,6 +111,7 @@ export function OpenPoints(props: OpenPointsProps) {
           )}
         </Point>
       ))}
+      {preview.scheduledCount > 0 && <ScheduledRows {...props} />}
       {preview.counts.unreadable > 0 && <UnreadableRows {...props} />}
     </>
   );

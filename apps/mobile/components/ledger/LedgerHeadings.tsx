@@ -33,12 +33,15 @@ export function UpcomingFold({
   count,
   isOpen,
   onPress,
+  children,
 }: {
   count: number;
   isOpen: boolean;
   onPress(): void;
+  /** Marks beside its label. */
+  children?: ReactNode;
 }) {
-  const label = t('Coming up · {count, number}', { count });
+  const label = count > 0 ? t('Coming up · {count, number}', { count }) : t('Coming up');
   return (
     <Tap
       aria-label={label}
@@ -46,7 +49,10 @@ export function UpcomingFold({
       onPress={onPress}
       style={[styles.fold, { borderColor: useColors().cardBorder }]}
     >
-      <Text variant="section">{label}</Text>
+      <Inline wrap grow>
+        <Text variant="section">{label}</Text>
+        {children}
+      </Inline>
       <Icon name={isOpen ? 'angle-up' : 'angle-down'} size={18} tone="muted" />
     </Tap>
   );

@@ -1,6 +1,6 @@
 import { may, t, type EntryFilter } from '@fundbook/shared';
 import type { FlashListRef } from '@shopify/flash-list';
-import { createElement, use, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { routeText } from '@/components/entry-facts/wording';
 import { PagedList } from '@/components/ui';
 import { useLedger } from '@/hooks/data/entries';
@@ -15,7 +15,8 @@ import { keyOf, withHeadings, type LedgerItem } from './ledger-items';
 import { LedgerHeading, MonthHeading, UpcomingFold } from './LedgerHeadings';
 import { TICK_ROOM, TableHead, TableRow } from './LedgerTable';
 import { useRowKeys } from './row-keys';
-import { SelectionBarContext, useSelection } from './selection';
+import { useSelection } from './selection';
+import { LatePartsContext } from './late-parts';
 
 interface LedgerListProps {
   fund: ShownFund;
@@ -34,15 +35,17 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
   const today = useToday();
   const hasOthers = usePeople(fund.id).length > 1;
   const isFiltered = Object.values(filter).some(Boolean);
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const hasScheduled = (useFundParts(fund.id)?.schedules.length ?? 0) > 0 && !isFiltered;
+  const late = use(LatePartsContext);
+  const [isUnfolded = ledger.data?.length === 0, setIsUnfolded] = useState<boolean>();
   const selection = useSelection(fund.id, filter, ledger.data);
   const maySelect = may('changeOwnEntry', fund);
   const isSelecting = maySelect && selection.entries.length > 0;
   const isAllSelected = !ledger.hasNextPage && selection.entries.length === ledger.data?.length;
   if (!isUnfolded && (selection.entries[0]?.date ?? today) > today) setIsUnfolded(true);
   const items = useMemo(
-    () => ledger.data && withHeadings(ledger.data, today, isFiltered || isUnfolded),
-    [ledger.data, today, isFiltered, isUnfolded],
+    () => ledger.data && withHeadings(ledger.data, today, isFiltered || isUnfolded, hasScheduled),
+    [ledger.data, today, isFiltered, isUnfolded, hasScheduled],
   );
 
   const isWide = useIsWide();
@@ -61,12 +64,11 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
     if ('month' in item) return <MonthHeading fund={fund} month={item.month} />;
     if ('upcoming' in item) {
       if (isFiltered) return <LedgerHeading>{t('Coming up')}</LedgerHeading>;
-      return (
-        <UpcomingFold
-          count={fund.upcomingCount}
-          isOpen={isUnfolded}
-          onPress={() => setIsUnfolded(!isUnfolded)}
-        />
+      const fold = { isOpen: isUnfolded, onPress: () => setIsUnfolded(!isUnfolded) };
+      return late ? (
+        <late.ComingUp {...fold} fund={fund} />
+      ) : (
+        <UpcomingFold {...fold} count={fund.upcomingCount} />
       );
     }
     const { id, memberId, memberName, nature, placeId } = item.entry;
@@ -100,9 +102,9 @@ export function LedgerList({ fund, filter, header, empty }: LedgerListProps) {
         keyExtractor={keyOf}
         getItemType={(item) => ('entry' in item ? 'entry' : 'heading')}
       />
-      {maySelect &&
-        Boolean(ledger.data?.length) &&
-        createElement(use(SelectionBarContext), { fund, filter, selection, isAllSelected })}
+      {maySelect && Boolean(ledger.data?.length) && late && (
+        <late.SelectionBar {...{ fund, filter, selection, isAllSelected }} />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { LIMITS, entryRoutes, t, type EntryFilter } from '@fundbook/shared';
-import { createContext, useCallback, useMemo, useState, type ComponentType } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAccount } from '@/context/account';
 import { useAction } from '@/hooks/screen/actions';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
@@ -72,6 +72,3 @@ export interface SelectionBarProps {
   selection: ReturnType<typeof useSelection>;
   isAllSelected: boolean;
 }
-
-/** What acts on a selection. The app's layout supplies it, so that a browser can load it after the first figures. */
-export const SelectionBarContext = createContext<ComponentType<SelectionBarProps>>(() => null);

@@ -1,4 +1,5 @@
 import {
+  calendarText,
   labels,
   lastDayOf,
   monthOf,
@@ -53,6 +54,8 @@ export function subjectText(
 }
 
 export function budgetPeriodText({ from, to }: BudgetPeriod): string {
+  const year = from.slice(0, 4);
+  if (from === `${year}-01-01` && to === `${year}-12-31`) return calendarText(from, { year: 'numeric' });
   const isWholeMonth = from.endsWith('-01') && to === lastDayOf(monthOf(from));
   return isWholeMonth ? monthText(monthOf(from)) : rangeText({ from, to: to ?? undefined });
 }

@@ -38,7 +38,13 @@ function QueuedStatus({ change, number }: { change: PendingChange; number: numbe
   );
 }
 
-export function ReceiptGallery({ entry, queued }: { entry: Entry; queued: PendingChange[] }) {
+export function ReceiptGallery({
+  entry,
+  queued,
+}: {
+  entry: Pick<Entry, 'fundId' | 'receipts'>;
+  queued: PendingChange[];
+}) {
   const { fundId, receipts } = entry;
   if (receipts.length + queued.length === 0) return null;
   return (

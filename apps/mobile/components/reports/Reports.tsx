@@ -32,6 +32,7 @@ import { ReportChart } from './ReportChart';
 import { ReportComparison } from './ReportComparison';
 import { ReportFields, ReportScreen } from './ReportFrame';
 import { ReportLine, ReportTotal, useReportTable } from './ReportTable';
+import { ReportBudgets } from '@/components/plans/ReportBudgets';
 
 /** No name folds to this. */
 const REST_KEY = ' rest';
@@ -96,6 +97,7 @@ export function Reports({ fund, picker }: { fund: ShownFund; picker?: ReactNode 
         />
       )}
       {report && <ReportBalances report={report} currency={currency} onOpen={open} />}
+      {query.group === 'category' && <ReportBudgets fund={fund} range={query} />}
       {report && report.rows.length > 0 && (
         <ReportChart rows={report.rows} query={query} currency={currency} onOpen={open} />
       )}

@@ -28,6 +28,13 @@ const pages = () =>
       about: t('Bank, cash and pockets. Reconcile and close the books'),
     },
     {
+      path: '/fund/[id]/plans',
+      label: t('Plans|of a fund'),
+      icon: 'calendar',
+      shownAs: 'pill',
+      about: t('Unpaid bills, schedules, budgets and targets'),
+    },
+    {
       path: '/fund/[id]/activity',
       label: t('Activity'),
       icon: 'history',

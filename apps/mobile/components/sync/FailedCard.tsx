@@ -44,7 +44,7 @@ export function FailedCard({ change, entry, onGone }: FailedCardProps) {
       {fund && mayWrite && <Remedy {...{ change, fund }} />}
       <Inline gap="gutter" wrap>
         {retry && <Button kind="link" icon="refresh" label={t('Retry')} onPress={retry} />}
-        {mayWrite && isEntry && !entry.deleted && (
+        {mayWrite && isEntry && retry && !entry.deleted && (
           <Button
             kind="link"
             icon="pencil"
@@ -52,7 +52,7 @@ export function FailedCard({ change, entry, onGone }: FailedCardProps) {
             onPress={() => router.push(`${address}/edit`)}
           />
         )}
-        {fund && !isEntry && (
+        {fund && change.table === 'receipts' && (
           <Button
             kind="link"
             icon="file-text-o"

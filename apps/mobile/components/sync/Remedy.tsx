@@ -32,6 +32,16 @@ export function Remedy({ change, fund }: { change: PendingChange; fund: Fund }) 
         </>
       );
     }
+    case 'unscheduling':
+      return (
+        change.table === 'entries' && (
+          <Button
+            kind="secondary"
+            label={t('Keep it as a separate entry')}
+            onPress={() => run({ occurrence: undefined })}
+          />
+        )
+      );
     case 'alone':
       return <Button label={t('Change this side alone')} onPress={() => run({ alone: true })} />;
     case 'beforeOpening':

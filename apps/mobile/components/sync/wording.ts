@@ -2,6 +2,7 @@ import { t } from '@fundbook/shared';
 import type { PendingChange } from '@/lib/sync/pending-change';
 
 export function changeName(change: PendingChange): string {
+  if (change.table === 'skips') return change.op === 'insert' ? t('Skipped') : t('Skip undone');
   if (change.table === 'receipts') return change.op === 'insert' ? t('New receipt') : t('Receipt removal');
   if (change.op === 'update') return change.payload.before?.deleted ? t('Restored entry') : t('Edit');
   return change.op === 'insert' ? t('New entry') : t('Deletion');

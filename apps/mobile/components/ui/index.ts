@@ -16,6 +16,7 @@ export * from './Notices';
 export * from './NumberInput';
 export * from './PagedList';
 export * from './Picker';
+export * from './ProgressBar';
 export * from './Prompt';
 export * from './RangeSheet';
 export * from './Row';

@@ -1,4 +1,11 @@
-import { beforeOpeningField, dayField, entrySchema, postingsOf, type Entry } from '@fundbook/shared';
+import {
+  beforeOpeningField,
+  dayField,
+  entrySchema,
+  occurrenceKeySchema,
+  postingsOf,
+  type Entry,
+} from '@fundbook/shared';
 import * as z from 'zod';
 
 /** A new field needs only a default in its schema. For any other change, raise this and convert in `readChange`. */
@@ -17,7 +24,7 @@ const statusSchema = z.discriminatedUnion('state', [
     /** What the device found out itself, which it words when it is shown. */
     cause: z.enum(['fund_lost', 'image_lost', 'entry_deleted', 'entry_full']).optional(),
     /** What the user can supply to have it taken. */
-    needs: z.enum(['date', 'alone', 'beforeOpening']).optional(),
+    needs: z.enum(['date', 'alone', 'beforeOpening', 'unscheduling']).optional(),
   }),
   /** A photo of an entry that the user has deleted. It is kept until sign-out, in case they restore it. */
   z.object({ state: z.literal('parked') }),
@@ -38,7 +45,14 @@ const writeSchema = z.union([
       entry: queuedEntrySchema,
       before: queuedEntrySchema.nullable(),
       beforeOpening: beforeOpeningField,
+      occurrence: occurrenceKeySchema.optional(),
     }),
+  }),
+  /** A skip, or its undoing. `entry` is what the occurrence would have added, for showing. */
+  z.object({
+    table: z.literal('skips'),
+    op: z.enum(['insert', 'delete']),
+    payload: z.object({ entry: queuedEntrySchema, occurrence: occurrenceKeySchema }),
   }),
   z.object({
     table: z.literal('receipts'),

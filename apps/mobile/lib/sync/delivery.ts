@@ -1,14 +1,33 @@
 import { hasCode, type FundbookApi } from '@fundbook/api-client';
-import { contentOf, editsBetween, entryRoutes, moveRoutes, receiptRoutes } from '@fundbook/shared';
+import {
+  contentOf,
+  editsBetween,
+  entryRoutes,
+  moveRoutes,
+  occurrenceRoutes,
+  receiptRoutes,
+  type OccurrenceKey,
+} from '@fundbook/shared';
 import type { ImageVault } from '@/lib/platform/device';
 import type { EntryChange, PendingChange } from './pending-change';
 
+const paramsOf = ({ scheduleId, date }: OccurrenceKey) => ({ id: scheduleId, date });
+
+/** Someone else removed it first, which comes to the same. */
+function unlessGone(error: unknown): void {
+  if (!hasCode(error, 'not_found')) throw error;
+}
+
 function writeEntry(
   { call }: FundbookApi,
-  { id: key, fund, payload: { entry, before, beforeOpening } }: EntryChange,
+  { id: key, fund, payload: { entry, before, beforeOpening, occurrence } }: EntryChange,
 ): Promise<{ revision: number }> {
   const { id, amount, date, note, placeId, otherSide } = entry;
   const { currency } = fund;
+  if (occurrence) {
+    const body = { ...contentOf(entry), id, currency, beforeOpening };
+    return call(occurrenceRoutes.record, { params: paramsOf(occurrence), body, key });
+  }
   if (!before && otherSide) {
     const { amount: toAmount, ...to } = otherSide;
     const from = { fundId: fund.id, placeId, entryId: id, currency };
@@ -38,6 +57,11 @@ export async function deliver(
 ): Promise<number | undefined> {
   const key = change.id;
   if (change.table === 'entries') return (await writeEntry(api, change)).revision;
+  if (change.table === 'skips') {
+    const request = { params: paramsOf(change.payload.occurrence) };
+    const { skip, restore } = occurrenceRoutes;
+    return void (await api.call(change.op === 'insert' ? skip : restore, request).catch(unlessGone));
+  }
   if (change.op === 'insert') {
     return (
       await images.upload(key, (file) =>
@@ -45,11 +69,6 @@ export async function deliver(
       )
     ).revision;
   }
-  await api
-    .call(receiptRoutes.remove, { params: { id: change.payload.receiptId }, key })
-    .catch((error: unknown) => {
-      // Someone else removed it first, which comes to the same.
-      if (!hasCode(error, 'not_found')) throw error;
-    });
+  await api.call(receiptRoutes.remove, { params: { id: change.payload.receiptId }, key }).catch(unlessGone);
   return undefined;
 }

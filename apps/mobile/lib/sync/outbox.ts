@@ -1,4 +1,11 @@
-import { t, type Day, type Entry, type MoveInput } from '@fundbook/shared';
+import {
+  t,
+  type Day,
+  type Entry,
+  type MoveInput,
+  type Occurrence,
+  type OccurrenceKey,
+} from '@fundbook/shared';
 import { QUEUE_FORMAT } from './change-format';
 import type { ChangeStore } from './change-store';
 import type { Device } from '@/lib/platform/device';
@@ -42,6 +49,7 @@ const OUTCOME_MS = 1500;
 const answersIn = (chain: EntryChange[]): Answers => ({
   alone: chain.some(({ payload: { entry, before } }) => before && before.moveId !== entry.moveId),
   beforeOpening: chain.flatMap(({ payload }) => payload.beforeOpening ?? []).at(-1),
+  occurrence: chain[0]?.payload.occurrence,
 });
 
 /** The only way that the app writes an entry. Each method resolves once the change is safe on the device. */
@@ -78,6 +86,29 @@ export class Outbox {
     );
     await this.enqueue(fund, writes);
     return writes.map(({ payload }) => payload.entry);
+  }
+
+  recordOccurrence(
+    fund: FundLabel,
+    author: Author,
+    { scheduleId, date }: OccurrenceKey,
+    content: NamedContent,
+    receipts = NO_RECEIPT_EDITS,
+  ): Promise<Entry> {
+    const otherSide = content.otherSide && { ...content.otherSide, entryId: this.device.newId() };
+    return this.addEntry(fund, author, { ...content, otherSide, occurrence: { scheduleId, date } }, receipts);
+  }
+
+  setSkipped(
+    fund: FundLabel,
+    author: Author,
+    { scheduleId, date, entry }: Occurrence,
+    isSkipped: boolean,
+  ): Promise<void> {
+    const ids = { id: this.device.newId(), fundId: fund.id };
+    const unmade = insertion(ids, author, { ...entry, categoryName: null, memberName: '' }).payload.entry;
+    const payload = { entry: unmade, occurrence: { scheduleId, date } };
+    return this.enqueue(fund, [{ table: 'skips', op: isSkipped ? 'insert' : 'delete', payload }]);
   }
 
   /** `seen` is the entry as it was shown when the user began, unsent changes included. Restores it if need be. */

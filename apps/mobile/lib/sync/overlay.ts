@@ -5,6 +5,7 @@ import {
   toHundredths,
   type Entry,
   type Fund,
+  type FundSchedule,
   type Hundredths,
   type Step,
   type Total,
@@ -12,6 +13,7 @@ import {
 import { countedChanges, isUnsent, touchesFund, type PendingChange } from './pending-change';
 import { playQueue, type ShownEntry } from './queued-steps';
 import { canFollow, mergedEntries, type Replica } from './replica';
+import { playOnSchedules } from './queued-occurrences';
 
 export type { ShownEntry };
 
@@ -21,6 +23,7 @@ export interface FundView {
   fund: Fund;
   totals: Total[];
   entries: ShownEntry[];
+  schedules: FundSchedule[];
   /** What the queue adds to the replica. */
   queuedSteps: Step<Entry>[];
   /** The changes on their way to the server, and what they add to the balance. */
@@ -29,8 +32,9 @@ export interface FundView {
 
 function overlaid(replica: Replica, missing: PendingChange[], replicas: Replica[]): FundView {
   const { fund, totals, entries } = replica;
+  const { schedules } = playOnSchedules(replica.parts.schedules, missing);
   if (missing.length === 0)
-    return { replica, fund, totals, entries, queuedSteps: [], waiting: { count: 0, net: 0n } };
+    return { replica, fund, totals, entries, schedules, queuedSteps: [], waiting: { count: 0, net: 0n } };
 
   const { entries: shown, steps: queuedSteps } = playQueue(replica, missing, replicas);
   return {
@@ -42,6 +46,7 @@ function overlaid(replica: Replica, missing: PendingChange[], replicas: Replica[
     },
     totals: new Tally(totals).follow(queuedSteps).totals,
     entries: mergedEntries(entries, shown),
+    schedules,
     queuedSteps,
     waiting: {
       count: missing.filter(isUnsent).length,
@@ -66,8 +71,14 @@ export function createViewer() {
       ({ fund, status }) =>
         (status.state === 'applied' ? status.revision : Infinity) > (revisions.get(fund.id) ?? Infinity),
     );
+    const { overtaken } = playOnSchedules(
+      replicas.flatMap(({ parts }) => parts.schedules),
+      counted,
+    );
     const views = replicas.map((replica) => {
-      const missing = counted.filter((change) => touchesFund(change, replica.fund.id));
+      const missing = counted.filter(
+        (change) => touchesFund(change, replica.fund.id) && !overtaken.has(change),
+      );
       const earlier = made.get(replica);
       const view =
         earlier && isSameList(earlier.missing, missing) ? earlier.view : overlaid(replica, missing, replicas);

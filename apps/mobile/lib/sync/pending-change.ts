@@ -15,7 +15,10 @@ export const isStuck = ({ status }: PendingChange) =>
   status.state === 'failed' || status.state === 'conflict';
 /** A photo that its entry cannot take goes by itself once it can. */
 export const isWorthRetrying = ({ status }: PendingChange) =>
-  status.state === 'failed' && status.cause !== 'entry_deleted' && status.cause !== 'entry_full';
+  status.state === 'failed' &&
+  status.needs !== 'unscheduling' &&
+  status.cause !== 'entry_deleted' &&
+  status.cause !== 'entry_full';
 
 /** The entry that a change is made to, and the other side of a linked move. */
 export function entryIdsOf({ payload: { entry } }: PendingChange): string[] {

@@ -17,7 +17,10 @@ export type ShownEntry = Entry & {
   queuedReceipts?: number;
 };
 
-function withReceiptChange(shown: ShownEntry, change: Exclude<PendingChange, EntryChange>): ShownEntry {
+function withReceiptChange(
+  shown: ShownEntry,
+  change: Extract<PendingChange, { table: 'receipts' }>,
+): ShownEntry {
   const isWaiting = isUnsent(change) || shown.isWaiting;
   return change.op === 'insert'
     ? { ...shown, isWaiting, queuedReceipts: (shown.queuedReceipts ?? 0) + 1 }
@@ -81,6 +84,7 @@ export function playQueue(replica: Replica, changes: PendingChange[], replicas: 
 
   for (const change of changes) {
     const { entry } = change.payload;
+    if (change.table === 'skips') continue;
     if (change.table === 'receipts') {
       const holder = shown.get(entry.id);
       if (holder) shown.set(entry.id, withReceiptChange(holder, change));

@@ -7,6 +7,7 @@ import type { FeedReader } from './feed-reader';
 import { markApplied, markConflict } from './outcomes';
 import { MOST_ATTEMPTS, countedChanges, isUnsent, type PendingChange } from './pending-change';
 import type { Replicas } from './replicas';
+import { occurrenceOf } from './queued-occurrences';
 
 const LONGEST_WAIT_MS = 30_000;
 /** The live connection usually brings a change back well within this, which saves a request. */
@@ -23,7 +24,8 @@ interface Pause {
   isBinding: boolean;
 }
 
-function neededAfter({ code, fields }: RequestFailure) {
+function neededAfter({ code, fields, body }: RequestFailure, change: PendingChange) {
+  if (occurrenceOf(change) && (body?.occurrence || code === 'not_found')) return 'unscheduling';
   if (code === 'move_linked') return 'alone';
   if (code === 'period_closed' && fields.date) return 'date';
   return fields.beforeOpening ? 'beforeOpening' : undefined;
@@ -119,7 +121,7 @@ export class Sender {
         state: 'failed',
         reason: failure?.message ?? '',
         cause,
-        needs: failure && neededAfter(failure),
+        needs: failure && neededAfter(failure, change),
       },
       inDoubt: !(failure?.isRefusal && hasReadFeed),
     });

@@ -14,6 +14,7 @@ import {
   type EntryContent,
   type Line,
   type MoveInput,
+  type OccurrenceKey,
 } from '@fundbook/shared';
 import type { Write } from './pending-change';
 
@@ -22,6 +23,8 @@ export interface Answers {
   beforeOpening?: BeforeOpening | undefined;
   /** Changes this side of a move and unlinks the other. */
   alone?: boolean | undefined;
+  /** The day of a schedule that a new entry records. */
+  occurrence?: OccurrenceKey | undefined;
 }
 
 /** An entry's content, with the names to show for it until the server's copy arrives. */
@@ -63,7 +66,8 @@ export function insertion(ids: { id: string; fundId: string }, author: Author, c
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   };
-  const payload = { entry: entryWith(base, content), before: null, beforeOpening: content.beforeOpening };
+  const { beforeOpening, occurrence } = content;
+  const payload = { entry: entryWith(base, content), before: null, beforeOpening, occurrence };
   return { table: 'entries', op: 'insert', payload };
 }
 

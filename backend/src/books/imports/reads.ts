@@ -100,6 +100,7 @@ export async function getImport(caller: Caller, id: string): Promise<Import> {
       people: names(plan.makes.people),
       places: names(plan.makes.places),
     },
+    scheduledCount: plan.scheduledCount,
     sheets: plan.sheets,
     fileColumns: plan.fileColumns,
     runningBalance: row.authorId === userId ? plan.runningBalance : null,

@@ -98,6 +98,9 @@ export function reasonText({ code, value = '', day = '' }: Reason, currency: str
     similar: value
       ? msg('The entry “{value}” of {day} has the same amount.', { value, day: () => dayText(day) })
       : msg('An entry of {day} has the same amount.', { day: () => dayText(day) }),
+    scheduled: value
+      ? msg('It records the scheduled “{value}” of {day}.', { value, day: () => dayText(day) })
+      : msg('It records what was scheduled for {day}.', { day: () => dayText(day) }),
     opening: msg('From the balance that the file brings forward.'),
   };
   return texts[code]();

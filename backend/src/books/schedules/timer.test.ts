@@ -1,11 +1,19 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openServices } from '../../config/open-services';
 import { booksOf } from '../../testing/places';
-import { occurrenceAt, plansOf, tickAt } from '../../testing/plans';
+import { occurrenceAt, plansOf } from '../../testing/plans';
 import { serverForTests } from '../../testing/server';
 import { sharedFund } from '../../testing/sharing';
+import { recordDueOccurrences } from './timer';
 
 const server = serverForTests();
+/** A round of the timer at this instant. Tests schedule far ahead, so that the server's own timer has nothing to do. */
+const tickAt = (services, instant) =>
+  recordDueOccurrences({
+    ...services,
+    clock: () => new Date(instant),
+    log: { error: ({ err }) => Promise.reject(err) },
+  });
 const tick = (instant) => tickAt(server.services, instant);
 
 async function newFund(...roles) {

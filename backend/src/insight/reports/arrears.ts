@@ -8,11 +8,12 @@ import {
   type Day,
   type SheetStyle,
 } from '@fundbook/shared';
+import { todayBy } from '../../common/clock';
 import type { Reader } from '../../common/database/database';
 import type { FundRow } from '../../common/database/tables';
 import type { Caller } from '../../common/services';
 import { loadMemberFund } from '../../ledger/fund-access';
-import { readArrears, todayBy } from '../../sharing/people/reads';
+import { readArrears } from '../../sharing/people/reads';
 import { dayCell, piecesOf, titled, type Download, type Sheet } from './files/sheet';
 import { sheetFile } from './files/sheet-file';
 

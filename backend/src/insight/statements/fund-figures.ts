@@ -1,8 +1,10 @@
 import {
   NO_FLOW,
   addFlows,
+  budgetLines,
   periodBefore,
   type Balances,
+  type BudgetLine,
   type Day,
   type DayRange,
   type Flow,
@@ -12,6 +14,8 @@ import type { FundRow } from '../../common/database/tables';
 import { sumsByKey } from '../../ledger/totals/kept-totals';
 import { readBalances } from '../reports/balances';
 import { categoryNames } from '../reports/names';
+import { readBudgets } from '../../books/budgets/rows';
+import { categoriesOf } from '../../ledger/categories';
 
 export interface PeriodFigures {
   range: DayRange;
@@ -28,6 +32,7 @@ export interface FundSummary {
   categories: Map<string, string>;
   period: PeriodFigures;
   before: PeriodFigures | undefined;
+  budgets: BudgetLine[];
 }
 
 /** Read from kept totals, so its cost does not grow with the fund's entries. */
@@ -48,12 +53,17 @@ export async function readFundSummary(
     const totals = [...flows.values()].reduce(addFlows, NO_FLOW);
     return { range, flows, totals, balances: await readBalances(tx, fund.id, range) };
   }
-  const earlier = periodBefore(range);
+  const [period, earlier] = [await figuresOf(range), periodBefore(range)];
+  const plans = {
+    budgets: await readBudgets(tx, fund.id),
+    categories: await categoriesOf(tx, fund.id).execute(),
+  };
   return {
     fund,
     today,
     categories,
-    period: await figuresOf(range),
+    period,
+    budgets: budgetLines(plans, range, today),
     before: earlier && (await figuresOf(earlier)),
   };
 }

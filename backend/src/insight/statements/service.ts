@@ -1,10 +1,11 @@
 import { LIMITS, type Day, type StatementQuery } from '@fundbook/shared';
+import { todayBy } from '../../common/clock';
 import type { Reader } from '../../common/database/database';
 import type { FundRow } from '../../common/database/tables';
 import type { Caller } from '../../common/services';
 import { fundIdOf, fundsOf, loadMemberFund } from '../../ledger/fund-access';
 import { readPlaces } from '../../ledger/places';
-import { readArrears, todayBy } from '../../sharing/people/reads';
+import { readArrears } from '../../sharing/people/reads';
 import { memberNames } from '../reports/names';
 import { readFundSummary } from './fund-figures';
 import { readListedEntries, tooManyLines } from './listed-entries';

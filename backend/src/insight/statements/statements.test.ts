@@ -5,6 +5,7 @@ import { readPage, statementOf } from '../../testing/pages';
 import { booksOf, recordMove } from '../../testing/places';
 import { addInBulk, serverForTests } from '../../testing/server';
 import { outcome } from '../../testing/sharing';
+import { BUDGET } from '../../testing/plans';
 
 const server = serverForTests();
 const YEAR = { from: '2027-01-01', to: '2027-12-31', today: '2028-02-01' };
@@ -241,4 +242,21 @@ test('a list at the limit is whole, one past it is refused, and a link shows the
   const { path } = await owner.ok('POST', `${at}/links`, { personId: flat });
   const rows = readPage(await (await fetch(server.origin + path)).text()).tables['Charges and payments'];
   expect([rows.length, rows[0].at(-1), rows.at(-1).at(-1)]).toEqual([502, '1499.00', '999.00']);
+});
+
+test('a category stands beside its share of the budget, also when nothing was spent', async () => {
+  const owner = await server.signUp();
+  const fund = await owner.createFund();
+  const [food, utilities] = [await owner.categoryId(fund, 'Food'), await owner.categoryId(fund, 'Utilities')];
+  await owner.addEntry(fund, { categoryId: food });
+  for (const [categoryId, every] of [
+    [food, 'month'],
+    [utilities, 'year'],
+  ])
+    await owner.ok('POST', `/funds/${fund.id}/budgets`, { ...BUDGET, categoryId, every });
+  expect((await statementOf(owner, fund, { ...YEAR, to: '2027-03-31' })).tables.Expense).toEqual([
+    ['Food', '1200.00', '10.00', '0.00'],
+    ['Utilities', '100.00', '0.00', '0.00'],
+    ['Total', '1300.00', '10.00', '0.00'],
+  ]);
 });

@@ -4,6 +4,7 @@ import type { FundRow } from '../../common/database/tables';
 import { decodeRow } from '../entry-rows';
 import { bytesOf, bytesOfEntry, plusBytes } from '../storage';
 import { addToTotals } from '../totals/kept-totals';
+import { reopenOccurrencesOf } from '../schedules/agenda';
 
 const REVISIONS_PER_STEP = 500;
 
@@ -20,6 +21,7 @@ export async function takeBackLatest(tx: Writer, fund: FundRow, since: number): 
     .returning(['entryId', 'detail'])
     .execute();
   const ids = events.flatMap(({ entryId }) => entryId ?? []);
+  await reopenOccurrencesOf(tx, ids, since);
   const rows =
     ids.length > 0 ? await tx.deleteFrom('entries').where('id', 'in', ids).returningAll().execute() : [];
   const [tally, flow] = [new Tally(), { income: fund.income, expense: fund.expense }];

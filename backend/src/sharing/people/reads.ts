@@ -14,7 +14,7 @@ import {
   type Person,
 } from '@fundbook/shared';
 import * as z from 'zod';
-import { instantFrom, type Clock } from '../../common/clock';
+import { todayBy } from '../../common/clock';
 import type { Reader } from '../../common/database/database';
 import { notFound } from '../../common/errors';
 import { readCursor, toPage } from '../../common/paging';
@@ -24,8 +24,6 @@ import { readPeople } from '../../ledger/people';
 import { sumsThrough } from '../../ledger/totals/kept-totals';
 import { readDuesAccounts } from '../dues/accounts';
 import { compareRanks, rankPeople } from './ranking';
-
-export const todayBy = (clock: Clock): Day => instantFrom(clock).slice(0, 10);
 
 /** Answers the function that gives these people, or anyone, their figures. */
 async function readFigures(tx: Reader, fundId: string, today: Day, people?: FundPerson[]) {

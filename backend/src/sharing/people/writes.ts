@@ -6,6 +6,7 @@ import {
   type Person,
   type PersonPatch,
 } from '@fundbook/shared';
+import { todayBy } from '../../common/clock';
 import type { Reader, Writer } from '../../common/database/database';
 import { Refusal, invalidField } from '../../common/errors';
 import { createOnce } from '../../common/request-keys';
@@ -21,7 +22,7 @@ import {
 } from '../../ledger/people';
 import { endDuesOf } from '../dues/plans';
 import { hasHistory } from './history';
-import { readPerson, todayBy } from './reads';
+import { readPerson } from './reads';
 import { chosenPerson, dropInvitesFor, isMember, updatePerson } from './rows';
 
 /** Members name themselves, so only those with no account are held to this. */

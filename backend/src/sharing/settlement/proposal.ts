@@ -7,13 +7,13 @@ import {
   type Position,
   type Settlement,
 } from '@fundbook/shared';
+import { todayBy } from '../../common/clock';
 import type { Reader } from '../../common/database/database';
 import type { Caller } from '../../common/services';
 import { loadMemberFund } from '../../ledger/fund-access';
 import { readPeople } from '../../ledger/people';
 import { sumsThrough } from '../../ledger/totals/kept-totals';
 import { readDuesAccounts } from '../dues/accounts';
-import { todayBy } from '../people/reads';
 
 /** Pockets too are as of today, since the shares of a later expense are not yet due. */
 export async function readPositions(

@@ -2,10 +2,11 @@
 import { budgetPeriodOn } from '../budget-periods';
 import { lastDayOf, monthOf, shiftDay, type Day, type DayRange } from '../dates';
 import { divideRounded } from '../decimal';
-import { sumOf, toHundredths, type Flow, type Hundredths } from '../money';
+import { LIMITS } from '../limits';
+import { sumOf, toHundredths, type Hundredths } from '../money';
 import type { FundBudget } from '../schemas/budget';
 import type { Category } from '../schemas/category';
-import { actualOf, amountInForce, isSameSubject, type BudgetSubject } from './budgets';
+import { amountInForce, isSameSubject, type BudgetSubject } from './budgets';
 
 /** Divisible by the length of every month, so that each month weighs the same. */
 const MONTH_WEIGHT = 377_580;
@@ -19,13 +20,13 @@ function weightBefore(day: Day): bigint {
 const weightOf = (from: Day, to: Day) => weightBefore(shiftDay(to, 1)) - weightBefore(from);
 
 /** The part of a budget that falls in a range, if any does. One that is once is never divided. */
-function shareOf(budget: FundBudget, range: DayRange, today: Day): Hundredths | undefined {
+function shareOf(budget: FundBudget, range: DayRange, today: Day) {
   const { startsOn, endsOn } = budget;
   const first = range.from && range.from > startsOn ? range.from : startsOn;
-  const asked = range.to ?? budgetPeriodOn(budget, today).to ?? first;
+  const asked = range.to ?? budgetPeriodOn(budget, today).to ?? LIMITS.lastDay;
   const last = endsOn && endsOn < asked ? endsOn : asked;
   if (first > last) return undefined;
-  if (budget.every === 'once') return toHundredths(budget.amount);
+  if (budget.every === 'once') return { first, last, share: toHundredths(budget.amount) };
 
   let share = 0n;
   for (let day = first; day <= last;) {
@@ -35,23 +36,23 @@ function shareOf(budget: FundBudget, range: DayRange, today: Day): Hundredths | 
     share += divideRounded(toHundredths(amountInForce(budget, period.from)) * part, whole);
     day = shiftDay(end, 1);
   }
-  return share;
+  return { first, last, share };
 }
 
 export interface BudgetLine extends BudgetSubject {
   /** Null for all categories. */
   categoryName: string | null;
   budgeted: Hundredths;
-  actual: Hundredths;
+  /** The part of the range that its budgets cover. */
+  covers: DayRange;
 }
 
 /**
- * A line for each subject that has a budget in the range. `flows` are the range's, by category id. A monthly and a
+ * A line for each subject that has a budget in the range. A monthly and a
  * yearly budget of one subject are two views of the same money, so only the finer counts.
  */
 export function budgetLines(
-  { budgets, categories }: { budgets: FundBudget[]; categories: Pick<Category, 'id' | 'name' | 'kind'>[] },
-  flows: Map<string, Flow>,
+  { budgets, categories }: { budgets: FundBudget[]; categories: Pick<Category, 'id' | 'name'>[] },
   range: DayRange,
   today: Day,
 ): BudgetLine[] {
@@ -64,12 +65,9 @@ export function budgetLines(
       const monthly = sharesOf('month');
       const shares = [...(monthly.length > 0 ? monthly : sharesOf('year')), ...sharesOf('once')];
       if (shares.length === 0) return [];
-      return {
-        ...subject,
-        categoryName,
-        budgeted: sumOf(shares),
-        actual: actualOf(subject, flows, categories),
-      };
+      const days = shares.flatMap(({ first, last }) => [first, last]).sort();
+      const covers = { from: days[0], to: days.includes(LIMITS.lastDay) ? undefined : days.at(-1) };
+      return { ...subject, categoryName, covers, budgeted: sumOf(shares.map(({ share }) => share)) };
     }),
   );
 }

@@ -64,6 +64,7 @@ test.each([
     startsOn: '2027-01-01',
     formerAmounts,
   };
-  const [line] = budgetLines({ budgets: [budget], categories: [] }, new Map(), { from, to }, '2027-03-09');
+  const [line] = budgetLines({ budgets: [budget], categories: [] }, { from, to }, '2027-03-09');
   expect(line?.budgeted).toBe(budgeted);
+  if (line) expect(line.covers).toEqual({ from: from ?? '2027-01-01', to: to ?? '2027-03-31' });
 });

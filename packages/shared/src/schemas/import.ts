@@ -64,6 +64,8 @@ export const readingSchema = z.object({
   positiveIs: entryContentSchema.shape.kind.nullable(),
   similar: choiceField(['add', 'skip']).nullable(),
   beforeOpening: choiceField(['inside', 'extra']).nullable(),
+  /** Whether rows that match a schedule's waiting occurrences record them. By default they do. */
+  scheduled: choiceField(['match', 'add']).optional(),
   skipLines: z.array(z.int().min(0)),
   skipUnreadable: z.boolean(),
   sheet: z.string().nullable(),
@@ -135,6 +137,8 @@ export const importSchema = importSummarySchema.extend({
   questions: z.array(questionSchema),
   balanceAfter: moneySchema,
   currency: z.string(),
+  /** The rows that match waiting occurrences. */
+  scheduledCount: z.int(),
   /** The names of what the fund lacks, and the import makes. */
   makes: z.object({
     categories: z.array(z.string()),

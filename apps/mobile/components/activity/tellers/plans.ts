@@ -51,7 +51,7 @@ function tellSchedule(event: ScheduleEvent, { actor, fundId }: Setting): Telling
       ...change(t('Due'), timingText),
       ...change(t('When it falls due'), recordingText),
     ],
-    opens: `/fund/${fundId}`,
+    opens: `/fund/${fundId}/plans`,
   };
 }
 
@@ -90,7 +90,7 @@ function tellBudget(event: BudgetEvent, { actor, fundId }: Setting): Telling {
       ...fromTo(t('Name'), nameOf(previous), nameOf(budget)),
       ...fromTo(t('Amount'), moneyText(previous.amount), moneyText(budget.amount)),
     ],
-    opens: `/fund/${fundId}`,
+    opens: `/fund/${fundId}/plans`,
   };
 }
 

@@ -1,5 +1,5 @@
 // What a plan needs to know of the fund. It is all plain data, since it crosses to another thread.
-import type { Day, Entry, FundPerson, FundPlace } from '@fundbook/shared';
+import type { Day, Entry, FundPerson, FundPlace, FundSchedule } from '@fundbook/shared';
 import type { CategoryRow } from '../../../common/database/tables';
 import type { Lessons } from '../reading/choices';
 
@@ -11,6 +11,7 @@ export interface Books {
   categories: Pick<CategoryRow, 'id' | 'name' | 'paysDues'>[];
   people: FundPerson[];
   places: FundPlace[];
+  schedules: FundSchedule[];
   /** By place: the day on which its starting balance was counted. */
   countedOn: Map<string, Day>;
   /** By place: the date of its first entry. */

@@ -33,6 +33,7 @@ export const planSchema = importOutcomeSchema.extend({
   /** Rows that are to be taken out of starting balances. */
   inside: z.array(earlierSchema),
   closing: runningBalanceSchema.pick({ date: true, inFile: true, breaksAt: true }).nullable(),
+  scheduledCount: z.int().default(0),
   isNewestFirst: z.boolean(),
   /** Equal for plans that write the same. */
   digest: z.string(),

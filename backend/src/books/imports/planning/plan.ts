@@ -22,6 +22,7 @@ import { checkPlaces, namesToMake, resolveNames } from './names';
 import { dateOpenings, offerOpenings, rowsBeforeOpenings } from './openings';
 import { isAdded, type Plan } from './plan-schema';
 import { closingBalanceOf, runsNewestFirst } from './running-balance';
+import { findOccurrences, recordAsOccurrence } from './scheduled';
 
 export interface PlanRequest {
   importId: string;
@@ -72,7 +73,9 @@ function outcomeOf(rows: FileRow[], added: EntryFileRow[]): Pick<Plan, 'counts' 
 function digestOf(added: EntryFileRow[], rest: unknown): string {
   const hash = createHash('sha256').update(JSON.stringify(rest));
   for (const { line, entry } of added)
-    hash.update(`${line} ${entry.date} ${entry.kind} ${entry.amount} ${entry.placeId}\n`);
+    hash.update(
+      `${line} ${entry.date} ${entry.kind} ${entry.amount} ${entry.placeId} ${entry.occurrence?.date}\n`,
+    );
   return hash.digest('base64url');
 }
 
@@ -113,6 +116,8 @@ export async function planImport({ importId, bytes, chosen, today, books }: Plan
       row.status = 'skipped';
 
   const added = stillAdded();
+  const matches = findOccurrences(added, books);
+  if (chosen.scheduled !== 'add') for (const match of matches) recordAsOccurrence(match, books);
   if (!isOwnExport && added.length > 0) followHabits(added, await archive.habits(), books);
   linkMoves(added);
   const outcome = outcomeOf(rows, added);
@@ -134,6 +139,7 @@ export async function planImport({ importId, bytes, chosen, today, books }: Plan
     similar,
     beforeOpening,
     skipUnreadable,
+    scheduled: chosen.scheduled,
     skipLines: [...skipLines],
     sheet,
     encoding,
@@ -146,6 +152,7 @@ export async function planImport({ importId, bytes, chosen, today, books }: Plan
     sheets,
     inside,
     isNewestFirst,
+    scheduledCount: matches.length,
     makes: names.makes,
     lessons: { ...file.lessons, placeId },
     fileColumns: file.fileColumns,

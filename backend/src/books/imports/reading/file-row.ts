@@ -1,4 +1,11 @@
-import { ROW_STATUSES, linesSchema, sharesSchema, toHundredths, type Hundredths } from '@fundbook/shared';
+import {
+  ROW_STATUSES,
+  linesSchema,
+  occurrenceKeySchema,
+  sharesSchema,
+  toHundredths,
+  type Hundredths,
+} from '@fundbook/shared';
 import * as z from 'zod';
 
 const LEFT_OUT = [
@@ -17,7 +24,7 @@ const FAULTS = [
   'noDate', 'badDate', 'noAmount', 'badAmount', 'tooFine', 'tooLarge', 'twoAmounts', 'badKind', 'otherCurrency',
   'extraCells', 'tooLong', 'badLines', 'badShares', 'closed', 'noPlace', 'retiredPlace',
 ] as const;
-const REMARKS = ['duplicate', 'edited', 'similar', 'opening'] as const;
+const REMARKS = ['duplicate', 'edited', 'similar', 'scheduled', 'opening'] as const;
 
 /** Kept as a code, and put into the reader's language when it is read. */
 const reasonSchema = z.object({
@@ -49,6 +56,8 @@ const rowEntrySchema = z.object({
   placeId: text,
   /** Where both sides of a move are added: the place of the other one. */
   otherPlaceId: text,
+  /** The waiting occurrence that it records. */
+  occurrence: occurrenceKeySchema.optional(),
 });
 
 /** A row of a file, from its reading to its writing. */

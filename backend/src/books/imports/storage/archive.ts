@@ -12,6 +12,7 @@ import { categoriesOf } from '../../../ledger/categories';
 import { readFundPlaces } from '../../../ledger/places';
 import type { Archive, Books, KnownEntry } from '../planning/books';
 import { entriesAddedBy, planOf } from './records';
+import { readSchedules } from '../../../ledger/schedules/rows';
 
 const ENTRIES_PER_PAGE = 2000;
 /** What is usual for a beneficiary is told from this many of the latest entries. */
@@ -37,6 +38,7 @@ export async function readBooks(tx: Reader, fund: MemberFund): Promise<Books> {
     categories: await categoriesOf(tx, fundId).execute(),
     people: await readPeople(tx, fundId),
     places: await readFundPlaces(tx, fundId),
+    schedules: await readSchedules(tx, fundId),
     countedOn: new Map(
       openings.map((entry) => [entry.placeId, dayCounted(openingOf(openings, entry.placeId) ?? entry)]),
     ),

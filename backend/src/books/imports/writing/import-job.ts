@@ -37,9 +37,9 @@ const stateSchema = z.object({
 type State = z.infer<typeof stateSchema>;
 
 function changeOf(entry: RowEntry, fundId: string, id: string, beforeOpening: BeforeOpening): EntryChange[] {
-  const { otherPlaceId } = entry;
+  const { otherPlaceId, occurrence } = entry;
   const input = { ...entry, id, otherSide: undefined, beforeOpening };
-  const change = { type: 'entry_added', fundId, input, leavesOpenings: true } as const;
+  const change = { type: 'entry_added', fundId, input, occurrence, leavesOpenings: true } as const;
   if (!otherPlaceId) return [change];
   return entry.kind === 'expense' ? [{ ...change, to: { fundId, placeId: otherPlaceId } }] : [];
 }

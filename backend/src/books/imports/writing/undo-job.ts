@@ -6,6 +6,7 @@ import { defineHoldingJob } from '../../../ledger/hold';
 import { writeWithin } from '../../../ledger/writer/writer';
 import { entriesAddedBy, loadImport, updateImport } from '../storage/records';
 import { giveWay } from './give-way';
+import { reopenOccurrencesOf } from '../../../ledger/schedules/agenda';
 
 const ENTRIES_PER_STEP = 400;
 
@@ -41,6 +42,11 @@ export const undoImportJob = defineHoldingJob({
           ({ type: 'entry_deleted', fundId, entryId: id, version, leavesOpenings: true }) as const,
       );
       const written = await writeWithin(tx, { caller, changes });
+      await reopenOccurrencesOf(
+        tx,
+        entries.map(({ id }) => id),
+        row.sinceRevision,
+      );
       await updateImport(tx, importId, {
         done: row.done + written.length + written.filter(({ otherEntry }) => otherEntry).length,
       });

@@ -16,7 +16,7 @@ import { toFund } from '../../../books/funds/service';
 import type { Reader } from '../../../common/database/database';
 import type { Caller } from '../../../common/services';
 import { loadMemberFund, requirePermission } from '../../../ledger/fund-access';
-import { todayBy } from '../../../sharing/people/reads';
+import { todayBy } from '../../../common/clock';
 import { entriesSheet, fitsWorkbook } from '../export';
 import { writeCsv } from '../files/csv';
 import type { Download, Sheet } from '../files/sheet';

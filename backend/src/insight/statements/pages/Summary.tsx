@@ -3,6 +3,7 @@ import {
   closedThroughPhrase,
   isClosed,
   rangeText,
+  sumOf,
   t,
   toHundredths,
   type EntryKind,
@@ -59,6 +60,16 @@ function Categories({
   );
 }
 
+/** None where no budget of this kind falls in the period. */
+function budgetColumn({ budgets }: FundSummary, kind: EntryKind): CategoryColumn[] {
+  const amounts = new Map(
+    budgets.flatMap((line) => (line.kind === kind ? [[line.categoryId, line.budgeted] as const] : [])),
+  );
+  if (amounts.size === 0) return [];
+  const total = amounts.get(null) ?? sumOf([...amounts.values()]);
+  return [{ title: kind === 'income' ? t('Target') : t('Budget'), amountOf: (id) => amounts.get(id), total }];
+}
+
 function standingOf({ fund, today, period: { range } }: FundSummary): string {
   if (range.to && isClosed(fund, range.to)) return t('The books of this period are closed.');
   const isPartClosed = fund.closedThrough && isClosed(fund, range.from ?? fund.closedThrough);
@@ -75,12 +86,14 @@ export function Summary({ summary, children }: { summary: FundSummary; children?
     { ...period, title: t('This period') },
     ...(before ? [{ ...before, title: t('Period before') }] : []),
   ];
-  const columnsOf = (kind: EntryKind): CategoryColumn[] =>
-    periods.map(({ title, flows, totals }) => ({
+  const columnsOf = (kind: EntryKind): CategoryColumn[] => [
+    ...budgetColumn(summary, kind),
+    ...periods.map(({ title, flows, totals }) => ({
       title,
-      amountOf: (id) => flows.get(id)?.[kind] ?? 0n,
+      amountOf: (id: string) => flows.get(id)?.[kind] ?? 0n,
       total: totals[kind],
-    }));
+    })),
+  ];
   const headline = {
     label: t('Closing balance'),
     amount: toHundredths(period.balances.closing),

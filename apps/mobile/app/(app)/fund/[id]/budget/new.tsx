@@ -1,0 +1,9 @@
+import { msg } from '@fundbook/shared';
+import { fundRoute } from '@/components/fund-gate/FundGate';
+import { rarer } from '@/rarer-screens';
+
+export default fundRoute(
+  msg('New budget'),
+  rarer((screens) => screens.NewBudget),
+  'changeBudgets',
+);

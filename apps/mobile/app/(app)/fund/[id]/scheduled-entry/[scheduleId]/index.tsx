@@ -1,0 +1,8 @@
+import { msg } from '@fundbook/shared';
+import { fundRoute } from '@/components/fund-gate/FundGate';
+import { rarer } from '@/rarer-screens';
+
+export default fundRoute(
+  msg('Schedule'),
+  rarer((screens) => screens.ScheduleDetail),
+);
