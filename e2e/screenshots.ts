@@ -22,7 +22,7 @@ await page.goto(demo.origin);
 await button(page, 'Open the demo').click();
 await page.locator('canvas').waitFor();
 await shoot();
-await shown(page).getByTestId('fund-card').first().click();
+await shown(page).getByTestId('fund-card').filter({ hasText: 'Cedar Court', hasNotText: 'reserve' }).click();
 await shoot();
 await button(page, 'Add entry').click();
 await field(page, 'Amount').fill('64.00');
