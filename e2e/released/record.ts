@@ -1,4 +1,4 @@
-// Records what this release stores, into a new folder named after it: npm run record-release
+// Records what this release stores, into a new folder named after it: npx tsx e2e/released/record.ts
 import { chromium, expect } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
@@ -9,7 +9,7 @@ import { signUpPerson } from '../../backend/src/testing/client';
 import { runCommand, spawnServer } from '../../backend/src/testing/process';
 import { RELEASED } from '../../backend/src/testing/released';
 import manifest from '../../package.json' with { type: 'json' };
-import { fail, say } from '../../scripts/lib/shell.mjs';
+import { fail, run, say } from '../../scripts/lib/shell.mjs';
 import { ensurePostgres } from '../../scripts/lib/programs.mjs';
 import { startThrowawayPostgres } from '../../scripts/lib/throwaway-postgres.mjs';
 import { PHONE_CONTEXT, browserOptions } from '../support/browser';
@@ -43,7 +43,7 @@ async function workOffline(browser, origin, owner, fund, pdf) {
   await field(page, 'Amount').fill('64');
   await field(page, 'Beneficiary').fill('Painter');
   await attach(page, { 'receipt.jpeg': PHOTO });
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'PDF').click()]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Attach a PDF').click()]);
   await chooser.setFiles({ name: 'invoice.pdf', mimeType: 'application/pdf', buffer: pdf });
   await button(page, 'Save').click();
   await rows(page).filter({ hasText: 'Painter' }).click();
@@ -80,6 +80,7 @@ const folder = join(RELEASED, manifest.version);
 if (existsSync(folder))
   fail(`${folder} exists. Raise the version, or delete the folder if that release is not out yet.`);
 
+run('npm', ['run', 'build']);
 const DATA_DIR = await mkdtemp(join(tmpdir(), 'fundbook-record-'));
 const browser = await chromium.launch(browserOptions());
 const server = await spawnServer({ DATA_DIR });
