@@ -103,4 +103,6 @@ try {
   process.kill(-Number(server.pid));
   await once(server, 'close');
 }
-say('The installed package keeps a fund, imports, writes a workbook and a statement, and serves the web app.');
+say(
+  'The installed package keeps a fund, imports, writes a workbook and a statement, and serves the web app.',
+);

@@ -43,7 +43,10 @@ async function workOffline(browser, origin, owner, fund, pdf) {
   await field(page, 'Amount').fill('64');
   await field(page, 'Beneficiary').fill('Painter');
   await attach(page, { 'receipt.jpeg': PHOTO });
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Attach a PDF').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Attach a PDF').click(),
+  ]);
   await chooser.setFiles({ name: 'invoice.pdf', mimeType: 'application/pdf', buffer: pdf });
   await button(page, 'Save').click();
   await rows(page).filter({ hasText: 'Painter' }).click();
