@@ -172,16 +172,22 @@ test('figures that the server failed to update say so', async ({ open, signUp })
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
-test('if Skia cannot load, the figures show and the chart is told in words', async ({ open, signUp }) => {
+test('until Skia can load, the figures show and the chart is told in words', async ({ open, signUp }) => {
   const person = await signUp();
   await homeWithBooks(person);
   async function prepare(page) {
     await MID_JANUARY.prepare(page);
     await page.route('**/*.wasm', (route) => route.abort());
   }
-  const page = await open(person, '/', { prepare, tolerate: /wasm|ArrayBuffer instantiation|Aborted/ });
+  const page = await open(person, '/', { prepare });
   await expect(group(page, 'Total balance · USD')).toContainText('$1,209.50');
   await expect(page.getByText('December 2026: income $0.00 and expense $170.00.')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(shown(page)).toContainText('Offline');
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await expect(shown(page).locator('canvas')).toBeVisible();
 });
 
 test('the month rolls over while the app is open', async ({ open, signUp }) => {
