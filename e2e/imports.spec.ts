@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support/fixtures';
+import { button, expectAccessible } from './support/screens';
 
 const CASH_BOOK = [
   'Cedar Court cash book',
@@ -9,8 +9,6 @@ const CASH_BOOK = [
   '05/04/2026;Lamp;Maintenance;;7,50;142,50',
   '06/04/2026;Paint;Maintenance;;tbc;',
 ].join('\n');
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('a new fund takes an old cash book, after a question and a correction, and gives it back', async ({
   signUp,
@@ -26,9 +24,9 @@ test('a new fund takes an old cash book, after a question and a correction, and 
     await choosing
   ).setFiles({ name: 'دفتر 2026.csv', mimeType: 'text/csv', buffer: Buffer.from(CASH_BOOK) });
 
-  await expect(page.getByText('Line 6: “tbc” is not an amount like the others.')).toBeVisible();
+  await expect(page.getByRole('group', { name: '1 row cannot be imported' })).toContainText('Line 6: “tbc” is not an amount like the others.');
   await expect(button(page, 'Import 3 entries')).toBeDisabled();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
   await button(page, 'April 3, 2026').click();
   await button(page, 'Skip it').click();
   await button(page, 'Change how it is read').click();

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { emptyCache, filesIn, pickedPhoto } from '@/testing/photos';
 import { secrets, setItemAsync } from '@/testing/stand-ins/secure-store';
-import { dropLeftPhotoCopies, dropPhotoCopy } from './photo-copies';
+import { dropLeftPhotoCopies, dropPhotoCopy, dropPickerCopies } from './photo-copies';
 
 /** The vault after a start of the app: what is stored remains, and nothing in memory does. */
 function startVault() {
@@ -71,10 +71,14 @@ test('leaves no plain copy after a failed upload, and nothing after a discard', 
 
 test('drops the plain copies that an ended app left behind', async () => {
   const vault = startVault();
-  await vault.keep('a', (await smallPhoto()).uri);
+  const picked = await smallPhoto();
+  await vault.keep('a', picked.uri);
   await new Promise((isSending) => vault.upload('a', () => new Promise(isSending)));
   expect(filesIn(Paths.cache)).toHaveLength(2);
   dropLeftPhotoCopies();
+  // The picker's wait until the app knows whether one is a photo taken while it was ended.
+  expect(filesIn(Paths.cache).map(({ uri }) => uri)).toEqual([picked.uri]);
+  dropPickerCopies({ except: [] });
   expect(filesIn(Paths.cache)).toEqual([]);
   expect(sealed('a').exists).toBe(true);
 });
