@@ -1,5 +1,14 @@
 import { ensureChromium } from '../../scripts/lib/programs.mjs';
 
+const UNWANTED_FEATURES = [
+  // Pages for the address bar, which cost every new window a second of work.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI',
+  // From Playwright's own list, which this one replaces.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,AvoidCorsURLLoaderRestartOnRedirect,DestroyProfileOnBrowserClose',
+  'PaintHolding,HttpsUpgrades,ThirdPartyStoragePartitioning,LensOverlay,MediaRouter,AimEnabled',
+  'OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch',
+];
+
 export const browserOptions = () => ({
   executablePath: ensureChromium(),
   // Software WebGL for Skia, and no calls by the browser itself.
@@ -8,6 +17,7 @@ export const browserOptions = () => ({
     '--disable-quic',
     '--disable-background-networking',
     '--disable-component-update',
+    `--disable-features=${UNWANTED_FEATURES.join(',')}`,
   ],
 });
 
