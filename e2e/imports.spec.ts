@@ -24,7 +24,9 @@ test('a new fund takes an old cash book, after a question and a correction, and 
     await choosing
   ).setFiles({ name: 'دفتر 2026.csv', mimeType: 'text/csv', buffer: Buffer.from(CASH_BOOK) });
 
-  await expect(page.getByRole('group', { name: '1 row cannot be imported' })).toContainText('Line 6: “tbc” is not an amount like the others.');
+  await expect(page.getByRole('group', { name: '1 row cannot be imported' })).toContainText(
+    'Line 6: “tbc” is not an amount like the others.',
+  );
   await expect(button(page, 'Import 3 entries')).toBeDisabled();
   await expectAccessible(page);
   await button(page, 'April 3, 2026').click();

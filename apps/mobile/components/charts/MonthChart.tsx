@@ -12,6 +12,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Figure, Inline, Tap, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+import { usePaneWidth } from '@/hooks/screen/layout';
 import { useColors } from '@/hooks/screen/theme';
 import { moneyText, monthText, shortMonthText } from '@/lib/i18n/format';
 import { AxisLabel } from './AxisLabel';
@@ -21,6 +22,9 @@ import { axisTicks, heightOf, lineChartShapes } from './geometry';
 const LABEL_HEIGHT = 17;
 /** With more months than this, every other one is named. */
 const ALL_NAMED = 6;
+/** The same below this width, in a language that does not shorten its months. */
+const WIDTH_FOR_WHOLE_NAMES = 375;
+const SHORT_NAME = 4;
 
 export const daysOf = (month: Month) => ({ from: firstDayOf(month), to: lastDayOf(month) });
 
@@ -53,6 +57,10 @@ export function MonthChart({ months, series, currency, height, onOpen }: MonthCh
   const [touched, setTouched] = useState(Infinity);
   const chosen = Math.min(touched, months.length - 1);
   const read = months[chosen];
+  const isCrowded =
+    usePaneWidth() < WIDTH_FOR_WHOLE_NAMES &&
+    months.some((month) => shortMonthText(month).length > SHORT_NAME);
+  const areAllNamed = months.length <= (isCrowded ? ALL_NAMED / 2 : ALL_NAMED);
   const ticks = axisTicks(series.flatMap(({ values }) => values));
   const lines = series.map((line) => ({
     ...line,
@@ -93,7 +101,7 @@ export function MonthChart({ months, series, currency, height, onOpen }: MonthCh
                 onPress={() => onOpen(daysOf(month))}
                 style={styles.month}
               >
-                {(months.length <= ALL_NAMED || (months.length - index) % 2 === 1) && (
+                {(areAllNamed || (months.length - index) % 2 === 1) && (
                   <Text
                     variant={index === chosen ? 'badge' : 'meta'}
                     centred

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { CurrencyCode, Input, MoneyInput, typedDecimal } from '@/components/ui';
 import { TYPE } from '@/constants/theme';
+import { useTextScale } from '@/lib/platform/text-size';
 import type { EntryFieldProps } from './field-props';
 import { isFilled, typedLinesTotal } from './line-values';
 
@@ -10,8 +11,8 @@ import { isFilled, typedLinesTotal } from './line-values';
 const LARGE_DIGITS = 9;
 export const AMOUNT_HEIGHT = 56;
 
-const lookOf = (text: string) => [
-  text.length > LARGE_DIGITS ? TYPE.sheetTitle : TYPE.hero,
+const lookOf = (text: string, textScale: number) => [
+  text.length * textScale > LARGE_DIGITS ? TYPE.sheetTitle : TYPE.hero,
   { minHeight: AMOUNT_HEIGHT },
 ];
 
@@ -31,6 +32,7 @@ export function AmountField({
   const [amount, lines] = useWatch({ control, name: ['amount', 'lineItems'] });
   const { errors } = useFormState({ control, name: 'amount' });
   const [hadLines, setHadLines] = useState(false);
+  const textScale = useTextScale();
 
   if (lines.some(isFilled)) {
     if (!hadLines) setHadLines(true);
@@ -43,7 +45,7 @@ export function AmountField({
         value={text}
         hint={t('Worked out from the line items')}
         error={errors.amount?.message}
-        style={lookOf(text)}
+        style={lookOf(text, textScale)}
         end={<CurrencyCode currency={currency} />}
         beside={beside}
       />
@@ -58,7 +60,7 @@ export function AmountField({
       autoFocus={autoFocus && !hadLines}
       submitBehavior="submit"
       onSubmitEditing={onSubmit}
-      style={lookOf(amount)}
+      style={lookOf(amount, textScale)}
     />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Inline, Prompt, Text } from '@/components/ui';
 import { sortOf } from '@/components/entry-facts/wording';
 import { moneyText } from '@/lib/i18n/format';
+import { useTextScale } from '@/lib/platform/text-size';
 import type { EntryFieldProps } from './field-props';
 import { totalOf, typedHundredths } from './form-values';
 import { remainderLine, typedLinesTotal } from './line-values';
@@ -52,6 +53,8 @@ export function SaveBar({
     name: ['kind', 'nature', 'amount', 'lineItems', 'split'],
   });
   const total = totalOf({ amount, lineItems }, currency);
+  // On a narrow phone its words take two lines, so that the total stays beside Save.
+  const another = { flexGrow: 8, flexBasis: 88 * useTextScale() };
   return (
     <Inline wrap gap="cards">
       <View role="group" aria-label={t('Total')} style={styles.total}>
@@ -72,7 +75,7 @@ export function SaveBar({
           label={t('Save and add another')}
           disabled={disabled}
           onPress={onSaveAndAdd}
-          style={styles.another}
+          style={another}
         />
       )}
       <Button label={t('Save')} disabled={disabled} onPress={onSave} style={styles.save} />
@@ -83,7 +86,5 @@ export function SaveBar({
 const styles = StyleSheet.create({
   total: { flexGrow: 1, flexShrink: 1 },
   figure: { fontVariant: ['tabular-nums'] },
-  // On a narrow phone its words take two lines, so that the total stays beside Save.
-  another: { flexGrow: 8, flexBasis: 88 },
   save: { flexGrow: 1, minWidth: 80 },
 });

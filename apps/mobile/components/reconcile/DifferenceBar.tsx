@@ -25,7 +25,9 @@ export function DifferenceBar({ currency, statement, ticked }: DifferenceBarProp
       {figures.map(({ label, value, tone }) => (
         <Column key={label} gap="hair" grow role="group" aria-label={label} aria-live={tone && 'polite'}>
           <Inline gap="tight">
-            <Text variant="meta">{label}</Text>
+            <Text variant="meta" maxFontSizeMultiplier={1.2} style={{ flexShrink: 1 }}>
+              {label}
+            </Text>
             {tone && isBalanced && <Icon name="check-circle" size={13} tone="income" />}
           </Inline>
           {value === null ? (

@@ -85,5 +85,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomColor: colors.cardBorder,
   },
   instead: { padding: SPACE.gutter },
-  button: { flexGrow: 1, maxWidth: 400 },
+  button: { flexGrow: 1, flexShrink: 1, maxWidth: 400 },
 }));

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/screen/theme';
+import { useTextScale } from '@/lib/platform/text-size';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Tap, type TapProps } from './Tap';
@@ -68,6 +69,7 @@ export function Chips<T>({ label, options, value, onChange }: ChoiceProps<T>) {
 
 export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>) {
   const styles = useStyles();
+  const width = useTextScale() > 1 ? styles.fitted : styles.equal;
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
       {options.map((option) => (
@@ -76,7 +78,7 @@ export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>)
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.chosen]}
+          style={[styles.segment, width, option.value === value && styles.chosen]}
         >
           <Text variant="label" centred tone={option.value === value ? 'onFill' : 'text'}>
             {option.label}
@@ -107,8 +109,17 @@ const useStyles = themedStyles((colors) => {
       borderRadius: RADIUS.sheet,
     },
     chipLabel: { flexShrink: 1, fontSize: 13 },
-    segments: { ...outlined, flexDirection: 'row', borderRadius: RADIUS.base, overflow: 'hidden' },
-    segment: { flex: 1, paddingHorizontal: SPACE.tight },
+    segments: {
+      ...outlined,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      borderRadius: RADIUS.base,
+      overflow: 'hidden',
+    },
+    segment: { paddingHorizontal: SPACE.tight },
+    equal: { flex: 1 },
+    // Large labels move to another line, and are not broken inside a word.
+    fitted: { flexGrow: 1, flexShrink: 1 },
     chosen: { backgroundColor: colors.fill, borderColor: colors.fill },
   };
 });

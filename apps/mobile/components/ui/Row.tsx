@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/screen/theme';
+import { useTextScale } from '@/lib/platform/text-size';
 import { Column, Inline } from './Layout';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
@@ -19,11 +20,14 @@ interface RowProps extends Partial<Omit<TapProps, 'children' | 'style'>> {
 /** One line of a list. */
 export function Row({ title, detail, start, end, titleLines = 2, onPress, ...props }: RowProps) {
   const styles = useStyles();
+  // Large text gets more lines, and pushes the end under itself.
+  const isLarge = useTextScale() > 1.3;
+  const row = [styles.row, isLarge && styles.wrapping];
   const content = (
     <>
       {start}
-      <Column gap="hair" grow>
-        <Text variant="name" numberOfLines={titleLines}>
+      <Column gap="hair" grow style={isLarge && styles.roomy}>
+        <Text variant="name" numberOfLines={isLarge ? 2 * titleLines : titleLines}>
           {title}
         </Text>
         {typeof detail === 'string' ? detail !== '' && <Text variant="meta">{detail}</Text> : detail}
@@ -31,9 +35,9 @@ export function Row({ title, detail, start, end, titleLines = 2, onPress, ...pro
       {end}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={row}>{content}</View>;
   return (
-    <Tap {...props} onPress={onPress} style={styles.row}>
+    <Tap {...props} onPress={onPress} style={row}>
       {content}
     </Tap>
   );
@@ -42,13 +46,14 @@ export function Row({ title, detail, start, end, titleLines = 2, onPress, ...pro
 /** A label and its value, on a detail screen. Nothing is shown for an empty value. */
 export function Fact({ label, value }: { label: string; value: string | null | undefined | false }) {
   const styles = useStyles();
+  const scale = useTextScale();
   if (!value) return null;
   return (
-    <Inline gap="cards" align="flex-start">
-      <Text tone="muted" style={styles.factLabel}>
+    <Inline wrap gap="cards" align="flex-start">
+      <Text tone="muted" style={[styles.factLabel, { minWidth: 80 * scale }]}>
         {label}
       </Text>
-      <Text selectable style={styles.factValue}>
+      <Text selectable style={[styles.factValue, { flexBasis: 100 * scale }]}>
         {value}
       </Text>
     </Inline>
@@ -78,6 +83,8 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  roomy: { minWidth: 140 },
   factLabel: { width: '34%' },
-  factValue: { flex: 1, minWidth: 0 },
+  factValue: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 }));
