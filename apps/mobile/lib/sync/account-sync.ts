@@ -60,7 +60,7 @@ export async function startAccountSync({ userId, origin, connection, device, onF
   });
   const reader = new FundReader(api, replicas, feed);
   const sender = new Sender(store, api, feed, replicas, device);
-  const outbox = new Outbox(store, sender, feed, device, () => storage.makeRoom());
+  const outbox = new Outbox(store, sender, feed, device, storage);
 
   function hear(message: LiveMessage): void {
     if (message.type === 'ready') {

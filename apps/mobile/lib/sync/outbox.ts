@@ -22,6 +22,7 @@ import {
   type Write,
 } from './pending-change';
 import type { Replica } from './replica';
+import type { ReplicaStorage } from './replica-storage';
 import type { Sender } from './sender';
 import {
   amendments,
@@ -59,8 +60,7 @@ export class Outbox {
     private readonly sender: Sender,
     private readonly feed: FeedReader,
     private readonly device: Device,
-    /** Frees storage, because the replicas must never crowd out the queue. */
-    private readonly makeRoom: () => Promise<void>,
+    private readonly replicaStorage: ReplicaStorage,
   ) {}
 
   async addEntry(
@@ -284,12 +284,13 @@ export class Outbox {
 
   private async save(changes: PendingChange[], images = new Map<string, string>()): Promise<void> {
     if (changes.length === 0) return;
+    await this.replicaStorage.saveEntriesAmendedBy(changes);
     const attempt = async () => {
       for (const [id, uri] of images) await this.device.images.keep(id, uri);
       await this.store.add(changes);
     };
     await attempt()
-      .catch(() => this.makeRoom().then(attempt))
+      .catch(() => this.replicaStorage.makeRoom().then(attempt))
       .catch(async (cause: unknown) => {
         await Promise.allSettled([...images.keys()].map((id) => this.device.images.discard(id)));
         throw new Error(t('This could not be stored on your device. Free some space and try again.'), {

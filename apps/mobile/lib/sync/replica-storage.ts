@@ -1,6 +1,7 @@
 import { isStartingBalance, type Entry } from '@fundbook/shared';
 import * as z from 'zod';
 import type { Device } from '@/lib/platform/device';
+import type { PendingChange } from './change-format';
 import type { ChangeStore } from './change-store';
 import { entryIdsOf } from './pending-change';
 import { UNFILTERED, isUpTo, mergedEntries, type Replica } from './replica';
@@ -96,6 +97,12 @@ export class ReplicaStorage {
     }, SAVE_DELAY_MS * this.device.pace);
   }
 
+  /** An edit is counted against the server's copy of its entry, so that copy is stored before the edit is. */
+  async saveEntriesAmendedBy(changes: PendingChange[]): Promise<void> {
+    const amendments = changes.filter(({ table, op }) => table === 'entries' && op !== 'insert');
+    if (amendments.length > 0 && !this.isStopped) await this.save(amendments).catch(() => {});
+  }
+
   /** The queue comes first. The replicas are then stored again in less room. */
   async makeRoom(): Promise<void> {
     await this.erase();
@@ -130,11 +137,11 @@ export class ReplicaStorage {
     if (keys.length > 0) await storage.multiRemove(keys);
   }
 
-  private async save(): Promise<void> {
+  private async save(coming: PendingChange[] = []): Promise<void> {
     const replicas = this.replicas.all;
     if (!replicas) return;
     const changes = this.store.all;
-    const queued = new Set(changes.flatMap(entryIdsOf));
+    const queued = new Set([...changes, ...coming].flatMap(entryIdsOf));
     const due = shareRoom(replicas, this.characters).flatMap(({ replica, kept, end }) => {
       const { fund, marker, parts, totals, totalsDay } = replica;
       // A queued change is counted against the server's copy of its entry and the starting balance, however old.

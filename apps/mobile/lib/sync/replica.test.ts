@@ -78,6 +78,16 @@ test('offline, the 500 newest entries are there, and an unsent one from further 
   );
 });
 
+test('an edit of an entry past those stored still counts if the app is killed at once', async () => {
+  await addInBulk(server, owner, fund, daily(600));
+  const device = await simulatedDevice(server.origin, owner, fund);
+  await eventually(() => expect([heldOffline(device).length, device.lines().length]).toEqual([500, 600]));
+  device.goOffline();
+  await device.edit(device.lines().at(-1).entry.id, { amount: '25.00' });
+  await device.restart();
+  expect(device.balance()).toBe('-6015.00');
+});
+
 test('the queue comes first when storage is short', async () => {
   await addInBulk(server, owner, fund, daily(300));
   const device = await simulatedDevice(server.origin, owner, fund);
