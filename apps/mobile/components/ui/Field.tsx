@@ -1,4 +1,4 @@
-import { isRightToLeft } from '@fundbook/shared';
+import { isRightToLeft, withClosingMark } from '@fundbook/shared';
 import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
@@ -58,6 +58,7 @@ export function Input({ label, hideLabel, hint, error, end, beside, style, ...pr
             aria-invalid={Boolean(error)}
             placeholderTextColor={useColors().muted}
             {...props}
+            placeholder={props.placeholder && withClosingMark(props.placeholder)}
             style={atReadersSize([
               styles.box,
               styles.text,

@@ -23,5 +23,9 @@ export const leftToRight = (text: string): string => enclosed(text, '\u2066');
 export const inOwnDirection = (sentence: string): string =>
   isRightToLeft() && /^\P{L}*[a-z]/iu.test(sentence) ? `\u200f${sentence}` : sentence;
 
+/** Keeps a right-to-left text's last punctuation at its end in an empty field, which a browser reads from the left. */
+export const withClosingMark = (text: string): string =>
+  isRightToLeft() && /\p{P}$/u.test(text) ? `${text}\u200f` : text;
+
 export const withoutDirectionMarks = (text: string): string =>
   text.replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '');

@@ -67,3 +67,8 @@ test('nobody passes for the reader in Arabic, and a deleted user is called so in
     'مستخدم محذوف',
   ]);
 });
+
+test('a sentence that ends in an abbreviation has one full stop', () => {
+  expect(left('Acme Ltd.')).toBe('You are no longer a member of Acme Ltd.');
+  expect(withoutDirectionMarks(inLanguage(EGYPTIAN, () => left('ش.م.م.\u200f')))).toMatch(/ ش\.م\.م\.$/);
+});

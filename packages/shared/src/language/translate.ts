@@ -2,7 +2,7 @@ import { setupI18n, type Messages } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { CATALOGUES } from '../../locales/compiled';
 import { figureTag, inChosenDigits } from './digits';
-import { inOwnDirection, isolated } from './direction';
+import { inOwnDirection, isolated, withoutDirectionMarks } from './direction';
 import { currentLanguage, wordsTag } from './language';
 
 /** A message that is not in words yet. Calling it answers it in the language of that moment. */
@@ -37,7 +37,7 @@ function catalogueWith(message: string): Messages {
 
 /** Private-use characters hold the places of texts, whose digits and backslashes must stay as they were typed. */
 const FIRST_SLOT = 0xe000;
-const SLOTS = /[\ue000-\ue0ff]/g;
+const SLOTS = /([\ue000-\ue0ff])(\.?)/g;
 
 /**
  * Puts an ICU message into the current language. `message` is a literal, so that it can be extracted.
@@ -56,7 +56,11 @@ export function t(message: string, values: Values = {}): string {
     messages: catalogueWith(message),
   });
   const worded = inOwnDirection(inChosenDigits(lingui._(message, Object.fromEntries(slotted))));
-  return worded.replace(SLOTS, (slot) => texts[slot.charCodeAt(0) - FIRST_SLOT] ?? slot);
+  return worded.replace(SLOTS, (_, slot: string, stop: string) => {
+    const text = texts[slot.charCodeAt(0) - FIRST_SLOT] ?? slot;
+    // The point of an abbreviation, such as most Arabic currency signs, also ends its sentence.
+    return stop && withoutDirectionMarks(text).endsWith('.') ? text : text + stop;
+  });
 }
 
 /** `t` for later: in a constant, a schema or a refusal, which are made before their reader is known. */
