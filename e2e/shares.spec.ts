@@ -22,7 +22,7 @@ test('three flatmates split, also offline, see what they owe and settle up, with
 
   await tab(page, 'Members').click();
   await expect(shown(page).getByTestId('member-row')).toHaveText([
-    /Is owed \$66\.66/,
+    /You are owed \$66\.66/,
     /Owes \$33\.33/,
     /Owes \$33\.33/,
   ]);

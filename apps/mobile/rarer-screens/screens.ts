@@ -26,7 +26,7 @@ export { EditBudget, NewBudget } from '@/components/plans/BudgetForm';
 export { ComingUp } from '@/components/plans/ComingUp';
 export { NeedsAttention } from '@/components/plans/NeedsAttention';
 export { Plans } from '@/components/plans/Plans';
-export { ProjectTarget } from '@/components/plans/ProjectTarget';
+export { FundTarget } from '@/components/plans/FundTarget';
 export { ScheduleDetail } from '@/components/plans/ScheduleDetail';
 export { Reconcile } from '@/components/reconcile/Reconcile';
 export { AddPeople } from '@/components/people/AddPeople';

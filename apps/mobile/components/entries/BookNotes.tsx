@@ -1,16 +1,4 @@
-import {
-  closedThroughPhrase,
-  editedContent,
-  entryChangeBy,
-  isClosed,
-  magnitude,
-  may,
-  newestFirst,
-  signedHundredths,
-  t,
-  toHundredths,
-  type Entry,
-} from '@fundbook/shared';
+import { closedThroughPhrase, editedContent, entryChangeBy, isClosed, magnitude, may, signedHundredths, t, toHundredths, type Entry } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { openSettleUp } from '@/components/dues/links';
 import { entryTitle } from '@/components/entry-facts/wording';
@@ -19,6 +7,7 @@ import { openPocketMove } from '@/components/ledger/place-links';
 import { Banner, Button, Inline, Prompt } from '@/components/ui';
 import { useAccount } from '@/context/account';
 import { ask } from '@/context/questions';
+import { useHeldEntries } from '@/hooks/data/past-entries';
 import { useFundView } from '@/hooks/data/fund-view';
 import { useFundParts, useOpening, usePlaceOf, usePlaces } from '@/hooks/data/places';
 import { useAction } from '@/hooks/screen/actions';
@@ -84,9 +73,8 @@ export function NatureLink({ fund, entry }: EntryProps) {
   const isOtherFundHeld = useFundView(otherSide?.fundId ?? '') !== undefined;
   const isInPlace = useFundParts(fund.id)?.places.some(({ id }) => id === placeId);
   const hasMoveEnd = useMoveEnds(fund.id).likeliestFrom(placeId) !== undefined;
-  const isEarliest = !useFundView(fund.id)?.entries.some(
-    (other) => other.placeId === placeId && !other.deleted && newestFirst(other, entry) > 0,
-  );
+  const inPlace = useHeldEntries(fund.id).filter((other) => other.placeId === placeId);
+  const leadsOthers = inPlace.length > 1 && inPlace.at(-1)?.id === entry.id;
 
   const turn = useAction(async () => {
     const question = {
@@ -119,7 +107,7 @@ export function NatureLink({ fund, entry }: EntryProps) {
       const label = kind === 'income' ? t('Count it as income instead') : t('Count it as an expense instead');
       return <Button kind="link" label={label} onPress={turn.run} />;
     }
-    const mayBeStart = isInPlace && !opening && (kind === 'income' || isEarliest);
+    const mayBeStart = isInPlace && !opening && (kind === 'income' || leadsOthers);
     const mayBeMove =
       hasMoveEnd && !entry.reconciliationId && entry.shares.length + entry.receipts.length === 0;
     const makeMove = () => router.push(`/fund/${fund.id}/entry/${entry.id}/move`);

@@ -92,7 +92,7 @@ export function FundDetail({ fund }: { fund: ShownFund }) {
         alwaysBounceVertical={false}
       >
         {!isWide && !showsSearch && (isTab || !isFiltered) && <FundFigures fund={fund} />}
-        {isTab && late && fund.type === 'project' && <late.ProjectTarget fund={fund} />}
+        {isTab && late && (isWide || !showsSearch) && <late.FundTarget fund={fund} />}
         {isTab && (
           <PlaceStrip
             fund={fund}

@@ -13,7 +13,7 @@ export interface LateParts {
   NeedsAttention: ComponentType;
   ComingUp: ComponentType<ComingUpProps>;
   SelectionBar: ComponentType<SelectionBarProps>;
-  ProjectTarget: ComponentType<{ fund: ShownFund }>;
+  FundTarget: ComponentType<{ fund: ShownFund }>;
 }
 
 export const LatePartsContext = createContext<LateParts | undefined>(undefined);

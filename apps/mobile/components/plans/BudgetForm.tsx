@@ -36,13 +36,14 @@ import { ask } from '@/context/questions';
 import { useFundCategories } from '@/hooks/data/categories';
 import { useFundView } from '@/hooks/data/fund-view';
 import { useFundChange } from '@/hooks/data/funds';
+import { useHeldEntries } from '@/hooks/data/past-entries';
 import { useFundParts } from '@/hooks/data/places';
 import { useBudgetProposals } from '@/hooks/data/plans';
 import { useAction, useSubmit } from '@/hooks/screen/actions';
 import { useAddressState } from '@/hooks/screen/address-state';
 import { goBack, useDiscardGuard } from '@/hooks/screen/navigation';
 import { useToday } from '@/hooks/screen/today';
-import { moneyText, rangeText } from '@/lib/i18n/format';
+import { moneyText, rangeText, shortDayText } from '@/lib/i18n/format';
 import type { ShownFund } from '@/lib/sync/dashboard-view';
 import { EndDateField } from './EndDateField';
 import { EVERY_LABELS, subjectText } from './wording';
@@ -112,6 +113,7 @@ function Form({ fund, budget, start }: { fund: ShownFund; budget?: FundBudget; s
     (one) => one.id === categoryId || [kind, 'both'].includes(one.kind),
   );
   const proposal = useBudgetProposals(id).find((one) => one.kind === kind && one.categoryId === categoryId);
+  const first = useHeldEntries(id).findLast((entry) => entry.kind === kind && entry.categoryId === categoryId);
 
   function chooseEvery(next: BudgetTerms['every']) {
     if (!budget && startsOn === usualStart(every)) setValue('startsOn', usualStart(next));
@@ -192,6 +194,13 @@ function Form({ fund, budget, start }: { fund: ShownFund; budget?: FundBudget; s
         error={errors.startsOn?.message}
         onChange={(day) => setValue('startsOn', day, edited)}
       />
+      {every === 'once' && categoryId && first && first.date < startsOn && (
+        <Prompt
+          message={t('This category has earlier entries, which will not count.')}
+          action={t('Count from {day}', { day: shortDayText(first.date) })}
+          onPress={() => setValue('startsOn', first.date, edited)}
+        />
+      )}
       <EndDateField
         value={endsOn}
         startsOn={startsOn}

@@ -65,6 +65,7 @@ function Proposals({ fund, budgets }: { fund: Fund; budgets: Budget[] }) {
 }
 
 export function Budgets({ fund }: { fund: Fund }) {
+  const styles = useStyles();
   const budgets = useBudgets(fund.id);
   const maySet = may('changeBudgets', fund);
   const add = () => router.push(`/fund/${fund.id}/budget/new`);
@@ -87,7 +88,12 @@ export function Budgets({ fund }: { fund: Fund }) {
         </Card>
       ) : (
         <Empty icon="bullseye" message={t('No budgets or targets yet.')}>
-          {maySet && <Button kind="secondary" label={t('New budget')} onPress={add} />}
+          {maySet && (
+            <Inline wrap style={styles.choices}>
+              <Button kind="secondary" label={t('New budget')} onPress={add} />
+              <Button kind="secondary" label={t('New target')} onPress={() => router.push(`/fund/${fund.id}/budget/new?kind=income&every=once`)} />
+            </Inline>
+          )}
         </Empty>
       )}
       {maySet && <Proposals {...{ fund, budgets }} />}
@@ -98,5 +104,6 @@ export function Budgets({ fund }: { fund: Fund }) {
 const useStyles = themedStyles((colors) => ({
   row: { paddingHorizontal: SPACE.gutter, borderBottomWidth: 1, borderColor: colors.divider },
   bar: { flex: 1, paddingVertical: SPACE.cards },
+  choices: { justifyContent: 'center', rowGap: SPACE.tiles },
   edit: { marginEnd: -SPACE.cards },
 }));

@@ -22,7 +22,7 @@ export function BalanceInput<Values extends FieldValues, Output>(
       {...props}
       rule={typedBalanceField(props.currency)}
       beside={
-        <Chip
+        text !== '' && <Chip
           role="checkbox"
           aria-checked={isNegative}
           chosen={isNegative}

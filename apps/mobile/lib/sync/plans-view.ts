@@ -1,14 +1,4 @@
-import {
-  OUTLOOK_DAYS,
-  budgetsOn,
-  occurrencesOf,
-  outlookOf,
-  shiftDay,
-  type Budget,
-  type Day,
-  type Occurrence,
-  type Outlook,
-} from '@fundbook/shared';
+import { OUTLOOK_DAYS, budgetsOn, occurrencesOf, outlookOf, personFinder, shiftDay, type Budget, type Day, type Occurrence, type Outlook } from '@fundbook/shared';
 import type { FundView } from './overlay';
 
 export interface ComingUpView extends Outlook {
@@ -18,7 +8,7 @@ export interface ComingUpView extends Outlook {
 
 /** What waits in a fund, with the moves that the user's other funds are to make into it. */
 export function viewComingUp(
-  { fund, totals, schedules }: FundView,
+  { fund, replica, totals, schedules }: FundView,
   views: FundView[],
   today: Day,
 ): ComingUpView {
@@ -31,7 +21,10 @@ export function viewComingUp(
     ...occurrencesOf([...schedules, ...arriving], { to }),
     ...occurrencesOf(bills, { from: shiftDay(to, 1) }),
   ];
-  return { ...outlookOf(fund, totals, occurrences, today), occurrences };
+  // People who pay from their pockets and split it are below zero until they settle, and short of nothing.
+  const personOf = personFinder(replica.parts.people);
+  const isAllShared = occurrences.length > 0 && occurrences.every(({ entry }) => entry.shares.length > 0 && personOf(entry.placeId));
+  return { ...outlookOf(fund, totals, occurrences, today), ...(isAllShared && { shortfall: null }), occurrences };
 }
 
 export const viewBudgets = ({ replica: { parts }, totals }: FundView, today: Day): Budget[] =>

@@ -103,3 +103,10 @@ test('budgets and what needs attention follow the queue, and a viewer is asked f
   expect(device.concerns()).toEqual(['shortfall', 'arrears', 'repay', 'overspent']);
   expect((await deviceOf(members[0], fund)).concerns()).toEqual([]);
 });
+
+test('rent that a flatmate will pay and split is no shortfall', async () => {
+  const { owner, members, fund } = await sharedFund(server, 'editor');
+  const shares = [owner, ...members].map(({ id }) => ({ personId: id, weight: '1' }));
+  await plansOf(owner, fund).add({ entry: { placeId: owner.id, shares } });
+  expect((await deviceOf(owner, fund)).concerns()).toEqual(['due']);
+});
