@@ -1,4 +1,15 @@
-import { closedThroughPhrase, editedContent, entryChangeBy, isClosed, magnitude, may, signedHundredths, t, toHundredths, type Entry } from '@fundbook/shared';
+import {
+  closedThroughPhrase,
+  editedContent,
+  entryChangeBy,
+  isClosed,
+  magnitude,
+  may,
+  signedHundredths,
+  t,
+  toHundredths,
+  type Entry,
+} from '@fundbook/shared';
 import { router } from 'expo-router';
 import { openSettleUp } from '@/components/dues/links';
 import { entryTitle } from '@/components/entry-facts/wording';

@@ -13,7 +13,8 @@ export function EntryPlans({ fund, entry }: { fund: Fund; entry: ShownEntry }) {
   const { kind, nature, amount, categoryId, beneficiary, invoiceNo, memberId, placeId } = entry;
   const isFromPocket = personFinder(usePeople(fund.id))(placeId) !== undefined;
   if (entry.deleted || nature === 'opening') return null;
-  const open = (page: 'repeat' | 'unpaid' | 'edit') => router.push(`/fund/${fund.id}/entry/${entry.id}/${page}`);
+  const open = (page: 'repeat' | 'unpaid' | 'edit') =>
+    router.push(`/fund/${fund.id}/entry/${entry.id}/${page}`);
   const isRemovable =
     may(entryChangeBy(user.id, entry), fund) &&
     !isClosed(fund, entry.date) &&
@@ -25,7 +26,9 @@ export function EntryPlans({ fund, entry }: { fund: Fund; entry: ShownEntry }) {
   async function lowerAmount() {
     const question = {
       title: t('Refund a split expense?'),
-      message: t('Lower its amount by what came back, and everyone’s share follows. If all of it came back, delete it.'),
+      message: t(
+        'Lower its amount by what came back, and everyone’s share follows. If all of it came back, delete it.',
+      ),
       action: t('Edit'),
     };
     if (await ask(question)) open('edit');
@@ -51,7 +54,12 @@ export function EntryPlans({ fund, entry }: { fund: Fund; entry: ShownEntry }) {
         <Chip acts icon="clock-o" label={t('Not paid yet')} onPress={() => open('unpaid')} />
       )}
       {nature === 'ordinary' && kind === 'expense' && (isRemovable || !isSharedCost) && (
-        <Chip acts icon="reply" label={t('Refund')} onPress={() => (isSharedCost ? void lowerAmount() : refund())} />
+        <Chip
+          acts
+          icon="reply"
+          label={t('Refund')}
+          onPress={() => (isSharedCost ? void lowerAmount() : refund())}
+        />
       )}
     </Inline>
   );

@@ -1,4 +1,14 @@
-import { FREE_PLAN, NO_CHARGES, alphabetical, may, netOwed, personFinder, t, type FundPerson, type Member } from '@fundbook/shared';
+import {
+  FREE_PLAN,
+  NO_CHARGES,
+  alphabetical,
+  may,
+  netOwed,
+  personFinder,
+  t,
+  type FundPerson,
+  type Member,
+} from '@fundbook/shared';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { openAddPeople, openNewPlan, openPerson } from '@/components/dues/links';
@@ -103,7 +113,8 @@ export function Everyone({ fund, offersDues, children }: EveryoneProps) {
 
   function standingOf(personId: string) {
     const [account, pocket] = [accountOf?.(personId), pocketOf(personId)];
-    if (account && personId === personFinder(people)(user.id)?.id) return debtText(netOwed({ ...account, pocket }), fund.currency);
+    if (account && personId === personFinder(people)(user.id)?.id)
+      return debtText(netOwed({ ...account, pocket }), fund.currency);
     const hasFigures = account && (fund.splitsExpenses || account.charges !== NO_CHARGES);
     return hasFigures ? netStandingText(account, pocket, fund.currency) : undefined;
   }

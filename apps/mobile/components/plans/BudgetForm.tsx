@@ -113,7 +113,9 @@ function Form({ fund, budget, start }: { fund: ShownFund; budget?: FundBudget; s
     (one) => one.id === categoryId || [kind, 'both'].includes(one.kind),
   );
   const proposal = useBudgetProposals(id).find((one) => one.kind === kind && one.categoryId === categoryId);
-  const first = useHeldEntries(id).findLast((entry) => entry.kind === kind && entry.categoryId === categoryId);
+  const first = useHeldEntries(id).findLast(
+    (entry) => entry.kind === kind && entry.categoryId === categoryId,
+  );
 
   function chooseEvery(next: BudgetTerms['every']) {
     if (!budget && startsOn === usualStart(every)) setValue('startsOn', usualStart(next));

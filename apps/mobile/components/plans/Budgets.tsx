@@ -91,7 +91,11 @@ export function Budgets({ fund }: { fund: Fund }) {
           {maySet && (
             <Inline wrap style={styles.choices}>
               <Button kind="secondary" label={t('New budget')} onPress={add} />
-              <Button kind="secondary" label={t('New target')} onPress={() => router.push(`/fund/${fund.id}/budget/new?kind=income&every=once`)} />
+              <Button
+                kind="secondary"
+                label={t('New target')}
+                onPress={() => router.push(`/fund/${fund.id}/budget/new?kind=income&every=once`)}
+              />
             </Inline>
           )}
         </Empty>

@@ -12,7 +12,9 @@ export function FundTarget({ fund }: { fund: Fund }) {
   const budget =
     fund.type === 'project'
       ? (targets.at(-1) ?? oneOffs.at(-1))
-      : targets.findLast(({ to, actual, amount }) => (to ?? today) >= today && toHundredths(actual) < toHundredths(amount));
+      : targets.findLast(
+          ({ to, actual, amount }) => (to ?? today) >= today && toHundredths(actual) < toHundredths(amount),
+        );
   return (
     budget && <BudgetBar budget={budget} currency={fund.currency} style={{ paddingVertical: SPACE.tiles }} />
   );

@@ -103,7 +103,11 @@ function Settle({ fund, total }: Of<'settle'>) {
   const debt = useOwnDebt(fund.id);
   return (
     <Line
-      title={debt === 0n ? t('{amount} to settle', { amount: moneyText(total, fund.currency) }) : debtText(debt, fund.currency)}
+      title={
+        debt === 0n
+          ? t('{amount} to settle', { amount: moneyText(total, fund.currency) })
+          : debtText(debt, fund.currency)
+      }
       detail={fund.name}
       action={t('Settle up')}
       onAction={() => router.push(`/fund/${fund.id}/settle`)}

@@ -22,13 +22,15 @@ export function BalanceInput<Values extends FieldValues, Output>(
       {...props}
       rule={typedBalanceField(props.currency)}
       beside={
-        text !== '' && <Chip
-          role="checkbox"
-          aria-checked={isNegative}
-          chosen={isNegative}
-          label={t('Overdrawn')}
-          onPress={() => onChange(isNegative ? text.replace(MINUS, '') : `-${text}`)}
-        />
+        text !== '' && (
+          <Chip
+            role="checkbox"
+            aria-checked={isNegative}
+            chosen={isNegative}
+            label={t('Overdrawn')}
+            onPress={() => onChange(isNegative ? text.replace(MINUS, '') : `-${text}`)}
+          />
+        )
       }
     />
   );

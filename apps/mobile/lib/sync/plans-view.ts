@@ -1,4 +1,15 @@
-import { OUTLOOK_DAYS, budgetsOn, occurrencesOf, outlookOf, personFinder, shiftDay, type Budget, type Day, type Occurrence, type Outlook } from '@fundbook/shared';
+import {
+  OUTLOOK_DAYS,
+  budgetsOn,
+  occurrencesOf,
+  outlookOf,
+  personFinder,
+  shiftDay,
+  type Budget,
+  type Day,
+  type Occurrence,
+  type Outlook,
+} from '@fundbook/shared';
 import type { FundView } from './overlay';
 
 export interface ComingUpView extends Outlook {
@@ -23,8 +34,14 @@ export function viewComingUp(
   ];
   // People who pay from their pockets and split it are below zero until they settle, and short of nothing.
   const personOf = personFinder(replica.parts.people);
-  const isAllShared = occurrences.length > 0 && occurrences.every(({ entry }) => entry.shares.length > 0 && personOf(entry.placeId));
-  return { ...outlookOf(fund, totals, occurrences, today), ...(isAllShared && { shortfall: null }), occurrences };
+  const isAllShared =
+    occurrences.length > 0 &&
+    occurrences.every(({ entry }) => entry.shares.length > 0 && personOf(entry.placeId));
+  return {
+    ...outlookOf(fund, totals, occurrences, today),
+    ...(isAllShared && { shortfall: null }),
+    occurrences,
+  };
 }
 
 export const viewBudgets = ({ replica: { parts }, totals }: FundView, today: Day): Budget[] =>
