@@ -1,13 +1,11 @@
 import { t, toHundredths } from '@fundbook/shared';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { debtText } from '@/components/dues/OwnDebt';
 import { openPocketMove } from '@/components/ledger/place-links';
 import { Button, Card, SectionLabel, Text } from '@/components/ui';
 import { useQueue } from '@/hooks/data/pending';
 import { useNameOf } from '@/hooks/data/people';
 import { useAllViews } from '@/hooks/data/plans';
-import { useOwnDebt } from '@/hooks/data/positions';
 import { useToday } from '@/hooks/screen/today';
 import { dotted, moneyText, shortDayText } from '@/lib/i18n/format';
 import { viewAttention, type Concern } from '@/lib/sync/attention-view';
@@ -100,14 +98,9 @@ function Repay({ fund, pockets, total }: Of<'repay'>) {
 }
 
 function Settle({ fund, total }: Of<'settle'>) {
-  const debt = useOwnDebt(fund.id);
   return (
     <Line
-      title={
-        debt === 0n
-          ? t('{amount} to settle', { amount: moneyText(total, fund.currency) })
-          : debtText(debt, fund.currency)
-      }
+      title={t('{amount} to settle', { amount: moneyText(total, fund.currency) })}
       detail={fund.name}
       action={t('Settle up')}
       onAction={() => router.push(`/fund/${fund.id}/settle`)}
