@@ -18,11 +18,11 @@ const REASON_TONES: Partial<Record<ImportedRow['status'], Tone>> = {
   unreadable: 'expense',
 };
 
-function titleOf({ nature, kind, beneficiary, note, categoryName, memberName, text }: ImportedRow): string {
+function titleOf({ nature, kind, beneficiary, note, product, categoryName, memberName, text }: ImportedRow): string {
   if (!kind) return text ?? '';
   if (nature !== 'ordinary') return nature === 'opening' ? t('Starting balance') : t('Move');
   return (
-    beneficiary ?? note ?? categoryName ?? memberName ?? (kind === 'income' ? t('Income') : t('Expense'))
+    beneficiary ?? note ?? product ?? categoryName ?? memberName ?? (kind === 'income' ? t('Income') : t('Expense'))
   );
 }
 
@@ -32,7 +32,7 @@ export function FileLine({ row, reading, currency, isBusy, onChange }: FileLineP
   const { line, status, reason, kind, amount, date } = row;
   const isAdded = status === 'new' || (status === 'similar' && reading.similar !== 'skip');
   const title = titleOf(row);
-  const others = [row.categoryName, row.memberName, row.note?.replaceAll('\n', ' ')].filter(
+  const others = [row.product, row.categoryName, row.memberName, row.note?.replaceAll('\n', ' ')].filter(
     (text) => text !== title,
   );
   const { skipLines } = reading;

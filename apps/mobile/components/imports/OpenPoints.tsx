@@ -31,7 +31,7 @@ function Point({
         {title}
       </Text>
       {detail && <Text tone={tone}>{detail}</Text>}
-      <Inline wrap>{children}</Inline>
+      <Inline wrap style={{ rowGap: SPACE.tiles }}>{children}</Inline>
     </View>
   );
 }

@@ -16,6 +16,8 @@ export const ROLE_NAMES = labels<ColumnRole>({
   balance: msg('Running balance'),
   currency: msg('Currency'),
   status: msg('Status'),
+  product: msg('Product'),
+  quantity: msg('Quantity'),
   lineItems: msg('Line items'),
   shares: msg('Shares'),
   nature: msg('Nature'),

@@ -127,6 +127,7 @@ function toImportedRow(
   return {
     ...{ line, status, text, kind, amount, date, beneficiary, note, invoiceNo, categoryName, memberName },
     nature: entry?.nature ?? 'ordinary',
+    product: entry?.lineItems?.[0]?.product ?? null,
     reason: reason ? reasonText(reason, currency) : null,
   };
 }

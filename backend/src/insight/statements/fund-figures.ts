@@ -35,6 +35,10 @@ export interface FundSummary {
   budgets: BudgetLine[];
 }
 
+/** Before the books began nothing is known, and a column of zeros would say that nothing happened. */
+const hasFigures = ({ flows, balances }: PeriodFigures) =>
+  flows.size > 0 || Object.values(balances).some((amount) => amount !== '0.00');
+
 /** Read from kept totals, so its cost does not grow with the fund's entries. */
 export async function readFundSummary(
   tx: Reader,
@@ -54,6 +58,7 @@ export async function readFundSummary(
     return { range, flows, totals, balances: await readBalances(tx, fund.id, range) };
   }
   const [period, earlier] = [await figuresOf(range), periodBefore(range)];
+  const before = earlier && (await figuresOf(earlier));
   const plans = {
     budgets: await readBudgets(tx, fund.id),
     categories: await categoriesOf(tx, fund.id).execute(),
@@ -64,6 +69,6 @@ export async function readFundSummary(
     categories,
     period,
     budgets: budgetLines(plans, range, today),
-    before: earlier && (await figuresOf(earlier)),
+    before: before && hasFigures(before) ? before : undefined,
   };
 }

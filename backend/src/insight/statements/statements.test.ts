@@ -255,8 +255,15 @@ test('a category stands beside its share of the budget, also when nothing was sp
   ])
     await owner.ok('POST', `/funds/${fund.id}/budgets`, { ...BUDGET, categoryId, every });
   expect((await statementOf(owner, fund, { ...YEAR, to: '2027-03-31' })).tables.Expense).toEqual([
-    ['Food', '1200.00', '10.00', '0.00'],
-    ['Utilities', '100.00', '0.00', '0.00'],
-    ['Total', '1300.00', '10.00', '0.00'],
+    ['Food', '1200.00', '10.00'],
+    ['Utilities', '100.00', '0.00'],
+    ['Total', '1300.00', '10.00'],
   ]);
+});
+
+test('a first year stands beside no period before', async () => {
+  const owner = await server.signUp();
+  const fund = await owner.createFund({ opening: { amount: '8000', date: YEAR.from } });
+  const { tables } = await statementOf(owner, fund, YEAR);
+  expect(tables.Summary[0]).toEqual(['Opening balance', '8000.00']);
 });

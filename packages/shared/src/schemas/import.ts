@@ -46,6 +46,8 @@ const columnsSchema = z.object({
   balance: column,
   currency: column,
   status: column,
+  product: column,
+  quantity: column,
   lineItems: column,
   shares: column,
   nature: column,
@@ -58,7 +60,7 @@ export const NO_COLUMNS = columnsSchema.parse(Object.fromEntries(COLUMN_ROLES.ma
 
 /** How a file is read. A field is null while it is in question, or where it does not apply. */
 export const readingSchema = z.object({
-  columns: columnsSchema,
+  columns: columnsSchema.extend({ product: column.default(null), quantity: column.default(null) }),
   dateOrder: choiceField(DATE_ORDERS).nullable(),
   decimalMark: choiceField(DECIMAL_MARKS).nullable(),
   positiveIs: entryContentSchema.shape.kind.nullable(),
@@ -168,6 +170,7 @@ export const importRowSchema = z.object({
   beneficiary: text,
   note: text,
   invoiceNo: text,
+  product: z.string().nullable().meta({ description: 'Of its first line item' }),
   categoryName: text,
   memberName: text,
   /** The cells of a row that is no entry. */

@@ -17,6 +17,7 @@ import { kindOf, sumsIn, type SignHabits, type Sum } from './directions';
 import { shortened, statusFor, type FileRow, type Reason, type RowEntry } from './file-row';
 import type { Layout } from './layout';
 import { inAnyLanguage } from './own-export';
+import { withProductLine } from './product-lines';
 import { countWhere } from './ranking';
 import { withTexts } from './row-texts';
 import { namesClosing, namesOpening, namesTotal, namesUnsettled, wordsOf } from './vocabulary';
@@ -117,7 +118,10 @@ class RowReader {
     const nature = this.cellIn('nature');
     const entry: RowEntry = { ...money, date };
     if (nature) entry.nature = this.isMove(nature) ? 'move' : this.isOpening(nature) ? 'opening' : undefined;
-    return withTexts(entry, this.textIn, rules.isOwnExport);
+    const whole = withTexts(entry, this.textIn, rules.isOwnExport);
+    const product = this.textIn('product');
+    if ('code' in whole || entry.nature || !product) return whole;
+    return withProductLine(whole, product, this.cellIn('quantity'), rules.decimalMark);
   }
 
   /** The words that could say that this row is no entry. On a dated row a note or a category cannot, beside a name. */

@@ -43,6 +43,12 @@ export const HEADINGS = {
     금액, amt, sum, summe, total, gross, value, cost, price, cantidad`),
   /** Money out beside a column of money in, and any money when alone. */
   paid: list(`paid, payment, payments, المدفوع`),
+  /** Any money when alone, and perhaps one unit's beside a quantity. */
+  price: list(`price, cost`),
+  quantity: list(`quantity, qty, units sold, menge, anzahl, quantité, qté, quantità, quantidade, aantal, ilość, количество,
+    الكمية, كمية, 数量`),
+  product: list(`product, item, article, produkt, artikel, produit, producto, artículo, prodotto, produto, товар, الصنف, صنف,
+    المنتج, 商品`),
   status: list(`status, state, statut, estado, stato, статус, الحالة`),
   category:
     list(`category, categories, kategorie, catégorie, categoría, categorie, kategori, kategoria, rubrique, категория,
