@@ -18,11 +18,25 @@ const REASON_TONES: Partial<Record<ImportedRow['status'], Tone>> = {
   unreadable: 'expense',
 };
 
-function titleOf({ nature, kind, beneficiary, note, product, categoryName, memberName, text }: ImportedRow): string {
+function titleOf({
+  nature,
+  kind,
+  beneficiary,
+  note,
+  product,
+  categoryName,
+  memberName,
+  text,
+}: ImportedRow): string {
   if (!kind) return text ?? '';
   if (nature !== 'ordinary') return nature === 'opening' ? t('Starting balance') : t('Move');
   return (
-    beneficiary ?? note ?? product ?? categoryName ?? memberName ?? (kind === 'income' ? t('Income') : t('Expense'))
+    beneficiary ??
+    note ??
+    product ??
+    categoryName ??
+    memberName ??
+    (kind === 'income' ? t('Income') : t('Expense'))
   );
 }
 

@@ -31,7 +31,9 @@ function Point({
         {title}
       </Text>
       {detail && <Text tone={tone}>{detail}</Text>}
-      <Inline wrap style={{ rowGap: SPACE.tiles }}>{children}</Inline>
+      <Inline wrap style={{ rowGap: SPACE.tiles }}>
+        {children}
+      </Inline>
     </View>
   );
 }

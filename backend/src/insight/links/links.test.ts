@@ -52,7 +52,7 @@ test("a fund's page holds no name, note or id, loads nothing, and keeps its addr
   expect(link.path).toMatch(/^\/api\/view\/[a-z2-9]{26}$/);
   const page = await visit(link, `?entries=true&arrears=true&memberId=${ids[0]}&from=${today()}`);
   expect(page.html).toBe((await visit(link)).html);
-  expect(page.tables.Summary.at(-1)).toEqual(['Closing balance', '61.41', '0.00']);
+  expect(page.tables.Summary.at(-1)).toEqual(['Closing balance', '61.41']);
   expect(page.html).not.toMatch(/Private|Zubaida|Quentin|Amina|Member 1|31\.41|[\da-f]{8}-[\da-f]{4}/);
   expect(page.addresses).toEqual([]);
   expect(page.headers).toMatchObject({

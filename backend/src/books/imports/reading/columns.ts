@@ -205,11 +205,15 @@ export function guessColumns(profiles: Profile[], fund: FundFacts): { columns: C
     'date',
     casting.headed('date', ({ rankAs }) => isWholeHeading(rankAs('date'))),
   );
-  casting.give('quantity', casting.headed('quantity', (column) => isUsed(column) && mostly(column, isFigure)));
+  casting.give(
+    'quantity',
+    casting.headed('quantity', (column) => isUsed(column) && mostly(column, isFigure)),
+  );
   // With no quantity beside it, a "Product" is a bank's kind of account, and an "Item" a description.
   if (casting.has('quantity')) casting.give('product', casting.headed('product', holdsWords));
   const isGuess = castMoney(casting, fund.currency);
-  const mayBeUnitPrice = casting.has('quantity') && isWholeHeading(profiles[casting.columns.amount ?? -1]?.rankAs('price'));
+  const mayBeUnitPrice =
+    casting.has('quantity') && isWholeHeading(profiles[casting.columns.amount ?? -1]?.rankAs('price'));
   if (casting.has('amount')) castKind(casting);
   castCurrency(casting, profiles);
   castTexts(casting, fund);

@@ -10,7 +10,12 @@ function quantityIn(cell: Cell, decimalMark: DecimalMark): number {
 }
 
 /** The total is what was paid, so the unit price follows from it. */
-export function withProductLine(entry: RowEntry, product: string, quantity: Cell, decimalMark: DecimalMark): RowEntry | Reason {
+export function withProductLine(
+  entry: RowEntry,
+  product: string,
+  quantity: Cell,
+  decimalMark: DecimalMark,
+): RowEntry | Reason {
   const { kind, date, amount } = entry;
   const count = Math.abs(quantityIn(quantity, decimalMark));
   const linesOf = (...parts: [qty: number, unitPrice: string][]) =>
@@ -24,6 +29,7 @@ export function withProductLine(entry: RowEntry, product: string, quantity: Cell
   if (even && linesTotal(even) === toHundredths(amount)) return { ...entry, lineItems: even };
   // No price gives this total, so the last unit takes what is left.
   const others = linesOf([count - 1, price]);
-  const lineItems = others && linesOf([count - 1, price], [1, toAmount(toHundredths(amount) - linesTotal(others))]);
+  const lineItems =
+    others && linesOf([count - 1, price], [1, toAmount(toHundredths(amount) - linesTotal(others))]);
   return lineItems ? { ...entry, lineItems } : { code: 'badLines' };
 }

@@ -45,9 +45,11 @@ export const HEADINGS = {
   paid: list(`paid, payment, payments, المدفوع`),
   /** Any money when alone, and perhaps one unit's beside a quantity. */
   price: list(`price, cost`),
-  quantity: list(`quantity, qty, units sold, menge, anzahl, quantité, qté, quantità, quantidade, aantal, ilość, количество,
+  quantity:
+    list(`quantity, qty, units sold, menge, anzahl, quantité, qté, quantità, quantidade, aantal, ilość, количество,
     الكمية, كمية, 数量`),
-  product: list(`product, item, article, produkt, artikel, produit, producto, artículo, prodotto, produto, товар, الصنف, صنف,
+  product:
+    list(`product, item, article, produkt, artikel, produit, producto, artículo, prodotto, produto, товар, الصنف, صنف,
     المنتج, 商品`),
   status: list(`status, state, statut, estado, stato, статус, الحالة`),
   category:
