@@ -10,17 +10,18 @@ import { balance, shown } from './support/screens';
 
 /** What each queue holds beside the changes that all have. */
 const QUEUED = {
-  '0.1.0': { receipts: [{ width: 64 }], places: ['278.50'] },
+  '0.1.0': { receipts: [{ width: 64 }], places: ['278.50'], nextDue: [] },
   '0.2.0': {
     receipts: [{ width: 64 }, { contentType: 'application/pdf' }],
     places: ['258.50', '20.00'],
+    nextDue: ['2027-03-01'],
   },
 };
 
 for (const release of RELEASES) {
   test(`the data and the device queue of ${release} open whole`, async ({ browser }) => {
     const { identifier, ...stored } = recorded(release, 'device');
-    const { receipts, places } = QUEUED[release];
+    const { receipts, places, nextDue } = QUEUED[release];
     const DATA_DIR = await mkdtemp(join(tmpdir(), 'fundbook-released-'));
     await putBack(release, { DATA_DIR });
     const { origin, stop } = await spawnServer({ DATA_DIR });
@@ -68,6 +69,9 @@ for (const release of RELEASES) {
       await expect
         .poll(() => itemsOf(`/funds/${fund.id}/places`))
         .toMatchObject(places.map((balance) => ({ balance })));
+      const funds = await itemsOf('/funds');
+      const schedules = async () => (await Promise.all(funds.map(({ id }) => itemsOf(`/funds/${id}/schedules`)))).flat();
+      await expect.poll(schedules).toMatchObject(nextDue.map((nextOn) => ({ nextOn })));
 
       const check = spawnSync(process.execPath, [CLI, 'check'], {
         env: { ...process.env, DATA_DIR, DATABASE_URL: '' },

@@ -33,6 +33,7 @@ await shoot();
 await button(page, 'Save').click();
 await page.emulateMedia({ colorScheme: 'dark' });
 await tab(page, 'Members').click();
+await page.getByText(/^Saved/).waitFor({ state: 'hidden' });
 await shoot();
 await browser.close();
 await demo.stop();

@@ -74,10 +74,11 @@ export async function keepTreasurersBooks(owner, editor, pdf) {
 
   await add('budgets', { kind: 'expense', amount: '400', every: 'month', startsOn: '2026-11-01' });
   const entry = { kind: 'expense', amount: '45', beneficiary: 'Lift service' };
-  const schedule = await add('schedules', { entry, every: 'month', startsOn: '2026-11-15', timeZone: 'UTC' });
-  await owner.ok('POST', `/schedules/${schedule.id}/occurrences/2026-11-15`);
-  await owner.ok('DELETE', `/schedules/${schedule.id}/occurrences/2026-12-15`);
+  const schedule = await add('schedules', { entry, every: 'month', startsOn: '2026-11-01', timeZone: 'UTC' });
+  await owner.ok('POST', `/schedules/${schedule.id}/occurrences/2026-11-01`);
+  await owner.ok('DELETE', `/schedules/${schedule.id}/occurrences/2026-12-01`);
   await owner.ok('POST', `/schedules/${schedule.id}/receipts`, imageForm(PHOTO));
+  return fund;
 }
 
 export async function tradeOnTheMarket(seeker, provider) {

@@ -30,13 +30,16 @@ async function printInvoice(browser) {
   return page.pdf();
 }
 
-/** Leaves a new entry with a photo and a PDF, an edit, a deletion and a move unsent. Answers the device's storage. */
-async function workOffline(browser, origin, owner, fund, pdf) {
+/**
+ * Leaves unsent a new entry with a photo and a PDF, an edit, a deletion, a move, and a recorded and a skipped
+ * occurrence. Answers the device's storage.
+ */
+async function workOffline(browser, origin, owner, { fund, club }, pdf) {
   const context = await browser.newContext({ ...PHONE_CONTEXT, baseURL: origin, serviceWorkers: 'block' });
   await signInContext(context, origin, owner);
   const page = await context.newPage();
   await page.goto(`/fund/${fund.id}`);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Hardware shop'));
+  await page.waitForFunction(() => ['Hardware shop', 'Lift service'].every((name) => JSON.stringify(localStorage).includes(name)));
   await context.route('**/api/**', (route) => route.abort());
 
   await button(page, 'Add entry').click();
@@ -60,6 +63,16 @@ async function workOffline(browser, origin, owner, fund, pdf) {
   await radio(page, 'Move').click();
   await button(page, 'Save').click();
   await expect(balance(page)).toContainText('$278.50');
+
+  await page.goto(`/fund/${club.id}`);
+  const isQueued = (part) => Object.entries(localStorage).some(([key, value]) => key.includes('.change.') && value.includes(part));
+  const comingUp = page.getByRole('button', { name: /^Coming up/ });
+  await comingUp.waitFor();
+  if (await button(page, 'Skip').first().isHidden()) await comingUp.click();
+  await button(page, 'Record').first().click();
+  await page.waitForFunction(isQueued, '"occurrence":');
+  await button(page, 'Skip').first().click();
+  await page.waitForFunction(isQueued, '"table":"skips"');
 
   const [{ localStorage, indexedDB }] = (await context.storageState({ indexedDB: true })).origins;
   await context.close();
@@ -92,12 +105,12 @@ try {
   const owner = await signUpPerson(server.origin, 'Treasurer');
   const editor = await signUpPerson(server.origin, 'Neighbour');
   const fund = await keepCashBooks(owner, editor);
-  await keepTreasurersBooks(owner, editor, pdf);
+  const club = await keepTreasurersBooks(owner, editor, pdf);
   await tradeOnTheMarket(owner, editor);
   const unwanted = await editor.createFund();
   await editor.addEntry(unwanted);
   const answers = await readAnswers(owner);
-  const device = await workOffline(browser, server.origin, owner, fund, pdf);
+  const device = await workOffline(browser, server.origin, owner, { fund, club }, pdf);
   await server.stop();
   await leaveDeletionUnfinished(DATA_DIR, unwanted);
   const dump = await dumpFromPostgres(DATA_DIR);
