@@ -70,7 +70,8 @@ for (const release of RELEASES) {
         .poll(() => itemsOf(`/funds/${fund.id}/places`))
         .toMatchObject(places.map((balance) => ({ balance })));
       const funds = await itemsOf('/funds');
-      const schedules = async () => (await Promise.all(funds.map(({ id }) => itemsOf(`/funds/${id}/schedules`)))).flat();
+      const schedules = async () =>
+        (await Promise.all(funds.map(({ id }) => itemsOf(`/funds/${id}/schedules`)))).flat();
       await expect.poll(schedules).toMatchObject(nextDue.map((nextOn) => ({ nextOn })));
 
       const check = spawnSync(process.execPath, [CLI, 'check'], {

@@ -39,7 +39,9 @@ async function workOffline(browser, origin, owner, { fund, club }, pdf) {
   await signInContext(context, origin, owner);
   const page = await context.newPage();
   await page.goto(`/fund/${fund.id}`);
-  await page.waitForFunction(() => ['Hardware shop', 'Lift service'].every((name) => JSON.stringify(localStorage).includes(name)));
+  await page.waitForFunction(() =>
+    ['Hardware shop', 'Lift service'].every((name) => JSON.stringify(localStorage).includes(name)),
+  );
   await context.route('**/api/**', (route) => route.abort());
 
   await button(page, 'Add entry').click();
@@ -65,7 +67,8 @@ async function workOffline(browser, origin, owner, { fund, club }, pdf) {
   await expect(balance(page)).toContainText('$278.50');
 
   await page.goto(`/fund/${club.id}`);
-  const isQueued = (part) => Object.entries(localStorage).some(([key, value]) => key.includes('.change.') && value.includes(part));
+  const isQueued = (part) =>
+    Object.entries(localStorage).some(([key, value]) => key.includes('.change.') && value.includes(part));
   const comingUp = page.getByRole('button', { name: /^Coming up/ });
   await comingUp.waitFor();
   if (await button(page, 'Skip').first().isHidden()) await comingUp.click();
