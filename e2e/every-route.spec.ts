@@ -2,6 +2,7 @@ import { ar, englishOn } from './support/arabic';
 import { ROUTES, arabicAccount } from './support/every-route';
 import { expect, test } from './support/fixtures';
 import { layoutFaultsOn, setTextScale } from './support/layout';
+import { BLOCKED_IN_PREVIEW } from './support/printing';
 import { expectAccessible } from './support/screens';
 
 const WINDOWS = [
@@ -14,7 +15,8 @@ test.describe.configure({ timeout: ROUTES.length * 20_000 });
 /** Opens every route, and checks it on a small phone and on a laptop. */
 async function walk({ open, signUp }, options, check) {
   const { owner, addressOf } = await arabicAccount(signUp);
-  const [visitor, member] = [await open(null, '/', options), await open(owner, '/', options)];
+  const visitor = await open(null, '/', options);
+  const member = await open(owner, '/', { ...options, tolerate: BLOCKED_IN_PREVIEW });
   const loading = options.locale === 'ar' ? ar('Loading') : 'Loading';
   for (const { pattern, isSignedOut } of ROUTES) {
     const page = isSignedOut ? visitor : member;

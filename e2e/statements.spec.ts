@@ -1,12 +1,11 @@
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expect, test, today } from './support/fixtures';
-import { notePrinting } from './support/printing';
+import { BLOCKED_IN_PREVIEW, notePrinting } from './support/printing';
 import { button, expectAccessible, field, openPage, shown } from './support/screens';
 
 const preview = (page) => shown(page).frameLocator('iframe').getByRole('main');
-// Playwright tries to run its own scripts in the frames, which allow none.
-const OPTIONS = { prepare: notePrinting, tolerate: /Blocked script execution in 'about:/ };
+const OPTIONS = { prepare: notePrinting, tolerate: BLOCKED_IN_PREVIEW };
 
 async function court(signUp) {
   const owner = await signUp();

@@ -28,3 +28,6 @@ export const notePrinting = (page) =>
     };
     document.addEventListener('load', note, true);
   });
+
+/** A preview runs no scripts, and says so of Playwright's own. */
+export const BLOCKED_IN_PREVIEW = /Blocked script execution in 'about:/;

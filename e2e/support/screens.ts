@@ -30,13 +30,19 @@ export async function record(page, { kind = 'Expense', ...fields }) {
 /** A theme changes only colours. */
 const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
 
+/** Left alone, the builder would open a tab and send over a megabyte of script for each run. */
+async function axeFor(page) {
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  // The app's frames run no scripts. Tests check their pages by themselves.
+  return new AxeBuilder({ page, axeSource }).setLegacyMode().options({ iframes: false });
+}
+
 /** Runs axe on the page as it is, in both themes. */
 export async function expectAccessible(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await expect(async () => {
-      // Legacy mode spares the tab that axe would open for each run.
-      const axe = new AxeBuilder({ page }).setLegacyMode();
+      const axe = await axeFor(page);
       const { violations } = await (colorScheme === 'dark' ? axe.withRules(COLOUR_RULES) : axe).analyze();
       expect(
         violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join('\n')}`),

@@ -40,7 +40,7 @@ export function NumberInput<Values extends FieldValues, Output>({
 
 export function CurrencyCode({ currency }: { currency: string }) {
   return (
-    <Text variant="label" tone="muted" maxFontSizeMultiplier={1.2}>
+    <Text variant="label" tone="secondary" maxFontSizeMultiplier={1.2}>
       {currency}
     </Text>
   );
