@@ -4,7 +4,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE, TARGET, TYPE } from '@/constants/theme';
 import { themedStyles, useColors } from '@/hooks/screen/theme';
-import { atReadersSize } from '@/lib/platform/text-size';
+import { atReadersSize, useTextScale } from '@/lib/platform/text-size';
 import { useErrorInView } from './errors-in-view';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
@@ -49,10 +49,12 @@ type InputProps = FieldProps &
 
 export function Input({ label, hideLabel, hint, error, end, beside, style, ...props }: InputProps) {
   const styles = useFieldStyles();
+  // With large text, the button beside the box moves under it.
+  const room = { flexGrow: 1, flexShrink: 1, flexBasis: 90 * useTextScale() };
   return (
     <Field {...{ label, hideLabel, hint, error }}>
-      <Inline align="stretch">
-        <View style={styles.grown}>
+      <Inline wrap={Boolean(beside)} align="stretch">
+        <View style={beside ? room : styles.grown}>
           <TextInput
             aria-label={label}
             aria-invalid={Boolean(error)}
