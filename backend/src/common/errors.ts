@@ -1,11 +1,7 @@
 import { ENGLISH, inLanguage, msg, type Denial, type ErrorCode, type Phrase } from '@fundbook/shared';
 
-type Wording = Phrase | string;
-
-export const inWords = (wording: Wording): string => (typeof wording === 'string' ? wording : wording());
-
 interface Particulars {
-  fields?: Record<string, Wording>;
+  fields?: Record<string, Phrase>;
   /** Sent beside `error` in the body. */
   extra?: Record<string, unknown>;
   retryAfterSeconds?: number;
@@ -17,11 +13,11 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     /** Put into words when the reply is sent, since one transaction may refuse readers of several languages. */
-    readonly wording: Wording,
+    readonly wording: Phrase,
     readonly particulars: Particulars = {},
   ) {
     super(
-      inLanguage(ENGLISH, () => inWords(wording)),
+      inLanguage(ENGLISH, wording),
       { cause: particulars.cause },
     );
   }
@@ -57,7 +53,7 @@ export const notFound = (thing: Findable) => new Refusal('not_found', NOT_FOUND[
 
 export const denied = (denial: Denial) => new Refusal(denial.code, () => denial.message);
 
-export function invalidField(field: string, message: Wording): Refusal {
+export function invalidField(field: string, message: Phrase): Refusal {
   return new Refusal('invalid', message, { fields: { [field]: message } });
 }
 

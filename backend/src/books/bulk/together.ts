@@ -12,7 +12,7 @@ import {
 import { sql } from 'kysely';
 import { readByEach } from '../../common/database/chunks';
 import type { Reader, Writer } from '../../common/database/database';
-import { Refusal, inWords, invalidField } from '../../common/errors';
+import { Refusal, invalidField } from '../../common/errors';
 import { createOnce } from '../../common/request-keys';
 import type { Caller } from '../../common/services';
 import { entryRowsById, fundsLinkedTo, toEntry } from '../../ledger/entry-rows';
@@ -34,7 +34,7 @@ function naming(entry: Entry, { code, wording, particulars }: Refusal): Refusal 
   const message = msg('Nothing was changed, because of the entry of {amount} on {day}. {cause}', {
     amount: () => displayMoney(toHundredths(entry.amount)),
     day: () => dayText(entry.date),
-    cause: () => inWords(wording),
+    cause: wording,
   });
   return new Refusal(code, message, { ...particulars, extra: { ...particulars.extra, entryId: entry.id } });
 }

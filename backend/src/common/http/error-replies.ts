@@ -3,7 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { databaseAway, isOutage } from '../database/outages';
-import { Refusal, inWords, notJson } from '../errors';
+import { Refusal, notJson } from '../errors';
 import { Busy } from '../jobs/busy';
 import { languageOf } from './language';
 import { InvalidInput } from './validation';
@@ -37,8 +37,8 @@ function errorBodyOf(error: Refusal | InvalidInput): ErrorBody {
   const { code, wording, particulars } = error;
   const fields =
     particulars.fields &&
-    Object.fromEntries(Object.entries(particulars.fields).map(([field, why]) => [field, inWords(why)]));
-  return { error: { code, message: inWords(wording), fields }, ...particulars.extra };
+    Object.fromEntries(Object.entries(particulars.fields).map(([field, why]) => [field, why()]));
+  return { error: { code, message: wording(), fields }, ...particulars.extra };
 }
 
 /** Logs a fault, gives the reply its status, and answers what to say. */

@@ -2,7 +2,7 @@ import { ENGLISH, LANGUAGE_NAMES, inLanguage, msg, toAmount, type BeforeOpening 
 import * as z from 'zod';
 import type { Writer } from '../../../common/database/database';
 import type { ImportRow } from '../../../common/database/tables';
-import { Refusal, inWords } from '../../../common/errors';
+import { Refusal } from '../../../common/errors';
 import { recordEvent } from '../../../ledger/events';
 import { lockFund, lockFundRows, type Actor } from '../../../ledger/fund-access';
 import { defineHoldingJob } from '../../../ledger/hold';
@@ -125,7 +125,7 @@ export const importJob = defineHoldingJob({
     const cause = error instanceof Refusal ? error.wording : msg('The server could not save it.');
     const worded = [...LANGUAGE_NAMES.keys()].map((code) => [
       code,
-      inLanguage({ ...ENGLISH, code, locale: code }, () => inWords(cause)),
+      inLanguage({ ...ENGLISH, code, locale: code }, cause),
     ]);
     return { ...state, failure: JSON.stringify(Object.fromEntries(worded)) };
   },
