@@ -16,10 +16,7 @@ export class Refusal extends Error {
     readonly wording: Phrase,
     readonly particulars: Particulars = {},
   ) {
-    super(
-      inLanguage(ENGLISH, wording),
-      { cause: particulars.cause },
-    );
+    super(inLanguage(ENGLISH, wording), { cause: particulars.cause });
   }
 }
 

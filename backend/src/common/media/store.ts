@@ -6,6 +6,10 @@ import type { Services } from '../services';
 export interface MediaStore {
   /** Durable once it resolves. */
   put(key: string, bytes: Buffer): Promise<void>;
+  /** The database now refers to the file. */
+  confirm(key: string): Promise<void>;
+  /** The keys of files that were put before this time and never confirmed. */
+  unconfirmedBefore(timeMs: number): Promise<string[]>;
   get(key: string): Promise<Buffer | undefined>;
   remove(key: string): Promise<void>;
 }
@@ -14,6 +18,9 @@ export function memoryMediaStore(): MediaStore {
   const files = new Map<string, Buffer>();
   return {
     put: async (key, bytes) => void files.set(key, bytes),
+    // Nothing here outlasts a kill.
+    confirm: async () => {},
+    unconfirmedBefore: async () => [],
     get: async (key) => files.get(key),
     remove: async (key) => void files.delete(key),
   };
@@ -46,6 +53,7 @@ export async function storeFile<T extends { storageKey: string }>(
   try {
     const recorded = await record({ storageKey, width, height, sizeBytes: bytes.length });
     if (recorded.storageKey !== storageKey) await discardImages(services, [storageKey]);
+    else await services.media.confirm(storageKey);
     return recorded;
   } catch (error) {
     // After any other failure the commit may have happened, and a spare file is better than a lost one.
