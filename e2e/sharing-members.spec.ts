@@ -93,7 +93,13 @@ test('a demotion and an archive take the add button away with no refresh', async
   await expect(button(page, 'Add entry')).toHaveCount(0);
   await expect(button(ownerPage, 'New invite')).toHaveCount(0);
   await memberRows(ownerPage).last().click();
-  await expect(sheet(ownerPage, 'Bilal').getByRole('button')).toHaveText([/./, /Transfer/, /Remove/]);
+  await expect(sheet(ownerPage, 'Bilal').getByRole('button')).toHaveText([
+    /./,
+    /Paid in/,
+    /Paid out/,
+    /Transfer/,
+    /Remove/,
+  ]);
   await expectAccessible(ownerPage);
 });
 
