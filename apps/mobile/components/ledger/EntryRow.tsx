@@ -29,11 +29,19 @@ export interface EntryRowProps {
   onTick?(entryId: string): void;
 }
 
+/** A month of dues would otherwise be rows that all read the same. */
+function titleOrPayer(entry: ShownEntry): string {
+  const title = entryTitle(entry);
+  const isBarePayment =
+    entry.kind === 'income' && title === entry.categoryName && entry.memberId !== entry.authorId;
+  return (isBarePayment && entry.memberName) || title;
+}
+
 export const EntryRow = memo(function EntryRow(row: EntryRowProps) {
   const { entry, currency, runningBalance = null, isTicked, onTick } = row;
   const styles = useStyles();
   const direction = entry.kind === 'income' ? t('Moved in') : t('Moved out');
-  const title = entry.nature === 'move' && !entry.note ? direction : entryTitle(entry);
+  const title = entry.nature === 'move' && !entry.note ? direction : titleOrPayer(entry);
   const tick = onTick && (() => onTick(entry.id));
   const asTickBox =
     tick &&
@@ -46,7 +54,7 @@ export const EntryRow = memo(function EntryRow(row: EntryRowProps) {
     entry.categoryName !== title && entry.categoryName && groupName('category', entry.categoryName),
     entry.nature !== 'ordinary' && ![sortOf(entry), direction].includes(title) && !row.route && sortOf(entry),
     // A pocket's name says whose it is.
-    !(row.where && entry.placeId === entry.memberId) && row.whose,
+    !(row.where && entry.placeId === entry.memberId) && row.whose !== title && row.whose,
     row.route ?? row.where,
     entry.shares.length > 0 && t('split|said of an expense'),
     entry.version > 1 && !entry.deleted && t('edited'),
