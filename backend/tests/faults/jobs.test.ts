@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { removeCategory } from '../../src/books/categories/service';
-import { listEntries, totalEntries } from '../../src/books/entries/reads';
+import { listEntries } from '../../src/books/entries/reads';
+import { totalEntries } from '../../src/books/entries/totals';
 import { editEntry } from '../../src/books/entries/writes';
 import { deleteFund, listFunds } from '../../src/books/funds/service';
 import { openServices } from '../../src/config/open-services';

@@ -16,6 +16,21 @@ function monthBefore(today, back) {
   return new Date(Date.UTC(year, month - 1 - back)).toISOString().slice(0, 7);
 }
 
+const EXPENSE_CATEGORIES = ['Food', 'Utilities', 'Maintenance'];
+
+/** Expense less refunds by category, where anything is left. */
+function spendingOf(entries) {
+  const counted = entries.filter(
+    ({ kind, categoryName }) => kind === 'expense' || EXPENSE_CATEGORIES.includes(categoryName),
+  );
+  return new Map(
+    counted.flatMap(({ categoryName }) => {
+      const { net } = plainTotals(counted.filter((entry) => entry.categoryName === categoryName));
+      return net.startsWith('-') ? [[categoryName, net.slice(1)]] : [];
+    }),
+  );
+}
+
 function expectCurrency(dashboard, currency, entries) {
   const { today } = dashboard;
   const inMonth = (month) => entries.filter(({ date }) => date.startsWith(month));
@@ -48,26 +63,15 @@ function expectCurrency(dashboard, currency, entries) {
   const rest = dashboard.restOfMonth.find((totals) => totals.currency === currency);
   expect(toCome).toMatchObject({ income: rest?.income ?? '0.00', expense: rest?.expense ?? '0.00' });
 
-  const spent = inMonth(monthBefore(today, 0)).filter(({ kind }) => kind === 'expense');
-  const byName = spent.map(({ categoryName }) => [
-    categoryName,
-    plainTotals(spent.filter((e) => e.categoryName === categoryName)).expense,
-  ]);
+  const thisMonth = inMonth(monthBefore(today, 0));
   const spending = dashboard.spending.filter(
     (row) => row.currency === currency && row.month === monthBefore(today, 0),
   );
-  expect(new Map(spending.map((row) => [row.name, row.expense]))).toEqual(new Map(byName));
+  expect(new Map(spending.map((row) => [row.name, row.expense]))).toEqual(spendingOf(thisMonth));
 
-  const soFar = spent.filter(({ date }) => date <= today);
+  const soFar = thisMonth.filter(({ date }) => date <= today);
   const { spendingToDate } = dashboard.currencies.find((summary) => summary.currency === currency);
-  expect(new Map(spendingToDate.map((row) => [row.name, row.expense]))).toEqual(
-    new Map(
-      soFar.map(({ categoryName }) => [
-        categoryName,
-        plainTotals(soFar.filter((e) => e.categoryName === categoryName)).expense,
-      ]),
-    ),
-  );
+  expect(new Map(spendingToDate.map((row) => [row.name, row.expense]))).toEqual(spendingOf(soFar));
 }
 
 test('every dashboard figure is a plain sum over the entries of active funds', async () => {
