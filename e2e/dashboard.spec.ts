@@ -165,8 +165,9 @@ test('figures that the server failed to update say so', async ({ open, signUp })
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('These figures could not be updated');
   await expectAccessible(page);
+  // While it still fails, since the app also tries again by itself and the button would then go.
+  await Promise.all([page.waitForRequest('**/api/feeds'), button(page, 'Retry').click()]);
   await page.unrouteAll();
-  await button(page, 'Retry').click();
   await person.addEntry(fund, { amount: '9.50' });
   await expect(cards(page)).toContainText('$1,200.00');
   await expect(page.getByRole('alert')).toBeHidden();

@@ -1,5 +1,4 @@
 import Sqlite from 'better-sqlite3';
-import { sql } from 'kysely';
 import {
   appendFileSync,
   cpSync,
@@ -165,12 +164,12 @@ test('no server starts during a restore, or after one that was cut short until i
 });
 
 test('a database from an older release is backed up as it is, and check does not upgrade it', async () => {
-  const { site, server, folder } = await booksInUse();
-  await server.stop();
-  await site.withDatabase(async (db) => {
-    await sql`delete from kysely_migration where name != '0001-ledger'`.execute(db);
-    await sql`alter table listings rename to unknown`.execute(db);
+  const site = await newInstallation();
+  cpSync(new URL('../../../../e2e/released/0.1.0/data', import.meta.url), site.env.DATA_DIR, {
+    recursive: true,
   });
+  writeFileSync(join(site.env.DATA_DIR, 'signing.key'), Buffer.alloc(32, 1));
+  const folder = join((await newInstallation()).env.DATA_DIR, 'backup');
   expect(await site.run('backup', folder)).toMatchObject({ code: 0 });
   expect(await site.run('check')).toMatchObject(refused('older release'));
 });
