@@ -122,6 +122,8 @@ test('a due bill asks those who can record it, and whoever taps second offline i
 
   await owner.ok('POST', occurrenceAt(bill, inDays(-1)));
   await expect(waiting(theirs)).toHaveCount(0);
+  // A refusal straight after the tap is told in a toast instead.
+  await expect(page.getByText(/^Recorded /)).toBeHidden();
   await page.context().setOffline(false);
   await expect(list(page, 'Needs attention')).toContainText('1 change was not saved');
   await expect(shown(page)).toContainText('$4,550.00');

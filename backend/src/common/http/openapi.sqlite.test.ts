@@ -11,7 +11,10 @@ test('uploads, downloads, line items and empty replies have their shapes', async
   expect(paths['/entries/{id}/receipts'].post.requestBody.content).toEqual({
     'multipart/form-data': { schema: { type: 'object', properties: { file }, required: ['file'] } },
   });
-  expect(paths['/receipts/{id}'].get.responses[200].content).toEqual({ 'image/jpeg': { schema: file } });
+  expect(paths['/receipts/{id}'].get.responses[200].content).toEqual({
+    'image/jpeg': { schema: file },
+    'application/pdf': { schema: file },
+  });
   expect(paths['/receipts/{id}'].delete.responses[204]).toEqual({ description: 'Done' });
   const { lineItems } =
     paths['/funds/{id}/entries'].post.requestBody.content['application/json'].schema.properties;
