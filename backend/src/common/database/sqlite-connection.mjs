@@ -16,7 +16,7 @@ export const SORT_AGAIN = 'SQLITE_FULL_SORT';
  * @returns {(parameters: readonly unknown[]) => import('kysely').QueryResult<unknown>}
  */
 function prepare(connection, sql) {
-  /** @type {Sqlite.Statement<[readonly unknown[]], Record<string, unknown>>} */
+  /** @type {Sqlite.Statement<[readonly unknown[]], unknown[]>} */
   const statement = connection.prepare(sql);
   if (!statement.reader) {
     return (parameters) => {
@@ -26,14 +26,18 @@ function prepare(connection, sql) {
       return { rows: [], numAffectedRows: BigInt(changes) };
     };
   }
-  const small = statement.columns().filter(({ type }) => type === 'INTEGER');
-  return (parameters) => {
-    const rows = statement.all(parameters);
-    for (const { name } of small) {
-      for (const row of rows) if (row[name] !== null) row[name] = Number(row[name]);
-    }
-    return { rows };
-  };
+  const columns = statement.columns().map(({ name, type }, at) => ({ name, at, isSmall: type === 'INTEGER' }));
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
+  /** Copies of one object are much quicker to make and to read than the library's own. @param {unknown[]} values */
+  function toRow(values) {
+    /** @type {Record<string, unknown>} */
+    const row = { ...blank };
+    for (const { name, at, isSmall } of columns)
+      row[name] = isSmall && values[at] !== null ? Number(values[at]) : values[at];
+    return row;
+  }
+  statement.raw();
+  return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
 }
 
 /**

@@ -20,7 +20,7 @@ import type { Turn } from './files/turns';
 import { TooLargeForWorkbook } from './files/workbook';
 import { loadSheet } from './sheet-rows';
 
-const ENTRIES_PER_PIECE = 100;
+const ENTRIES_PER_PIECE = 250;
 
 /** Oldest first. Its rows are read as they are taken, so take them inside the transaction. */
 export async function entriesSheet(

@@ -71,7 +71,10 @@ export async function loadSheet(
     const entry = decodeRow(row);
     const { otherSide } = entry;
     const cells: Record<SheetColumn, Cell | undefined> = {
-      ...entry,
+      id: entry.id,
+      beneficiary: entry.beneficiary,
+      invoiceNo: entry.invoiceNo,
+      note: entry.note,
       date: { day: entry.date },
       kind: words.get(entry.kind),
       amount: signedHundredths(entry),
