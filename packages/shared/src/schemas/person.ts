@@ -35,11 +35,9 @@ export const personNameField = textField(1, LIMITS.shortText)
 
 export const personInput = z.object({ name: personNameField });
 export const peopleInput = z.object({
-  names: z
-    .array(personNameField, { error: msg('Send a list') })
-    .max(LIMITS.people, {
-      error: msg('A fund can have at most {most, number} people', { most: LIMITS.people }),
-    }),
+  names: z.array(personNameField, { error: msg('Send a list') }).max(LIMITS.people, {
+    error: msg('A fund can have at most {most, number} people', { most: LIMITS.people }),
+  }),
 });
 export const namedPeopleSchema = z.object({ items: z.array(fundPersonSchema) });
 
