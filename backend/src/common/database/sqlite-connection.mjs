@@ -26,7 +26,9 @@ function prepare(connection, sql) {
       return { rows: [], numAffectedRows: BigInt(changes) };
     };
   }
-  const columns = statement.columns().map(({ name, type }, at) => ({ name, at, isSmall: type === 'INTEGER' }));
+  const columns = statement
+    .columns()
+    .map(({ name, type }, at) => ({ name, at, isSmall: type === 'INTEGER' }));
   const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
   /** Copies of one object are much quicker to make and to read than the library's own. @param {unknown[]} values */
   function toRow(values) {

@@ -27,7 +27,8 @@ export const bulkInput = z
     beforeOpening: beforeOpeningField,
   })
   .refine(
-    ({ action, set = {} }) => (action === 'edit') === Object.values(set).some((value) => value !== undefined),
+    ({ action, set }) =>
+      (action === 'edit') === Object.values(set ?? {}).some((value) => value !== undefined),
     {
       path: ['set'],
       error: msg('An edit, and only an edit, sets a category, person, place or beneficiary'),
