@@ -37,7 +37,7 @@ async function writeServiceWorker() {
 /** Browsers accept brotli only over HTTPS and on localhost, so gzip is needed too. @param {string} file */
 async function compress(file) {
   const bytes = await readFile(file);
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: file.endsWith('.js') ? 10 : 8 };
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: file.endsWith('.js') ? 11 : 8 };
   const [brotli, gzip] = await Promise.all([
     promisify(zlib.brotliCompress)(bytes, { params }),
     promisify(zlib.gzip)(bytes, { level: 9 }),

@@ -24,7 +24,7 @@ import { restoreOpenings } from './writing/openings';
 import { undoImportJob } from './writing/undo-job';
 
 /** Enough for an ordinary file to be done. A longer one shows its progress soon. */
-const STEPS_BEFORE_ANSWERING = 4;
+const STEPS_BEFORE_ANSWERING = 9;
 
 async function requireSettled({ db }: Caller, row: ImportRow, { currency }: MemberFund): Promise<void> {
   const [doubt] = planOf(row).doubts;

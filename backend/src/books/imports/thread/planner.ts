@@ -8,7 +8,7 @@ import type { FileRow } from '../reading/file-row';
 import type { Call, FromThread, Host } from './messages';
 
 /** A page is written in one transaction, so this bounds how long other funds wait. A line item weighs as a row. */
-const ROWS_PER_PAGE = 500;
+const ROWS_PER_PAGE = 200;
 
 function* pagesOf(rows: FileRow[]): Generator<FileRow[]> {
   let [start, weight] = [0, 0];

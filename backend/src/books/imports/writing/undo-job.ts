@@ -8,7 +8,7 @@ import { entriesAddedBy, loadImport, updateImport } from '../storage/records';
 import { giveWay } from './give-way';
 import { reopenOccurrencesOf } from '../../../ledger/schedules/agenda';
 
-const ENTRIES_PER_STEP = 400;
+const ENTRIES_PER_STEP = 150;
 
 /** Deletes an import's entries. All that could refuse it has been checked before. */
 export const undoImportJob = defineHoldingJob({
